@@ -1,0 +1,20 @@
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+// A fixed seed makes property-based tests reproducible.
+require('fast-check').configureGlobal({seed: 1});
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
