@@ -1,0 +1,42 @@
+import type {ReactElement, Ref} from 'react';
+import {Text} from 'react-native';
+import type {TextProps, TextStyle} from 'react-native';
+import {usePalette, useTypography} from '../theme';
+import type {ColorName, TextVariant} from '../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Limits the font scale of text whose container cannot grow. */
+  maxScale?: number;
+  ref?: Ref<Text>;
+}
+
+/** Large variants scale less, as in the platforms' own text size curves. */
+const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  heading: 1.8,
+  headerTitle: 1.4,
+  title: 1.6,
+  display: 1.4,
+  hero: 1.3,
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxScale = DEFAULT_MAX_SCALES[variant],
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  const font = useTypography(variant, maxScale);
+  return (
+    <Text
+      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      style={[font.style, {color: palette[color], textAlign: align}, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './errorMessages';
+export * from './instance';
