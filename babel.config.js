@@ -1,5 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The worklets plugin must stay last.
   plugins: ['react-native-worklets/plugin'],
+  // Keeps the react-native-paper components that the app does not use out of release bundles.
+  env: {production: {plugins: ['react-native-paper/babel']}},
 };

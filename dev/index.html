@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Nabij preview</title>
+    <link rel="icon" href="./preview/mark.svg" />
+    <link rel="stylesheet" href="./preview/page.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./preview/pageEntry.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,75 @@
+import path from 'node:path';
+import {defineConfig} from 'vite';
+import {createBabelPlugin} from './vite/babelPlugin.mts';
+
+const BASE_PATH = '/preview/';
+const WEB_EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.tsx',
+  '.ts',
+  '.json',
+];
+// React Native libraries publish JSX in .js files.
+const MODULE_TYPES = {'.js': 'jsx'} as const;
+
+const resolvePath = (relativePath: string): string =>
+  path.resolve(import.meta.dirname, relativePath);
+
+export default defineConfig(({command}) => {
+  const define = {global: 'globalThis', __DEV__: String(command === 'serve')};
+  return {
+    root: import.meta.dirname,
+    base: BASE_PATH,
+    cacheDir: resolvePath('../.cache/vite'),
+    clearScreen: false,
+    define,
+    plugins: [createBabelPlugin()],
+    resolve: {
+      alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+      extensions: WEB_EXTENSIONS,
+    },
+    oxc: {
+      jsx: {
+        runtime: 'automatic',
+        development: false,
+        importSource: resolvePath('preview/textScale'),
+      },
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        plugins: [createBabelPlugin()],
+        resolve: {extensions: WEB_EXTENSIONS},
+        transform: {define},
+      },
+    },
+    server: {
+      port: 5173,
+      strictPort: true,
+      watch: {ignored: ['**/server/**']},
+      // The API's paths have no prefix, so every path outside the preview goes to the server.
+      proxy: {
+        [`^(?!${BASE_PATH})/[^?]`]: {
+          target: `http://127.0.0.1:${process.env.SERVER_PORT ?? 8000}`,
+          ws: true,
+        },
+      },
+    },
+    build: {
+      outDir: resolvePath('../dist/preview'),
+      emptyOutDir: true,
+      // Stack traces in test failures keep their function names.
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: {
+        input: [resolvePath('index.html'), resolvePath('app.html')],
+        moduleTypes: MODULE_TYPES,
+      },
+    },
+  };
+});
