@@ -1,0 +1,85 @@
+"""The caller of a request or socket event, loaded from a live session in one query."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, Token
+
+from accounts.models import AuthSession, ProxyGrant, Role
+from core.errors import NotAuthenticatedError
+
+SESSION_CLAIM = "sid"
+
+
+@dataclass(frozen=True, slots=True)
+class Actor:
+    session_id: UUID
+    user_id: UUID
+    practice_id: UUID
+    timezone: str
+    role: str
+    display_name: str
+    own_patient_id: UUID | None
+    # The patients for whom the user may act: their own record and live proxy grants.
+    patient_ids: frozenset[UUID]
+
+    @property
+    def is_staff(self) -> bool:
+        return self.role != Role.PATIENT
+
+
+def load_actors(session_ids: Collection[UUID]) -> dict[UUID, Actor]:
+    """Returns the actors of the sessions that are live, by session id."""
+    grants = ProxyGrant.objects.filter_live().filter(user_id=OuterRef("user_id"))
+    rows = (
+        AuthSession.objects.filter_live()
+        .filter(id__in=session_ids)
+        .values(
+            "user_id",
+            session_id=F("id"),
+            practice_id=F("user__practice_id"),
+            timezone=F("user__practice__timezone"),
+            role=F("user__role"),
+            display_name=F("user__display_name"),
+            own_patient_id=F("user__patient__id"),
+            proxy_patient_ids=ArraySubquery(grants.values("patient_id")),
+        )
+    )
+    return {
+        row["session_id"]: Actor(
+            session_id=row["session_id"],
+            user_id=row["user_id"],
+            practice_id=row["practice_id"],
+            timezone=row["timezone"],
+            role=row["role"],
+            display_name=row["display_name"],
+            own_patient_id=row["own_patient_id"],
+            patient_ids=frozenset({row["own_patient_id"], *row["proxy_patient_ids"]} - {None}),
+        )
+        for row in rows
+    }
+
+
+def load_actor(session_id: UUID) -> Actor:
+    actor = load_actors([session_id]).get(session_id)
+    if actor is None:
+        raise NotAuthenticatedError("session is expired or revoked")
+    return actor
+
+
+def verify_token(token_class: type[Token], encoded_token: object) -> Token:
+    # simplejwt creates a new token when it is given None.
+    if not isinstance(encoded_token, str) or not encoded_token.isascii():
+        raise NotAuthenticatedError("token is missing or malformed")
+    try:
+        return token_class(encoded_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise NotAuthenticatedError("token is invalid or expired") from error
+
+
+def authenticate_token(access_token: object) -> Actor:
+    return load_actor(UUID(verify_token(AccessToken, access_token)[SESSION_CLAIM]))

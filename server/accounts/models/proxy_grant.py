@@ -1,0 +1,32 @@
+from django.db import models
+from django.utils import timezone
+
+from accounts.models.patient import PatientOwnedModel
+from accounts.models.user import User
+
+
+class ProxyGrantQuerySet(models.QuerySet["ProxyGrant"]):
+    def filter_live(self) -> "ProxyGrantQuerySet":
+        is_unexpired = models.Q(expires_at=None) | models.Q(expires_at__gt=timezone.now())
+        return self.filter(is_unexpired, revoked_at=None, patient__is_active=True)
+
+
+class ProxyGrant(PatientOwnedModel):
+    """Lets `user` act for `patient`."""
+
+    class Relationship(models.TextChoices):
+        PARENT = "parent"
+        CARER = "carer"
+
+    user = models.ForeignKey(User, models.PROTECT, related_name="proxy_grants")
+    relationship = models.CharField(max_length=16, choices=Relationship)
+    has_consent = models.BooleanField(default=False)
+    granted_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    created_at = models.DateTimeField(default=timezone.now)
+    expires_at = models.DateTimeField(null=True)
+    revoked_at = models.DateTimeField(null=True)
+
+    objects = ProxyGrantQuerySet.as_manager()
+
+    class Meta:
+        indexes = [models.Index(fields=["patient"], name="proxy_grant_patient")]

@@ -1,0 +1,3 @@
+from accounts.views.base import ActorView
+
+__all__ = ["ActorView"]

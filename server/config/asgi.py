@@ -1,0 +1,24 @@
+"""Socket.IO in front of Django, which runs as WSGI in a bounded thread pool."""
+
+from typing import Any, cast
+
+import socketio
+from a2wsgi import WSGIMiddleware
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
+
+django_application = get_wsgi_application()
+
+# These modules import models, so they load after Django's set-up.
+from core.request_body import BufferedBodyMiddleware  # noqa: E402
+from realtime.server import RealtimeServer  # noqa: E402
+
+http_application = WSGIMiddleware(cast(Any, django_application), workers=settings.HTTP_THREAD_COUNT)
+realtime_server = RealtimeServer()
+
+application = socketio.ASGIApp(
+    realtime_server.socket_server,
+    BufferedBodyMiddleware(http_application),
+    on_startup=realtime_server.start,
+    on_shutdown=realtime_server.stop,
+)

@@ -1,0 +1,62 @@
+"""Publishes socket events to every server worker, through Redis, after the transaction commits.
+
+An event that is published while Redis is unavailable is lost. Clients recover by refetching.
+"""
+
+import logging
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import models, transaction
+from redis import RedisError
+
+from core.json import encode_json
+from core.redis import build_redis_key, get_redis
+from core.types import Row
+
+logger = logging.getLogger(__name__)
+
+
+class Resource(models.TextChoices):
+    """The first element of the app's query keys."""
+
+    ACCOUNT = "account"
+    APPOINTMENTS = "appointments"
+    PATIENTS = "patients"
+    PRACTICE = "practice"
+    RECORD = "record"
+    REPEATS = "repeats"
+    SLOTS = "slots"
+    STAFF = "staff"
+    TEMPLATES = "templates"
+    THREADS = "threads"
+    TRIAGE = "triage"
+
+
+def get_event_channel() -> str:
+    return build_redis_key("events")
+
+
+def send_to_workers(message: Row) -> None:
+    try:
+        get_redis().publish(get_event_channel(), encode_json(message))
+    except RedisError as error:
+        logger.warning("Event was not published: %s", error)
+
+
+def publish_event(event: str, payload: Row, rooms: Sequence[str]) -> None:
+    message = {"event": event, "payload": payload, "rooms": list(rooms)}
+    transaction.on_commit(lambda: send_to_workers(message))
+
+
+def publish_resource_update(
+    resource: Resource, rooms: Sequence[str], patient_id: UUID | None = None
+) -> None:
+    """Tells the apps in `rooms` to refetch `resource`."""
+    publish_event("resource:update", {"resource": resource, "patient_id": patient_id}, rooms)
+
+
+def disconnect_sockets(rooms: Sequence[str]) -> None:
+    """Closes the sockets in `rooms`. Their next handshake applies the current access rights."""
+    message = {"event": None, "rooms": list(rooms)}
+    transaction.on_commit(lambda: send_to_workers(message))

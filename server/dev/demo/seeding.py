@@ -1,0 +1,52 @@
+import secrets
+from collections.abc import Callable
+from dataclasses import replace
+
+from django.db import transaction
+
+from accounts.models import Practice
+from core.types import Row
+from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
+from dev.demo.profiles import DE_LINDE, HAVENZICHT
+
+HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = []
+
+
+def seed_history(demo: DemoPractice) -> None:
+    for seeder in HISTORY_SEEDERS:
+        seeder(demo)
+
+
+@transaction.atomic
+def seed_demo_practices() -> None:
+    for profile in (DE_LINDE, HAVENZICHT):
+        seed_history(create_demo_practice(profile))
+    Practice.objects.create(
+        name="Het Baken", agb_code="01099999", phone="050 555 0118", connected=False
+    )
+
+
+@transaction.atomic
+def create_scratch_practice(*, has_history: bool) -> Row:
+    """Creates a copy of De Linde for one browser test, and returns its logins by persona."""
+    agb_code = f"09{secrets.randbelow(10**6):06}"
+    demo = create_demo_practice(replace(DE_LINDE, agb_code=agb_code), f".{agb_code}")
+    if has_history:
+        seed_history(demo)
+    patient_users = {persona: p.user for persona, p in demo.patients.items() if p.user}
+    return {
+        "practice_id": demo.practice.id,
+        "practice_code": agb_code,
+        "patient_ids": {persona: patient.id for persona, patient in demo.patients.items()},
+        "logins": {
+            persona: {
+                "user_id": user.id,
+                "role": user.role,
+                "display_name": user.display_name,
+                "username": user.username,
+                "password": read_demo_password(),
+                "practice_code": agb_code,
+            }
+            for persona, user in {**demo.staff, **patient_users}.items()
+        },
+    }

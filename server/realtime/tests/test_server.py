@@ -1,0 +1,77 @@
+import pytest
+import socketio
+
+from accounts.services.sessions import revoke_session
+from core import rooms
+from core.events import Resource, publish_resource_update
+from test.client import ApiClient
+from test.factories import PatientFactory, ProxyGrantFactory
+from test.live_server import wait_until
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def list_received_resources(client, user):
+    """Publishes a marker to the user's own room, and returns what arrived before it."""
+    publish_resource_update(Resource.ACCOUNT, [rooms.get_user_room(user.id)])
+    marker = {"resource": "account", "patientId": None}
+    wait_until(lambda: marker in client.list_payloads("resource:update"))
+    return [p["resource"] for p in client.list_payloads("resource:update") if p != marker]
+
+
+@pytest.mark.parametrize("token", [None, "", "not-a-token", 7])
+def test_handshake_without_valid_token_is_refused(server_url, connect_socket, token):
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        connect_socket(server_url, token)
+
+
+def test_handshake_with_refresh_token_is_refused(server_url, connect_socket, patient_api):
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        connect_socket(server_url, patient_api.tokens["refresh"])
+
+
+def test_proxy_receives_the_patients_events(server_url, connect_socket, patient):
+    proxy = ProxyGrantFactory(patient=patient).user
+    client = connect_socket(server_url, ApiClient(proxy).tokens["access"])
+
+    publish_resource_update(Resource.RECORD, [rooms.get_patient_room(patient.id)])
+
+    assert list_received_resources(client, proxy) == ["record"]
+
+
+def test_patient_receives_no_events_of_others(server_url, connect_socket, patient, patient_api):
+    client = connect_socket(server_url, patient_api.tokens["access"])
+    other_patient = PatientFactory(practice=patient.practice)
+
+    publish_resource_update(Resource.RECORD, [rooms.get_patient_room(other_patient.id)])
+    publish_resource_update(Resource.SLOTS, [rooms.get_staff_room(patient.practice_id)])
+    publish_resource_update(Resource.THREADS, [])
+
+    assert list_received_resources(client, patient.user) == []
+
+
+def test_admin_receives_no_clinical_events(server_url, connect_socket, admin, admin_api):
+    client = connect_socket(server_url, admin_api.tokens["access"])
+
+    publish_resource_update(Resource.THREADS, [rooms.get_clinical_room(admin.practice_id)])
+    publish_resource_update(Resource.SLOTS, [rooms.get_staff_room(admin.practice_id)])
+
+    assert list_received_resources(client, admin) == ["slots"]
+
+
+def test_revoked_session_is_disconnected_before_the_next_event(
+    server_url, connect_socket, assistant, assistant_api
+):
+    client = connect_socket(server_url, assistant_api.tokens["access"])
+
+    revoke_session(assistant_api.auth_session.id)
+    publish_resource_update(Resource.THREADS, [rooms.get_clinical_room(assistant.practice_id)])
+
+    wait_until(lambda: not client.connected)
+    assert client.received == []
+
+
+def test_unknown_event_is_acknowledged_with_an_error(server_url, connect_socket, patient_api):
+    client = connect_socket(server_url, patient_api.tokens["access"])
+
+    assert client.call("unknown:event", {})["error"]["code"] == "not_found"
