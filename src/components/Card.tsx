@@ -13,8 +13,7 @@ type CardProps = {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 } & (
-  | {onPress: PressHandler; label: string}
-  | {onPress?: undefined; label?: string}
+  {onPress: PressHandler; label: string} | {onPress?: undefined; label?: string}
 );
 
 /** A card with a label is one focus stop, so it must contain no controls. */
@@ -37,6 +36,7 @@ export function Card({
     return (
       <Touchable
         label={label}
+        // aria-selected is not valid on a button.
         accessibilityState={{selected: isSelected}}
         onPress={onPress}
         style={cardStyle}>

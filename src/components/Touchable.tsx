@@ -6,8 +6,10 @@ import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 /** When the handler returns a promise, presses are ignored until it settles. */
 export type PressHandler = () => unknown;
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'onPress' | 'style' | 'children'
+> {
   label: string;
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;

@@ -1,0 +1,163 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radii, sizes, spacing, useLayout, useThemedStyles} from '../theme';
+import type {Palette, Tone} from '../theme';
+import {joinLabels} from './accessibility';
+import {AppText} from './AppText';
+import {FieldFrame} from './FieldFrame';
+import type {FieldTexts} from './FieldFrame';
+import {Icon} from './Icon';
+import type {IconName} from './Icon';
+import {Pill} from './Pill';
+import {Touchable} from './Touchable';
+import type {PressHandler} from './Touchable';
+
+const INDICATOR_ICONS = {
+  radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
+  checkbox: {on: 'checkbox-marked', off: 'checkbox-blank-outline'},
+} as const;
+
+interface ChoiceContent {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  /** Disables the row and is shown in a pill. */
+  disabledReason?: string;
+  disabledTone?: Tone;
+}
+
+interface RadioRowProps extends ChoiceContent {
+  isSelected: boolean;
+  onPress: PressHandler;
+}
+
+function ChoiceRow({
+  role,
+  label,
+  description,
+  icon,
+  disabledReason,
+  disabledTone,
+  isSelected,
+  onPress,
+}: RadioRowProps & {role: keyof typeof INDICATOR_ICONS}): ReactElement {
+  const styles = useThemedStyles(buildStyles);
+  const {isLargeText} = useLayout();
+  const isDisabled = Boolean(disabledReason);
+  return (
+    <Touchable
+      role={role}
+      label={joinLabels(label, description, disabledReason)}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.row,
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+      ]}>
+      {isDisabled ? (
+        <Icon name="checkbox-blank-off-outline" color="controlBorder" />
+      ) : (
+        <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant={isSelected || description ? 'bodyStrong' : 'body'}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="small" color="secondaryText">
+            {description}
+          </AppText>
+        ) : null}
+        {disabledReason ? (
+          <View style={styles.reason}>
+            <Pill label={disabledReason} tone={disabledTone} />
+          </View>
+        ) : null}
+      </View>
+      {icon && !isLargeText && <Icon name={icon} />}
+    </Touchable>
+  );
+}
+
+export function RadioRow(props: RadioRowProps): ReactElement {
+  return <ChoiceRow {...props} role="radio" />;
+}
+
+interface CheckboxRowProps extends ChoiceContent {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  ...content
+}: CheckboxRowProps): ReactElement {
+  return (
+    <ChoiceRow
+      {...content}
+      role="checkbox"
+      isSelected={isChecked}
+      onPress={() => onChange(!isChecked)}
+    />
+  );
+}
+
+interface RadioGroupProps<Value> extends FieldTexts {
+  options: readonly (ChoiceContent & {value: Value})[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  isLabelHidden?: boolean;
+}
+
+export function RadioGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: RadioGroupProps<Value>): ReactElement {
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <FieldFrame {...frameProps}>
+      <View
+        role="radiogroup"
+        aria-label={frameProps.label}
+        style={styles.group}>
+        {options.map(option => (
+          <RadioRow
+            key={option.value}
+            {...option}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    group: {gap: spacing.md},
+    row: {
+      minHeight: sizes.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      padding: 15,
+      borderWidth: 1,
+      borderColor: palette.controlBorder,
+      borderRadius: radii.md,
+      backgroundColor: palette.card,
+    },
+    selected: {
+      borderColor: palette.primary,
+      backgroundColor: palette.tint,
+      boxShadow: `inset 0 0 0 1px ${palette.primary}`,
+    },
+    disabled: {borderColor: palette.divider},
+    texts: {flex: 1},
+    reason: {marginTop: 6},
+  });

@@ -1,0 +1,112 @@
+import {useState} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {TextInputProps} from 'react-native';
+import {
+  radii,
+  sizes,
+  spacing,
+  usePalette,
+  useThemedStyles,
+  useTypography,
+} from '../theme';
+import type {Palette} from '../theme';
+import {Icon} from './Icon';
+import type {IconName} from './Icon';
+
+export interface InputBoxProps extends TextInputProps {
+  label: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  isRounded?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The outlined input shared by all fields. label is spoken, not shown. */
+export function InputBox({
+  label,
+  icon,
+  trailing,
+  isInvalid,
+  isRounded,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  const font = useTypography('body');
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        isRounded && styles.rounded,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={22} />
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.secondaryText}
+        cursorColor={palette.primary}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          // A lineHeight shifts single-line text off centre on iOS.
+          inputProps.multiline ? font.style : {fontSize: font.style.fontSize},
+          style,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    box: {
+      minHeight: sizes.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderWidth: 1,
+      borderColor: palette.controlBorder,
+      borderRadius: radii.md,
+      backgroundColor: palette.card,
+    },
+    rounded: {borderRadius: sizes.control / 2},
+    focused: {
+      borderColor: palette.primary,
+      boxShadow: `inset 0 0 0 1px ${palette.primary}`,
+    },
+    invalid: {
+      borderColor: palette.dangerText,
+      boxShadow: `inset 0 0 0 1px ${palette.dangerText}`,
+    },
+    icon: {marginLeft: 14, marginRight: -spacing.xs},
+    input: {
+      flex: 1,
+      minWidth: 0,
+      alignSelf: 'stretch',
+      paddingHorizontal: 14,
+      paddingVertical: spacing.md,
+      color: palette.text,
+      // The box draws the focus ring.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });
