@@ -71,8 +71,10 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const {t} = useTranslation();
   const refreshControl = useRefreshControl(() => query.refetch());
+  const isUnloaded = query.data === undefined;
   const hasData = hasDisplayableData(query);
-  const hasRows = items.length > 0 && (hasData || query.data === undefined);
+  // items can hold local rows, such as unsent messages, before the query loads.
+  const hasRows = items.length > 0 && (hasData || isUnloaded);
   const isStale =
     hasData && Boolean(query.error) && !query.isFetchNextPageError;
   const staleNotice = isStale && (
