@@ -40,6 +40,8 @@ export default defineConfig(({command}) => {
       },
     },
     optimizeDeps: {
+      // The dependency scan does not follow the JSX import source.
+      include: ['react/jsx-runtime'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
         plugins: [createBabelPlugin()],
@@ -68,6 +70,8 @@ export default defineConfig(({command}) => {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: [resolvePath('index.html'), resolvePath('app.html')],
+        // The libraries' 'use client' directives have no meaning outside server components.
+        checks: {moduleLevelDirective: false},
         moduleTypes: MODULE_TYPES,
       },
     },

@@ -1,54 +1,54 @@
 /** Prepares the development database, then runs every development process until Ctrl-C. */
 import {spawnSync} from 'node:child_process';
+import {mkdirSync} from 'node:fs';
 import {concurrently} from 'concurrently';
 
+const PYTHON = 'poetry -C server run python';
 const SERVER_PORT = process.env.SERVER_PORT ?? '8000';
 
-function runManagementCommand(name) {
-  const {error, status} = spawnSync(
-    'poetry',
-    ['-C', 'server', 'run', 'python', 'manage.py', name],
-    {stdio: 'inherit'},
-  );
-  if (error) {
-    console.error(
-      'Poetry was not found. Install it, then run: poetry -C server install',
-    );
-  }
+Object.assign(process.env, {
+  DJANGO_SETTINGS_MODULE: 'dev.settings',
+  PYTHONUNBUFFERED: '1',
+});
+
+function runOrExit(command, failureMessage) {
+  const {status} = spawnSync(command, {
+    shell: true,
+    stdio: failureMessage ? 'ignore' : 'inherit',
+  });
   if (status !== 0) {
+    if (failureMessage) {
+      console.error(failureMessage);
+    }
     process.exit(1);
   }
 }
 
-function buildServerCommand(name, command) {
-  return {
-    name,
-    command: `poetry -C server run ${command}`,
-    env: {
-      DJANGO_SETTINGS_MODULE: 'dev.settings',
-      PORT: SERVER_PORT,
-      WEB_CONCURRENCY: '1',
-      PYTHONUNBUFFERED: '1',
-    },
-  };
-}
-
-runManagementCommand('prepare_database');
-runManagementCommand('seed_demo');
+runOrExit(
+  `${PYTHON} -c "import django"`,
+  "Poetry or the server's packages are missing. Install Poetry, then run: poetry -C server install",
+);
+runOrExit(`${PYTHON} manage.py prepare_database`);
+runOrExit(`${PYTHON} manage.py seed_demo`);
+mkdirSync('server/var', {recursive: true});
 
 const {result} = concurrently(
   [
-    buildServerCommand('server', 'python -m config.serve'),
-    buildServerCommand(
-      'worker',
-      'celery -A config worker --pool threads --concurrency 2',
-    ),
-    buildServerCommand(
-      'beat',
-      'celery -A config beat --schedule var/celerybeat-schedule',
-    ),
+    {
+      name: 'server',
+      command: `${PYTHON} -m config.serve`,
+      env: {PORT: SERVER_PORT},
+    },
+    {
+      name: 'worker',
+      command: `${PYTHON} -m celery --quiet -A config worker --pool solo`,
+    },
+    {
+      name: 'beat',
+      command: `${PYTHON} -m celery --quiet -A config beat --schedule var/beat-schedule`,
+    },
     {name: 'metro', command: 'react-native start --no-interactive'},
-    {name: 'preview', command: 'vite dev --config dev/vite.config.mts'},
+    {name: 'preview', command: 'vite --config dev/vite.config.mts'},
   ],
   {killOthersOn: ['failure', 'success'], padPrefix: true, prefixColors: 'auto'},
 );
