@@ -68,6 +68,7 @@ export function createFiles(): FilesAdapter {
     },
     remove: async file =>
       'uri' in file ? removeTemporaryFile(file.uri) : del(file.key, store),
+    clearTemporary: async () => clearTemporaryFiles(),
     async clear() {
       clearTemporaryFiles();
       await clear(store);

@@ -69,13 +69,14 @@ export type PickResult =
   | {status: 'cancelled' | 'denied' | 'unavailable'};
 
 /**
- * Each method requests the permission it needs, converts HEIC to JPEG, and rejects when the
- * picker fails. Callers enforce the limits on size, type and count: not every system picker does.
+ * Each method requests the permission it needs and rejects when the picker fails. Photos in HEIC
+ * format arrive as JPEG.
+ * Callers enforce the limits on size, type and count: not every system picker does.
  */
 export interface PickerAdapter {
   takePhoto(): Promise<PickResult>;
   pickPhotos(maxFileCount: number): Promise<PickResult>;
-  /** Images and PDFs from the system's file browser. */
+  /** JPEG, PNG and PDF files from the system's file browser. */
   pickDocuments(): Promise<PickResult>;
   pickPdf(): Promise<PickResult>;
   pickCsv(): Promise<PickResult>;
@@ -127,6 +128,8 @@ export interface FilesAdapter {
   download(request: DownloadRequest): Promise<DownloadResponse>;
   /** Does nothing when the file no longer exists. */
   remove(file: LocalFile | StoredFile): Promise<void>;
+  /** Removes picked and downloaded files, and keeps stored ones. */
+  clearTemporary(): Promise<void>;
   /** Removes every stored, picked and downloaded file. */
   clear(): Promise<void>;
   /** Offers the file to other apps, which is also how it is printed. Rejects when none accepts it. */
@@ -156,6 +159,7 @@ export interface NotificationsAdapter {
   /**
    * Registers with the platform's push channel, then calls `listener` with the current token and
    * on each renewal. It is never called on a device or build that has no push channel.
+   * Request the notifications permission first: iOS otherwise prompts for it here.
    */
   subscribeToToken(listener: (token: PushToken) => void): Unsubscribe;
   /** Messages that arrive in the foreground. They are shown only when passed to `display`. */
