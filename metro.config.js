@@ -1,11 +1,25 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const UNWATCHED_DIRECTORIES = [
+  '.cache',
+  'dist',
+  'screenshots',
+  'server',
+  'test-results',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const escapeRegExp = text => text.replace(/[^\w/]/g, '\\$&');
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...UNWATCHED_DIRECTORIES.map(
+        name =>
+          new RegExp(`^${escapeRegExp(path.join(__dirname, name, path.sep))}`),
+      ),
+    ].flat(),
+  },
+});

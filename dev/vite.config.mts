@@ -1,6 +1,10 @@
 import path from 'node:path';
 import {defineConfig} from 'vite';
-import {createBabelPlugin} from './vite/babelPlugin.mts';
+import {
+  createBabelPlugin,
+  KEYBOARD_CONTROLLER_FILE,
+  SOURCE_FILE,
+} from './vite/babelPlugin.mts';
 
 const BASE_PATH = '/preview/';
 const WEB_EXTENSIONS = [
@@ -27,7 +31,7 @@ export default defineConfig(({command}) => {
     cacheDir: resolvePath('../.cache/vite'),
     clearScreen: false,
     define,
-    plugins: [createBabelPlugin()],
+    plugins: [createBabelPlugin([SOURCE_FILE, KEYBOARD_CONTROLLER_FILE])],
     resolve: {
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions: WEB_EXTENSIONS,
@@ -44,7 +48,7 @@ export default defineConfig(({command}) => {
       include: ['react/jsx-runtime'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
-        plugins: [createBabelPlugin()],
+        plugins: [createBabelPlugin([KEYBOARD_CONTROLLER_FILE])],
         resolve: {extensions: WEB_EXTENSIONS},
         transform: {define},
       },
@@ -52,7 +56,6 @@ export default defineConfig(({command}) => {
     server: {
       port: 5173,
       strictPort: true,
-      watch: {ignored: ['**/server/**']},
       // The API's paths have no prefix, so every path outside the preview goes to the server.
       proxy: {
         [`^(?!${BASE_PATH})/[^?]`]: {

@@ -1,8 +1,9 @@
 import {type PluginObj, transformAsync, types} from '@babel/core';
 import type {Plugin} from 'vite';
 
-const SOURCE_FILE = /^(?!.*\/node_modules\/).*\.tsx?$/;
-const KEYBOARD_CONTROLLER_FILE = /\/react-native-keyboard-controller\/.*\.js$/;
+export const SOURCE_FILE = /^(?!.*\/node_modules\/).*\.tsx?$/;
+export const KEYBOARD_CONTROLLER_FILE =
+  /\/react-native-keyboard-controller\/.*\.js$/;
 const NEEDS_BABEL =
   /react-native-(reanimated|gesture-handler|worklets)|['"]worklet['"]|\brequire\(/;
 
@@ -34,11 +35,11 @@ const hoistRequireCalls: PluginObj = {
 };
 
 /** Runs Babel, which is slow, only on files that hold worklets or `require` calls. */
-export function createBabelPlugin(): Plugin {
+export function createBabelPlugin(filePatterns: RegExp[]): Plugin {
   return {
     name: 'nabij:babel',
     transform: {
-      filter: {id: [SOURCE_FILE, KEYBOARD_CONTROLLER_FILE], code: NEEDS_BABEL},
+      filter: {id: filePatterns, code: NEEDS_BABEL},
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
