@@ -2,27 +2,40 @@ import {type Credentials, DEMO_PIN, PENDING_LOGIN_KEY} from './demoLogin';
 
 const POLL_INTERVAL_MS = 20;
 
-function waitForTick(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-}
-
 /** Has no timeout: a login with a second factor waits here until the developer has entered it. */
-async function waitForElement(selector: string): Promise<HTMLElement> {
-  await waitForTick();
-  return (
-    document.querySelector<HTMLElement>(selector) ?? waitForElement(selector)
-  );
+async function waitUntil<Result>(getResult: () => Result): Promise<NonNullable<Result>> {
+  await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  return getResult() || waitUntil(getResult);
 }
 
-async function fillField(
-  autocomplete: string,
-  value: string,
-): Promise<HTMLElement> {
+function waitForElement(selector: string): Promise<HTMLElement> {
+  return waitUntil(() => document.querySelector<HTMLElement>(selector));
+}
+
+async function fillField(autocomplete: string, value: string): Promise<HTMLElement> {
   const field = await waitForElement(`input[autocomplete="${autocomplete}"]`);
   // React ignores an input event when the value was assigned through the element's own setter.
   Reflect.set(HTMLInputElement.prototype, 'value', value, field);
   field.dispatchEvent(new Event('input', {bubbles: true}));
   return field;
+}
+
+function waitForKey(digit: string): Promise<HTMLElement> {
+  return waitForElement(`[role="button"][aria-label="${digit}"]`);
+}
+
+function getHeadingsText(): string {
+  return Array.from(document.querySelectorAll('[role="heading"]'), heading => heading.textContent).join();
+}
+
+/** Resolves when the app has moved on to the next step. */
+async function enterPin(): Promise<void> {
+  await waitForKey('0');
+  const headingsText = getHeadingsText();
+  for (const digit of DEMO_PIN) {
+    (await waitForKey(digit)).click();
+  }
+  await waitUntil(() => getHeadingsText() !== headingsText);
 }
 
 /** Completes the app's own sign-in and PIN set-up screens, so the app needs no test login. */
@@ -35,14 +48,7 @@ export async function signInWithPendingLogin(): Promise<void> {
   const {username, password}: Credentials = JSON.parse(pendingLogin);
   await fillField('username', username);
   const passwordField = await fillField('current-password', password);
-  await waitForTick();
-  passwordField.dispatchEvent(
-    new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}),
-  );
-  for (const digit of DEMO_PIN.repeat(2)) {
-    const key = await waitForElement(
-      `[role="button"][aria-label="${digit}"]:not([aria-disabled="true"])`,
-    );
-    key.click();
-  }
+  passwordField.dispatchEvent(new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}));
+  await enterPin();
+  await enterPin();
 }
