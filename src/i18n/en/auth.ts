@@ -1,1 +1,8 @@
-export const auth = {} as const;
+export const auth = {
+  "signIn": "Sign in",
+  "username": "Username",
+  "password": "Password",
+  "errors": {
+    "invalid_credentials": "This username or password is not right."
+  }
+} as const;

@@ -1,0 +1,161 @@
+import axios, {
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import {ApiError, createResponseError, isUnauthorizedError} from './ApiError';
+import type {Credentials} from './Credentials';
+import type {
+  HttpMethod,
+  Operation,
+  OperationOptions,
+  OperationResult,
+  PathFor,
+} from './schemaTypes';
+import {ServerClock} from './ServerClock';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+interface CommonOptions {
+  signal?: AbortSignal;
+  /** Replaces the signed-in user's credentials. Null sends the request anonymously. */
+  credentials?: Credentials | null;
+}
+
+type PathParameters = Record<string, string | number>;
+
+interface UntypedOptions extends CommonOptions {
+  path?: PathParameters;
+  query?: unknown;
+  body?: unknown;
+}
+
+type OptionsArgument<Op> =
+  object extends OperationOptions<Op>
+    ? [options?: OperationOptions<Op> & CommonOptions]
+    : [options: OperationOptions<Op> & CommonOptions];
+
+type RequestFunction<Method extends HttpMethod> = <
+  Path extends PathFor<Method>,
+>(
+  path: Path,
+  ...options: OptionsArgument<Operation<Method, Path>>
+) => Promise<OperationResult<Operation<Method, Path>>>;
+
+export type HttpClient = {[Method in HttpMethod]: RequestFunction<Method>} & {
+  clock: ServerClock;
+  /** The absolute URL of an operation, for file transfers. */
+  getUrl(path: PathFor<HttpMethod>, parameters?: PathParameters): string;
+  /** An `Authorization` value that is not about to expire, for file transfers. */
+  getAuthorizationHeader(): Promise<string>;
+};
+
+interface HttpClientOptions {
+  serverUrl: string;
+  getCredentials: () => Credentials | null;
+  /** Replaces axios's network transport. */
+  adapter?: AxiosAdapter;
+}
+
+function fillPath(path: string, parameters: PathParameters = {}): string {
+  return path.replace(/\{(\w+)\}/g, (_, name: string) =>
+    encodeURIComponent(String(parameters[name])),
+  );
+}
+
+function convertTransportError(error: unknown): unknown {
+  if (!axios.isAxiosError(error) || axios.isCancel(error)) {
+    return error;
+  }
+  const {code, message} = error;
+  return new ApiError({
+    code: code === 'ETIMEDOUT' ? 'timeout' : 'network',
+    message,
+  });
+}
+
+export function createHttpClient({
+  serverUrl,
+  getCredentials,
+  adapter,
+}: HttpClientOptions): HttpClient {
+  const clock = new ServerClock();
+  const client = axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: {clarifyTimeoutError: true},
+    paramsSerializer: {indexes: null},
+    validateStatus: null,
+    adapter,
+  });
+
+  async function sendRequest(
+    config: AxiosRequestConfig,
+    accessToken?: string,
+  ): Promise<unknown> {
+    const response: AxiosResponse<unknown> = await client
+      .request({
+        ...config,
+        headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
+      })
+      .catch(error => Promise.reject(convertTransportError(error)));
+    if (response.headers.date) {
+      clock.synchronize(response.headers.date);
+    }
+    if (response.status >= 300) {
+      throw createResponseError(response.status, response.data);
+    }
+    return response.status === 204 ? undefined : response.data;
+  }
+
+  // The credentials are read once, so a retry never runs as the next user of the device.
+  async function sendAuthorizedRequest(
+    config: AxiosRequestConfig,
+    credentials: Credentials,
+  ): Promise<unknown> {
+    const accessToken = await credentials.getAccessToken();
+    try {
+      return await sendRequest(config, accessToken);
+    } catch (error) {
+      if (!isUnauthorizedError(error)) {
+        throw error;
+      }
+      return sendRequest(
+        config,
+        await credentials.replaceAccessToken(accessToken),
+      );
+    }
+  }
+
+  function createRequestFunction<Method extends HttpMethod>(
+    method: Method,
+  ): RequestFunction<Method> {
+    const request = (path: string, options: UntypedOptions = {}): unknown => {
+      const {credentials = getCredentials(), query, body, signal} = options;
+      const url = fillPath(path, options.path);
+      const config = {method, url, params: query, data: body, signal};
+      return credentials
+        ? sendAuthorizedRequest(config, credentials)
+        : sendRequest(config);
+    };
+    return request as RequestFunction<Method>;
+  }
+
+  return {
+    get: createRequestFunction('get'),
+    post: createRequestFunction('post'),
+    put: createRequestFunction('put'),
+    patch: createRequestFunction('patch'),
+    delete: createRequestFunction('delete'),
+    clock,
+    getUrl: (path, parameters) =>
+      client.getUri({url: fillPath(path, parameters)}),
+    async getAuthorizationHeader() {
+      const credentials = getCredentials();
+      if (!credentials) {
+        throw createResponseError(401, null);
+      }
+      return `Bearer ${await credentials.getAccessToken()}`;
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen, showSuccessToast} from '../../components';
+import type {ScreenProps} from '../../types/routes';
+import {CurrentPinEntry} from './CurrentPinEntry';
+import {NewPinEntry} from './NewPinEntry';
+
+export function ChangePinScreen({navigation}: ScreenProps<'ChangePin'>): ReactElement {
+  const {t} = useTranslation('pin');
+  const [isVerified, setIsVerified] = useState(false);
+
+  function handleSaved(): void {
+    showSuccessToast(t('change.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen title={t('change.title')} background="brand" onBack={navigation.goBack}>
+      {isVerified ? (
+        <NewPinEntry hasHeader title={t('change.newTitle')} onSaved={handleSaved} />
+      ) : (
+        <CurrentPinEntry hasHeader title={t('change.currentTitle')} onVerified={() => setIsVerified(true)} />
+      )}
+    </Screen>
+  );
+}

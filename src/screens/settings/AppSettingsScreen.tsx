@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MenuGroup, MenuRow, ScrollScreen} from '../../components';
+import {useAccount} from '../../hooks/useAccount';
+import type {ScreenProps} from '../../types/routes';
+import {AccountCard} from './AccountCard';
+import {DisplayGroup} from './DisplayGroup';
+import {NotificationGroup} from './NotificationGroup';
+import {SecurityGroup} from './SecurityGroup';
+import {SignOutGroup} from './SignOutGroup';
+
+/** A tab for patients. Staff open it from More, which already shows the account and the practice. */
+export function AppSettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElement {
+  const {t} = useTranslation('settings');
+  const {isStaff, practice} = useAccount();
+  return (
+    <ScrollScreen title={t('tabs.Settings')} onBack={isStaff ? navigation.goBack : undefined}>
+      {!isStaff && <AccountCard />}
+      <NotificationGroup />
+      <DisplayGroup />
+      <SecurityGroup />
+      {!isStaff && (
+        <MenuGroup title={t('groups.yourPractice')}>
+          <MenuRow
+            icon="hospital-building"
+            label={t('practice.title')}
+            description={practice.name}
+            onPress={() => navigation.navigate('PracticeInfo')}
+          />
+        </MenuGroup>
+      )}
+      <SignOutGroup />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export type AccessLogRouteParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AdminRouteParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export type AttachmentsRouteParams = {
+  AttachmentViewer: {attachmentId: string; fileName: string; mimeType: string};
+};

@@ -1,0 +1,1 @@
+export type FamilyRouteParams = Record<never, never>;

@@ -1,0 +1,5 @@
+export type InboxRouteParams = {
+  Inbox: undefined;
+  StaffThread: {threadId: string};
+  StaffNewThread: {patientId: string; triageSessionId?: string};
+};

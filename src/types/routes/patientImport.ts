@@ -1,0 +1,1 @@
+export type PatientImportRouteParams = Record<never, never>;

@@ -1,0 +1,4 @@
+export type PatientsRouteParams = {
+  Patients: undefined;
+  PatientDetail: {patientId: string};
+};

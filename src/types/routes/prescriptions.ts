@@ -1,0 +1,5 @@
+export type PrescriptionsRouteParams = {
+  Prescriptions: undefined;
+  Repeats: undefined;
+  RepeatReview: {requestId: string};
+};

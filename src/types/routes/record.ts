@@ -1,0 +1,4 @@
+export type RecordRouteParams = {
+  Record: undefined;
+  StaffRecord: {patientId: string};
+};

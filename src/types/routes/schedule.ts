@@ -1,0 +1,5 @@
+export type ScheduleRouteParams = {
+  Schedule: undefined;
+  StaffBooking: {patientId?: string} | undefined;
+  StaffAppointment: {appointmentId: string};
+};

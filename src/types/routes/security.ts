@@ -1,0 +1,1 @@
+export type SecurityRouteParams = Record<never, never>;

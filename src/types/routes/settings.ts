@@ -1,0 +1,6 @@
+export type SettingsRouteParams = {
+  Settings: undefined;
+  More: undefined;
+  ChangePin: undefined;
+  PracticeInfo: undefined;
+};

@@ -1,0 +1,4 @@
+export type TriageRouteParams = {
+  Triage: undefined;
+  TriageReview: undefined;
+};

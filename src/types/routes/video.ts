@@ -1,0 +1,3 @@
+export type VideoRouteParams = {
+  VideoCall: {appointmentId: string};
+};
