@@ -2,22 +2,24 @@ import type {Schemas} from './schemaTypes';
 
 type ServerError = Schemas['Error'];
 
-/** `network` and `timeout` mean that no response arrived; `unknown` that it had no error code. */
-export type ApiErrorCode =
-  | ServerError['code']
-  | 'network'
-  | 'timeout'
-  | 'unknown';
+/** `network` means that no response arrived; `unknown` that it had no error code. */
+export type ApiErrorCode = ServerError['code'] | 'network' | 'unknown';
 
-export type FieldErrors = NonNullable<ServerError['fields']>;
+export type FieldErrors = ServerError['fields'];
 
-const TRANSIENT_CODES: ApiErrorCode[] = ['network', 'timeout', 'rate_limited', 'service_unavailable', 'server_error'];
+const TRANSIENT_CODES: ApiErrorCode[] = [
+  'network',
+  'timeout',
+  'rate_limited',
+  'service_unavailable',
+  'server_error',
+];
 
 interface ApiErrorInit {
   code: ApiErrorCode;
   message: string;
-  status?: number | null;
-  fields?: FieldErrors | null;
+  status?: number;
+  fields?: FieldErrors;
 }
 
 /** The failure of an HTTP request, a file transfer or a socket acknowledgement. */
@@ -58,15 +60,10 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-export function isUnauthorizedError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
-}
-
 /** Whether the same request can succeed later without a change to its input. */
 export function isTransientError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (TRANSIENT_CODES.includes(error.code) ||
-      (error.status ?? 0) >= 500)
+    (TRANSIENT_CODES.includes(error.code) || (error.status ?? 0) >= 500)
   );
 }

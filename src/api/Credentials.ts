@@ -1,4 +1,5 @@
-import {isUnauthorizedError} from './ApiError';
+import {hasErrorCode} from './ApiError';
+import type {Schemas} from './schemaTypes';
 import type {ServerClock} from './ServerClock';
 
 // Hermes provides atob, but React Native's types do not declare it.
@@ -6,10 +7,7 @@ declare function atob(base64: string): string;
 
 const EXPIRY_MARGIN_MS = 30_000;
 
-export interface Tokens {
-  access: string;
-  refresh: string;
-}
+export type Tokens = Schemas['TokenPair'];
 
 interface CredentialsOptions {
   clock: ServerClock;
@@ -41,6 +39,9 @@ export class Credentials {
 
   /** Refreshes first when the access token expires within EXPIRY_MARGIN_MS. */
   async getAccessToken(): Promise<string> {
+    if (this.pendingRefresh) {
+      return this.pendingRefresh;
+    }
     const {access} = this.tokens;
     const remainingMs = getExpiryTime(access) - this.options.clock.getTime();
     return remainingMs > EXPIRY_MARGIN_MS
@@ -63,8 +64,8 @@ export class Credentials {
     try {
       this.tokens = await this.options.requestRefresh(this.tokens.refresh);
     } catch (error) {
-      // Only a 401 ends the session; a network failure, 429 or 5xx leaves it valid.
-      if (isUnauthorizedError(error)) {
+      // Only the server's own refusal ends the session; a network failure, 429 or 5xx leaves it valid.
+      if (hasErrorCode(error, 'not_authenticated')) {
         this.options.onExpired();
       }
       throw error;

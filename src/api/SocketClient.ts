@@ -1,10 +1,20 @@
-import {io, type ManagerOptions, type Socket, type SocketOptions} from 'socket.io-client';
+import {
+  io,
+  type ManagerOptions,
+  type Socket,
+  type SocketOptions,
+} from 'socket.io-client';
 import {Store} from '../utils/Store';
 import {ApiError} from './ApiError';
 import type {Credentials} from './Credentials';
 import {REQUEST_TIMEOUT_MS} from './httpClient';
-import type {Schemas} from './schemaTypes';
-import type {ClientEvents, ServerEvents} from './socketEvents';
+import type {
+  Acknowledgement,
+  ClientEventName,
+  EventRequest,
+  EventResponse,
+  ServerEvents,
+} from './socketEvents';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
@@ -13,10 +23,6 @@ export type CreateSocket = (
   url: string,
   options: Partial<ManagerOptions & SocketOptions>,
 ) => Socket;
-
-type Acknowledgement<Result> =
-  | {ok: true; data: Result}
-  | {ok: false; error: Schemas['Error']};
 
 type Listener = (payload: never) => void;
 
@@ -49,23 +55,29 @@ export class SocketClient {
         sendAuth({token});
       },
     });
-    const handleClose = (): void => {
+    const handleClose = (isTokenRejected: boolean): void => {
       this.isConnected.setState(false);
       // Socket.IO reconnects by itself only while `active`: not after a refusal by the server.
       if (!socket.active) {
-        this.scheduleReconnect(socket, () =>
-          credentials.replaceAccessToken(token),
-        );
+        if (isTokenRejected) {
+          // A revoked session fails this refresh with a 401, which ends the session in the app.
+          credentials.replaceAccessToken(token).catch(() => undefined);
+        }
+        this.scheduleReconnect(socket);
       }
     };
     socket.on('connect', () => {
       this.rejectionCount = 0;
       this.isConnected.setState(true);
     });
-    socket.on('disconnect', handleClose);
-    socket.on('connect_error', handleClose);
+    socket.on('disconnect', () => handleClose(false));
+    socket.on('connect_error', ({message}) =>
+      handleClose(message === 'not_authenticated'),
+    );
     socket.onAny((event: string, payload: unknown) =>
-      this.listeners.get(event)?.forEach(listener => listener(payload as never)),
+      this.listeners
+        .get(event)
+        ?.forEach(listener => listener(payload as never)),
     );
     this.socket = socket;
   }
@@ -90,10 +102,10 @@ export class SocketClient {
   }
 
   /** Resolves with the acknowledgement's data or rejects with an ApiError. Never buffers. */
-  async emit<Event extends keyof ClientEvents>(
+  async emit<Event extends ClientEventName>(
     event: Event,
-    payload: ClientEvents[Event]['payload'],
-  ): Promise<ClientEvents[Event]['result']> {
+    payload: EventRequest<Event>,
+  ): Promise<EventResponse<Event>> {
     const {socket} = this;
     if (!socket?.connected) {
       throw new ApiError({
@@ -101,36 +113,30 @@ export class SocketClient {
         message: `Cannot emit event=${event} while disconnected`,
       });
     }
-    const acknowledgement: Acknowledgement<ClientEvents[Event]['result']> =
-      await socket
-        .timeout(REQUEST_TIMEOUT_MS)
-        .emitWithAck<string>(event, payload)
-        .catch(({message}: Error) => {
-          throw new ApiError({
-            code: socket.connected ? 'timeout' : 'network',
-            message,
-          });
+    const acknowledgement: Acknowledgement<EventResponse<Event>> = await socket
+      .timeout(REQUEST_TIMEOUT_MS)
+      .emitWithAck<string>(event, payload)
+      .catch(({message}: Error) => {
+        throw new ApiError({
+          code: socket.connected ? 'timeout' : 'network',
+          message,
         });
+      });
     if (!acknowledgement.ok) {
       throw new ApiError(acknowledgement.error);
     }
     return acknowledgement.data;
   }
 
-  private scheduleReconnect(
-    socket: Socket,
-    refreshToken: () => Promise<unknown>,
-  ): void {
+  private scheduleReconnect(socket: Socket): void {
     const delayMs = Math.min(
       MIN_RECONNECT_DELAY_MS * 2 ** this.rejectionCount++,
       MAX_RECONNECT_DELAY_MS,
     );
-    this.reconnectTimer = setTimeout(async () => {
-      // A revoked session fails this refresh with a 401, which signs out and disconnects.
-      await refreshToken().catch(() => undefined);
-      if (socket === this.socket) {
-        socket.connect();
-      }
-    }, delayMs);
+    // The jitter spreads the clients that the server has disconnected together.
+    this.reconnectTimer = setTimeout(
+      () => socket.connect(),
+      delayMs * (0.5 + Math.random()),
+    );
   }
 }

@@ -3,7 +3,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import {ApiError, createResponseError, isUnauthorizedError} from './ApiError';
+import {ApiError, createResponseError, hasErrorCode} from './ApiError';
 import type {Credentials} from './Credentials';
 import type {
   HttpMethod,
@@ -117,7 +117,7 @@ export function createHttpClient({
     try {
       return await sendRequest(config, accessToken);
     } catch (error) {
-      if (!isUnauthorizedError(error)) {
+      if (!hasErrorCode(error, 'not_authenticated')) {
         throw error;
       }
       return sendRequest(
@@ -153,7 +153,10 @@ export function createHttpClient({
     async getAuthorizationHeader() {
       const credentials = getCredentials();
       if (!credentials) {
-        throw createResponseError(401, null);
+        throw new ApiError({
+          code: 'not_authenticated',
+          message: 'No user is signed in',
+        });
       }
       return `Bearer ${await credentials.getAccessToken()}`;
     },

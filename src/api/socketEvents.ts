@@ -1,12 +1,14 @@
 import type {Schemas} from './schemaTypes';
 
-/**
- * The payload of each event that the server emits. A feature adds its events in its own API file:
- * `declare module './socketEvents' { interface ServerEvents { … } }`.
- */
-export interface ServerEvents {
-  'resource:update': Schemas['ResourceUpdate'];
-}
+export type ServerEvents = Schemas['ServerEvents'];
 
-/** `{payload, result}` of each event that the app emits. Features extend it like `ServerEvents`. */
-export interface ClientEvents {}
+type ClientEvents = Schemas['ClientEvents'];
+
+export type ClientEventName = keyof ClientEvents & string;
+export type EventRequest<Event extends ClientEventName> =
+  ClientEvents[Event]['request'];
+export type EventResponse<Event extends ClientEventName> =
+  ClientEvents[Event]['response'];
+
+export type Acknowledgement<Data> =
+  {ok: true; data: Data} | {ok: false; error: Schemas['Error']};

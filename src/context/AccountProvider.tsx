@@ -22,7 +22,9 @@ export function AccountProvider({
     <AccountContext value={account}>
       <QueryProvider>
         <ServerSync />
-        <ActivePatientProvider patients={account.patients}>{children}</ActivePatientProvider>
+        <ActivePatientProvider patients={account.patients}>
+          {children}
+        </ActivePatientProvider>
       </QueryProvider>
     </AccountContext>
   );

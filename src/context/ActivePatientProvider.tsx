@@ -28,7 +28,9 @@ function useRemovedPatientCleanup(patients: PatientProfile[]): void {
     previousPatients.current
       .filter(({id}) => !patients.some(patient => patient.id === id))
       .forEach(({id}) =>
-        queryClient.removeQueries({predicate: ({queryKey}) => queryKey.includes(id)}),
+        queryClient.removeQueries({
+          predicate: ({queryKey}) => queryKey.includes(id),
+        }),
       );
     previousPatients.current = patients;
   }, [patients, queryClient]);
@@ -53,7 +55,11 @@ export function ActivePatientProvider({
     [patients, selectedId],
   );
   useRemovedPatientCleanup(patients);
-  return <PatientSelectionContext value={selection}>{children}</PatientSelectionContext>;
+  return (
+    <PatientSelectionContext value={selection}>
+      {children}
+    </PatientSelectionContext>
+  );
 }
 
 export function usePatientSelection(): PatientSelection {

@@ -2,7 +2,10 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {ToastHost} from '../components';
 import type {AppServices} from '../services/appServices';
 import {AppearanceProvider} from './AppearanceProvider';

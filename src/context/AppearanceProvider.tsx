@@ -1,4 +1,8 @@
-import {type PropsWithChildren, type ReactElement, useLayoutEffect} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useLayoutEffect,
+} from 'react';
 import {type Language, LANGUAGES, setLanguage} from '../i18n';
 import {PaletteProvider} from '../theme';
 import {useServices} from './ServicesProvider';
@@ -12,14 +16,18 @@ function findDeviceLanguage(languageTags: string[]): Language {
 }
 
 /** Applies the chosen language and text size. */
-export function AppearanceProvider({children}: PropsWithChildren): ReactElement {
+export function AppearanceProvider({
+  children,
+}: PropsWithChildren): ReactElement {
   const {adapters, preferences, isForeground} = useServices();
   const {language, textSize} = useStore(preferences.values);
 
   useLayoutEffect(() => {
     const applyLanguage = (): void => {
       void setLanguage(
-        language === 'device' ? findDeviceLanguage(adapters.device.getLanguageTags()) : language,
+        language === 'device'
+          ? findDeviceLanguage(adapters.device.getLanguageTags())
+          : language,
       );
     };
     applyLanguage();

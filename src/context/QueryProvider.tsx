@@ -1,5 +1,14 @@
-import {onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {type PropsWithChildren, type ReactElement, useEffect, useState} from 'react';
+import {
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import {hasErrorCode, isTransientError} from '../api/ApiError';
 
 const STALE_TIME_MS = 30_000;

@@ -1,4 +1,9 @@
-import {createContext, type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+} from 'react';
 import type {AppServices} from '../services/appServices';
 import {startAppServices} from '../services/startAppServices';
 import {useRequiredContext} from './useRequiredContext';

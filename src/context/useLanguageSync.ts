@@ -14,7 +14,11 @@ export function useLanguageSync(): void {
 
   useEffect(() => {
     const state = auth.state.getState();
-    if (isConnected && state.status === 'signedIn' && state.account.user.language !== language) {
+    if (
+      isConnected &&
+      state.status === 'signedIn' &&
+      state.account.user.language !== language
+    ) {
       // The next connection repeats a failed update.
       auth.updateAccount({language}).catch(() => undefined);
     }

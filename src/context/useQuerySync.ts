@@ -8,7 +8,10 @@ const RESYNC_INTERVAL_MS = 2 * 60_000;
 /** Queries that combine several resources, and so are refreshed by each of them. */
 const AGGREGATE_RESOURCES = ['home', 'summary'];
 
-function subscribeToTrue(store: ReadonlyStore<boolean>, listener: () => void): () => void {
+function subscribeToTrue(
+  store: ReadonlyStore<boolean>,
+  listener: () => void,
+): () => void {
   return store.subscribe(() => store.getState() && listener());
 }
 
@@ -17,7 +20,11 @@ export function useQuerySync(): void {
   const {auth, socket, pinLock, isOnline, isForeground} = useServices();
   const queryClient = useQueryClient();
 
-  useQuery({queryKey: ['account'], queryFn: auth.refreshAccount, notifyOnChangeProps: []});
+  useQuery({
+    queryKey: ['account'],
+    queryFn: auth.refreshAccount,
+    notifyOnChangeProps: [],
+  });
 
   useEffect(
     () =>
@@ -28,7 +35,8 @@ export function useQuerySync(): void {
           resources.push('account');
         }
         void queryClient.invalidateQueries({
-          predicate: ({queryKey}) => resources.some(name => name === queryKey[0]),
+          predicate: ({queryKey}) =>
+            resources.some(name => name === queryKey[0]),
         });
       }),
     [socket, queryClient],

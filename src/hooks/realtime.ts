@@ -15,7 +15,10 @@ export function useSocketEvent<Event extends keyof ServerEvents>(
 ): void {
   const socket = useSocket();
   const handleEvent = useEffectEvent(listener);
-  useEffect(() => socket.subscribe(event, payload => handleEvent(payload)), [socket, event]);
+  useEffect(
+    () => socket.subscribe(event, payload => handleEvent(payload)),
+    [socket, event],
+  );
 }
 
 export function useIsOnline(): boolean {

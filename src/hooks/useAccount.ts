@@ -15,10 +15,22 @@ export interface AccountDetails extends Account {
 export function useAccount(): AccountDetails {
   const account = useRequiredContext(AccountContext, 'AccountProvider');
   const {role} = account.user;
-  return {...account, role, isStaff: role !== 'patient', timezone: account.practice.timezone};
+  return {
+    ...account,
+    role,
+    isStaff: role !== 'patient',
+    timezone: account.practice.timezone,
+  };
 }
 
-export function useUpdateAccount(): UseMutationResult<Account, Error, AccountChanges> {
+export function useUpdateAccount(): UseMutationResult<
+  Account,
+  Error,
+  AccountChanges
+> {
   // The scope sends quick successive changes in order.
-  return useActionMutation({mutationFn: useServices().auth.updateAccount, scope: {id: 'account'}});
+  return useActionMutation({
+    mutationFn: useServices().auth.updateAccount,
+    scope: {id: 'account'},
+  });
 }

@@ -1,4 +1,8 @@
-import {useMutation, type UseMutationOptions, type UseMutationResult} from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import {isTransientError} from '../api/ApiError';
 import {showFailureToast} from '../components';
 

@@ -2,7 +2,9 @@ import {useServices} from '../context/ServicesProvider';
 import {useStore} from '../context/useStore';
 import type {AuthSession, AuthState} from '../services/AuthSession';
 
-type Auth = Pick<AuthSession, 'signIn' | 'signOut' | 'restore'> & {state: AuthState};
+type Auth = Pick<AuthSession, 'signIn' | 'signOut' | 'restore'> & {
+  state: AuthState;
+};
 
 export function useAuth(): Auth {
   const {auth} = useServices();

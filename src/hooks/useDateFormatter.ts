@@ -7,5 +7,8 @@ import {useAccount} from './useAccount';
 export function useDateFormatter(): DateFormatter {
   const {timezone} = useAccount();
   const language = useLanguage();
-  return useMemo(() => createDateFormatter(timezone, language), [timezone, language]);
+  return useMemo(
+    () => createDateFormatter(timezone, language),
+    [timezone, language],
+  );
 }

@@ -1,6 +1,10 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {getOpeningState, type OpeningState, type PracticeContact} from '../utils/openingHours';
+import {
+  getOpeningState,
+  type OpeningState,
+  type PracticeContact,
+} from '../utils/openingHours';
 import {useNow} from './useNow';
 
 export interface PracticeStatus {
@@ -13,7 +17,10 @@ export interface PracticeStatus {
   isOutOfHours: boolean;
 }
 
-function formatOpeningState(state: OpeningState, t: TFunction<'settings'>): string | null {
+function formatOpeningState(
+  state: OpeningState,
+  t: TFunction<'settings'>,
+): string | null {
   if (state.status === 'unknown') {
     return null;
   }
@@ -26,13 +33,17 @@ function formatOpeningState(state: OpeningState, t: TFunction<'settings'>): stri
   }
   return state.dayOffset === 1
     ? t('opening.opensTomorrow', {time})
-    : t('opening.opensOnWeekday', {time, weekday: t(`weekdays.${state.weekday}`)});
+    : t('opening.opensOnWeekday', {
+        time,
+        weekday: t(`weekdays.${state.weekday}`),
+      });
 }
 
 export function usePracticeStatus(practice: PracticeContact): PracticeStatus {
   const {t} = useTranslation('settings');
   const state = getOpeningState(practice, useNow());
-  const isOutOfHours = state.status === 'closed' && Boolean(practice.outOfHoursPhone);
+  const isOutOfHours =
+    state.status === 'closed' && Boolean(practice.outOfHoursPhone);
   return {
     isOpen: state.status === 'open',
     label: formatOpeningState(state, t),

@@ -1,4 +1,8 @@
-import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../components';
@@ -11,10 +15,14 @@ interface UnsavedChangesGuard {
 }
 
 /** Asks before the screen is left by the back button, hardware back or a swipe. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+): UnsavedChangesGuard {
   const {t} = useTranslation('common');
   const navigation = useNavigation();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({data: {action}}) => {

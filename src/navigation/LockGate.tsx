@@ -1,4 +1,9 @@
-import {type PropsWithChildren, type ReactElement, useEffect, useState} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import Toast from 'react-native-toast-message';
 import {OverlayHost} from '../components';
@@ -15,10 +20,13 @@ function LockOverlay({children}: PropsWithChildren): ReactElement {
       return undefined;
     }
     // Without this handler, hardware back would navigate the screens behind the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        BackHandler.exitApp();
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, []);
 
@@ -48,7 +56,9 @@ export function LockGate({children}: PropsWithChildren): ReactElement {
         {wasUnlocked && children}
       </View>
       {!isUnlocked && (
-        <LockOverlay>{status === 'locked' ? <PinLockScreen /> : <PinSetupScreen />}</LockOverlay>
+        <LockOverlay>
+          {status === 'locked' ? <PinLockScreen /> : <PinSetupScreen />}
+        </LockOverlay>
       )}
     </View>
   );

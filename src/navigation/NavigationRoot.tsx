@@ -1,5 +1,14 @@
-import {DefaultTheme, NavigationContainer, type NavigationContainerRef} from '@react-navigation/native';
-import {type PropsWithChildren, type ReactElement, type Ref, useMemo} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type Ref,
+  useMemo,
+} from 'react';
 import {HeaderBannerContext, OverlayHost} from '../components';
 import {usePalette} from '../theme';
 import type {RouteParams} from '../types/routes';
@@ -12,9 +21,17 @@ const DOCUMENT_TITLE = {enabled: false};
 export function NavigationRoot({
   ref,
   children,
-}: PropsWithChildren<{ref?: Ref<NavigationContainerRef<RouteParams>>}>): ReactElement {
+}: PropsWithChildren<{
+  ref?: Ref<NavigationContainerRef<RouteParams>>;
+}>): ReactElement {
   const {page} = usePalette();
-  const theme = useMemo(() => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: page}}), [page]);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: page},
+    }),
+    [page],
+  );
   return (
     <NavigationContainer ref={ref} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <HeaderBannerContext value={HEADER_BANNERS}>

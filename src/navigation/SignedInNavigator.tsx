@@ -19,9 +19,16 @@ export function SignedInNavigator(): ReactElement {
     <NavigationRoot key={`${role}/${activePatient?.id}`} ref={navigationRef}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {STACK_ROUTES.filter(({roles}) => roles.includes(role)).map(({name, getComponent, options}) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent as () => never} options={options} />
-        ))}
+        {STACK_ROUTES.filter(({roles}) => roles.includes(role)).map(
+          ({name, getComponent, options}) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={getComponent as () => never}
+              options={options}
+            />
+          ),
+        )}
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -11,7 +11,11 @@ export function SignedOutNavigator(): ReactElement {
     <NavigationRoot>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {authRoutes.map(({name, getComponent}) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent as () => never} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent as () => never}
+          />
         ))}
       </Stack.Navigator>
     </NavigationRoot>

@@ -20,7 +20,10 @@ export type LazyRoute<Names extends RouteName = RouteName> = {
 export type StackRoute = LazyRoute & {
   roles: Role[];
   /** No `presentation`: a native modal would cover the PIN lock. */
-  options?: Pick<NativeStackNavigationOptions, 'animation' | 'gestureEnabled' | 'orientation'>;
+  options?: Pick<
+    NativeStackNavigationOptions,
+    'animation' | 'gestureEnabled' | 'orientation'
+  >;
 };
 
 export type TabRoute = LazyRoute<TabName> & {

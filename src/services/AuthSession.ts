@@ -178,7 +178,10 @@ export class AuthSession {
 
   private async wipeDevice(): Promise<void> {
     const {sessionStorage, teardown} = this.dependencies;
-    await Promise.all([teardown.run('signOut'), sessionStorage.removeSession()]);
+    await Promise.all([
+      teardown.run('signOut'),
+      sessionStorage.removeSession(),
+    ]);
   }
 
   // If the request fails, the device holds no tokens and the server's session expires by itself.

@@ -10,7 +10,10 @@ export interface Preferences {
   textSize: TextSize;
 }
 
-const DEFAULT_PREFERENCES: Preferences = {language: 'device', textSize: 'standard'};
+const DEFAULT_PREFERENCES: Preferences = {
+  language: 'device',
+  textSize: 'standard',
+};
 
 /** Display choices. They outlive a sign-out, so that the sign-in screen stays readable. */
 export class DevicePreferences {

@@ -17,8 +17,7 @@ const PBKDF2_ITERATION_COUNT = 5_000;
 export type LockStatus = 'setupRequired' | 'locked' | 'unlocked';
 
 export type PinVerification =
-  | {isCorrect: true}
-  | {isCorrect: false; remainingAttemptCount: number};
+  {isCorrect: true} | {isCorrect: false; remainingAttemptCount: number};
 
 interface PinRecord {
   pinHash: string;
@@ -65,7 +64,12 @@ export class PinLock {
       const salt = bytesToHex(randomBytes(SALT_LENGTH_BYTES));
       const iterationCount = PBKDF2_ITERATION_COUNT;
       const pinHash = bytesToHex(await hashPin(pin, salt, iterationCount));
-      await this.writeRecord({pinHash, salt, iterationCount, failedAttempts: 0});
+      await this.writeRecord({
+        pinHash,
+        salt,
+        iterationCount,
+        failedAttempts: 0,
+      });
       this.status.setState('unlocked');
     });
   }

@@ -16,7 +16,10 @@ export interface StoredSession {
 /** Keeps the tokens in the keychain and a copy of the account, so that the app opens offline. */
 export class SessionStorage {
   constructor(
-    private readonly adapters: Pick<Adapters, 'secureStorage' | 'keyValueStorage'>,
+    private readonly adapters: Pick<
+      Adapters,
+      'secureStorage' | 'keyValueStorage'
+    >,
     private readonly encryptedStorage: EncryptedStorage,
   ) {}
 

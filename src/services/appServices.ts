@@ -55,15 +55,26 @@ export function createAppServices(
     adapter: httpAdapter,
     getCredentials: () => auth.getCredentials(),
   });
-  const auth: AuthSession = new AuthSession({api, sessionStorage, pinLock, teardown});
+  const auth: AuthSession = new AuthSession({
+    api,
+    sessionStorage,
+    pinLock,
+    teardown,
+  });
 
   teardown.register(() => unsentMessageCount.setState(0));
   teardown.register(() => notifications.clear());
-  teardown.register(cause => (cause === 'signOut' ? pinLock.clear() : undefined));
   teardown.register(cause =>
-    cause === 'signOut' ? encryptedStorage.clearAll() : encryptedStorage.clearCaches(),
+    cause === 'signOut' ? pinLock.clear() : undefined,
   );
-  teardown.register(cause => (cause === 'signOut' ? files.clear() : files.clearTemporary()));
+  teardown.register(cause =>
+    cause === 'signOut'
+      ? encryptedStorage.clearAll()
+      : encryptedStorage.clearCaches(),
+  );
+  teardown.register(cause =>
+    cause === 'signOut' ? files.clear() : files.clearTemporary(),
+  );
 
   return {
     adapters,

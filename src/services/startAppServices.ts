@@ -5,7 +5,8 @@ import type {AppServices} from './appServices';
 
 /** Restores the session and follows the app's state and the network. Returns the stop function. */
 export function startAppServices(services: AppServices): () => void {
-  const {adapters, auth, pinLock, preferences, socket, isOnline, isForeground} = services;
+  const {adapters, auth, pinLock, preferences, socket, isOnline, isForeground} =
+    services;
   let socketCredentials: Credentials | null = null;
 
   function updateSocket(): void {
@@ -37,7 +38,10 @@ export function startAppServices(services: AppServices): () => void {
     focusManager.setFocused(isForeground.getState());
   }
 
-  const appStateSubscription = AppState.addEventListener('change', handleAppState);
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    handleAppState,
+  );
   const unsubscribeFunctions = [
     auth.state.subscribe(updateSocket),
     isOnline.subscribe(updateSocket),

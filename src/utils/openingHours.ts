@@ -24,7 +24,10 @@ export function getWeekday(now: Date, timezone: string): Weekday {
   return Number(formatInTimeZone(now, timezone, 'i')) as Weekday;
 }
 
-export function getPeriodsOnWeekday(periods: OpeningPeriod[], weekday: Weekday): OpeningPeriod[] {
+export function getPeriodsOnWeekday(
+  periods: OpeningPeriod[],
+  weekday: Weekday,
+): OpeningPeriod[] {
   return periods
     .filter(period => period.weekday === weekday)
     .sort((first, second) => first.opens.localeCompare(second.opens));

@@ -17,4 +17,22 @@ import {settingsRoutes} from './settings';
 import {triageRoutes} from './triage';
 import {videoRoutes} from './video';
 
-export const SIGNED_IN_FEATURES: FeatureRoutes[] = [accessLogRoutes, adminRoutes, appointmentsRoutes, attachmentsRoutes, chatRoutes, familyRoutes, homeRoutes, inboxRoutes, patientImportRoutes, patientsRoutes, prescriptionsRoutes, recordRoutes, scheduleRoutes, securityRoutes, settingsRoutes, triageRoutes, videoRoutes];
+export const SIGNED_IN_FEATURES: FeatureRoutes[] = [
+  accessLogRoutes,
+  adminRoutes,
+  appointmentsRoutes,
+  attachmentsRoutes,
+  chatRoutes,
+  familyRoutes,
+  homeRoutes,
+  inboxRoutes,
+  patientImportRoutes,
+  patientsRoutes,
+  prescriptionsRoutes,
+  recordRoutes,
+  scheduleRoutes,
+  securityRoutes,
+  settingsRoutes,
+  triageRoutes,
+  videoRoutes,
+];

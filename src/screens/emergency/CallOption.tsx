@@ -11,12 +11,23 @@ interface CallOptionProps {
   variant: ButtonVariant;
 }
 
-export function CallOption({title, message, phoneNumber, variant}: CallOptionProps): ReactElement {
+export function CallOption({
+  title,
+  message,
+  phoneNumber,
+  variant,
+}: CallOptionProps): ReactElement {
   return (
     <View style={styles.option}>
-      <AppText role="heading" variant="bodyStrong">{title}</AppText>
+      <AppText role="heading" variant="bodyStrong">
+        {title}
+      </AppText>
       <AppText color="secondaryText">{message}</AppText>
-      <CallButton phoneNumber={phoneNumber} variant={variant} style={styles.button} />
+      <CallButton
+        phoneNumber={phoneNumber}
+        variant={variant}
+        style={styles.button}
+      />
     </View>
   );
 }

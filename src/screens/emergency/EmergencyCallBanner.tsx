@@ -8,15 +8,24 @@ import {usePracticeStatus} from '../../hooks/usePracticeStatus';
 import type {PracticeContact} from '../../utils/openingHours';
 import {CallOption} from './CallOption';
 
-function PracticeCallOption({practice}: {practice: PracticeContact}): ReactElement {
+function PracticeCallOption({
+  practice,
+}: {
+  practice: PracticeContact;
+}): ReactElement {
   const {t} = useTranslation('settings');
   const {phoneNumber, isOutOfHours} = usePracticeStatus(practice);
   return (
     <CallOption
       title={t('emergency.urgentTitle')}
-      message={t(isOutOfHours ? 'emergency.outOfHoursMessage' : 'emergency.practiceMessage', {
-        name: practice.name,
-      })}
+      message={t(
+        isOutOfHours
+          ? 'emergency.outOfHoursMessage'
+          : 'emergency.practiceMessage',
+        {
+          name: practice.name,
+        },
+      )}
       phoneNumber={phoneNumber}
       variant="primary"
     />
@@ -24,7 +33,11 @@ function PracticeCallOption({practice}: {practice: PracticeContact}): ReactEleme
 }
 
 /** The emergency banner with its sheet: 112 and, once signed in, the number that answers now. */
-export function EmergencyCallBanner({isAtBottom}: {isAtBottom?: boolean}): ReactElement {
+export function EmergencyCallBanner({
+  isAtBottom,
+}: {
+  isAtBottom?: boolean;
+}): ReactElement {
   const {t} = useTranslation('settings');
   const {state} = useAuth();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -11,8 +11,16 @@ export function MoreScreen({navigation}: ScreenProps<'More'>): ReactElement {
     <ScrollScreen title={t('tabs.More')}>
       <AccountCard />
       <MenuGroup>
-        <MenuRow icon="hospital-building" label={t('practice.title')} onPress={() => navigation.navigate('PracticeInfo')} />
-        <MenuRow icon="cog-outline" label={t('tabs.Settings')} onPress={() => navigation.navigate('Settings')} />
+        <MenuRow
+          icon="hospital-building"
+          label={t('practice.title')}
+          onPress={() => navigation.navigate('PracticeInfo')}
+        />
+        <MenuRow
+          icon="cog-outline"
+          label={t('tabs.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </MenuGroup>
       <SignOutGroup />
     </ScrollScreen>

@@ -1,11 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, showSuccessToast} from '../../components';
+import {ScreenFrame, showSuccessToast} from '../../components';
 import type {ScreenProps} from '../../types/routes';
 import {CurrentPinEntry} from './CurrentPinEntry';
 import {NewPinEntry} from './NewPinEntry';
 
-export function ChangePinScreen({navigation}: ScreenProps<'ChangePin'>): ReactElement {
+export function ChangePinScreen({
+  navigation,
+}: ScreenProps<'ChangePin'>): ReactElement {
   const {t} = useTranslation('pin');
   const [isVerified, setIsVerified] = useState(false);
 
@@ -15,12 +17,23 @@ export function ChangePinScreen({navigation}: ScreenProps<'ChangePin'>): ReactEl
   }
 
   return (
-    <Screen title={t('change.title')} background="brand" onBack={navigation.goBack}>
+    <ScreenFrame
+      title={t('change.title')}
+      background="brand"
+      onBack={navigation.goBack}>
       {isVerified ? (
-        <NewPinEntry hasHeader title={t('change.newTitle')} onSaved={handleSaved} />
+        <NewPinEntry
+          hasHeader
+          title={t('change.newTitle')}
+          onSaved={handleSaved}
+        />
       ) : (
-        <CurrentPinEntry hasHeader title={t('change.currentTitle')} onVerified={() => setIsVerified(true)} />
+        <CurrentPinEntry
+          hasHeader
+          title={t('change.currentTitle')}
+          onVerified={() => setIsVerified(true)}
+        />
       )}
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -9,7 +9,10 @@ interface CurrentPinEntryProps extends PinEntryFrame {
 }
 
 /** Verifies the stored PIN. A wrong one counts towards the sign-out. */
-export function CurrentPinEntry({onVerified, ...entryProps}: CurrentPinEntryProps): ReactElement {
+export function CurrentPinEntry({
+  onVerified,
+  ...entryProps
+}: CurrentPinEntryProps): ReactElement {
   const {t} = useTranslation('pin');
   const {pinLock} = useServices();
 

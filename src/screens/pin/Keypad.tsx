@@ -9,8 +9,16 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-const REGULAR_METRICS = {key: {width: 72, height: 72}, rowGap: 16, columnGap: 36};
-const COMPACT_METRICS = {key: {width: 80, height: 52}, rowGap: 8, columnGap: 16};
+const REGULAR_METRICS = {
+  key: {width: 72, height: 72},
+  rowGap: 16,
+  columnGap: 36,
+};
+const COMPACT_METRICS = {
+  key: {width: 80, height: 52},
+  rowGap: 8,
+  columnGap: 16,
+};
 
 interface KeypadProps {
   isCompact: boolean;
@@ -18,10 +26,18 @@ interface KeypadProps {
   onDelete: () => void;
 }
 
-export function Keypad({isCompact, onDigit, onDelete}: KeypadProps): ReactElement {
+export function Keypad({
+  isCompact,
+  onDigit,
+  onDelete,
+}: KeypadProps): ReactElement {
   const {t} = useTranslation('pin');
   const styles = useThemedStyles(buildStyles);
-  const {key: keySize, rowGap, columnGap} = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
+  const {
+    key: keySize,
+    rowGap,
+    columnGap,
+  } = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const rowStyle = [styles.row, {columnGap}];
 
   const renderDigit = (digit: string): ReactElement => (
@@ -44,7 +60,10 @@ export function Keypad({isCompact, onDigit, onDelete}: KeypadProps): ReactElemen
       <View style={rowStyle}>
         <View style={keySize} />
         {renderDigit('0')}
-        <Touchable label={t('deleteDigit')} onPress={onDelete} style={[styles.key, keySize]}>
+        <Touchable
+          label={t('deleteDigit')}
+          onPress={onDelete}
+          style={[styles.key, keySize]}>
           <Icon name="backspace-outline" size={28} color="text" />
         </Touchable>
       </View>
@@ -55,6 +74,10 @@ export function Keypad({isCompact, onDigit, onDelete}: KeypadProps): ReactElemen
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     row: {flexDirection: 'row', justifyContent: 'center'},
-    key: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill},
+    key: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+    },
     digitKey: {backgroundColor: palette.tint},
   });

@@ -10,7 +10,11 @@ interface NewPinEntryProps extends PinEntryFrame {
 }
 
 /** Asks for a new PIN twice and stores it. */
-export function NewPinEntry({title, onSaved, ...frame}: NewPinEntryProps): ReactElement {
+export function NewPinEntry({
+  title,
+  onSaved,
+  ...frame
+}: NewPinEntryProps): ReactElement {
   const {t} = useTranslation('pin');
   const {pinLock} = useServices();
   const [chosenPin, setChosenPin] = useState<string | null>(null);
@@ -36,6 +40,10 @@ export function NewPinEntry({title, onSaved, ...frame}: NewPinEntryProps): React
   const step =
     chosenPin === null
       ? {title, hint: t('setup.chooseHint'), onComplete: choosePin}
-      : {title: t('setup.repeatTitle'), hint: t('setup.repeatHint'), onComplete: confirmPin};
+      : {
+          title: t('setup.repeatTitle'),
+          hint: t('setup.repeatHint'),
+          onComplete: confirmPin,
+        };
   return <PinEntry {...step} {...frame} />;
 }

@@ -20,11 +20,16 @@ interface PinDotsProps {
   rejectionCount: number;
 }
 
-export function PinDots({digitCount, rejectionCount}: PinDotsProps): ReactElement {
+export function PinDots({
+  digitCount,
+  rejectionCount,
+}: PinDotsProps): ReactElement {
   const {t} = useTranslation('pin');
   const styles = useThemedStyles(buildStyles);
   const offset = useSharedValue(0);
-  const shakeStyle = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
+  const shakeStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: offset.get()}],
+  }));
 
   useEffect(() => {
     if (rejectionCount > 0) {
@@ -46,7 +51,10 @@ export function PinDots({digitCount, rejectionCount}: PinDotsProps): ReactElemen
       aria-live="polite"
       style={[styles.dots, shakeStyle]}>
       {Array.from({length: PIN_LENGTH}, (_, index) => (
-        <View key={index} style={[styles.dot, index < digitCount && styles.filledDot]} />
+        <View
+          key={index}
+          style={[styles.dot, index < digitCount && styles.filledDot]}
+        />
       ))}
     </Animated.View>
   );
@@ -55,6 +63,12 @@ export function PinDots({digitCount, rejectionCount}: PinDotsProps): ReactElemen
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     dots: {flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.xs},
-    dot: {width: 18, height: 18, borderRadius: radii.pill, borderWidth: 2, borderColor: palette.onBrand},
+    dot: {
+      width: 18,
+      height: 18,
+      borderRadius: radii.pill,
+      borderWidth: 2,
+      borderColor: palette.onBrand,
+    },
     filledDot: {backgroundColor: palette.onBrand},
   });

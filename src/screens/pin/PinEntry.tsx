@@ -2,8 +2,20 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText, BrandMark, useAnnouncement, useScreenReaderFocus} from '../../components';
-import {type Palette, radii, readableColumn, spacing, useLayout, useThemedStyles} from '../../theme';
+import {
+  AppText,
+  BrandMark,
+  FocusedHeading,
+  useAnnouncement,
+} from '../../components';
+import {
+  type Palette,
+  radii,
+  readableColumn,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../../theme';
 import {PIN_LENGTH} from '../../utils/pin';
 import {Keypad} from './Keypad';
 import {PinDots} from './PinDots';
@@ -27,7 +39,13 @@ interface PinEntryProps extends PinEntryFrame {
 }
 
 /** Collects PIN_LENGTH digits and submits them with the last one. */
-export function PinEntry({title, hint, hasHeader, footer, onComplete}: PinEntryProps): ReactElement {
+export function PinEntry({
+  title,
+  hint,
+  hasHeader,
+  footer,
+  onComplete,
+}: PinEntryProps): ReactElement {
   const {t} = useTranslation('pin');
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
@@ -36,7 +54,6 @@ export function PinEntry({title, hint, hasHeader, footer, onComplete}: PinEntryP
   const [digits, setDigits] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [rejectionCount, setRejectionCount] = useState(0);
-  const titleRef = useScreenReaderFocus(title);
   const isSubmitting = digits.length === PIN_LENGTH;
   useAnnouncement(error ?? undefined);
 
@@ -60,15 +77,22 @@ export function PinEntry({title, hint, hasHeader, footer, onComplete}: PinEntryP
   }
 
   return (
-    <ScrollView style={styles.page} contentContainerStyle={styles.content} bounces={false}>
-      <View style={[styles.prompt, !hasHeader && {marginTop: insets.top}]}>
-        {!hasHeader && !(isCompact && isLargeText) && <BrandMark size={isCompact ? 40 : 56} />}
-        <AppText ref={titleRef} role="heading" variant="title" color="onBrand" align="center">
-          {title}
-        </AppText>
+    <ScrollView
+      style={styles.page}
+      contentContainerStyle={styles.content}
+      bounces={false}>
+      <View style={[styles.prompt, {marginTop: hasHeader ? 0 : insets.top}]}>
+        {!hasHeader && !(isCompact && isLargeText) && (
+          <BrandMark size={isCompact ? 40 : 56} />
+        )}
+        <FocusedHeading title={title} color="onBrand" align="center" />
         <PinDots digitCount={digits.length} rejectionCount={rejectionCount} />
         {/* The space reserves a line, so that the keys do not move when an error appears. */}
-        <AppText role={error ? 'alert' : undefined} color="onBrand" align="center" maxScale={1.5}>
+        <AppText
+          role={error ? 'alert' : undefined}
+          color="onBrand"
+          align="center"
+          maxScale={1.5}>
           {error ?? hint ?? ' '}
         </AppText>
       </View>
@@ -93,7 +117,13 @@ const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     page: {flex: 1, backgroundColor: palette.brandPage},
     content: {flexGrow: 1, ...readableColumn},
-    prompt: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg},
+    prompt: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.md,
+      padding: spacing.lg,
+    },
     panel: {
       gap: spacing.xs,
       paddingTop: spacing.xl,

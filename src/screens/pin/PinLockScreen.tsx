@@ -12,7 +12,11 @@ export function PinLockScreen(): ReactElement {
       <CurrentPinEntry
         title={t('lock.title')}
         footer={
-          <Button variant="text" label={t('forgot.label')} onPress={() => setIsDialogVisible(true)} />
+          <Button
+            variant="text"
+            label={t('forgot.label')}
+            onPress={() => setIsDialogVisible(true)}
+          />
         }
       />
       <SignOutDialog

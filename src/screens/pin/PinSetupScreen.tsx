@@ -10,7 +10,13 @@ export function PinSetupScreen(): ReactElement {
   return (
     <NewPinEntry
       title={t('setup.chooseTitle')}
-      footer={<Button variant="text" label={t('settings:signOut.label')} onPress={() => signOut()} />}
+      footer={
+        <Button
+          variant="text"
+          label={t('settings:signOut.label')}
+          onPress={() => signOut()}
+        />
+      }
     />
   );
 }

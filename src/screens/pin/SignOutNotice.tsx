@@ -7,7 +7,11 @@ import {useAuth} from '../../hooks/useAuth';
 export function SignOutNotice(): ReactElement | null {
   const {t} = useTranslation('pin');
   const {state} = useAuth();
-  if (state.status !== 'signedOut' || state.reason === null || state.reason === 'user') {
+  if (
+    state.status !== 'signedOut' ||
+    state.reason === null ||
+    state.reason === 'user'
+  ) {
     return null;
   }
   return (

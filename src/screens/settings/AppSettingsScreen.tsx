@@ -10,11 +10,15 @@ import {SecurityGroup} from './SecurityGroup';
 import {SignOutGroup} from './SignOutGroup';
 
 /** A tab for patients. Staff open it from More, which already shows the account and the practice. */
-export function AppSettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElement {
+export function AppSettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation('settings');
   const {isStaff, practice} = useAccount();
   return (
-    <ScrollScreen title={t('tabs.Settings')} onBack={isStaff ? navigation.goBack : undefined}>
+    <ScrollScreen
+      title={t('tabs.Settings')}
+      onBack={isStaff ? navigation.goBack : undefined}>
       {!isStaff && <AccountCard />}
       <NotificationGroup />
       <DisplayGroup />

@@ -1,6 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button, MenuGroup, MenuRow, RadioGroup, showFailureToast} from '../../components';
+import {
+  BottomSheet,
+  Button,
+  MenuGroup,
+  MenuRow,
+  RadioGroup,
+  showFailureToast,
+} from '../../components';
 import {useServices} from '../../context/ServicesProvider';
 import {useStore} from '../../context/useStore';
 import {LANGUAGES} from '../../i18n';
@@ -40,20 +47,32 @@ export function DisplayGroup(): ReactElement {
           onPress={() => setOpenSheet('textSize')}
         />
       </MenuGroup>
-      <BottomSheet isVisible={openSheet === 'language'} title={t('language.label')} {...sheetProps}>
+      <BottomSheet
+        isVisible={openSheet === 'language'}
+        title={t('language.label')}
+        {...sheetProps}>
         <RadioGroup
           isLabelHidden
           label={t('language.label')}
-          options={LANGUAGE_CHOICES.map(value => ({value, label: t(`language.${value}`)}))}
+          options={LANGUAGE_CHOICES.map(value => ({
+            value,
+            label: t(`language.${value}`),
+          }))}
           value={language}
           onChange={value => savePreferences({language: value})}
         />
       </BottomSheet>
-      <BottomSheet isVisible={openSheet === 'textSize'} title={t('textSize.label')} {...sheetProps}>
+      <BottomSheet
+        isVisible={openSheet === 'textSize'}
+        title={t('textSize.label')}
+        {...sheetProps}>
         <RadioGroup
           isLabelHidden
           label={t('textSize.label')}
-          options={TEXT_SIZES.map(value => ({value, label: t(`textSize.${value}`)}))}
+          options={TEXT_SIZES.map(value => ({
+            value,
+            label: t(`textSize.${value}`),
+          }))}
           value={textSize}
           onChange={value => savePreferences({textSize: value})}
         />

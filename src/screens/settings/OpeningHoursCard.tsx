@@ -4,8 +4,18 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, SectionCard} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {useNow} from '../../hooks/useNow';
-import {type Palette, radii, spacing, useLayout, useThemedStyles} from '../../theme';
-import {getPeriodsOnWeekday, getWeekday, WEEKDAYS} from '../../utils/openingHours';
+import {
+  type Palette,
+  radii,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../../theme';
+import {
+  getPeriodsOnWeekday,
+  getWeekday,
+  WEEKDAYS,
+} from '../../utils/openingHours';
 
 export function OpeningHoursCard(): ReactElement {
   const {t} = useTranslation('settings');
@@ -24,11 +34,20 @@ export function OpeningHoursCard(): ReactElement {
             .join('\n');
           const variant = isToday ? 'bodyStrong' : 'body';
           return (
-            <View key={weekday} accessible style={[styles.day, !isLargeText && styles.dayRow, isToday && styles.today]}>
+            <View
+              key={weekday}
+              accessible
+              style={[
+                styles.day,
+                !isLargeText && styles.dayRow,
+                isToday && styles.today,
+              ]}>
               <AppText variant={variant} style={styles.dayName}>
                 {isToday ? t('practice.today', {weekday: name}) : name}
               </AppText>
-              <AppText variant={variant} color={hours ? 'text' : 'secondaryText'}>
+              <AppText
+                variant={variant}
+                color={hours ? 'text' : 'secondaryText'}>
                 {hours || t('practice.closed')}
               </AppText>
             </View>
@@ -42,7 +61,11 @@ export function OpeningHoursCard(): ReactElement {
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     day: {padding: spacing.sm, borderRadius: radii.sm},
-    dayRow: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm},
+    dayRow: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+    },
     dayName: {flexShrink: 1},
     today: {backgroundColor: palette.tint},
   });

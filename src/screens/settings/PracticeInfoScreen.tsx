@@ -1,6 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, FactRow, Pill, ScrollScreen, SectionCard} from '../../components';
+import {
+  AppText,
+  Card,
+  FactRow,
+  Pill,
+  ScrollScreen,
+  SectionCard,
+} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {usePracticeStatus} from '../../hooks/usePracticeStatus';
 import type {ScreenProps} from '../../types/routes';
@@ -9,7 +16,9 @@ import {CallButton} from '../emergency/CallButton';
 import {EmergencyCallBanner} from '../emergency/EmergencyCallBanner';
 import {OpeningHoursCard} from './OpeningHoursCard';
 
-export function PracticeInfoScreen({navigation}: ScreenProps<'PracticeInfo'>): ReactElement {
+export function PracticeInfoScreen({
+  navigation,
+}: ScreenProps<'PracticeInfo'>): ReactElement {
   const {t} = useTranslation('settings');
   const {practice, isStaff} = useAccount();
   const {isOpen, isOutOfHours, label} = usePracticeStatus(practice);
@@ -19,10 +28,22 @@ export function PracticeInfoScreen({navigation}: ScreenProps<'PracticeInfo'>): R
       onBack={navigation.goBack}
       banner={!isStaff && <EmergencyCallBanner />}>
       <Card>
-        <AppText role="heading" variant="title">{practice.name}</AppText>
-        {label && <Pill label={label} tone={isOpen ? 'success' : 'neutral'} icon="clock-outline" />}
+        <AppText role="heading" variant="title">
+          {practice.name}
+        </AppText>
+        {label && (
+          <Pill
+            label={label}
+            tone={isOpen ? 'success' : 'neutral'}
+            icon="clock-outline"
+          />
+        )}
         {practice.address ? (
-          <FactRow icon="map-marker-outline" label={t('practice.address')} value={practice.address} />
+          <FactRow
+            icon="map-marker-outline"
+            label={t('practice.address')}
+            value={practice.address}
+          />
         ) : null}
         <FactRow
           icon="pound"
@@ -30,12 +51,20 @@ export function PracticeInfoScreen({navigation}: ScreenProps<'PracticeInfo'>): R
           value={practice.agbCode}
           spokenValue={formatDigitsForSpeech(practice.agbCode)}
         />
-        <CallButton phoneNumber={practice.phone} variant={isOutOfHours ? 'outline' : 'primary'} />
+        <CallButton
+          phoneNumber={practice.phone}
+          variant={isOutOfHours ? 'outline' : 'primary'}
+        />
       </Card>
       {practice.outOfHoursPhone ? (
         <SectionCard icon="weather-night" title={t('practice.outOfHours')}>
-          <AppText color="secondaryText">{t('practice.outOfHoursMessage')}</AppText>
-          <CallButton phoneNumber={practice.outOfHoursPhone} variant={isOutOfHours ? 'primary' : 'outline'} />
+          <AppText color="secondaryText">
+            {t('practice.outOfHoursMessage')}
+          </AppText>
+          <CallButton
+            phoneNumber={practice.outOfHoursPhone}
+            variant={isOutOfHours ? 'primary' : 'outline'}
+          />
         </SectionCard>
       ) : null}
       {practice.openingHours.length > 0 && <OpeningHoursCard />}

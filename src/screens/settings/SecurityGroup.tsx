@@ -8,7 +8,11 @@ export function SecurityGroup(): ReactElement {
   const navigation = useNavigation();
   return (
     <MenuGroup title={t('groups.security')}>
-      <MenuRow icon="dialpad" label={t('pin:change.title')} onPress={() => navigation.navigate('ChangePin')} />
+      <MenuRow
+        icon="dialpad"
+        label={t('pin:change.title')}
+        onPress={() => navigation.navigate('ChangePin')}
+      />
     </MenuGroup>
   );
 }

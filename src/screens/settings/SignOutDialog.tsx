@@ -14,7 +14,10 @@ interface SignOutDialogProps {
 }
 
 /** Confirms a sign-out, with a warning when it would discard unsent messages. */
-export function SignOutDialog({reason, ...dialogProps}: SignOutDialogProps): ReactElement {
+export function SignOutDialog({
+  reason,
+  ...dialogProps
+}: SignOutDialogProps): ReactElement {
   const {t} = useTranslation('settings');
   const {auth, unsentMessageCount} = useServices();
   const count = useStore(unsentMessageCount);
@@ -25,7 +28,9 @@ export function SignOutDialog({reason, ...dialogProps}: SignOutDialogProps): Rea
       confirmLabel={t('signOut.label')}
       onConfirm={() => auth.signOut(reason)}
       {...dialogProps}>
-      {count > 0 && <Notice tone="warning" message={t('signOut.unsentWarning', {count})} />}
+      {count > 0 && (
+        <Notice tone="warning" message={t('signOut.unsentWarning', {count})} />
+      )}
     </ConfirmDialog>
   );
 }

@@ -9,7 +9,12 @@ export function SignOutGroup(): ReactElement {
   return (
     <>
       <MenuGroup>
-        <MenuRow icon="logout" isDestructive label={t('signOut.label')} onPress={() => setIsDialogVisible(true)} />
+        <MenuRow
+          icon="logout"
+          isDestructive
+          label={t('signOut.label')}
+          onPress={() => setIsDialogVisible(true)}
+        />
       </MenuGroup>
       <SignOutDialog
         isVisible={isDialogVisible}

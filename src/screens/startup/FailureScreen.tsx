@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, OverlayHost, ScrollScreen} from '../../components';
 import {EmergencyCallLayout} from '../emergency/EmergencyCallLayout';
 
-export function FailureScreen({onRetry}: {onRetry: () => unknown}): ReactElement {
+export function FailureScreen({
+  onRetry,
+}: {
+  onRetry: () => unknown;
+}): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   return (
     <OverlayHost>

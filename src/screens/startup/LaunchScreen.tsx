@@ -15,5 +15,10 @@ export function LaunchScreen(): ReactElement {
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    page: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.brandPage},
+    page: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: palette.brandPage,
+    },
   });

@@ -1,5 +1,12 @@
 export type ChatRouteParams = {
   Chat: undefined;
   Thread: {threadId: string};
-  NewThread: {subject?: string; body?: string; recipientRole?: 'assistant' | 'gp'; triageSessionId?: string} | undefined;
+  NewThread:
+    | {
+        subject?: string;
+        body?: string;
+        recipientRole?: 'assistant' | 'gp';
+        triageSessionId?: string;
+      }
+    | undefined;
 };

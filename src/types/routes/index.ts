@@ -18,14 +18,45 @@ import type {SettingsRouteParams} from './settings';
 import type {TriageRouteParams} from './triage';
 import type {VideoRouteParams} from './video';
 
-export type TabName = 'Home' | 'Chat' | 'Appointments' | 'Settings' | 'Inbox' | 'Schedule' | 'Repeats' | 'Patients' | 'More';
+export type TabName =
+  | 'Home'
+  | 'Chat'
+  | 'Appointments'
+  | 'Settings'
+  | 'Inbox'
+  | 'Schedule'
+  | 'Repeats'
+  | 'Patients'
+  | 'More';
 
 /** `Tabs` is the bottom of the signed-in stack: `popTo('Tabs', {screen: 'Chat'})`. */
-export type RouteParams = {Tabs: {screen: TabName} | undefined} & AccessLogRouteParams & AdminRouteParams & AppointmentsRouteParams & AttachmentsRouteParams & AuthRouteParams & ChatRouteParams & FamilyRouteParams & HomeRouteParams & InboxRouteParams & PatientImportRouteParams & PatientsRouteParams & PrescriptionsRouteParams & RecordRouteParams & ScheduleRouteParams & SecurityRouteParams & SettingsRouteParams & TriageRouteParams & VideoRouteParams;
+export type RouteParams = {
+  Tabs: {screen: TabName} | undefined;
+} & AccessLogRouteParams &
+  AdminRouteParams &
+  AppointmentsRouteParams &
+  AttachmentsRouteParams &
+  AuthRouteParams &
+  ChatRouteParams &
+  FamilyRouteParams &
+  HomeRouteParams &
+  InboxRouteParams &
+  PatientImportRouteParams &
+  PatientsRouteParams &
+  PrescriptionsRouteParams &
+  RecordRouteParams &
+  ScheduleRouteParams &
+  SecurityRouteParams &
+  SettingsRouteParams &
+  TriageRouteParams &
+  VideoRouteParams;
 
 export type RouteName = keyof RouteParams;
 
-export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {
