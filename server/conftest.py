@@ -6,6 +6,7 @@ from hypothesis import settings as hypothesis_settings
 from accounts.models import Role
 from core import events as core_events
 from core.redis import build_redis_key, get_redis
+from notifications.push.interface import get_push_sender, load_sender
 from test.client import ApiClient
 from test.events import EventRecorder
 from test.factories import PatientFactory, PracticeFactory, UserFactory
@@ -96,6 +97,12 @@ def events(monkeypatch):
     recorder = EventRecorder()
     monkeypatch.setattr(core_events, "send_to_workers", recorder.record_message)
     return recorder
+
+
+@pytest.fixture
+def push_sender():
+    load_sender.cache_clear()
+    return get_push_sender("android")
 
 
 @pytest.fixture(scope="module")

@@ -9,7 +9,7 @@ paths:
       tags:
       - health
       responses:
-        '204':
+        '200':
           description: No response body
         default:
           $ref: '#/components/responses/Error'
@@ -19,7 +19,7 @@ paths:
       tags:
       - health
       responses:
-        '204':
+        '200':
           description: No response body
         default:
           $ref: '#/components/responses/Error'
@@ -89,6 +89,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removePushToken
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /refresh:
@@ -211,6 +240,22 @@ components:
       - replyTimeWorkingDays
       - requiresSecondFactor
       - timezone
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9:_-]+$
+        platform:
+          enum:
+          - android
+          - ios
+          type: string
+      required:
+      - platform
+      - token
     RefreshRequest:
       type: object
       properties:

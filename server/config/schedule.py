@@ -2,7 +2,9 @@
 
 from datetime import timedelta
 
-TASK_INTERVALS: dict[str, timedelta] = {}
+TASK_INTERVALS: dict[str, timedelta] = {
+    "notifications.tasks.deliver_due_notifications": timedelta(seconds=2),
+}
 
 BEAT_SCHEDULE = {
     # `expires` discards the runs that accumulate while no worker is running.

@@ -80,6 +80,24 @@ CELERY_BEAT_SCHEDULE = BEAT_SCHEDULE
 MEDIA_ROOT = env.str("MEDIA_ROOT")
 FILE_UPLOAD_PERMISSIONS = 0o600
 
+FCM_URL = env.str("FCM_URL", "https://fcm.googleapis.com")
+FCM_CREDENTIALS_FILE = env.str("FCM_CREDENTIALS_FILE", "")
+APNS_URL = env.str("APNS_URL", "https://api.push.apple.com")
+APNS_KEY_FILE = env.str("APNS_KEY_FILE", "")
+APNS_KEY_ID = env.str("APNS_KEY_ID", "")
+APNS_TEAM_ID = env.str("APNS_TEAM_ID", "")
+APNS_TOPIC = env.str("APNS_TOPIC", "nl.nabij.app")
+# A device on a platform without credentials counts as unregistered.
+PUSH_SENDERS: dict[str, str] = {}
+if FCM_CREDENTIALS_FILE:
+    PUSH_SENDERS["android"] = "notifications.push.fcm.FcmSender"
+if APNS_KEY_FILE:
+    PUSH_SENDERS["ios"] = "notifications.push.apns.ApnsSender"
+
+globals().update(env.email_url("EMAIL_URL", "dummymail://"))
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", "Nabij <no-reply@localhost>")
+EMAIL_TIMEOUT = 10
+
 AUTH_USER_MODEL = "accounts.User"
 PASSWORD_HASHERS = ["accounts.hashers.Argon2idHasher"]
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15)}

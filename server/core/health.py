@@ -12,13 +12,13 @@ from core.views import PublicView
 
 
 class LivenessView(PublicView):
-    @extend_schema(operation_id="checkLiveness", responses={204: None})
+    @extend_schema(operation_id="checkLiveness", responses={200: None})
     def get(self, request: Request) -> Response:
-        return Response(status=204)
+        return Response(status=200)
 
 
 class ReadinessView(PublicView):
-    @extend_schema(operation_id="checkReadiness", responses={204: None})
+    @extend_schema(operation_id="checkReadiness", responses={200: None})
     def get(self, request: Request) -> Response:
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
@@ -26,4 +26,4 @@ class ReadinessView(PublicView):
             get_redis().ping()
         except RedisError as error:
             raise ServiceUnavailableError("Redis is unavailable") from error
-        return Response(status=204)
+        return Response(status=200)

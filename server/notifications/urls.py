@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notifications.views import PushTokenView
+
+urlpatterns = [path("me/push-token", PushTokenView.as_view())]

@@ -9,3 +9,4 @@ DATABASES["default"]["OPTIONS"]["pool"].update(max_size=24, timeout=30)
 REDIS_KEY_PREFIX = f"nabij_test_{os.getpid()}:"
 REDIS_TIMEOUT_SECONDS = 10
 ROOT_URLCONF = "config.urls"
+PUSH_SENDERS = dict.fromkeys(["android", "ios"], "test.push.RecordingPushSender")
