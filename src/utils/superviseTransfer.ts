@@ -17,9 +17,10 @@ export async function superviseTransfer<Result>(
     throw new Error('Transfer aborted before it started');
   }
   return new Promise((resolve, reject) => {
-    const transfer = startTransfer(restartTimer);
-    let timer = setTimeout(handleStall, stallTimeoutMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
     let isSettled = false;
+    const transfer = startTransfer(restartTimer);
+    restartTimer();
     signal?.addEventListener('abort', handleAbort);
     transfer.result.then(resolve, reject).finally(releaseResources);
 

@@ -1,0 +1,26 @@
+import NetInfo from '@react-native-community/netinfo';
+import type {ConnectivityAdapter} from '../types/adapters';
+
+export function createConnectivity(serverUrl: string): ConnectivityAdapter {
+  // The default configuration probes a Google address.
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/health/live`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async response => response.ok,
+    useNativeReachability: false,
+  });
+
+  return {
+    subscribe(listener) {
+      let wasOnline: boolean | undefined;
+      return NetInfo.addEventListener(({isConnected, isInternetReachable}) => {
+        // null means not known yet, which must not block requests.
+        const isOnline = isConnected !== false && isInternetReachable !== false;
+        if (isOnline !== wasOnline) {
+          wasOnline = isOnline;
+          listener(isOnline);
+        }
+      });
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import {Linking} from 'react-native';
+import {device} from './device';
+
+const linking = jest.mocked(Linking);
+
+it.each([
+  ['112', 'tel:112'],
+  ['020 - 123 45 67', 'tel:0201234567'],
+  ['+31 (0)20 123 4567', 'tel:+31201234567'],
+])('dials %s as %s', async (phoneNumber, expectedUrl) => {
+  await expect(device.dialNumber(phoneNumber)).resolves.toBe(true);
+  expect(linking.openURL).toHaveBeenCalledWith(expectedUrl);
+});
+
+it.each([
+  ['the device has no dialler', false],
+  ['the user cancels the call', true],
+])('when %s, resolves to %s', async (_description, hasDialler) => {
+  linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  linking.canOpenURL.mockResolvedValueOnce(hasDialler);
+
+  await expect(device.dialNumber('112')).resolves.toBe(hasDialler);
+});
