@@ -1,0 +1,17 @@
+#!/bin/sh
+# Xcode build phase: a release build may use HTTPS only.
+set -eu
+
+[ "$CONFIGURATION" = Release ] || exit 0
+
+case "${NABIJ_SERVER_URL:-}" in
+  https://*) ;;
+  *)
+    echo "error: NABIJ_SERVER_URL=${NABIJ_SERVER_URL:-} must start with https:// in a release build" >&2
+    exit 1
+    ;;
+esac
+
+# Debug builds need this exception for Metro and the development server.
+/usr/libexec/PlistBuddy -c 'Set :NSAppTransportSecurity:NSAllowsLocalNetworking false' \
+  "$TARGET_BUILD_DIR/$INFOPLIST_PATH"
