@@ -1,0 +1,30 @@
+import pytest
+
+
+def test_responses_are_not_cacheable(patient_api):
+    assert patient_api.get("/me")["Cache-Control"] == "no-store"
+
+
+def test_unknown_path_gives_a_json_error(anonymous_api):
+    assert anonymous_api.get("/missing").json()["code"] == "not_found"
+
+
+def test_unsupported_method_gives_a_json_error(patient_api):
+    assert patient_api.delete("/me").json()["code"] == "method_not_allowed"
+
+
+@pytest.mark.parametrize("body", ["{", "[]", '"text"', '{"language": "\\ud800"}'])
+def test_malformed_body_is_invalid_input(patient_api, body):
+    response = patient_api.patch("/me", body, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid_input")
+
+
+def test_invalid_fields_are_named_in_camel_case(patient_api):
+    response = patient_api.patch("/me", {"notificationsEnabled": "perhaps"})
+
+    assert response.json()["fields"] == {"notificationsEnabled": ["invalid"]}
+
+
+def test_readiness_succeeds_when_postgresql_and_redis_answer(anonymous_api):
+    assert anonymous_api.get("/health/ready").status_code == 200
