@@ -23,7 +23,7 @@ export function useScreenReaderFocus(
   useEffect(() => {
     const timer = setTimeout(() => {
       if (targetRef.current) {
-        AccessibilityInfo.sendAccessibilityEvent?.(targetRef.current, 'focus');
+        AccessibilityInfo.sendAccessibilityEvent(targetRef.current, 'focus');
       }
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
