@@ -48,7 +48,6 @@ export function BottomSheet({
         />
       </View>
       <ScrollView
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {children}

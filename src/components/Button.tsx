@@ -88,6 +88,7 @@ export function Button({
           variant={isCompact ? 'label' : 'bodyStrong'}
           color={colors.text}
           align="center"
+          maxScale={1.7}
           style={styles.label}>
           {label}
         </AppText>
@@ -95,6 +96,7 @@ export function Button({
       {disabledReason ? (
         <AppText
           variant="small"
+          maxScale={1.5}
           color={variant.startsWith('onBrand') ? 'onBrand' : 'secondaryText'}
           align="center">
           {disabledReason}

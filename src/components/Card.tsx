@@ -66,6 +66,8 @@ const buildStyles = (palette: Palette) =>
       paddingLeft: spacing.lg - UNREAD_EDGE_WIDTH,
     },
     selected: {
+      borderLeftWidth: 0,
+      paddingLeft: spacing.lg,
       backgroundColor: palette.tint,
       boxShadow: `inset 0 0 0 2px ${palette.primary}`,
     },

@@ -13,7 +13,7 @@ export function CountBadge({count}: {count: number}): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.badge}>
+    <View aria-hidden style={styles.badge}>
       <AppText variant="captionStrong" color="onBrand" maxScale={1.3}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
@@ -26,6 +26,7 @@ const buildStyles = (palette: Palette) =>
     badge: {
       minWidth: 20,
       minHeight: 20,
+      alignSelf: 'center',
       alignItems: 'center',
       justifyContent: 'center',
       paddingHorizontal: 6,

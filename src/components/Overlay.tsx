@@ -135,5 +135,5 @@ const buildStyles = (palette: Palette) =>
       borderTopLeftRadius: radii.xl,
       borderTopRightRadius: radii.xl,
     },
-    dialog: {maxWidth: 420, borderRadius: radii.xl},
+    dialog: {maxWidth: 480, borderRadius: radii.xl},
   });

@@ -113,7 +113,6 @@ export function PagedList<Item>({
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {hasRows ? (
         <FlashList
-          tabIndex={0}
           data={items}
           renderItem={renderRow}
           keyExtractor={getKey}
@@ -140,7 +139,6 @@ export function PagedList<Item>({
         />
       ) : (
         <ScrollView
-          tabIndex={0}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.stateContent}>

@@ -42,7 +42,6 @@ export function ScrollBody({
   return (
     <>
       <KeyboardAwareScrollView
-        tabIndex={0}
         bottomOffset={FIELD_MESSAGE_HEIGHT + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -87,9 +87,6 @@ function TabBar({
                 color: palette[color],
                 size: ICON_SIZE,
               })}
-              <View style={styles.badge}>
-                <CountBadge count={badge} />
-              </View>
             </View>
             <AppText
               variant={isFocused ? 'captionStrong' : 'caption'}
@@ -98,6 +95,9 @@ function TabBar({
               numberOfLines={1}>
               {label}
             </AppText>
+            <View style={styles.badge}>
+              <CountBadge count={badge} />
+            </View>
           </Touchable>
         );
       })}
@@ -129,6 +129,7 @@ const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: 2,
       borderTopWidth: 1,
       borderTopColor: palette.divider,
       backgroundColor: palette.card,
@@ -149,5 +150,5 @@ const buildStyles = (palette: Palette) =>
       borderRadius: radii.lg,
     },
     focused: {backgroundColor: palette.tint},
-    badge: {position: 'absolute', top: -spacing.xs, right: -2},
+    badge: {position: 'absolute', top: spacing.xs, left: '50%', marginLeft: 5},
   });

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
 import {getFailureMessage} from '../i18n';
-import {buildCardSurface, spacing, useThemedStyles} from '../theme';
+import {buildCardSurface, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -47,18 +47,24 @@ type ToastParams = ToastConfigParams<{onRetry?: () => unknown}>;
 function ToastCard({type, text1, props, hide}: ToastParams): ReactElement {
   const {t} = useTranslation();
   const styles = useThemedStyles(buildStyles);
+  const {isLargeText} = useLayout();
   const isFailure = type === 'failure';
   const {onRetry} = props;
   return (
     <View style={[styles.card, !isFailure && styles.passThrough]}>
-      <IconTile
-        icon={isFailure ? 'alert-circle-outline' : 'check'}
-        tone={isFailure ? 'danger' : 'success'}
-        size={36}
-        isRound
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={isFailure ? 'alert-circle-outline' : 'check'}
+          tone={isFailure ? 'danger' : 'success'}
+          size={36}
+          isRound
+        />
+      )}
       <View style={styles.content}>
-        <AppText role={isFailure ? 'alert' : 'status'} variant="label">
+        <AppText
+          role={isFailure ? 'alert' : 'status'}
+          variant="label"
+          maxScale={1.6}>
           {text1}
         </AppText>
         {onRetry && (

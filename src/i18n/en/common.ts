@@ -50,7 +50,7 @@ export const common = {
     dayPlaceholder: 'DD',
     monthPlaceholder: 'MM',
     yearPlaceholder: 'YYYY',
-    invalidDate: 'Enter a day, month and year, such as 14 3 1968.',
+    invalidDate: 'Check the day, month and year. The year has 4 digits.',
     invalidTime: 'Enter a time, such as 08:30.',
   },
   dates: {

@@ -53,7 +53,8 @@ export const common: Translation<typeof english> = {
     dayPlaceholder: 'DD',
     monthPlaceholder: 'MM',
     yearPlaceholder: 'JJJJ',
-    invalidDate: 'Vul een dag, maand en jaar in, zoals 14 3 1968.',
+    invalidDate:
+      'Controleer de dag, de maand en het jaar. Het jaar heeft 4 cijfers.',
     invalidTime: 'Vul een tijd in, zoals 08:30.',
   },
   dates: {
