@@ -1,0 +1,115 @@
+"""The question set that a practice uses, in the form in which the app reads it."""
+
+from functools import cache
+
+from django.db.models import F
+
+from accounts import permissions
+from accounts.access import require_permission
+from accounts.actors import Actor
+from accounts.models import Practice
+from core.types import Row
+from triage.models import TriagePublication, TriageQuestionSet
+from triage.rules.definition import (
+    START_FLOW_ID,
+    UNPUBLISHED_FLOW_ID,
+    AgeLimitedText,
+    Flow,
+    Option,
+    Question,
+    QuestionSet,
+)
+from triage.rules.files import load_latest_question_set
+
+
+@cache
+def load_stored_question_set(set_id: str) -> QuestionSet:
+    """Stored sets never change, so each process parses one once."""
+    return QuestionSet.model_validate(TriageQuestionSet.objects.get(id=set_id).definition)
+
+
+def get_published_set_id(actor: Actor) -> str:
+    return Practice.objects.values_list("triage_set_id", flat=True).get(id=actor.practice_id)
+
+
+def describe_age_limited_text(item: AgeLimitedText) -> Row:
+    return {
+        "id": item.id,
+        "text": item.get_translations(),
+        "from_months": item.from_months,
+        "under_months": item.under_months,
+    }
+
+
+def describe_option(option: Option) -> Row:
+    return {
+        **describe_age_limited_text(option),
+        "outcome": option.outcome,
+        "go_to": option.go_to,
+        "group_id": option.group,
+        "shows_crisis_line": option.shows_crisis_line,
+        "note": option.note and option.note.get_translations(),
+    }
+
+
+def describe_question(question: Question) -> Row:
+    return {
+        **describe_age_limited_text(question),
+        "help": question.help and question.help.get_translations(),
+        "options": [describe_option(option) for option in question.options],
+    }
+
+
+def describe_flow(flow: Flow) -> Row:
+    return {
+        "id": flow.id,
+        "title": flow.get_translations(),
+        "minimum_outcome": flow.minimum_outcome,
+        "question_ids": flow.questions,
+        "advice": [text.get_translations() for text in flow.advice],
+        "contact_if": [text.get_translations() for text in flow.contact_if],
+    }
+
+
+def describe_question_set(question_set: QuestionSet, start_flow_id: str, flows: list[Flow]) -> Row:
+    question_ids = dict.fromkeys(question_id for flow in flows for question_id in flow.questions)
+    return {
+        "id": question_set.id,
+        "start_flow_id": start_flow_id,
+        "groups": [
+            {"id": group.id, "title": group.get_translations(), "icon": group.icon}
+            for group in question_set.groups
+        ],
+        "flows": [describe_flow(flow) for flow in flows],
+        "questions": [describe_question(question_set.questions_by_id[q]) for q in question_ids],
+    }
+
+
+def get_active_question_set(actor: Actor) -> Row:
+    """Returns the published set, or only the red flags and contact routes if there is none."""
+    require_permission(actor, permissions.READ_TRIAGE)
+    if set_id := get_published_set_id(actor):
+        question_set = load_stored_question_set(set_id)
+        return describe_question_set(question_set, START_FLOW_ID, question_set.flows)
+    question_set = load_latest_question_set()
+    flows = [question_set.flows_by_id[UNPUBLISHED_FLOW_ID]]
+    return describe_question_set(question_set, UNPUBLISHED_FLOW_ID, flows)
+
+
+def get_publication_status(actor: Actor) -> Row:
+    """Returns the latest set for a GP to read, and the publication that is in force."""
+    require_permission(actor, permissions.PUBLISH_TRIAGE_SET)
+    question_set = load_latest_question_set()
+    publication = (
+        TriagePublication.objects.filter(
+            practice_id=actor.practice_id, question_set_id=F("practice__triage_set_id")
+        )
+        .values(
+            "question_set_id", "published_at", published_by_name=F("published_by__display_name")
+        )
+        .first()
+    )
+    return {
+        "latest_set": describe_question_set(question_set, START_FLOW_ID, question_set.flows),
+        "publication": publication,
+    }
