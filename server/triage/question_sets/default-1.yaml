@@ -513,10 +513,22 @@ flows:
   - id: lump
     en: Lump or swelling
     nl: Bult of zwelling
-    minimum_outcome: book
+    minimum_outcome: selfcare
     questions:
       - lump_danger
       - lump_urgent
+      - child_signs
+      - lump_course
+    advice:
+      - en: Glands often swell during a cold or sore throat, and shrink again within 2 to 3 weeks.
+        nl: Klieren zwellen vaak op bij een verkoudheid of keelpijn, en slinken binnen 2 tot 3 weken.
+      - en: Try not to keep pressing on them. Paracetamol eases pain; follow the leaflet.
+        nl: Druk er niet steeds op. Paracetamol helpt tegen pijn; volg de bijsluiter.
+    contact_if:
+      - en: The lump grows, turns red or feels hard.
+        nl: De bult groeit, wordt rood of voelt hard.
+      - en: It is still there after 3 weeks.
+        nl: De bult zit er na 3 weken nog.
 
   - id: wound
     en: Wound or bite
@@ -574,6 +586,25 @@ flows:
         nl: De pijn of zwelling neemt toe, of u kunt het niet gebruiken of erop staan.
       - en: It is no better after 2 weeks.
         nl: Het gaat na 2 weken nog niet beter.
+
+  - id: trunk_injury
+    en: Injured ribs, belly or back
+    nl: Ribben, buik of rug bezeerd
+    minimum_outcome: selfcare
+    questions:
+      - trunk_injury_danger
+      - trunk_injury_urgent
+      - trunk_injury_routine
+    advice:
+      - en: A bruised spot can hurt for a few weeks. Keep moving gently, and take a few deep breaths every hour.
+        nl: Een gekneusde plek kan een paar weken pijn doen. Blijf rustig bewegen en adem elk uur een paar keer diep in.
+      - en: Cooling and paracetamol ease the pain; follow the leaflet.
+        nl: Koelen en paracetamol helpen tegen de pijn; volg de bijsluiter.
+    contact_if:
+      - en: You get short of breath, faint or feverish, or see blood in the pee.
+        nl: U wordt benauwd, duizelig of koortsig, of ziet bloed in de plas.
+      - en: The pain increases, or is no better after 3 weeks.
+        nl: De pijn neemt toe, of is na 3 weken niet minder.
 
   - id: head_injury
     en: Knock to the head
@@ -782,8 +813,8 @@ questions:
           en: Note the time when it started. Do not eat or drink anything.
           nl: Onthoud hoe laat het begon. Eet en drink niets.
       - id: consciousness
-        en: Unconscious, hard to wake, suddenly confused, or having a fit
-        nl: Bewusteloos, moeilijk wakker te krijgen, plotseling verward, of een aanval met schokken
+        en: Unconscious, hard to wake, suddenly confused, having a fit, or a first fit today
+        nl: Bewusteloos, moeilijk te wekken, plotseling verward, nu een aanval met schokken, of vandaag voor het eerst
         note:
           en: Not breathing normally? Say so first. 112 will tell you what to do.
           nl: Geen normale ademhaling? Zeg dat als eerste. 112 vertelt u wat u moet doen.
@@ -806,8 +837,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: very_ill
-        en: Very ill, with cold and clammy, grey or blotchy skin
-        nl: Erg ziek, met een koude en klamme, grauwe of gemarmerde huid
+        en: Very ill, with clammy, grey or blotchy skin, very fast breathing, or collapsing
+        nl: Erg ziek, met een klamme, grauwe of gemarmerde huid, heel snel ademen, of in elkaar zakken
       - id: neck_or_spots
         en: Fever with a neck too stiff to bend, or ill with purple spots that stay when pressed with a glass
         nl: Koorts met een nek die te stijf is om te buigen, of ziek met paarse vlekjes die blijven als u er een glas op drukt
@@ -832,8 +863,8 @@ questions:
         en: A serious accident, such as a crash, a fall from a height or a heavy electric shock
         nl: Een ernstig ongeluk, zoals een botsing, een val van hoogte of een zware stroomstoot
       - id: poisoning
-        en: An overdose, or swallowed or breathed in something dangerous, such as poison, fumes or a battery
-        nl: Een overdosis, of iets gevaarlijks ingeslikt of ingeademd, zoals gif, rook of een batterij
+        en: An overdose, breathed in fumes, or swallowed poison, a battery or magnets
+        nl: Een overdosis, rook of gas ingeademd, of gif, een batterij of magneetjes ingeslikt
         note:
           en: Do not try to cause vomiting. Keep the packaging at hand.
           nl: Wek geen braken op. Houd de verpakking bij de hand.
@@ -995,8 +1026,8 @@ questions:
         group: belly
         go_to: urinary_risk_age
       - id: rash
-        en: Rash, itch, red skin, spot or mole
-        nl: Uitslag, jeuk, rode huid, plekje of moedervlek
+        en: Rash, itch, red skin, mole, hair or nails
+        nl: Uitslag, jeuk, rode huid, moedervlek, haar of nagels
         group: skin
         go_to: rash
       - id: sting
@@ -1029,6 +1060,11 @@ questions:
         nl: Klap of val op het hoofd of gezicht
         group: injury
         go_to: head_injury
+      - id: trunk_injury
+        en: Fall or blow on the ribs, belly or back
+        nl: Val of klap op de ribben, buik of rug
+        group: injury
+        go_to: trunk_injury
       - id: back_pain
         en: Back or neck pain
         nl: Rugpijn of nekpijn
@@ -1140,6 +1176,10 @@ questions:
     checklist_outcome: callPractice
     from_age: 12y
     options:
+      - id: high_risk
+        en: Very ill with fever or shaking chills, during chemotherapy or after a trip to the tropics
+        nl: Erg ziek met koorts of koude rillingen, tijdens chemotherapie of na een reis naar de tropen
+        outcome: emergency
       - id: immunity
         en: Chemotherapy, no spleen, or an illness or medicine that weakens the immune system
         nl: Chemotherapie, geen milt, of een ziekte of medicijn dat de afweer verzwakt
@@ -1383,9 +1423,6 @@ questions:
       - id: belly
         en: Severe, constant belly pain
         nl: Hevige, aanhoudende buikpijn
-      - id: high_risk
-        en: Shaking chills or very ill, during chemotherapy or after a trip to the tropics
-        nl: Koude rillingen of erg ziek, tijdens chemotherapie of na een reis naar de tropen
       - id: heat
         en: Overheated by hot weather, exercise or drugs, and not cooling down
         nl: Oververhit door warm weer, inspanning of drugs, en niet afkoelen
@@ -1399,8 +1436,8 @@ questions:
         en: Fever for more than 3 days, or fever that came back
         nl: Langer dan 3 dagen koorts, of koorts die terugkwam
       - id: very_ill
-        en: Shaking chills, hardly drinking or peeing, or getting worse quickly
-        nl: Koude rillingen, bijna niet drinken of plassen, of snel zieker worden
+        en: Shaking uncontrollably, hardly drinking or peeing, or getting worse quickly
+        nl: Onbedwingbaar rillen, bijna niet drinken of plassen, of snel zieker worden
       - id: chest
         en: Short of breath, or sharp pain when breathing in
         nl: Kortademig, of stekende pijn bij het inademen
@@ -1991,8 +2028,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: persistent
-        en: Pressure, tightness or sudden burning that lasted over 15 minutes today, or comes at rest
-        nl: Druk, beklemming of plotseling branden dat vandaag langer dan 15 minuten duurde, of in rust komt
+        en: Pressure, tightness or a new pain like indigestion that comes at rest or lasted over 15 minutes
+        nl: Druk, beklemming of nieuwe pijn als van de maag, die in rust komt of langer dan 15 minuten duurde
       - id: spreading
         en: It spreads to an arm, the jaw, the neck or the back
         nl: Het trekt naar een arm, de kaak, de hals of de rug
@@ -2110,8 +2147,8 @@ questions:
         en: Severe pain that does not let up, or a hard belly that hurts too much to touch
         nl: Hevige pijn die niet afneemt, of een harde buik die te pijnlijk is om aan te raken
       - id: lower_right
-        en: Worsening pain low on the right that hurts with every step, with fever or vomiting
-        nl: Toenemende pijn rechtsonder die bij elke stap zeer doet, met koorts of overgeven
+        en: Pain low on the right that keeps getting worse, with fever, nausea or pain at every step
+        nl: Pijn rechtsonder die steeds erger wordt, met koorts, misselijkheid of pijn bij elke stap
         from_age: 2y
       - id: heart
         en: With chest pain, shortness of breath or a cold sweat
@@ -2145,6 +2182,9 @@ questions:
       - id: stool
         en: Sticky, tar-black stool, or a lot of blood from the bottom
         nl: Plakkerige, pikzwarte ontlasting, of veel bloed uit de anus
+      - id: bloody_and_pale
+        en: Bloody diarrhoea, and now very pale, bruised or hardly peeing
+        nl: Bloederige diarree, en nu erg bleek, blauwe plekken of bijna niet plassen
       - id: blocked
         en: A swollen belly with vomiting, and no stool or wind passes
         nl: Een opgezette buik met overgeven, en er komt geen ontlasting of wind
@@ -2224,9 +2264,6 @@ questions:
       - id: dried_out
         en: Very drowsy or too weak to stand, with hardly any pee
         nl: Erg suf of te zwak om te staan, met bijna geen plas
-      - id: bloody_and_pale
-        en: Bloody diarrhoea, and now very pale, bruised or hardly peeing
-        nl: Bloederige diarree, en nu erg bleek, blauwe plekken of bijna niet plassen
       - id: heart
         en: Chest pain, shortness of breath or a cold sweat with pain in the arm or jaw
         nl: Pijn op de borst, benauwdheid of klam zweet met pijn in de arm of kaak
@@ -2254,8 +2291,8 @@ questions:
         en: Vomiting for more than 2 days, or watery diarrhoea every day for over a week
         nl: Langer dan 2 dagen overgeven, of al meer dan een week elke dag waterdunne diarree
       - id: fever
-        en: High fever, or fever after a trip to the tropics
-        nl: Hoge koorts, of koorts na een reis naar de tropen
+        en: Fever of 39 °C or more, or any fever after a trip to the tropics
+        nl: Koorts van 39 °C of meer, of koorts na een reis naar de tropen
       - id: baby
         en: Repeated or forceful vomiting or watery nappies, not just bringing up a little milk
         nl: Herhaald of krachtig overgeven of waterdunne luiers, niet alleen een mondje melk
@@ -2484,6 +2521,10 @@ questions:
       - id: foot_or_colour
         en: Yellow skin, unexplained bruises, or a foot sore with diabetes
         nl: Gele huid, onverklaarde blauwe plekken, of een voetwond bij diabetes
+      - id: baby_blisters
+        en: Blisters, pus, or a red navel
+        nl: Blaasjes, pus, of een rode navel
+        under_age: 3m
 
   - id: rash_course
     en: Which fits best?
@@ -2509,9 +2550,15 @@ questions:
         en: A mild problem that home care has not cleared, and a photo would show it
         nl: Een lichte klacht die met zelfzorg niet overgaat, en op een foto te zien is
         outcome: chat
+      - id: child_spots
+        en: Spots or small blisters, as with chickenpox, in a child who drinks and plays
+        nl: Vlekjes of blaasjes, zoals bij waterpokken, bij een kind dat drinkt en speelt
+        from_age: 3m
+        under_age: 12y
+        outcome: selfcare
       - id: mild
-        en: A mild rash, dry skin, pimples or a wart, and otherwise fairly well
-        nl: Lichte uitslag, droge huid, puistjes of een wrat, en verder redelijk fit
+        en: A mild rash, itch, dry skin, pimples, a wart or lice, and otherwise well
+        nl: Lichte uitslag, jeuk, droge huid, puistjes, een wrat of luizen, en verder fit
         outcome: selfcare
 
   - id: sting_danger
@@ -2618,6 +2665,23 @@ questions:
         en: With unexplained bruises, or looking very pale
         nl: Met onverklaarde blauwe plekken, of erg bleek zien
 
+  - id: lump_course
+    en: Which fits best?
+    nl: Wat past het best?
+    options:
+      - id: breast_or_testicle
+        en: A lump or change in a breast, armpit or testicle
+        nl: Een bult of verandering in een borst, oksel of zaadbal
+        outcome: book
+      - id: other
+        en: Any other lump that is new, growing or troublesome
+        nl: Een andere bult die nieuw is, groeit of last geeft
+        outcome: book
+      - id: glands
+        en: Small, tender glands in the neck with a cold, for less than 2 weeks
+        nl: Kleine, gevoelige klieren in de hals bij een verkoudheid, korter dan 2 weken
+        outcome: selfcare
+
   - id: wound_danger
     en: Does any of this fit the wound?
     nl: Past een van deze dingen bij de wond?
@@ -2653,6 +2717,11 @@ questions:
     nl: En een van deze dingen?
     checklist_outcome: callPractice
     options:
+      - id: self_harm
+        en: The wound was self-inflicted on purpose
+        nl: De wond is met opzet zelf toegebracht
+        from_age: 10y
+        shows_crisis_line: true
       - id: gaping
         en: The edges gape, or it is longer than 5 cm
         nl: De randen wijken, of de wond is langer dan 5 cm
@@ -2671,11 +2740,6 @@ questions:
       - id: risk
         en: An operation wound that has opened, or a foot wound with diabetes
         nl: Een operatiewond die open is gegaan, of een voetwond bij diabetes
-      - id: self_harm
-        en: The wound was self-inflicted on purpose
-        nl: De wond is met opzet zelf toegebracht
-        from_age: 10y
-        shows_crisis_line: true
 
   - id: wound_routine
     en: Does any of this apply?
@@ -2800,14 +2864,63 @@ questions:
         nl: Dit jaar vaker gevallen, of zonder duidelijke reden
         from_age: 65y
 
+  - id: trunk_injury_danger
+    en: Has any of this happened since?
+    nl: Is sindsdien een van deze dingen gebeurd?
+    checklist_outcome: emergency
+    options:
+      - id: breathless
+        en: Short of breath, or coughing up blood
+        nl: Benauwd, of bloed ophoesten
+      - id: belly
+        en: Severe or increasing belly pain, pain in the shoulder tip, or feeling faint
+        nl: Hevige of toenemende buikpijn, pijn boven op de schouder, of bijna flauwvallen
+      - id: nerve_signs
+        en: Weak or numb legs, or no control of pee or stool
+        nl: Slappe of dove benen, of plas of ontlasting niet kunnen ophouden
+      - id: cannot_stand
+        en: Cannot get up or stand
+        nl: Niet kunnen opstaan of staan
+
+  - id: trunk_injury_urgent
+    en: And any of these?
+    nl: En een van deze dingen?
+    checklist_outcome: callPractice
+    options:
+      - id: pain
+        en: Too painful to breathe deeply, cough or walk
+        nl: Te pijnlijk om diep te ademen, te hoesten of te lopen
+      - id: urine
+        en: Blood in the pee, vomiting or fever
+        nl: Bloed in de plas, overgeven of koorts
+      - id: risk
+        en: Uses blood thinners, has brittle bones, or is pregnant
+        nl: Gebruikt bloedverdunners, heeft botontkalking, of is zwanger
+      - id: baby
+        en: The baby fell, or has a bruise
+        nl: De baby is gevallen, of heeft een blauwe plek
+        under_age: 1y
+
+  - id: trunk_injury_routine
+    en: Does any of this apply?
+    nl: Geldt een van deze dingen?
+    checklist_outcome: book
+    options:
+      - id: long
+        en: No better after 3 weeks
+        nl: Na 3 weken niet beter
+      - id: falls
+        en: Falls keep happening, or have no clear reason
+        nl: Vallen gebeurt steeds weer, of zonder duidelijke reden
+
   - id: head_injury_danger
     en: Has any of this happened since the knock?
     nl: Is een van deze dingen gebeurd sinds de klap?
     checklist_outcome: emergency
     options:
       - id: drowsy
-        en: Getting drowsy or confused, a fit, or knocked out for more than a moment
-        nl: Suf of verward worden, een aanval, of langer dan heel even buiten kennis
+        en: Was knocked out, had a fit, or is getting drowsy or confused
+        nl: Was buiten kennis, had een aanval, of wordt suf of verward
       - id: vomiting
         en: Vomiting more than once, or a severe headache that keeps getting worse
         nl: Meer dan eens overgeven, of hevige hoofdpijn die steeds erger wordt
@@ -2824,17 +2937,18 @@ questions:
           en: Keep the head and neck as still as possible.
           nl: Houd het hoofd en de nek zo stil mogelijk.
       - id: blood_thinners
-        en: Uses blood thinners, and was knocked out, vomited or has a headache
-        nl: Gebruikt bloedverdunners, en was buiten kennis, gaf over of heeft hoofdpijn
+        en: Uses blood thinners, and it was a fall or a hard knock, or there is a headache
+        nl: Gebruikt bloedverdunners, en het was een val of harde klap, of er is hoofdpijn
 
   - id: head_injury_urgent
     en: And any of these?
     nl: En een van deze dingen?
     checklist_outcome: callPractice
     options:
-      - id: knocked_out
-        en: Knocked out for a moment, or cannot remember what happened
-        nl: Heel even buiten kennis geweest, of niet meer weten wat er gebeurde
+      - id: memory
+        en: Was dazed for a moment, or cannot remember what happened
+        nl: Was even versuft, of weet niet meer wat er gebeurde
+        from_age: 2y
       - id: symptoms
         en: In the first days, vomited once, a headache that stays, or acting differently
         nl: In de eerste dagen één keer overgegeven, hoofdpijn die blijft, of ander gedrag
@@ -2892,6 +3006,9 @@ questions:
       - id: accident
         en: It began with a crash, a dive or a fall from a height
         nl: Het begon met een botsing, een duik of een val van hoogte
+      - id: spasms
+        en: Spasms of the whole back or neck, with a jaw that will not open
+        nl: Krampen in de hele rug of nek, met een kaak die niet opengaat
 
   - id: back_pain_urgent
     en: And any of these?
@@ -2958,8 +3075,8 @@ questions:
         nl: Pijn in de arm of schouder met zweten, misselijkheid of druk op de borst
         from_age: 30y
       - id: joint_fever
-        en: A hot, swollen joint that cannot be moved, and very ill with fever
-        nl: Een warm, dik gewricht dat niet te bewegen is, en erg ziek met koorts
+        en: A hot, swollen joint that can hardly be moved, with fever
+        nl: Een warm, dik gewricht dat bijna niet te bewegen is, met koorts
       - id: spreading
         en: Extreme pain with tight swelling or darkening skin, worse by the hour
         nl: Extreme pijn met strakke zwelling of donker wordende huid, met het uur erger
@@ -3111,6 +3228,11 @@ questions:
     nl: En een van deze dingen?
     checklist_outcome: callPractice
     options:
+      - id: suicidal_thoughts
+        en: Thoughts of suicide, or that life is not worth living
+        nl: Gedachten aan zelfmoord, of dat het leven geen zin heeft
+        from_age: 10y
+        shows_crisis_line: true
       - id: thirst
         en: Very thirsty and peeing a lot
         nl: Erg veel dorst en veel plassen
@@ -3123,11 +3245,6 @@ questions:
       - id: sudden
         en: Became much weaker within a few days, or has high fever
         nl: Binnen een paar dagen veel zwakker geworden, of hoge koorts
-      - id: suicidal_thoughts
-        en: Thoughts of suicide, or that life is not worth living
-        nl: Gedachten aan zelfmoord, of dat het leven geen zin heeft
-        from_age: 10y
-        shows_crisis_line: true
 
   - id: tiredness_course
     en: Which fits best?
@@ -3178,9 +3295,10 @@ questions:
       - id: breathless
         en: Sudden shortness of breath or chest pain
         nl: Plotselinge benauwdheid of pijn op de borst
-      - id: very_ill
-        en: Fever, and muddled, breathing fast or too weak to stand
-        nl: Koorts, en in de war, snel ademen of te zwak om te staan
+      - id: after_birth
+        en: After the birth, out of touch with reality, or about to harm yourself or the baby
+        nl: Na de bevalling het contact met de werkelijkheid kwijt, of op het punt uzelf of de baby iets aan te doen
+        shows_crisis_line: true
 
   - id: pregnancy_urgent
     en: And any of these?
@@ -3190,6 +3308,10 @@ questions:
       en: You can also call your midwife about these, day and night.
       nl: U kunt hiervoor ook uw verloskundige bellen, dag en nacht.
     options:
+      - id: thoughts
+        en: Thoughts of suicide, or of harming the baby
+        nl: Gedachten aan zelfmoord, of om de baby iets aan te doen
+        shows_crisis_line: true
       - id: movements
         en: The baby moves less or differently
         nl: De baby beweegt minder of anders
@@ -3208,10 +3330,6 @@ questions:
       - id: leg
         en: One painful, swollen leg
         nl: Eén pijnlijk, dik been
-      - id: thoughts
-        en: Thoughts of suicide or of harming the baby, or feeling out of touch with reality
-        nl: Gedachten aan zelfmoord of de baby iets aandoen, of het contact met de werkelijkheid kwijt zijn
-        shows_crisis_line: true
 
   - id: pregnancy_routine
     en: Which fits best?
@@ -3292,8 +3410,8 @@ questions:
         from_age: 10y
         outcome: book
       - id: discharge
-        en: New or smelly discharge, itching, a lump, pain, or a chance of an infection from sex
-        nl: Nieuwe of riekende afscheiding, jeuk, een bultje, pijn, of kans op een soa
+        en: Smelly or coloured discharge, a lump, pain, lasting itch, or a chance of an infection from sex
+        nl: Riekende of gekleurde afscheiding, een bultje, pijn, aanhoudende jeuk, of kans op een soa
         outcome: book
       - id: periods
         en: Heavy, very painful or absent periods, or menopause symptoms
@@ -3554,6 +3672,11 @@ questions:
     nl: En een van deze dingen?
     checklist_outcome: callPractice
     options:
+      - id: suicidal_thoughts
+        en: Thoughts of suicide or self-harm
+        nl: Gedachten aan zelfmoord of zelfbeschadiging
+        from_age: 10y
+        shows_crisis_line: true
       - id: pain
         en: Severe pain, or getting worse quickly
         nl: Hevige pijn, of snel zieker worden
@@ -3572,11 +3695,6 @@ questions:
       - id: swallowed
         en: Swallowed an object, or something is stuck in the nose or ear
         nl: Een voorwerp ingeslikt, of er zit iets vast in de neus of het oor
-      - id: suicidal_thoughts
-        en: Thoughts of suicide or self-harm
-        nl: Gedachten aan zelfmoord of zelfbeschadiging
-        from_age: 10y
-        shows_crisis_line: true
 
   - id: other_routine
     en: Which fits best?

@@ -1,0 +1,89 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from core.pagination import PAGE_SIZE
+from test.factories import ProxyGrantFactory
+from triage.tests.factories import TriageSessionFactory
+
+
+def create_session(patient, outcome, minutes_ago=0):
+    created_at = timezone.now() - timedelta(minutes=minutes_ago)
+    return TriageSessionFactory(patient=patient, outcome=outcome, created_at=created_at)
+
+
+def list_ids(page):
+    return [row["id"] for row in page["results"]]
+
+
+def test_list_has_urgent_sessions_first_and_omits_selfcare(patient, assistant_api):
+    recent_chat = create_session(patient, "chat", minutes_ago=5)
+    old_booking = create_session(patient, "book", minutes_ago=60)
+    call = create_session(patient, "callPractice", minutes_ago=2)
+    emergency = create_session(patient, "emergency")
+    create_session(patient, "selfcare")
+
+    page = assistant_api.get("/triage/sessions").json()
+
+    assert list_ids(page) == [str(s.id) for s in (emergency, call, old_booking, recent_chat)]
+    assert (page["unreviewedCount"], page["urgentCount"]) == (4, 2)
+
+
+def test_pages_hold_each_session_once(patient, assistant_api):
+    sessions = TriageSessionFactory.create_batch(PAGE_SIZE, patient=patient)
+    sessions.append(create_session(patient, "emergency"))
+
+    first_page = assistant_api.get("/triage/sessions").json()
+    second_page = assistant_api.get("/triage/sessions", {"cursor": first_page["next"]}).json()
+
+    assert sorted(list_ids(first_page) + list_ids(second_page)) == sorted(
+        str(session.id) for session in sessions
+    )
+
+
+def test_list_runs_a_constant_number_of_queries(patient, assistant_api, django_assert_num_queries):
+    TriageSessionFactory.create_batch(5, patient=patient)
+    # The first request of a process also reads the question set.
+    assistant_api.get("/triage/sessions")
+
+    with django_assert_num_queries(3):
+        assistant_api.get("/triage/sessions")
+
+
+def test_reviewed_session_moves_to_the_reviewed_list(patient, assistant_api):
+    session = create_session(patient, "emergency")
+
+    assistant_api.post(f"/triage/sessions/{session.id}/review")
+
+    page = assistant_api.get("/triage/sessions", {"status": "reviewed"}).json()
+    assert list_ids(page) == [str(session.id)]
+    assert page["unreviewedCount"] == 0
+    assert list_ids(assistant_api.get("/triage/sessions").json()) == []
+
+
+def test_first_reviewer_stays_on_record(patient, assistant, assistant_api, gp_api):
+    session = TriageSessionFactory(patient=patient)
+
+    assistant_api.post(f"/triage/sessions/{session.id}/review")
+    gp_api.post(f"/triage/sessions/{session.id}/review")
+
+    detail = gp_api.get(f"/triage/sessions/{session.id}").json()
+    assert detail["reviewedByName"] == assistant.display_name
+
+
+def test_detail_has_the_texts_of_questions_and_answers(patient, gp_api):
+    session = TriageSessionFactory(patient=patient)
+
+    detail = gp_api.get(f"/triage/sessions/{session.id}").json()
+
+    assert detail["complaint"] == {"en": "Cough", "nl": "Hoesten"}
+    assert detail["decidingAnswer"]["en"] == "More than three weeks"
+    assert detail["answers"][-1]["question"]["en"] == "How long has the cough lasted?"
+    assert (detail["patientName"], detail["proxyName"]) == (patient.full_name, None)
+
+
+def test_detail_names_the_proxy_who_answered(patient, gp_api):
+    proxy = ProxyGrantFactory(patient=patient).user
+    session = TriageSessionFactory(patient=patient, created_by=proxy)
+
+    assert gp_api.get(f"/triage/sessions/{session.id}").json()["proxyName"] == proxy.display_name
