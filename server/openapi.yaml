@@ -120,6 +120,35 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/triage-sessions:
+    post:
+      operationId: submitTriageSession
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TriageSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedTriageSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /refresh:
     post:
       operationId: refresh
@@ -138,6 +167,133 @@ paths:
               schema:
                 $ref: '#/components/schemas/TokenPair'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /triage/publication:
+    get:
+      operationId: getTriagePublication
+      tags:
+      - triage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriagePublicationStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: publishTriageSet
+      tags:
+      - triage
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublishTriageSetRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriagePublicationStatus'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /triage/question-set:
+    get:
+      operationId: getTriageQuestionSet
+      tags:
+      - triage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriageQuestionSet'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /triage/sessions:
+    get:
+      operationId: listTriageSessions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: status
+        schema:
+          enum:
+          - unreviewed
+          - reviewed
+          type: string
+          default: unreviewed
+          minLength: 1
+      tags:
+      - triage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriageReviewPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /triage/sessions/{sessionId}:
+    get:
+      operationId: getTriageSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - triage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriageSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /triage/sessions/{sessionId}/review:
+    post:
+      operationId: reviewTriageSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - triage
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
 components:
@@ -240,6 +396,15 @@ components:
       - replyTimeWorkingDays
       - requiresSecondFactor
       - timezone
+    PublishTriageSetRequest:
+      type: object
+      properties:
+        questionSetId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - questionSetId
     PushTokenRequest:
       type: object
       properties:
@@ -314,6 +479,23 @@ components:
       required:
       - patientId
       - resource
+    SavedTriageSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          type: string
+      required:
+      - id
+      - outcome
     TokenPair:
       type: object
       properties:
@@ -324,6 +506,405 @@ components:
       required:
       - access
       - refresh
+    TriageAnswerRequest:
+      type: object
+      properties:
+        questionId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        value:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - questionId
+      - value
+    TriageFlow:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          $ref: '#/components/schemas/TriageText'
+        minimumOutcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          - null
+          type:
+          - string
+          - 'null'
+        questionIds:
+          type: array
+          items:
+            type: string
+        advice:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageText'
+        contactIf:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageText'
+      required:
+      - advice
+      - contactIf
+      - id
+      - minimumOutcome
+      - questionIds
+      - title
+    TriageGroup:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          $ref: '#/components/schemas/TriageText'
+        icon:
+          type: string
+      required:
+      - icon
+      - id
+      - title
+    TriageOption:
+      type: object
+      properties:
+        id:
+          type: string
+        text:
+          $ref: '#/components/schemas/TriageText'
+        fromMonths:
+          type:
+          - integer
+          - 'null'
+        underMonths:
+          type:
+          - integer
+          - 'null'
+        outcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          - null
+          type:
+          - string
+          - 'null'
+        goTo:
+          type:
+          - string
+          - 'null'
+        groupId:
+          type:
+          - string
+          - 'null'
+        showsCrisisLine:
+          type: boolean
+        note:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+      required:
+      - fromMonths
+      - goTo
+      - groupId
+      - id
+      - note
+      - outcome
+      - showsCrisisLine
+      - text
+      - underMonths
+    TriagePublication:
+      type: object
+      properties:
+        questionSetId:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        publishedByName:
+          type: string
+      required:
+      - publishedAt
+      - publishedByName
+      - questionSetId
+    TriagePublicationStatus:
+      type: object
+      properties:
+        latestSet:
+          $ref: '#/components/schemas/TriageQuestionSet'
+        publication:
+          oneOf:
+          - $ref: '#/components/schemas/TriagePublication'
+          - type: 'null'
+      required:
+      - latestSet
+      - publication
+    TriageQuestion:
+      type: object
+      properties:
+        id:
+          type: string
+        text:
+          $ref: '#/components/schemas/TriageText'
+        fromMonths:
+          type:
+          - integer
+          - 'null'
+        underMonths:
+          type:
+          - integer
+          - 'null'
+        help:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageOption'
+      required:
+      - fromMonths
+      - help
+      - id
+      - options
+      - text
+      - underMonths
+    TriageQuestionSet:
+      type: object
+      properties:
+        id:
+          type: string
+        startFlowId:
+          enum:
+          - start
+          - unpublished
+          type: string
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageGroup'
+        flows:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageFlow'
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageQuestion'
+      required:
+      - flows
+      - groups
+      - id
+      - questions
+      - startFlowId
+    TriageReviewPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageSessionSummary'
+        unreviewedCount:
+          type: integer
+        urgentCount:
+          type: integer
+      required:
+      - next
+      - results
+      - unreviewedCount
+      - urgentCount
+    TriageSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          type: string
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        questionSetId:
+          type: string
+        complaint:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+        decidingAnswer:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+        createdAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageSessionAnswer'
+        proxyName:
+          type:
+          - string
+          - 'null'
+        reviewedByName:
+          type:
+          - string
+          - 'null'
+      required:
+      - answers
+      - complaint
+      - createdAt
+      - decidingAnswer
+      - id
+      - outcome
+      - patientBirthDate
+      - patientId
+      - patientName
+      - proxyName
+      - questionSetId
+      - reviewedAt
+      - reviewedByName
+    TriageSessionAnswer:
+      type: object
+      properties:
+        questionId:
+          type: string
+        value:
+          type: string
+        question:
+          $ref: '#/components/schemas/TriageText'
+        answer:
+          $ref: '#/components/schemas/TriageText'
+        outcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          - null
+          type:
+          - string
+          - 'null'
+      required:
+      - answer
+      - outcome
+      - question
+      - questionId
+      - value
+    TriageSessionSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - selfcare
+          - chat
+          - book
+          - callPractice
+          - emergency
+          type: string
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        questionSetId:
+          type: string
+        complaint:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+        decidingAnswer:
+          oneOf:
+          - $ref: '#/components/schemas/TriageText'
+          - type: 'null'
+        createdAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - complaint
+      - createdAt
+      - decidingAnswer
+      - id
+      - outcome
+      - patientBirthDate
+      - patientId
+      - patientName
+      - questionSetId
+      - reviewedAt
+    TriageSubmissionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        questionSetId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        startFlowId:
+          enum:
+          - start
+          - unpublished
+          type: string
+          default: start
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageAnswerRequest'
+          maxItems: 10
+          minItems: 1
+      required:
+      - answers
+      - id
+      - questionSetId
+    TriageText:
+      type: object
+      properties:
+        en:
+          type: string
+        nl:
+          type: string
+      required:
+      - en
+      - nl
     User:
       type: object
       properties:
@@ -372,6 +953,7 @@ components:
       - forbidden
       - invalid_credentials
       - invalid_input
+      - invalid_triage_answers
       - method_not_allowed
       - not_authenticated
       - not_found
@@ -380,6 +962,7 @@ components:
       - server_error
       - service_unavailable
       - timeout
+      - triage_set_outdated
       - unsupported_media_type
     Error:
       type: object
