@@ -3,6 +3,110 @@ info:
   title: Nabij API
   version: 0.1.0
 paths:
+  /appointments/{appointmentId}:
+    get:
+      operationId: getAppointment
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppointmentDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}/cancel:
+    post:
+      operationId: cancelAppointment
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}/outcome:
+    post:
+      operationId: concludeAppointment
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentOutcomeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}/reschedule:
+    post:
+      operationId: rescheduleAppointment
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescheduleRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /health/live:
     get:
       operationId: checkLiveness
@@ -120,6 +224,72 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/appointments:
+    get:
+      operationId: listAppointments
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - past
+          type: string
+          default: upcoming
+          minLength: 1
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppointmentPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: bookAppointment
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/triage-sessions:
     post:
       operationId: submitTriageSession
@@ -166,6 +336,231 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /schedule:
+    get:
+      operationId: getSchedule
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: staffId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - schedule
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots:
+    post:
+      operationId: createSlot
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSlotRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Slot'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/block:
+    post:
+      operationId: blockSlots
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotBlockRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotRangeResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/free:
+    get:
+      operationId: listFreeSlots
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: type
+        schema:
+          enum:
+          - inPerson
+          - video
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - slots
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FreeSlotWeek'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/pattern:
+    post:
+      operationId: createSlotPattern
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotPatternRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotPatternResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/pattern/preview:
+    post:
+      operationId: previewSlotPattern
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotPatternRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotPatternResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/range:
+    get:
+      operationId: summarizeSlotRange
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: staffId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - slots
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotRangeSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/remove:
+    post:
+      operationId: removeSlots
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotRangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotRangeResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /slots/unblock:
+    post:
+      operationId: unblockSlots
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotRangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotRangeResult'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -313,6 +708,255 @@ components:
       - patients
       - practice
       - user
+    AffectedAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        patientName:
+          type: string
+      required:
+      - id
+      - patientName
+      - start
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        slotId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        reason:
+          type: string
+        state:
+          enum:
+          - booked
+          - cancelled
+          - completed
+          - noShow
+          type: string
+        cancelledBy:
+          enum:
+          - patient
+          - practice
+          - null
+          type:
+          - string
+          - 'null'
+        bookedByName:
+          type: string
+        triageSessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        changeDeadline:
+          type: string
+          format: date-time
+        completionOpensAt:
+          type: string
+          format: date-time
+        videoOpensAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        videoClosesAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - bookedByName
+      - cancelledBy
+      - changeDeadline
+      - completionOpensAt
+      - durationMin
+      - end
+      - id
+      - patientBirthDate
+      - patientId
+      - patientName
+      - reason
+      - slotId
+      - staffId
+      - staffName
+      - start
+      - state
+      - triageSessionId
+      - type
+      - videoClosesAt
+      - videoOpensAt
+    AppointmentDetail:
+      type: object
+      properties:
+        appointment:
+          $ref: '#/components/schemas/Appointment'
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - appointment
+      - serverTime
+    AppointmentOutcomeRequest:
+      type: object
+      properties:
+        state:
+          enum:
+          - completed
+          - noShow
+          type: string
+      required:
+      - state
+    AppointmentPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        isLimitReached:
+          type: boolean
+        maxFutureCount:
+          type: integer
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - isLimitReached
+      - maxFutureCount
+      - next
+      - results
+      - serverTime
+    BookingRequest:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+        triageSessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - reason
+      - slotId
+    Clinician:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        isActive:
+          type: boolean
+      required:
+      - id
+      - isActive
+      - name
+      - role
+    FreeSlot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        staffName:
+          type: string
+        changeDeadline:
+          type: string
+          format: date-time
+      required:
+      - changeDeadline
+      - durationMin
+      - id
+      - staffName
+      - start
+      - type
+    FreeSlotWeek:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/FreeSlot'
+        nextFreeDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - nextFreeDate
+      - serverTime
+      - slots
+      - weekStart
     LoginRequest:
       type: object
       properties:
@@ -330,6 +974,29 @@ components:
       required:
       - password
       - username
+    NewSlotRequest:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        durationMin:
+          type: integer
+          maximum: 120
+          minimum: 5
+        start:
+          type: string
+          format: date-time
+      required:
+      - durationMin
+      - staffId
+      - start
+      - type
     OpeningPeriod:
       type: object
       properties:
@@ -454,6 +1121,14 @@ components:
       - id
       - isSelf
       - pharmacyName
+    RescheduleRequest:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+      required:
+      - slotId
     ResourceUpdate:
       type: object
       properties:
@@ -496,6 +1171,233 @@ components:
       required:
       - id
       - outcome
+    Schedule:
+      type: object
+      properties:
+        clinicians:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clinician'
+        staffId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        weekStart:
+          type: string
+          format: date
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - clinicians
+      - serverTime
+      - slots
+      - staffId
+      - weekStart
+    Slot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        staffId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        state:
+          enum:
+          - free
+          - booked
+          - blocked
+          type: string
+        appointment:
+          oneOf:
+          - $ref: '#/components/schemas/SlotAppointment'
+          - type: 'null'
+      required:
+      - appointment
+      - durationMin
+      - end
+      - id
+      - staffId
+      - start
+      - state
+      - type
+    SlotAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        slotId:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - booked
+          - cancelled
+          - completed
+          - noShow
+          type: string
+        patientName:
+          type: string
+      required:
+      - id
+      - patientName
+      - slotId
+      - state
+    SlotBlockRequest:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        cancelAppointmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - end
+      - staffId
+      - start
+    SlotPatternDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        slotCount:
+          type: integer
+      required:
+      - date
+      - slotCount
+    SlotPatternRequest:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        durationMin:
+          type: integer
+          maximum: 120
+          minimum: 5
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+          minItems: 1
+        startTime:
+          type: string
+          format: time
+        endTime:
+          type: string
+          format: time
+      required:
+      - durationMin
+      - endDate
+      - endTime
+      - staffId
+      - startDate
+      - startTime
+      - type
+      - weekdays
+    SlotPatternResult:
+      type: object
+      properties:
+        newCount:
+          type: integer
+        overlapCount:
+          type: integer
+        pastCount:
+          type: integer
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/SlotPatternDay'
+      required:
+      - days
+      - newCount
+      - overlapCount
+      - pastCount
+    SlotRangeRequest:
+      type: object
+      properties:
+        staffId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - staffId
+      - start
+    SlotRangeResult:
+      type: object
+      properties:
+        slotCount:
+          type: integer
+      required:
+      - slotCount
+    SlotRangeSummary:
+      type: object
+      properties:
+        freeCount:
+          type: integer
+        blockedCount:
+          type: integer
+        bookedCount:
+          type: integer
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AffectedAppointment'
+      required:
+      - appointments
+      - blockedCount
+      - bookedCount
+      - freeCount
     TokenPair:
       type: object
       properties:
@@ -950,6 +1852,11 @@ components:
     ErrorCode:
       type: string
       enum:
+      - appointment_closed
+      - appointment_limit_reached
+      - appointment_not_started
+      - appointment_overlap
+      - change_window_closed
       - forbidden
       - invalid_credentials
       - invalid_input
@@ -957,12 +1864,19 @@ components:
       - method_not_allowed
       - not_authenticated
       - not_found
+      - patient_not_bookable
       - payload_too_large
       - rate_limited
       - server_error
       - service_unavailable
+      - slot_in_past
+      - slot_overlap
+      - slot_taken
+      - slot_unavailable
       - timeout
+      - too_many_slots
       - triage_set_outdated
+      - unconfirmed_cancellation
       - unsupported_media_type
     Error:
       type: object

@@ -1,0 +1,122 @@
+"""Staff views of the slots. They hold no reasons, and for an admin no patients either."""
+
+from collections import Counter
+from datetime import date, timedelta
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.utils import timezone
+
+from accounts import permissions
+from accounts.access import require_permission
+from accounts.actors import Actor
+from accounts.models import Role, User
+from core.errors import NotFoundError
+from core.types import Row
+from scheduling.models import Appointment, AppointmentState, Slot, SlotState
+from scheduling.periods import (
+    MAX_SLOT_DURATION_MIN,
+    Period,
+    get_local_date,
+    get_week_period,
+    get_week_start,
+)
+from scheduling.selectors.appointments import PATIENT_NAME
+
+SLOT_FIELDS = ("id", "staff_id", "start", "end", "duration_min", "type", "state")
+
+
+def select_staff(actor: Actor) -> QuerySet[User]:
+    require_permission(actor, permissions.MANAGE_SLOTS)
+    return User.objects.filter(practice_id=actor.practice_id, role__in=permissions.STAFF)
+
+
+def select_overlapping_slots(staff_id: UUID, period: Period) -> QuerySet[Slot]:
+    # The lower bound on `start` limits the index scan.
+    earliest_start = period.start - timedelta(minutes=MAX_SLOT_DURATION_MIN)
+    return Slot.objects.filter(
+        staff_id=staff_id, start__gt=earliest_start, start__lt=period.end, end__gt=period.start
+    )
+
+
+def select_range_slots(actor: Actor, staff_id: UUID, period: Period) -> QuerySet[Slot]:
+    """Returns the slots on which a range operation acts: those in `period` that have not ended."""
+    if not select_staff(actor).filter(id=staff_id).exists():
+        raise NotFoundError(f"staff_id={staff_id} does not exist")
+    return select_overlapping_slots(staff_id, period).filter(end__gt=timezone.now())
+
+
+def may_see_patients(actor: Actor) -> bool:
+    return actor.role in permissions.READ_APPOINTMENTS.roles
+
+
+def list_clinicians(actor: Actor) -> list[Any]:
+    """GPs first. A former clinician is listed while patients are still booked with them."""
+    is_clinician = Q(is_active=True, role__in=permissions.CLINICAL_STAFF)
+    booked_slots = Slot.objects.filter(
+        staff_id=OuterRef("id"), start__gt=timezone.now(), state=SlotState.BOOKED
+    )
+    rows = (
+        select_staff(actor)
+        .filter(is_clinician | Exists(booked_slots))
+        .values("id", "role", "is_active", name=F("display_name"))
+    )
+    return sorted(rows, key=lambda row: (not row["is_active"], row["role"] != Role.GP, row["name"]))
+
+
+def list_week_slots(actor: Actor, staff_id: UUID, week: Period) -> list[Row]:
+    in_week = {"staff_id": staff_id, "start__gte": week.start, "start__lt": week.end}
+    slots = list(Slot.objects.filter(**in_week).order_by("start").values(*SLOT_FIELDS))
+    appointments_by_slot_id: dict[UUID | None, Any] = {}
+    if may_see_patients(actor):
+        booked_slot_ids = [slot["id"] for slot in slots if slot["state"] == SlotState.BOOKED]
+        appointments = (
+            Appointment.objects.filter(slot_id__in=booked_slot_ids)
+            .exclude(state=AppointmentState.CANCELLED)
+            .values("id", "slot_id", "state", patient_name=PATIENT_NAME)
+        )
+        appointments_by_slot_id = {row["slot_id"]: row for row in appointments}
+    return [{**slot, "appointment": appointments_by_slot_id.get(slot["id"])} for slot in slots]
+
+
+def choose_clinician_id(actor: Actor, clinician_ids: list[UUID]) -> UUID | None:
+    if actor.role == Role.GP:
+        return actor.user_id
+    return clinician_ids[0] if clinician_ids else None
+
+
+def get_schedule(actor: Actor, staff_id: UUID | None, day: date | None) -> Row:
+    """Returns one clinician's week. The defaults are this week, and a GP's own schedule."""
+    clinicians = list_clinicians(actor)
+    clinician_ids = [clinician["id"] for clinician in clinicians]
+    if staff_id not in clinician_ids:
+        staff_id = choose_clinician_id(actor, clinician_ids)
+    now = timezone.now()
+    zone = ZoneInfo(actor.timezone)
+    week_start = get_week_start(day or get_local_date(now, zone))
+    week = get_week_period(week_start, zone)
+    return {
+        "clinicians": clinicians,
+        "staff_id": staff_id,
+        "week_start": week_start,
+        "slots": list_week_slots(actor, staff_id, week) if staff_id else [],
+        "server_time": now,
+    }
+
+
+def summarize_range(actor: Actor, staff_id: UUID, period: Period) -> Row:
+    slots = select_range_slots(actor, staff_id, period)
+    state_counts = Counter(slots.values_list("state", flat=True))
+    appointments = (
+        Appointment.objects.filter(slot__in=slots, state=AppointmentState.BOOKED)
+        .order_by("start")
+        .values("id", "start", patient_name=PATIENT_NAME)
+    )
+    return {
+        "free_count": state_counts[SlotState.FREE],
+        "blocked_count": state_counts[SlotState.BLOCKED],
+        "booked_count": state_counts[SlotState.BOOKED],
+        "appointments": list(appointments) if may_see_patients(actor) else [],
+    }
