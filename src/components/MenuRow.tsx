@@ -70,13 +70,13 @@ export function MenuRow({
     <Touchable
       label={
         accessibilityLabel ??
-        joinLabels(label, value, description, count > 0 && String(count))
+        joinLabels(label, description, value, count > 0 && String(count))
       }
       onPress={onPress}
       style={styles.row}>
       <RowContent
         {...content}
-        description={joinLabels(isLargeText && value, description)}
+        description={joinLabels(description, isLargeText && value)}
       />
       {value && !isLargeText ? (
         <AppText
