@@ -7,6 +7,7 @@ import {chatRoutes} from './chat';
 import {familyRoutes} from './family';
 import {homeRoutes} from './home';
 import {inboxRoutes} from './inbox';
+import {notificationsRoutes} from './notifications';
 import {patientImportRoutes} from './patientImport';
 import {patientsRoutes} from './patients';
 import {prescriptionsRoutes} from './prescriptions';
@@ -26,6 +27,7 @@ export const SIGNED_IN_FEATURES: FeatureRoutes[] = [
   familyRoutes,
   homeRoutes,
   inboxRoutes,
+  notificationsRoutes,
   patientImportRoutes,
   patientsRoutes,
   prescriptionsRoutes,

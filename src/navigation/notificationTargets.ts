@@ -1,0 +1,27 @@
+import {CommonActions, type NavigationAction} from '@react-navigation/native';
+import type {NotificationData} from '../types/adapters';
+
+/** The navigation that a tap causes. Null for a kind that this version does not know. */
+export function getNotificationAction({
+  kind,
+  targetId,
+}: NotificationData): NavigationAction | null {
+  switch (kind) {
+    case 'message':
+      return CommonActions.navigate('Thread', {threadId: targetId});
+    case 'appointmentChanged':
+    case 'appointmentReminder':
+    case 'videoReminder':
+      return CommonActions.navigate('AppointmentDetail', {
+        appointmentId: targetId,
+      });
+    case 'callReady':
+      return CommonActions.navigate('VideoCall', {appointmentId: targetId});
+    case 'repeatUpdated':
+      return CommonActions.navigate('Prescriptions', {tab: 'requests'});
+    case 'recordUpdated':
+      return CommonActions.navigate('Record', {entryId: targetId});
+    default:
+      return null;
+  }
+}
