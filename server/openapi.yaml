@@ -3,6 +3,42 @@ info:
   title: Nabij API
   version: 0.1.0
 paths:
+  /activate:
+    post:
+      operationId: activate
+      tags:
+      - activate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingAccount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /activate/password:
+    post:
+      operationId: completeActivation
+      tags:
+      - activate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivationPasswordRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /appointments/{appointmentId}:
     get:
       operationId: getAppointment
@@ -147,6 +183,26 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /login/enrolment:
+    post:
+      operationId: startEnrolment
+      tags:
+      - login
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enrolment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /logout:
     post:
       operationId: logout
@@ -193,6 +249,66 @@ paths:
               schema:
                 $ref: '#/components/schemas/Account'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/devices:
+    get:
+      operationId: listDevices
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DevicePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/devices/{sessionId}:
+    delete:
+      operationId: signOutDevice
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/password:
+    post:
+      operationId: changePassword
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /me/push-token:
@@ -316,6 +432,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SavedTriageSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /practice:
+    patch:
+      operationId: updatePractice
+      tags:
+      - practice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPracticeChangeRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Practice'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -564,6 +701,143 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /staff:
+    get:
+      operationId: listColleagues
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ColleaguePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: addStaff
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewStaffRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AddedStaff'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{userId}:
+    patch:
+      operationId: updateStaff
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStaffChangeRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAccount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{userId}/activation-code:
+    post:
+      operationId: issueStaffCode
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/{userId}/second-factor:
+    delete:
+      operationId: resetStaffSecondFactor
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/accounts:
+    get:
+      operationId: listStaffAccounts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      tags:
+      - staff
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffAccountPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /triage/publication:
     get:
       operationId: getTriagePublication
@@ -708,6 +982,57 @@ components:
       - patients
       - practice
       - user
+    ActivationPasswordRequest:
+      type: object
+      properties:
+        practiceCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{8}$
+        birthDate:
+          type: string
+          format: date
+          description: Staff omit it
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - code
+      - password
+      - practiceCode
+    ActivationRequest:
+      type: object
+      properties:
+        practiceCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{8}$
+        birthDate:
+          type: string
+          format: date
+          description: Staff omit it
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - code
+      - practiceCode
+    AddedStaff:
+      type: object
+      properties:
+        account:
+          $ref: '#/components/schemas/StaffAccount'
+        issuedCode:
+          $ref: '#/components/schemas/IssuedCode'
+      required:
+      - account
+      - issuedCode
     AffectedAppointment:
       type: object
       properties:
@@ -906,6 +1231,100 @@ components:
       - isActive
       - name
       - role
+    Colleague:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          enum:
+          - assistant
+          - gp
+          - admin
+          type: string
+      required:
+      - displayName
+      - id
+      - role
+    ColleaguePage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+      required:
+      - next
+      - results
+    CredentialsRequest:
+      type: object
+      properties:
+        username:
+          type: string
+          minLength: 1
+          maxLength: 64
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - password
+      - username
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastActiveAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastActiveAt
+    DevicePage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+      required:
+      - next
+      - results
+    Enrolment:
+      type: object
+      properties:
+        secret:
+          type: string
+          description: Base32
+        uri:
+          type: string
+          description: An otpauth URI
+      required:
+      - secret
+      - uri
     FreeSlot:
       type: object
       properties:
@@ -957,6 +1376,23 @@ components:
       - serverTime
       - slots
       - weekStart
+    IssuedCode:
+      type: object
+      properties:
+        displayName:
+          type: string
+        username:
+          type: string
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - displayName
+      - expiresAt
+      - username
     LoginRequest:
       type: object
       properties:
@@ -968,6 +1404,10 @@ components:
           type: string
           minLength: 1
           maxLength: 256
+        totpCode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
         deviceName:
           type: string
           maxLength: 100
@@ -997,6 +1437,22 @@ components:
       - staffId
       - start
       - type
+    NewStaffRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        role:
+          enum:
+          - assistant
+          - gp
+          - admin
+          type: string
+      required:
+      - displayName
+      - role
     OpeningPeriod:
       type: object
       properties:
@@ -1015,6 +1471,74 @@ components:
       - closes
       - opens
       - weekday
+    OpeningPeriodRequest:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          maximum: 7
+          minimum: 1
+          description: 1 is Monday
+        opens:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        closes:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - closes
+      - opens
+      - weekday
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - currentPassword
+      - newPassword
+    PatchedPracticeChangeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 20
+          pattern: ^\+?[ ()-]*([0-9][ ()-]*){6,15}$
+        outOfHoursPhone:
+          oneOf:
+          - type: string
+            maxLength: 20
+            pattern: ^\+?[ ()-]*([0-9][ ()-]*){6,15}$
+          - type: string
+            maxLength: 0
+        address:
+          type: string
+          maxLength: 200
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningPeriodRequest'
+          maxItems: 21
+        replyTimeWorkingDays:
+          type: integer
+          maximum: 10
+          minimum: 1
+        requiresSecondFactor:
+          type: boolean
+      required: []
     PatchedPreferencesRequest:
       type: object
       properties:
@@ -1026,6 +1550,38 @@ components:
         notificationsEnabled:
           type: boolean
       required: []
+    PatchedStaffChangeRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        role:
+          enum:
+          - assistant
+          - gp
+          - admin
+          type: string
+        isActive:
+          type: boolean
+      required: []
+    PendingAccount:
+      type: object
+      properties:
+        username:
+          type: string
+        displayName:
+          type: string
+        practiceName:
+          type: string
+        isPasswordReset:
+          type: boolean
+      required:
+      - displayName
+      - isPasswordReset
+      - practiceName
+      - username
     Practice:
       type: object
       properties:
@@ -1398,6 +1954,72 @@ components:
       - blockedCount
       - bookedCount
       - freeCount
+    StaffAccount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          enum:
+          - assistant
+          - gp
+          - admin
+          type: string
+        activationState:
+          enum:
+          - notInvited
+          - pending
+          - locked
+          - expired
+          - activated
+          type: string
+        codeStatus:
+          enum:
+          - pending
+          - locked
+          - expired
+          - null
+          type:
+          - string
+          - 'null'
+        codeExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        username:
+          type: string
+        isActive:
+          type: boolean
+        hasSecondFactor:
+          type: boolean
+      required:
+      - activationState
+      - codeExpiresAt
+      - codeStatus
+      - displayName
+      - hasSecondFactor
+      - id
+      - isActive
+      - role
+      - username
+    StaffAccountPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAccount'
+      required:
+      - next
+      - results
     TokenPair:
       type: object
       properties:
@@ -1852,28 +2474,41 @@ components:
     ErrorCode:
       type: string
       enum:
+      - account_deactivated
+      - activation_code_expired
+      - activation_code_invalid
+      - activation_code_locked
       - appointment_closed
       - appointment_limit_reached
       - appointment_not_started
       - appointment_overlap
       - change_window_closed
       - forbidden
+      - incorrect_password
       - invalid_credentials
       - invalid_input
       - invalid_triage_answers
+      - last_admin
       - method_not_allowed
       - not_authenticated
       - not_found
       - patient_not_bookable
       - payload_too_large
+      - practice_not_connected
       - rate_limited
+      - second_factor_blocked
+      - second_factor_enrolment_required
+      - second_factor_invalid
+      - second_factor_required
       - server_error
       - service_unavailable
       - slot_in_past
       - slot_overlap
       - slot_taken
       - slot_unavailable
+      - staff_limit_reached
       - timeout
+      - too_many_attempts
       - too_many_slots
       - triage_set_outdated
       - unconfirmed_cancellation

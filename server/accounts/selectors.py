@@ -1,5 +1,8 @@
+from django.db.models import F, Q
+
 from accounts.actors import Actor
-from accounts.models import Patient, Practice, User
+from accounts.models import AuthSession, Patient, Practice, User
+from core.pagination import paginate_rows
 from core.types import Row
 
 USER_FIELDS = ["id", "username", "role", "display_name", "language", "notifications_enabled"]
@@ -38,3 +41,19 @@ def get_account(actor: Actor) -> Row:
         "practice": get_practice(actor),
         "patients": list_represented_patients(actor),
     }
+
+
+def list_devices(actor: Actor, cursor: str | None = None) -> Row:
+    """Returns the user's live sessions: the caller's first, then the newest."""
+    rows = (
+        AuthSession.objects.filter_live()
+        .filter(user_id=actor.user_id)
+        .values(
+            "id",
+            "device_name",
+            "created_at",
+            last_active_at=F("refreshed_at"),
+            is_current=Q(id=actor.session_id),
+        )
+    )
+    return paginate_rows(rows, ["-is_current", "-created_at", "id"], cursor)

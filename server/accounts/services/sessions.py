@@ -8,9 +8,9 @@ from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
-from accounts.actors import SESSION_CLAIM, verify_token
+from accounts.actors import SESSION_CLAIM, Actor, verify_token
 from accounts.models import AuthSession, Role, User
-from core.errors import NotAuthenticatedError
+from core.errors import NotAuthenticatedError, NotFoundError
 from core.events import disconnect_sockets
 from core.rooms import get_session_room
 from core.types import Row
@@ -68,3 +68,9 @@ def revoke_sessions(sessions: QuerySet[AuthSession]) -> None:
 
 def revoke_session(session_id: UUID) -> None:
     revoke_sessions(AuthSession.objects.filter(id=session_id))
+
+
+def sign_out_device(actor: Actor, session_id: UUID) -> None:
+    if not AuthSession.objects.filter(id=session_id, user_id=actor.user_id).exists():
+        raise NotFoundError(f"AuthSession id={session_id} does not exist")
+    revoke_session(session_id)

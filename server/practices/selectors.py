@@ -1,0 +1,48 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from accounts import permissions
+from accounts.access import require_permission
+from accounts.activation_state import build_activation_annotations
+from accounts.actors import Actor
+from accounts.models import User
+from core.pagination import paginate_rows
+from core.types import Row
+
+# Active staff always fit on one page.
+MAX_ACTIVE_STAFF_COUNT = 200
+
+
+def filter_staff(practice_id: UUID) -> QuerySet[User]:
+    return User.objects.filter(practice_id=practice_id, role__in=permissions.STAFF)
+
+
+def list_colleagues(actor: Actor, cursor: str | None = None) -> Row:
+    require_permission(actor, permissions.LIST_COLLEAGUES)
+    colleagues = filter_staff(actor.practice_id).filter(is_active=True)
+    rows = colleagues.values("id", "display_name", "role")
+    return paginate_rows(rows, ["display_name", "id"], cursor, MAX_ACTIVE_STAFF_COUNT)
+
+
+def select_staff_accounts(actor: Actor) -> QuerySet[Any, Any]:
+    require_permission(actor, permissions.MANAGE_PRACTICE)
+    return filter_staff(actor.practice_id).values(
+        "id",
+        "display_name",
+        "username",
+        "role",
+        "is_active",
+        has_second_factor=Q(second_factor__last_timecode__isnull=False),
+        **build_activation_annotations(),
+    )
+
+
+def list_staff_accounts(actor: Actor, cursor: str | None = None) -> Row:
+    ordering = ["-is_active", "display_name", "id"]
+    return paginate_rows(select_staff_accounts(actor), ordering, cursor, MAX_ACTIVE_STAFF_COUNT)
+
+
+def get_staff_account(actor: Actor, user_id: UUID) -> Row:
+    return dict(select_staff_accounts(actor).get(id=user_id))

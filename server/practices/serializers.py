@@ -1,0 +1,77 @@
+from itertools import pairwise
+
+from rest_framework import serializers
+
+from accounts.models import Role
+from accounts.serializers.account import OpeningPeriodSerializer
+from accounts.serializers.activation import ActivationStatusSerializer, IssuedCodeSerializer
+from core.pagination import PageSerializer
+from core.serializers import InputSerializer
+from core.types import Row
+
+STAFF_ROLE_CHOICES = [choice for choice in Role.choices if choice[0] != Role.PATIENT]
+# 6 to 15 digits, with the separators that people write in phone numbers.
+PHONE_PATTERN = r"^\+?[ ()-]*([0-9][ ()-]*){6,15}$"
+MAX_OPENING_PERIOD_COUNT = 21
+MAX_REPLY_TIME_WORKING_DAYS = 10
+
+
+class ColleagueSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    role = serializers.ChoiceField(STAFF_ROLE_CHOICES)
+
+
+class ColleaguePageSerializer(PageSerializer):
+    results = ColleagueSerializer(many=True)
+
+
+class StaffAccountSerializer(ColleagueSerializer, ActivationStatusSerializer):
+    username = serializers.CharField()
+    is_active = serializers.BooleanField()
+    has_second_factor = serializers.BooleanField()
+
+
+class StaffAccountPageSerializer(PageSerializer):
+    results = StaffAccountSerializer(many=True)
+
+
+class NewStaffSerializer(InputSerializer):
+    display_name = serializers.CharField(max_length=100)
+    role = serializers.ChoiceField(STAFF_ROLE_CHOICES)
+
+
+class AddedStaffSerializer(serializers.Serializer):
+    account = StaffAccountSerializer()
+    issued_code = IssuedCodeSerializer()
+
+
+class StaffChangeSerializer(InputSerializer):
+    display_name = serializers.CharField(max_length=100, required=False)
+    role = serializers.ChoiceField(STAFF_ROLE_CHOICES, required=False)
+    is_active = serializers.BooleanField(required=False)
+
+
+class PracticeChangeSerializer(InputSerializer):
+    name = serializers.CharField(max_length=100, required=False)
+    phone = serializers.RegexField(PHONE_PATTERN, max_length=20, required=False)
+    out_of_hours_phone = serializers.RegexField(
+        PHONE_PATTERN, max_length=20, required=False, allow_blank=True
+    )
+    address = serializers.CharField(max_length=200, required=False, allow_blank=True)
+    opening_hours = serializers.ListField(
+        child=OpeningPeriodSerializer(), max_length=MAX_OPENING_PERIOD_COUNT, required=False
+    )
+    reply_time_working_days = serializers.IntegerField(
+        min_value=1, max_value=MAX_REPLY_TIME_WORKING_DAYS, required=False
+    )
+    requires_second_factor = serializers.BooleanField(required=False)
+
+    def validate_opening_hours(self, periods: list[Row]) -> list[Row]:
+        periods = sorted(periods, key=lambda period: (period["weekday"], period["opens"]))
+        if any(period["closes"] <= period["opens"] for period in periods):
+            raise serializers.ValidationError("closes must be after opens", "closes_before_opens")
+        for earlier, later in pairwise(periods):
+            if earlier["weekday"] == later["weekday"] and later["opens"] < earlier["closes"]:
+                raise serializers.ValidationError("periods must not overlap", "periods_overlap")
+        return periods

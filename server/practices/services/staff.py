@@ -1,0 +1,98 @@
+"""The admin's changes to staff accounts."""
+
+from uuid import UUID
+
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
+from django.db import transaction
+
+from accounts import permissions
+from accounts.access import require_permission
+from accounts.actors import Actor
+from accounts.models import Practice, Role, User
+from accounts.services.activation_codes import issue_code
+from accounts.services.second_factor import reset_second_factor
+from accounts.services.users import create_staff_user, deactivate_user
+from core.errors import ForbiddenError, NotFoundError
+from core.events import Resource, disconnect_sockets, publish_resource_update
+from core.rooms import get_staff_room, get_user_room
+from core.types import Row
+from practices.errors import LastAdminError, StaffLimitReachedError
+from practices.selectors import MAX_ACTIVE_STAFF_COUNT, filter_staff, get_staff_account
+
+
+def begin_staff_change(actor: Actor) -> None:
+    """Serializes the changes to one practice's staff, and announces this one on commit."""
+    require_permission(actor, permissions.MANAGE_PRACTICE)
+    Practice.objects.select_for_update(no_key=True).get(id=actor.practice_id)
+    publish_resource_update(Resource.STAFF, [get_staff_room(actor.practice_id)])
+
+
+def get_staff_user(actor: Actor, user_id: UUID) -> User:
+    user = filter_staff(actor.practice_id).filter(id=user_id).first()
+    if user is None:
+        raise NotFoundError(f"User id={user_id} does not exist")
+    return user
+
+
+def require_staff_capacity(practice_id: UUID) -> None:
+    if filter_staff(practice_id).filter(is_active=True).count() >= MAX_ACTIVE_STAFF_COUNT:
+        raise StaffLimitReachedError(f"MAX_ACTIVE_STAFF_COUNT={MAX_ACTIVE_STAFF_COUNT} is reached")
+
+
+def require_other_admin(user: User) -> None:
+    """An admin who has not set a password does not count, because their code can expire."""
+    other_admins = (
+        filter_staff(user.practice_id)
+        .filter(role=Role.ADMIN, is_active=True)
+        .exclude(password__startswith=UNUSABLE_PASSWORD_PREFIX)
+        .exclude(id=user.id)
+    )
+    if not other_admins.exists():
+        raise LastAdminError(f"User id={user.id} is the practice's last admin")
+
+
+@transaction.atomic
+def add_staff(actor: Actor, *, display_name: str, role: str) -> Row:
+    begin_staff_change(actor)
+    require_staff_capacity(actor.practice_id)
+    user = create_staff_user(practice_id=actor.practice_id, display_name=display_name, role=role)
+    issued_code = issue_code(user)
+    return {"account": get_staff_account(actor, user.id), "issued_code": issued_code}
+
+
+@transaction.atomic
+def update_staff(actor: Actor, user_id: UUID, changes: Row) -> Row:
+    begin_staff_change(actor)
+    user = get_staff_user(actor, user_id)
+    role = changes.get("role", user.role)
+    is_active = changes.get("is_active", user.is_active)
+    if user.role == Role.ADMIN and not (is_active and role == Role.ADMIN):
+        require_other_admin(user)
+    if is_active and not user.is_active:
+        require_staff_capacity(actor.practice_id)
+    if user.is_active and not is_active:
+        deactivate_user(user.id)
+    User.objects.filter(id=user.id).update(**changes)
+    publish_resource_update(Resource.ACCOUNT, [get_user_room(user.id)])
+    if role != user.role:
+        disconnect_sockets([get_user_room(user.id)])
+    return get_staff_account(actor, user.id)
+
+
+@transaction.atomic
+def reissue_staff_code(actor: Actor, user_id: UUID) -> Row:
+    begin_staff_change(actor)
+    return issue_code(get_colleague(actor, user_id))
+
+
+@transaction.atomic
+def reset_staff_second_factor(actor: Actor, user_id: UUID) -> None:
+    begin_staff_change(actor)
+    reset_second_factor(get_colleague(actor, user_id))
+
+
+def get_colleague(actor: Actor, user_id: UUID) -> User:
+    """An admin cannot reset their own credentials: an unlocked device would be enough to do so."""
+    if user_id == actor.user_id:
+        raise ForbiddenError(f"user_id={user_id} is the caller")
+    return get_staff_user(actor, user_id)
