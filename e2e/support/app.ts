@@ -11,7 +11,7 @@ export const VIEWPORTS = {
   tablet: {width: 1180, height: 820},
 };
 
-const LAUNCH_TIMEOUT_MS = 90_000;
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** Loads the app in a blank page. With a login, it resolves once the app is signed in and unlocked. */
 export async function launchApp(
@@ -31,8 +31,22 @@ export async function launchApp(
       [PENDING_LOGIN_KEY, JSON.stringify(login)],
     );
   }
+  const pageError = new Promise((_resolve, reject) =>
+    page.once('pageerror', reject),
+  );
+  await Promise.race([
+    loadApp(page, fontScale, login ? 'tab' : 'textbox'),
+    pageError,
+  ]);
+}
+
+async function loadApp(
+  page: Page,
+  fontScale: number,
+  firstScreenRole: 'tab' | 'textbox',
+) {
   await page.goto(`/preview/app.html?fontScale=${fontScale}`);
-  await expect(page.getByRole(login ? 'tab' : 'textbox').first()).toBeVisible({
+  await expect(page.getByRole(firstScreenRole).first()).toBeVisible({
     timeout: LAUNCH_TIMEOUT_MS,
   });
 }

@@ -52,6 +52,9 @@ export default async function startStack() {
       'worker',
       '--pool',
       'solo',
+      '--beat',
+      '--schedule',
+      path.join(scratchDirectory, 'beat-schedule'),
     ]);
     await processes.startServer(
       'server',
