@@ -143,6 +143,84 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /attachments:
+    post:
+      operationId: uploadAttachment
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attachments/{attachmentId}:
+    get:
+      operationId: downloadAttachment
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /attachments/{attachmentId}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /health/live:
     get:
       operationId: checkLiveness
@@ -161,6 +239,63 @@ paths:
       responses:
         '200':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox:
+    get:
+      operationId: listInbox
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - open
+          - mine
+          - gp
+          - answered
+          - closed
+          type: string
+          default: open
+          minLength: 1
+      tags:
+      - inbox
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /inbox/search:
+    post:
+      operationId: searchInbox
+      tags:
+      - inbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InboxSearchRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffThreadPage'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /login:
@@ -406,6 +541,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/threads:
+    get:
+      operationId: listThreads
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/triage-sessions:
     post:
       operationId: submitTriageSession
@@ -474,6 +638,90 @@ paths:
               schema:
                 $ref: '#/components/schemas/TokenPair'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /reply-templates:
+    get:
+      operationId: listReplyTemplates
+      tags:
+      - reply-templates
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplyTemplateList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createReplyTemplate
+      tags:
+      - reply-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyTemplateFieldsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplyTemplate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /reply-templates/{templateId}:
+    put:
+      operationId: updateReplyTemplate
+      parameters:
+      - in: path
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reply-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyTemplateFieldsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplyTemplate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteReplyTemplate
+      parameters:
+      - in: path
+        name: templateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reply-templates
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /schedule:
@@ -838,6 +1086,197 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /threads/{threadId}:
+    get:
+      operationId: getThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/claim:
+    post:
+      operationId: claimThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimThreadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffThread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/close:
+    post:
+      operationId: closeThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CloseThreadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffThread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/forward:
+    post:
+      operationId: forwardThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForwardThreadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffThread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/read:
+    post:
+      operationId: markThreadRead
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadThreadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /threads/{threadId}/unassign:
+    post:
+      operationId: unassignThread
+      parameters:
+      - in: path
+        name: threadId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffThread'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /triage/publication:
     get:
       operationId: getTriagePublication
@@ -1191,6 +1630,52 @@ components:
       - next
       - results
       - serverTime
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        mimeType:
+          enum:
+          - image/jpeg
+          - image/png
+          - application/pdf
+          type: string
+        sizeBytes:
+          type: integer
+        width:
+          type:
+          - integer
+          - 'null'
+        height:
+          type:
+          - integer
+          - 'null'
+      required:
+      - fileName
+      - height
+      - id
+      - mimeType
+      - sizeBytes
+      - width
+    AttachmentUploadRequest:
+      type: object
+      properties:
+        patientId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        fileName:
+          type: string
+          description: Overrides the name of the `file` part.
+      required:
+      - file
+      - patientId
     BookingRequest:
       type: object
       properties:
@@ -1209,6 +1694,16 @@ components:
       required:
       - reason
       - slotId
+    ClaimThreadRequest:
+      type: object
+      properties:
+        currentAssigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - currentAssigneeId
     Clinician:
       type: object
       properties:
@@ -1231,6 +1726,16 @@ components:
       - isActive
       - name
       - role
+    CloseThreadRequest:
+      type: object
+      properties:
+        seenUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - seenUntil
     Colleague:
       type: object
       properties:
@@ -1325,6 +1830,27 @@ components:
       required:
       - secret
       - uri
+    ForwardThreadRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        assigneeId:
+          type: string
+          format: uuid
+        recipientRole:
+          enum:
+          - assistant
+          - gp
+          type: string
+        note:
+          type: string
+          maxLength: 2000
+      required:
+      - clientId
+      - note
     FreeSlot:
       type: object
       properties:
@@ -1376,6 +1902,49 @@ components:
       - serverTime
       - slots
       - weekStart
+    InboxCounts:
+      type: object
+      properties:
+        open:
+          type: integer
+        mine:
+          type: integer
+        gp:
+          type: integer
+      required:
+      - gp
+      - mine
+      - open
+    InboxPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffThread'
+        counts:
+          $ref: '#/components/schemas/InboxCounts'
+      required:
+      - counts
+      - next
+      - results
+    InboxSearchRequest:
+      type: object
+      properties:
+        cursor:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        search:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - search
     IssuedCode:
       type: object
       properties:
@@ -1414,6 +1983,82 @@ components:
       required:
       - password
       - username
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+        senderId:
+          type: string
+          format: uuid
+        senderName:
+          type: string
+        senderRole:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        isFromProxy:
+          type: boolean
+        isInternal:
+          type: boolean
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - body
+      - clientId
+      - createdAt
+      - id
+      - isFromProxy
+      - isInternal
+      - senderId
+      - senderName
+      - senderRole
+      - threadId
+    MessagePage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        thread:
+          $ref: '#/components/schemas/Thread'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+      required:
+      - next
+      - results
+      - thread
+    NewMessageEvent:
+      type: object
+      properties:
+        patientId:
+          type: string
+          format: uuid
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - message
+      - patientId
     NewSlotRequest:
       type: object
       properties:
@@ -1453,6 +2098,27 @@ components:
       required:
       - displayName
       - role
+    NewThreadRequest:
+      type: object
+      properties:
+        patientId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          maxLength: 100
+        recipientRole:
+          enum:
+          - assistant
+          - gp
+          type: string
+        triageSessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - patientId
     OpeningPeriod:
       type: object
       properties:
@@ -1644,6 +2310,15 @@ components:
       required:
       - platform
       - token
+    ReadThreadRequest:
+      type: object
+      properties:
+        seenUntil:
+          type: string
+          format: date-time
+          description: '`createdAt` of the newest message shown.'
+      required:
+      - seenUntil
     RefreshRequest:
       type: object
       properties:
@@ -1653,6 +2328,45 @@ components:
           maxLength: 2000
       required:
       - refresh
+    ReplyTemplate:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 60
+        body:
+          type: string
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+      - title
+    ReplyTemplateFieldsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - title
+    ReplyTemplateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplyTemplate'
+      required:
+      - results
     RepresentedPatient:
       type: object
       properties:
@@ -1755,6 +2469,52 @@ components:
       - slots
       - staffId
       - weekStart
+    SendMessageRequest:
+      type: object
+      properties:
+        threadId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          maxLength: 2000
+        attachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+        isInternal:
+          type: boolean
+        seenUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: 'For a staff reply: `createdAt` of the newest non-internal
+            message shown.'
+        newThread:
+          allOf:
+          - $ref: '#/components/schemas/NewThreadRequest'
+          description: Creates the thread with id `threadId` unless it exists.
+      required:
+      - body
+      - clientId
+      - threadId
+    SentMessage:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/Message'
+        thread:
+          $ref: '#/components/schemas/Thread'
+      required:
+      - message
+      - thread
     Slot:
       type: object
       properties:
@@ -2020,6 +2780,218 @@ components:
       required:
       - next
       - results
+    StaffThread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        recipientRole:
+          enum:
+          - assistant
+          - gp
+          type: string
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+        unreadForPatient:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+          description: Increases with each change.
+        lastMessageAt:
+          type: string
+          format: date-time
+        preview:
+          type: string
+        previewSenderId:
+          type: string
+          format: uuid
+        previewSenderName:
+          type: string
+        previewSenderRole:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        previewIsFromProxy:
+          type: boolean
+        previewAttachmentCount:
+          type: integer
+        staff:
+          $ref: '#/components/schemas/ThreadStaffDetails'
+      required:
+      - id
+      - lastMessageAt
+      - patientId
+      - preview
+      - previewAttachmentCount
+      - previewIsFromProxy
+      - previewSenderId
+      - previewSenderName
+      - previewSenderRole
+      - recipientRole
+      - staff
+      - status
+      - subject
+      - unreadForPatient
+      - updatedAt
+    StaffThreadPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffThread'
+      required:
+      - next
+      - results
+    Thread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        recipientRole:
+          enum:
+          - assistant
+          - gp
+          type: string
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+        unreadForPatient:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+          description: Increases with each change.
+        lastMessageAt:
+          type: string
+          format: date-time
+        preview:
+          type: string
+        previewSenderId:
+          type: string
+          format: uuid
+        previewSenderName:
+          type: string
+        previewSenderRole:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        previewIsFromProxy:
+          type: boolean
+        previewAttachmentCount:
+          type: integer
+        staff:
+          allOf:
+          - $ref: '#/components/schemas/ThreadStaffDetails'
+          description: Sent to staff only.
+      required:
+      - id
+      - lastMessageAt
+      - patientId
+      - preview
+      - previewAttachmentCount
+      - previewIsFromProxy
+      - previewSenderId
+      - previewSenderName
+      - previewSenderRole
+      - recipientRole
+      - status
+      - subject
+      - unreadForPatient
+      - updatedAt
+    ThreadPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+      required:
+      - next
+      - results
+    ThreadStaffDetails:
+      type: object
+      properties:
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeName:
+          type:
+          - string
+          - 'null'
+        waitingSince:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        forwardedById:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        patientReadUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        triageSessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        patientGivenName:
+          type: string
+        patientFamilyName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+      required:
+      - assigneeId
+      - assigneeName
+      - forwardedById
+      - patientBirthDate
+      - patientFamilyName
+      - patientGivenName
+      - patientReadUntil
+      - triageSessionId
+      - waitingSince
     TokenPair:
       type: object
       properties:
@@ -2462,15 +3434,32 @@ components:
       - username
     ClientEvents:
       type: object
-      properties: {}
-      required: []
+      properties:
+        message:send:
+          type: object
+          properties:
+            request:
+              $ref: '#/components/schemas/SendMessageRequest'
+            response:
+              $ref: '#/components/schemas/SentMessage'
+          required:
+          - request
+          - response
+      required:
+      - message:send
     ServerEvents:
       type: object
       properties:
         resource:update:
           $ref: '#/components/schemas/ResourceUpdate'
+        message:new:
+          $ref: '#/components/schemas/NewMessageEvent'
+        thread:update:
+          $ref: '#/components/schemas/Thread'
       required:
       - resource:update
+      - message:new
+      - thread:update
     ErrorCode:
       type: string
       enum:
@@ -2482,8 +3471,13 @@ components:
       - appointment_limit_reached
       - appointment_not_started
       - appointment_overlap
+      - assignee_changed
+      - assignee_unavailable
+      - attachment_unavailable
       - change_window_closed
+      - file_damaged
       - forbidden
+      - image_too_large
       - incorrect_password
       - invalid_credentials
       - invalid_input
@@ -2507,11 +3501,14 @@ components:
       - slot_taken
       - slot_unavailable
       - staff_limit_reached
+      - template_limit_reached
+      - thread_closed
       - timeout
       - too_many_attempts
       - too_many_slots
       - triage_set_outdated
       - unconfirmed_cancellation
+      - unseen_messages
       - unsupported_media_type
     Error:
       type: object

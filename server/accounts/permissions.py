@@ -30,6 +30,7 @@ class PatientPermission(Permission):
 READ_THREADS = PatientPermission(CARE_PARTIES, Subject.THREAD, Action.OPENED)
 WRITE_THREADS = PatientPermission(CARE_PARTIES, Subject.THREAD, Action.CHANGED)
 MANAGE_THREADS = PatientPermission(CLINICAL_STAFF, Subject.THREAD, Action.CHANGED)
+MARK_THREADS_READ = PatientPermission(PATIENTS, Subject.THREAD, Action.OPENED)
 READ_ATTACHMENTS = PatientPermission(CARE_PARTIES, Subject.ATTACHMENT, Action.OPENED)
 UPLOAD_ATTACHMENTS = PatientPermission(CARE_PARTIES, Subject.ATTACHMENT, Action.CHANGED)
 USE_INBOX = Permission(CLINICAL_STAFF)

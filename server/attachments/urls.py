@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from attachments import views
+
+urlpatterns = [
+    path("attachments", views.AttachmentListView.as_view()),
+    path("attachments/<uuid:attachment_id>", views.AttachmentView.as_view()),
+    path("attachments/<uuid:attachment_id>/thumbnail", views.ThumbnailView.as_view()),
+]
