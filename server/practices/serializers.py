@@ -1,10 +1,15 @@
 from itertools import pairwise
+from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
 from accounts.models import Role
 from accounts.serializers.account import OpeningPeriodSerializer
-from accounts.serializers.activation import ActivationStatusSerializer, IssuedCodeSerializer
+from accounts.serializers.activation import (
+    PRACTICE_CODE_PATTERN,
+    ActivationStatusSerializer,
+    IssuedCodeSerializer,
+)
 from core.pagination import PageSerializer
 from core.serializers import InputSerializer
 from core.types import Row
@@ -50,6 +55,19 @@ class StaffChangeSerializer(InputSerializer):
     display_name = serializers.CharField(max_length=100, required=False)
     role = serializers.ChoiceField(STAFF_ROLE_CHOICES, required=False)
     is_active = serializers.BooleanField(required=False)
+
+
+class NewPracticeSerializer(InputSerializer):
+    name = serializers.CharField(max_length=100)
+    agb_code = serializers.RegexField(PRACTICE_CODE_PATTERN)
+    phone = serializers.RegexField(PHONE_PATTERN, max_length=20)
+    admin_name = serializers.CharField(max_length=100)
+    timezone = serializers.CharField()
+
+    def validate_timezone(self, name: str) -> str:
+        if name not in available_timezones():
+            raise serializers.ValidationError("timezone is not an IANA name")
+        return name
 
 
 class PracticeChangeSerializer(InputSerializer):

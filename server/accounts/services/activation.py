@@ -1,6 +1,7 @@
 """Checks a one-time code and exchanges it for a password. Sessions start only at sign-in."""
 
 from datetime import date, timedelta
+from uuid import UUID
 
 from django.db.models import Q
 from django.utils import timezone
@@ -38,6 +39,11 @@ def record_code_failure(code: ActivationCode) -> None:
     code.save(update_fields=["failure_times", "status"])
 
 
+def list_user_ids_born_on(practice: Practice, birth_date: date) -> list[UUID]:
+    patients = Patient.objects.filter(practice=practice, birth_date=birth_date, user__isnull=False)
+    return list(patients.values_list("user_id", flat=True))
+
+
 def lock_matching_code(
     practice_code: str, code: str, birth_date: date | None = None
 ) -> ActivationCode:
@@ -46,8 +52,7 @@ def lock_matching_code(
     if practice is None:
         raise errors.PracticeNotConnectedError(f"practice_code={practice_code} is not connected")
     code_hash = hash_code(code)
-    patients = Patient.objects.filter(practice=practice, birth_date=birth_date)
-    same_birth_date_user_ids = set(patients.values_list("user_id", flat=True))
+    same_birth_date_user_ids = list_user_ids_born_on(practice, birth_date) if birth_date else []
     candidates = list(
         ActivationCode.objects.filter(user__practice=practice, user__is_active=True)
         .filter(Q(code_hash=code_hash) | Q(user_id__in=same_birth_date_user_ids))
