@@ -541,6 +541,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/home:
+    get:
+      operationId: getHome
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/threads:
     get:
       operationId: listThreads
@@ -1902,6 +1925,18 @@ components:
       - serverTime
       - slots
       - weekStart
+    Home:
+      type: object
+      properties:
+        unreadMessageCount:
+          type: integer
+        nextAppointment:
+          oneOf:
+          - $ref: '#/components/schemas/Appointment'
+          - type: 'null'
+      required:
+      - nextAppointment
+      - unreadMessageCount
     InboxCounts:
       type: object
       properties:

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from overview import views
+
+urlpatterns = [
+    path("patients/<uuid:patient_id>/home", views.HomeView.as_view()),
+]

@@ -1,1 +1,26 @@
-export const home = {} as const;
+export const home = {
+  title: 'Nabij',
+  greetings: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+    proxy: 'You are acting for',
+  },
+  unreadMessages_one: 'unread\nmessage',
+  unreadMessages_other: 'unread\nmessages',
+  readyMedicines_one: 'medicine\nready',
+  readyMedicines_other: 'medicines\nready',
+  tiles: {
+    chat: 'Chat',
+    triage: 'Triage',
+    appointments: 'Appointments',
+    prescriptions: 'Prescriptions',
+    record: 'Record',
+    practice: 'Practice',
+  },
+  nextAppointment: 'Next appointment',
+  noAppointment: 'No appointments planned',
+  bookAppointment: 'Book an appointment',
+  loadFailed: 'We could not load your overview',
+  retry: 'Try again',
+} as const;

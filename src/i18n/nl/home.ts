@@ -1,4 +1,29 @@
 import type {home as english} from '../en/home';
 import type {Translation} from '../translation';
 
-export const home: Translation<typeof english> = {};
+export const home: Translation<typeof english> = {
+  title: 'Nabij',
+  greetings: {
+    morning: 'Goedemorgen',
+    afternoon: 'Goedemiddag',
+    evening: 'Goedenavond',
+    proxy: 'U regelt dit voor',
+  },
+  unreadMessages_one: 'ongelezen\nbericht',
+  unreadMessages_other: 'ongelezen\nberichten',
+  readyMedicines_one: 'medicijn\nligt klaar',
+  readyMedicines_other: 'medicijnen\nliggen klaar',
+  tiles: {
+    chat: 'Chat',
+    triage: 'Klachtcheck',
+    appointments: 'Afspraken',
+    prescriptions: 'Recepten',
+    record: 'Dossier',
+    practice: 'Praktijk',
+  },
+  nextAppointment: 'Volgende afspraak',
+  noAppointment: 'Geen afspraken gepland',
+  bookAppointment: 'Afspraak maken',
+  loadFailed: 'We konden uw overzicht niet laden',
+  retry: 'Opnieuw proberen',
+};

@@ -1,3 +1,6 @@
-import type {FeatureRoutes} from '../featureRoutes';
+import {HomeScreen} from '../../screens/home/HomeScreen';
+import {type FeatureRoutes, PATIENT_ROLES} from '../featureRoutes';
 
-export const homeRoutes: FeatureRoutes = {};
+export const homeRoutes: FeatureRoutes = {
+  tabs: [{name: 'Home', roles: PATIENT_ROLES, getComponent: () => HomeScreen}],
+};

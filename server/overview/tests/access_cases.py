@@ -1,0 +1,10 @@
+from test.access import AccessCase, Call, Scope
+
+
+def build_patient_call(clinic):
+    return Call(path={"patientId": clinic.patient.id})
+
+
+ACCESS_CASES = {
+    "getHome": AccessCase(Scope.PATIENT, "patient", build_patient_call),
+}
