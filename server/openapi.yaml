@@ -58,7 +58,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AppointmentDetail'
+                $ref: '#/components/schemas/Appointment'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1506,8 +1506,11 @@ components:
           format: date-time
         patientName:
           type: string
+        isSignedIn:
+          type: boolean
       required:
       - id
+      - isSignedIn
       - patientName
       - start
     Appointment:
@@ -1608,17 +1611,6 @@ components:
       - type
       - videoClosesAt
       - videoOpensAt
-    AppointmentDetail:
-      type: object
-      properties:
-        appointment:
-          $ref: '#/components/schemas/Appointment'
-        serverTime:
-          type: string
-          format: date-time
-      required:
-      - appointment
-      - serverTime
     AppointmentOutcomeRequest:
       type: object
       properties:
@@ -1640,19 +1632,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Appointment'
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
         isLimitReached:
           type: boolean
         maxFutureCount:
           type: integer
-        serverTime:
-          type: string
-          format: date-time
       required:
       - isLimitReached
       - maxFutureCount
       - next
+      - patientBirthDate
+      - patientName
       - results
-      - serverTime
     Attachment:
       type: object
       properties:
@@ -1742,11 +1737,11 @@ components:
           - gp
           - admin
           type: string
-        isActive:
+        isBookable:
           type: boolean
       required:
       - id
-      - isActive
+      - isBookable
       - name
       - role
     CloseThreadRequest:
@@ -1917,12 +1912,8 @@ components:
           - string
           - 'null'
           format: date
-        serverTime:
-          type: string
-          format: date-time
       required:
       - nextFreeDate
-      - serverTime
       - slots
       - weekStart
     Home:
@@ -2495,12 +2486,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Slot'
-        serverTime:
-          type: string
-          format: date-time
       required:
       - clinicians
-      - serverTime
       - slots
       - staffId
       - weekStart

@@ -8,8 +8,11 @@ from accounts.models import Practice
 from core.types import Row
 from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
+from dev.demo.scheduling import seed_scheduling
 
-HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = []
+HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
+    seed_scheduling,
+]
 
 
 def seed_history(demo: DemoPractice) -> None:

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
 from django.db.models import F, Q, QuerySet, Value
 from django.db.models.functions import Concat
@@ -10,6 +11,7 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
+from accounts.models import Patient
 from core.pagination import paginate_rows
 from core.types import Row
 from scheduling.deadlines import VIDEO_CLOSES_AFTER_START, get_deadlines
@@ -80,7 +82,7 @@ def find_next_appointment(patient_id: UUID) -> Row | None:
 def get_appointment(actor: Actor, appointment_id: UUID) -> Row:
     rows = select_appointment_rows()
     row = get_accessible(rows, actor, permissions.READ_APPOINTMENTS, appointment_id)
-    return {"appointment": add_deadlines(row), "server_time": timezone.now()}
+    return add_deadlines(row)
 
 
 def list_appointments(
@@ -100,10 +102,14 @@ def list_appointments(
     future_appointments = Appointment.objects.filter(
         is_booked, patient_id=patient_id, start__gt=now
     )
+    patient = Patient.objects.annotate(
+        future_ids=ArraySubquery(future_appointments.values("id"))
+    ).get(id=patient_id)
     return {
         "results": [add_deadlines(row) for row in page["results"]],
         "next": page["next"],
-        "is_limit_reached": future_appointments.count() >= MAX_FUTURE_APPOINTMENT_COUNT,
+        "patient_name": patient.full_name,
+        "patient_birth_date": patient.birth_date,
+        "is_limit_reached": len(patient.future_ids) >= MAX_FUTURE_APPOINTMENT_COUNT,
         "max_future_count": MAX_FUTURE_APPOINTMENT_COUNT,
-        "server_time": now,
     }

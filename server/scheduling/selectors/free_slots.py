@@ -1,7 +1,7 @@
 from datetime import date
 from zoneinfo import ZoneInfo
 
-from django.db.models import F
+from django.db.models import F, Q
 from django.utils import timezone
 
 from accounts import permissions
@@ -12,6 +12,8 @@ from scheduling.deadlines import get_change_deadline
 from scheduling.models import Slot, SlotState
 from scheduling.periods import get_local_date, get_week_period, get_week_start
 
+HAS_ACTIVE_CLINICIAN = Q(staff__is_active=True, staff__role__in=permissions.CLINICAL_STAFF)
+
 
 def list_free_slots(actor: Actor, consult_type: str, day: date | None) -> Row:
     """Returns the free slots in the week of `day`, by default the first week that has one."""
@@ -19,11 +21,11 @@ def list_free_slots(actor: Actor, consult_type: str, day: date | None) -> Row:
     now = timezone.now()
     zone = ZoneInfo(actor.timezone)
     bookable_slots = Slot.objects.filter(
+        HAS_ACTIVE_CLINICIAN,
         practice_id=actor.practice_id,
         type=consult_type,
         state=SlotState.FREE,
         start__gt=now,
-        staff__is_active=True,
     )
     starts = bookable_slots.order_by("start").values_list("start", flat=True)
     week_start = get_week_start(day or get_local_date(starts.first() or now, zone))
@@ -38,5 +40,4 @@ def list_free_slots(actor: Actor, consult_type: str, day: date | None) -> Row:
         "week_start": week_start,
         "slots": [{**row, "change_deadline": get_change_deadline(row["start"])} for row in rows],
         "next_free_date": get_local_date(next_start, zone) if next_start else None,
-        "server_time": now,
     }

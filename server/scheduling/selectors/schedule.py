@@ -12,7 +12,7 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
-from accounts.models import Role, User
+from accounts.models import AuthSession, ProxyGrant, Role, User
 from core.errors import NotFoundError
 from core.types import Row
 from scheduling.models import Appointment, AppointmentState, Slot, SlotState
@@ -61,9 +61,11 @@ def list_clinicians(actor: Actor) -> list[Any]:
     rows = (
         select_staff(actor)
         .filter(is_clinician | Exists(booked_slots))
-        .values("id", "role", "is_active", name=F("display_name"))
+        .values("id", "role", name=F("display_name"), is_bookable=is_clinician)
     )
-    return sorted(rows, key=lambda row: (not row["is_active"], row["role"] != Role.GP, row["name"]))
+    return sorted(
+        rows, key=lambda row: (not row["is_bookable"], row["role"] != Role.GP, row["name"])
+    )
 
 
 def list_week_slots(actor: Actor, staff_id: UUID, week: Period) -> list[Row]:
@@ -102,8 +104,16 @@ def get_schedule(actor: Actor, staff_id: UUID | None, day: date | None) -> Row:
         "staff_id": staff_id,
         "week_start": week_start,
         "slots": list_week_slots(actor, staff_id, week) if staff_id else [],
-        "server_time": now,
     }
+
+
+def build_signed_in_filter() -> Q:
+    """Matches appointments whose patient, or a proxy of theirs, has a signed-in device."""
+    sessions = AuthSession.objects.filter_live()
+    grants = ProxyGrant.objects.filter_live().filter(
+        Exists(sessions.filter(user_id=OuterRef("user_id"))), patient_id=OuterRef("patient_id")
+    )
+    return Q(Exists(sessions.filter(user_id=OuterRef("patient__user_id")))) | Q(Exists(grants))
 
 
 def summarize_range(actor: Actor, staff_id: UUID, period: Period) -> Row:
@@ -112,7 +122,7 @@ def summarize_range(actor: Actor, staff_id: UUID, period: Period) -> Row:
     appointments = (
         Appointment.objects.filter(slot__in=slots, state=AppointmentState.BOOKED)
         .order_by("start")
-        .values("id", "start", patient_name=PATIENT_NAME)
+        .values("id", "start", patient_name=PATIENT_NAME, is_signed_in=build_signed_in_filter())
     )
     return {
         "free_count": state_counts[SlotState.FREE],

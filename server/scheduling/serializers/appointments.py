@@ -29,16 +29,12 @@ class AppointmentSerializer(serializers.Serializer):
     video_closes_at = serializers.DateTimeField(allow_null=True)
 
 
-class AppointmentDetailSerializer(serializers.Serializer):
-    appointment = AppointmentSerializer()
-    server_time = serializers.DateTimeField()
-
-
 class AppointmentPageSerializer(PageSerializer):
     results = AppointmentSerializer(many=True)
+    patient_name = serializers.CharField()
+    patient_birth_date = serializers.DateField()
     is_limit_reached = serializers.BooleanField()
     max_future_count = serializers.IntegerField()
-    server_time = serializers.DateTimeField()
 
 
 class AppointmentQuerySerializer(PageQuerySerializer):

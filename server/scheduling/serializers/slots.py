@@ -17,7 +17,6 @@ class FreeSlotWeekSerializer(serializers.Serializer):
     week_start = serializers.DateField()
     slots = FreeSlotSerializer(many=True)
     next_free_date = serializers.DateField(allow_null=True)
-    server_time = serializers.DateTimeField()
 
 
 class SlotAppointmentSerializer(serializers.Serializer):
@@ -42,7 +41,7 @@ class ClinicianSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
-    is_active = serializers.BooleanField()
+    is_bookable = serializers.BooleanField()
 
 
 class ScheduleSerializer(serializers.Serializer):
@@ -50,7 +49,6 @@ class ScheduleSerializer(serializers.Serializer):
     staff_id = serializers.UUIDField(allow_null=True)
     week_start = serializers.DateField()
     slots = SlotSerializer(many=True)
-    server_time = serializers.DateTimeField()
 
 
 class SlotPatternDaySerializer(serializers.Serializer):
@@ -69,6 +67,7 @@ class AffectedAppointmentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     start = serializers.DateTimeField()
     patient_name = serializers.CharField()
+    is_signed_in = serializers.BooleanField()
 
 
 class SlotRangeSummarySerializer(serializers.Serializer):

@@ -36,6 +36,7 @@ from scheduling.selectors.appointments import (
     add_deadlines,
     get_appointment_row,
 )
+from scheduling.selectors.free_slots import HAS_ACTIVE_CLINICIAN
 
 BOOKING_RATE_LIMIT = RateLimit("booking", max_count=60, window_seconds=60)
 COPIED_SLOT_FIELDS = ("staff_id", "start", "end", "duration_min", "type")
@@ -80,11 +81,11 @@ def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: d
             *COPIED_SLOT_FIELDS,
             "state",
             staff_name=F("staff__display_name"),
-            is_staff_active=F("staff__is_active"),
+            has_clinician=HAS_ACTIVE_CLINICIAN,
         ).get()
     except Slot.DoesNotExist as error:
         raise NotFoundError(f"Slot id={slot_id} does not exist") from error
-    if slot["state"] == SlotState.BLOCKED or slot["start"] <= now or not slot["is_staff_active"]:
+    if slot["state"] == SlotState.BLOCKED or slot["start"] <= now or not slot["has_clinician"]:
         raise errors.SlotUnavailableError(f"slot_id={slot_id} is not bookable")
     if not is_claimed:
         raise errors.SlotTakenError(f"slot_id={slot_id} is already booked")

@@ -8,7 +8,6 @@ from accounts.views import ActorView
 from core.serializers import validate_input
 from scheduling.selectors.appointments import get_appointment, list_appointments
 from scheduling.serializers.appointments import (
-    AppointmentDetailSerializer,
     AppointmentOutcomeSerializer,
     AppointmentPageSerializer,
     AppointmentQuerySerializer,
@@ -45,7 +44,7 @@ class PatientAppointmentsView(ActorView):
 
 
 class AppointmentView(ActorView):
-    @extend_schema(operation_id="getAppointment", responses=AppointmentDetailSerializer)
+    @extend_schema(operation_id="getAppointment", responses=AppointmentSerializer)
     def get(self, request: Request, appointment_id: UUID) -> Response:
         return Response(get_appointment(self.actor, appointment_id))
 
