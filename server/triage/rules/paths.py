@@ -1,4 +1,4 @@
-"""Evaluates answers against a question set. src/utils/triagePath.ts does the same offline."""
+"""Evaluates answers against a question set. src/services/triagePath.ts does the same offline."""
 
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace

@@ -1,0 +1,7 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+
+export function useReturnHome(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Home'}));
+}

@@ -1,0 +1,131 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {TriageSession} from '../../../api/triage';
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  Notice,
+  QueryView,
+  ScrollBody,
+} from '../../../components';
+import {useMarkReviewed, useTriageSession} from '../../../hooks/triageReview';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {spacing} from '../../../theme';
+import {OutcomePill} from '../OutcomePill';
+import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
+import {SessionAnswers} from './SessionAnswers';
+import {SessionLinks} from './SessionLinks';
+
+interface SessionProps {
+  session: TriageSession;
+}
+
+function PatientCard({session}: SessionProps): ReactElement {
+  const {t} = useTranslation('triage');
+  const {formatBirthDate, formatDateTime} = useDateFormatter();
+  const time = formatDateTime(session.createdAt);
+  return (
+    <Card>
+      <View style={styles.patientRow}>
+        <Avatar name={session.patientName} />
+        <View style={styles.patientTexts}>
+          <AppText role="heading" variant="heading">
+            {session.patientName}
+          </AppText>
+          <AppText variant="small" color="secondaryText">
+            {formatBirthDate(session.patientBirthDate)}
+          </AppText>
+        </View>
+      </View>
+      <OutcomePill outcome={session.outcome} />
+      <AppText variant="small" color="secondaryText">
+        {session.proxyName
+          ? t('session.answeredByProxy', {time, name: session.proxyName})
+          : t('session.answered', {time})}
+      </AppText>
+    </Card>
+  );
+}
+
+function ReviewNotice({session}: SessionProps): ReactElement | null {
+  const {t} = useTranslation('triage');
+  const {formatDateTime} = useDateFormatter();
+  const {outcome, reviewedAt, reviewedByName} = session;
+  if (reviewedAt) {
+    const time = formatDateTime(reviewedAt);
+    return (
+      <Notice
+        tone="success"
+        message={t('session.reviewedBy', {name: reviewedByName, time})}
+      />
+    );
+  }
+  return isUrgentOutcome(outcome) ? (
+    <Notice
+      tone={OUTCOME_STYLES[outcome].tone}
+      title={t(`session.advised.${outcome}`)}
+      message={t('session.callUnknown')}
+    />
+  ) : null;
+}
+
+function SessionActions({session}: SessionProps): ReactElement {
+  const {t} = useTranslation('triage');
+  const navigation = useNavigation();
+  const markReviewed = useMarkReviewed();
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="outline"
+        label={t('session.messagePatient')}
+        onPress={() =>
+          navigation.navigate('StaffNewThread', {
+            patientId: session.patientId,
+            triageSessionId: session.id,
+          })
+        }
+        style={styles.action}
+      />
+      {!session.reviewedAt && (
+        <Button
+          label={t('session.markReviewed')}
+          isLoading={markReviewed.isPending}
+          onPress={() => markReviewed.mutate(session.id)}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+/** One session: a screen's body on a phone, the detail pane on a tablet. */
+export function SessionPane({sessionId}: {sessionId: string}): ReactElement {
+  const query = useTriageSession(sessionId);
+  return (
+    <ScrollBody
+      onRefresh={query.refetch}
+      footer={query.data && <SessionActions session={query.data} />}>
+      <QueryView query={query}>
+        {session => (
+          <>
+            <PatientCard session={session} />
+            <ReviewNotice session={session} />
+            <SessionLinks session={session} />
+            <SessionAnswers session={session} />
+          </>
+        )}
+      </QueryView>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  patientRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  patientTexts: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {flexGrow: 1},
+});
