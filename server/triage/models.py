@@ -41,6 +41,8 @@ class TriageSession(PatientOwnedModel):
     )
     # [{"question_id": "cough_duration", "value": "days"}], in the order in which they were asked.
     answers = models.JSONField()
+    # The age decided which options were shown.
+    age_months = models.PositiveSmallIntegerField()
     outcome = models.CharField(max_length=16, choices=Outcome)
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     created_at = models.DateTimeField(default=timezone.now)

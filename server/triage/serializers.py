@@ -106,11 +106,20 @@ class TriageSessionAnswerSerializer(serializers.Serializer):
     value = serializers.CharField()
     question = TriageTextSerializer()
     answer = TriageTextSerializer()
+    other_options = TriageTextSerializer(many=True)
     outcome = serializers.ChoiceField(Outcome.values, allow_null=True)
+
+
+class TriageAppointmentSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    start = serializers.DateTimeField()
+    is_cancelled = serializers.BooleanField()
 
 
 class TriageSessionSerializer(TriageSessionSummarySerializer):
     answers = TriageSessionAnswerSerializer(many=True)
+    thread_id = serializers.UUIDField(allow_null=True)
+    appointment = TriageAppointmentSerializer(allow_null=True)
     proxy_name = serializers.CharField(allow_null=True)
     reviewed_by_name = serializers.CharField(allow_null=True)
 

@@ -71,7 +71,8 @@ def submit_session(actor: Actor, patient_id: UUID, submission: Row) -> TriageSes
             "patient_id": patient_id,
             "question_set_id": set_id,
             "answers": answers,
-            "outcome": path.outcome,
+            "age_months": path.age_months,
+            "outcome": str(path.outcome),
             "created_by_id": actor.user_id,
         },
     )

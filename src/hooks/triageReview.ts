@@ -72,18 +72,17 @@ export function usePublicationStatus(): UseQueryResult<TriagePublicationStatus> 
   });
 }
 
-export function usePublishQuestionSet(onPublished: () => void): UseMutationResult<
-  TriagePublicationStatus,
-  Error,
-  string
-> {
+export function usePublishQuestionSet(
+  onPublished: () => void,
+): UseMutationResult<TriagePublicationStatus, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (setId: string) => publishQuestionSet(api, setId),
     onSuccess: status => {
-queryClient.setQueryData(PUBLICATION_KEY, status);
-onPublished();},
+      queryClient.setQueryData(PUBLICATION_KEY, status);
+      onPublished();
+    },
     onError: () => queryClient.invalidateQueries({queryKey: PUBLICATION_KEY}),
   });
 }

@@ -57,7 +57,9 @@ function includesAge(
   {fromMonths, underMonths}: TriageQuestion | TriageOption,
   ageMonths: number,
 ): boolean {
-  return ageMonths >= (fromMonths ?? 0) && ageMonths < (underMonths ?? Infinity);
+  return (
+    ageMonths >= (fromMonths ?? 0) && ageMonths < (underMonths ?? Infinity)
+  );
 }
 
 /** Returns the flow that the last `goTo` chose, which is the patient's complaint. */

@@ -10,10 +10,12 @@ from django.db.models.functions import Concat
 from accounts import permissions
 from accounts.access import filter_accessible, get_accessible
 from accounts.actors import Actor
+from chat.models import Thread
 from core.pagination import paginate_rows
 from core.types import Row
+from scheduling.models import Appointment, AppointmentState
 from triage.models import TriageSession
-from triage.rules.definition import QuestionSet
+from triage.rules.definition import NONE_OPTION_ID, UNSURE_OPTION_ID, QuestionSet
 from triage.rules.outcomes import URGENT_OUTCOMES, Outcome, get_urgency
 from triage.rules.paths import Step
 from triage.selectors.question_sets import load_stored_question_set
@@ -27,6 +29,7 @@ class ReviewStatus(models.TextChoices):
 # Emergencies, then call-now sessions, then the rest. Within each, the longest wait comes first.
 UNREVIEWED_ORDERING = ("priority", "created_at", "id")
 REVIEWED_ORDERING = ("-reviewed_at", "-id")
+INTERNAL_FIELDS = ("answers", "age_months", "priority")
 PRIORITY = Case(
     When(outcome=Outcome.EMERGENCY, then=0), When(outcome=Outcome.CALL_PRACTICE, then=1), default=2
 )
@@ -38,6 +41,7 @@ def select_summary_values(sessions: QuerySet[TriageSession]) -> QuerySet[TriageS
         "patient_id",
         "question_set_id",
         "answers",
+        "age_months",
         "outcome",
         "created_at",
         "reviewed_at",
@@ -67,7 +71,7 @@ def summarize_steps(question_set: QuestionSet, steps: list[Step]) -> Row:
 
 def summarize_session(row: Row) -> Row:
     question_set = load_stored_question_set(row["question_set_id"])
-    fields = {name: value for name, value in row.items() if name not in ("answers", "priority")}
+    fields = {name: value for name, value in row.items() if name not in INTERNAL_FIELDS}
     return {**fields, **summarize_steps(question_set, resolve_steps(question_set, row["answers"]))}
 
 
@@ -99,30 +103,50 @@ def list_review_sessions(actor: Actor, status: str, cursor: str | None) -> Row:
     }
 
 
-def select_detail_values(sessions: QuerySet[TriageSession]) -> QuerySet[TriageSession, Any]:
-    return select_summary_values(sessions).annotate(
+def describe_step(step: Step, age_months: int) -> Row:
+    # The other complaints and the appended options tell a reviewer nothing.
+    other_options = [
+        option.get_translations()
+        for option in step.question.options
+        if option is not step.option
+        and option.includes_age(age_months)
+        and option.id not in (NONE_OPTION_ID, UNSURE_OPTION_ID)
+        and not option.group
+    ]
+    return {
+        "question_id": step.question.id,
+        "value": step.option.id,
+        "question": step.question.get_translations(),
+        "answer": step.option.get_translations(),
+        "other_options": other_options,
+        "outcome": step.option.outcome,
+    }
+
+
+def find_links(session_id: UUID, patient_id: UUID) -> Row:
+    """Clients supply `triage_session_id` unverified, so the patient must match too."""
+    link = Q(patient_id=patient_id, triage_session_id=session_id)
+    threads = Thread.objects.filter(link).order_by("-last_message_at")
+    appointments = Appointment.objects.filter(link).order_by("-created_at")
+    return {
+        "thread_id": threads.values_list("id", flat=True).first(),
+        "appointment": appointments.values(
+            "id", "start", is_cancelled=Q(state=AppointmentState.CANCELLED)
+        ).first(),
+    }
+
+
+def get_session(actor: Actor, session_id: UUID) -> Row:
+    rows = select_summary_values(TriageSession.objects.all()).annotate(
         reviewed_by_name=F("reviewed_by__display_name"),
         proxy_name=Case(
             When(created_by=F("patient__user"), then=None), default="created_by__display_name"
         ),
     )
-
-
-def describe_session(row: Row) -> Row:
+    row = get_accessible(rows, actor, permissions.READ_TRIAGE, session_id)
     steps = resolve_steps(load_stored_question_set(row["question_set_id"]), row["answers"])
-    answers = [
-        {
-            "question_id": step.question.id,
-            "value": step.option.id,
-            "question": step.question.get_translations(),
-            "answer": step.option.get_translations(),
-            "outcome": step.option.outcome,
-        }
-        for step in steps
-    ]
-    return {**summarize_session(row), "answers": answers}
-
-
-def get_session(actor: Actor, session_id: UUID) -> Row:
-    rows = select_detail_values(TriageSession.objects.all())
-    return describe_session(get_accessible(rows, actor, permissions.READ_TRIAGE, session_id))
+    return {
+        **summarize_session(row),
+        **find_links(session_id, row["patient_id"]),
+        "answers": [describe_step(step, row["age_months"]) for step in steps],
+    }

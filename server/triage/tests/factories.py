@@ -51,4 +51,5 @@ class TriageSessionFactory(DjangoModelFactory):
     created_by = factory.SelfAttribute("patient.user")
     question_set_id = factory.LazyFunction(store_latest_set)
     answers = list_answers({**COUGH_ANSWERS, "cough_duration": "long"})
+    age_months = 58 * 12
     outcome = Outcome.BOOK

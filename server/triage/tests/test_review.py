@@ -2,8 +2,10 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from chat.tests.factories import create_thread
 from core.pagination import PAGE_SIZE
-from test.factories import ProxyGrantFactory
+from scheduling.tests.factories import AppointmentFactory
+from test.factories import PatientFactory, ProxyGrantFactory
 from triage.tests.factories import TriageSessionFactory
 
 
@@ -87,3 +89,36 @@ def test_detail_names_the_proxy_who_answered(patient, gp_api):
     session = TriageSessionFactory(patient=patient, created_by=proxy)
 
     assert gp_api.get(f"/triage/sessions/{session.id}").json()["proxyName"] == proxy.display_name
+
+
+def test_detail_lists_the_other_options_that_the_patient_saw(patient, gp_api):
+    session = TriageSessionFactory(patient=patient)
+
+    first_answer = gp_api.get(f"/triage/sessions/{session.id}").json()["answers"][0]
+
+    texts = " ".join(text["en"] for text in first_answer["otherOptions"])
+    assert "chest pain" in texts
+    assert "grunting" not in texts
+
+
+def test_detail_links_the_thread_and_the_appointment(patient, gp_api):
+    session = TriageSessionFactory(patient=patient)
+    thread = create_thread(patient, triage_session_id=session.id)
+    appointment = AppointmentFactory(patient=patient, triage_session_id=session.id)
+
+    detail = gp_api.get(f"/triage/sessions/{session.id}").json()
+
+    assert detail["threadId"] == str(thread.id)
+    assert detail["appointment"]["id"] == str(appointment.id)
+    assert not detail["appointment"]["isCancelled"]
+
+
+def test_detail_ignores_links_from_another_patient(patient, gp_api):
+    session = TriageSessionFactory(patient=patient)
+    other_patient = PatientFactory(practice=patient.practice)
+    create_thread(other_patient, triage_session_id=session.id)
+    AppointmentFactory(patient=other_patient, triage_session_id=session.id)
+
+    detail = gp_api.get(f"/triage/sessions/{session.id}").json()
+
+    assert (detail["threadId"], detail["appointment"]) == (None, None)

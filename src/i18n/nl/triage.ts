@@ -2,153 +2,171 @@ import type {triage as english} from '../en/triage';
 import type {Translation} from '../translation';
 
 export const triage: Translation<typeof english> = {
-  "title": "Triage",
-  "levels": {
-    "selfcare": "Zelfzorg",
-    "chat": "Bericht",
-    "book": "Afspraak",
-    "callPractice": "Nu bellen",
-    "emergency": "Spoed: 112"
+  title: 'Triage',
+  levels: {
+    selfcare: 'Zelfzorg',
+    chat: 'Bericht',
+    book: 'Afspraak',
+    callPractice: 'Nu bellen',
+    emergency: 'Spoed: 112',
   },
-  "question": {
-    "number": "Vraag {{number}}",
-    "progress": "Voortgang",
-    "chooseFirst": "Past er meer dan één? Kies dan de bovenste.",
-    "answerMissing": "Kies eerst een antwoord."
+  question: {
+    number: 'Vraag {{number}}',
+    progress: 'Voortgang',
+    chooseFirst: 'Past er meer dan één? Kies dan de bovenste.',
+    answerMissing: 'Kies eerst een antwoord.',
   },
-  "stop": {
-    "label": "Triage stoppen",
-    "title": "Stoppen met de vragen?",
-    "message": "U krijgt dan geen advies en uw antwoorden worden niet bewaard.",
-    "confirm": "Stoppen",
-    "cancel": "Verder met de vragen"
+  stop: {
+    label: 'Triage stoppen',
+    title: 'Stoppen met de vragen?',
+    message: 'U krijgt dan geen advies en uw antwoorden worden niet bewaard.',
+    confirm: 'Stoppen',
+    cancel: 'Verder met de vragen',
   },
-  "emergency": {
-    "title": "Bel nu 112",
-    "message": "Uw antwoord betekent dat er misschien meteen hulp nodig is.",
-    "instructionsTitle": "Terwijl u belt",
-    "instructions": {
-      "location": "Zeg waar u bent",
-      "door": "Doe de voordeur van het slot als dat kan",
-      "driving": "Ga niet zelf rijden"
-    }
-  },
-  "crisisLine": {
-    "title": "Praat met 113",
-    "message": "U hoeft dit niet alleen te doen. 113 Zelfmoordpreventie luistert dag en nacht, anoniem. Chatten kan ook, op 113.nl."
-  },
-  "outcome": {
-    "selfcare": {
-      "title": "U kunt dit thuis zelf aanpakken",
-      "message": "Uw antwoorden laten geen alarmsignalen zien. De adviezen hieronder kunnen helpen."
+  emergency: {
+    title: 'Bel nu 112',
+    message: 'Uw antwoord betekent dat er misschien meteen hulp nodig is.',
+    instructionsTitle: 'Terwijl u belt',
+    instructions: {
+      location: 'Zeg waar u bent',
+      door: 'Doe de voordeur van het slot als dat kan',
+      driving: 'Ga niet zelf rijden',
     },
-    "chat": {
-      "title": "Stuur de praktijk een bericht",
-      "message": "Dit kan waarschijnlijk zonder bezoek. Uw antwoorden staan al in het bericht en u kunt een foto toevoegen."
-    },
-    "book": {
-      "title": "Maak een afspraak",
-      "message": "Het is verstandig hier de komende dagen naar te laten kijken. Geen geschikte tijd? Bel dan de praktijk."
-    },
-    "callPractice": {
-      "title": "Bel nu de praktijk",
-      "message": "Dit moet vandaag beoordeeld worden. Bel {{practice}} en zeg dat het dringend is. Wacht niet op antwoord in de app."
-    },
-    "callOutOfHours": {
-      "title": "Bel nu de huisartsenspoedpost",
-      "message": "{{practice}} is gesloten en dit kan niet wachten tot de praktijk opengaat. Houd een lijst van de gebruikte medicijnen bij de hand."
-    },
-    "noteTitle": "Belangrijk",
-    "adviceTitle": "Wat u zelf kunt doen",
-    "contactIfTitle": "Wanneer contact opnemen",
-    "contactAnyway": "Wilt u toch contact met de praktijk?",
-    "otherRoutes": "Andere manieren van contact",
-    "chatAction": "Bericht schrijven",
-    "bookAction": "Een tijd kiezen",
-    "phoneAction": "Telefoon en openingstijden",
-    "backToHome": "Terug naar Home",
-    "disclaimer": "Dit is een advies, geen diagnose. Wordt het erger of bent u ongerust? Bel dan de praktijk.",
-    "urgentDisclaimer": "Dit is een advies, geen diagnose. Wordt het snel erger? Bel dan 112.",
-    "saveFailed": "De praktijk heeft uw antwoorden niet ontvangen"
   },
-  "handOver": {
-    "introduction": "Mijn antwoorden op de triagevragen:"
+  crisisLine: {
+    title: 'Praat met 113',
+    message:
+      'U hoeft dit niet alleen te doen. 113 Zelfmoordpreventie luistert dag en nacht, anoniem. Chatten kan ook, op 113.nl.',
   },
-  "review": {
-    "title": "Triage beoordelen",
-    "filter": "Tonen",
-    "urgentCount_one": "1 is dringend",
-    "urgentCount_other": "{{count}} zijn dringend",
-    "unreviewed": {
-      "label": "Te beoordelen",
-      "emptyTitle": "Niets te beoordelen",
-      "emptyMessage": "Als de triage een patiënt adviseert contact op te nemen of 112 te bellen, komen de antwoorden hier."
+  outcome: {
+    selfcare: {
+      title: 'U kunt dit thuis zelf aanpakken',
+      message:
+        'Uw antwoorden laten geen alarmsignalen zien. De adviezen hieronder kunnen helpen.',
     },
-    "reviewed": {
-      "label": "Beoordeeld",
-      "emptyTitle": "Nog niets beoordeeld",
-      "emptyMessage": "Open een uitkomst onder Te beoordelen en markeer die als beoordeeld."
+    chat: {
+      title: 'Stuur de praktijk een bericht',
+      message:
+        'Dit kan waarschijnlijk zonder bezoek. Uw antwoorden staan al in het bericht en u kunt een foto toevoegen.',
     },
-    "placeholderTitle": "Kies een uitkomst",
-    "placeholderMessage": "De vragen en antwoorden verschijnen hier."
-  },
-  "session": {
-    "title": "Uitkomst triage",
-    "answered": "Ingevuld: {{time}}",
-    "answeredByProxy": "Ingevuld door {{name}}: {{time}}",
-    "reviewedBy": "Beoordeeld door {{name}}: {{time}}",
-    "advised": {
-      "emergency": "Advies gekregen om 112 te bellen",
-      "callPractice": "Advies gekregen om meteen te bellen"
+    book: {
+      title: 'Maak een afspraak',
+      message:
+        'Het is verstandig hier de komende dagen naar te laten kijken. Geen geschikte tijd? Bel dan de praktijk.',
     },
-    "callUnknown": "De app weet niet of er gebeld is. Ga na of de patiënt hulp heeft gekregen.",
-    "noFollowUp": "Hier is nog geen bericht of afspraak uit gekomen.",
-    "openThread": "Gekoppeld gesprek",
-    "openAppointment": "Gekoppelde afspraak",
-    "openCancelledAppointment": "Geannuleerde afspraak",
-    "openPatient": "Patiëntgegevens",
-    "answers": "Antwoorden",
-    "showOptions": "Alle opties tonen",
-    "hideOptions": "Andere opties verbergen",
-    "notChosen": "Niet gekozen: {{option}}",
-    "messagePatient": "Bericht sturen",
-    "markReviewed": "Markeer als beoordeeld"
+    callPractice: {
+      title: 'Bel nu de praktijk',
+      message:
+        'Dit moet vandaag beoordeeld worden. Bel {{practice}} en zeg dat het dringend is. Wacht niet op antwoord in de app.',
+    },
+    callOutOfHours: {
+      title: 'Bel nu de huisartsenspoedpost',
+      message:
+        '{{practice}} is gesloten en dit kan niet wachten tot de praktijk opengaat. Houd een lijst van de gebruikte medicijnen bij de hand.',
+    },
+    noteTitle: 'Belangrijk',
+    adviceTitle: 'Wat u zelf kunt doen',
+    contactIfTitle: 'Wanneer contact opnemen',
+    contactAnyway: 'Wilt u toch contact met de praktijk?',
+    otherRoutes: 'Andere manieren van contact',
+    chatAction: 'Bericht schrijven',
+    bookAction: 'Een tijd kiezen',
+    phoneAction: 'Telefoon en openingstijden',
+    backToHome: 'Terug naar Start',
+    disclaimer:
+      'Dit is een advies, geen diagnose. Wordt het erger of bent u ongerust? Bel dan de praktijk.',
+    urgentDisclaimer:
+      'Dit is een advies, geen diagnose. Wordt het snel erger? Bel dan 112.',
+    saveFailed: 'De praktijk heeft uw antwoorden niet ontvangen',
   },
-  "questionSet": {
-    "title": "Triagevragen",
-    "menuDescription": "Lezen en publiceren",
-    "version": "Versie {{id}}",
-    "published": "Gepubliceerd",
-    "unpublished": "Niet gepubliceerd",
-    "inUse": "Patiënten gebruiken versie {{id}}, die {{name}} op {{date}} heeft gepubliceerd.",
-    "notInUse": "Tot een huisarts deze vragenlijst publiceert, krijgen patiënten alleen de vragen over alarmsignalen en de manieren om de praktijk te bereiken.",
-    "rules": "Het meest urgente antwoord beslist. Een spoedantwoord beëindigt de triage meteen, en een vraag die de urgentie niet kan verhogen wordt overgeslagen.",
-    "warningTitle": "Niet klinisch gevalideerd",
-    "warningMessage": "De standaardvragenlijst is door een AI-model geschreven op basis van openbare richtlijnen. Triagesoftware kan in de EU een medisch hulpmiddel zijn. Lees elk onderdeel voordat u publiceert.",
-    "flows": "Onderdelen van de vragenlijst",
-    "placeholderTitle": "Kies een onderdeel",
-    "placeholderMessage": "De vragen, uitkomsten en adviezen verschijnen hier.",
-    "minimumOutcome": "Uitkomst als geen antwoord urgenter is",
-    "advice": "Getoond bij zelfzorg",
-    "crisisLine": "Toont 113",
-    "note": "Getoond bij de uitkomst: {{note}}",
-    "fromAge": "Vanaf {{age}}",
-    "underAge": "Onder {{age}}",
-    "months_one": "1 maand",
-    "months_other": "{{count}} maanden",
-    "years_one": "1 jaar",
-    "years_other": "{{count}} jaar"
+  handOver: {
+    introduction: 'Mijn antwoorden op de triagevragen:',
   },
-  "publish": {
-    "label": "Publiceren voor patiënten",
-    "title": "Deze vragenlijst publiceren?",
-    "message": "U bevestigt dat u de vragenlijst heeft gelezen en dat de praktijk achter de adviezen staat. Uw naam wordt vastgelegd.",
-    "confirm": "Publiceren",
-    "cancel": "Verder lezen",
-    "success": "De vragenlijst is gepubliceerd."
+  review: {
+    title: 'Triage beoordelen',
+    filter: 'Tonen',
+    urgentCount_one: '1 is dringend',
+    urgentCount_other: '{{count}} zijn dringend',
+    unreviewed: {
+      label: 'Te beoordelen',
+      emptyTitle: 'Niets te beoordelen',
+      emptyMessage:
+        'Als de triage een patiënt adviseert contact op te nemen of 112 te bellen, komen de antwoorden hier.',
+    },
+    reviewed: {
+      label: 'Beoordeeld',
+      emptyTitle: 'Nog niets beoordeeld',
+      emptyMessage:
+        'Open een uitkomst onder Te beoordelen en markeer die als beoordeeld.',
+    },
+    placeholderTitle: 'Kies een uitkomst',
+    placeholderMessage: 'De vragen en antwoorden verschijnen hier.',
   },
-  "errors": {
-    "invalid_triage_answers": "De vragen zijn gewijzigd. Het advies op dit scherm blijft gelden.",
-    "triage_set_outdated": "Er is een nieuwere versie. Lees die voordat u publiceert."
-  }
+  session: {
+    title: 'Uitkomst triage',
+    answered: 'Ingevuld: {{time}}',
+    answeredByProxy: 'Ingevuld door {{name}}: {{time}}',
+    reviewedBy: 'Beoordeeld door {{name}}: {{time}}',
+    advised: {
+      emergency: 'Advies gekregen om 112 te bellen',
+      callPractice: 'Advies gekregen om meteen te bellen',
+    },
+    callUnknown:
+      'De app weet niet of er gebeld is. Ga na of de patiënt hulp heeft gekregen.',
+    noFollowUp: 'Hier is nog geen bericht of afspraak uit gekomen.',
+    openThread: 'Gekoppeld gesprek',
+    openAppointment: 'Gekoppelde afspraak',
+    openCancelledAppointment: 'Geannuleerde afspraak',
+    openPatient: 'Patiëntgegevens',
+    answers: 'Antwoorden',
+    showOptions: 'Alle opties tonen',
+    hideOptions: 'Andere opties verbergen',
+    notChosen: 'Niet gekozen: {{option}}',
+    messagePatient: 'Bericht sturen',
+    markReviewed: 'Markeer als beoordeeld',
+  },
+  questionSet: {
+    title: 'Triagevragen',
+    menuDescription: 'Lezen en publiceren',
+    version: 'Versie {{id}}',
+    published: 'Gepubliceerd',
+    unpublished: 'Niet gepubliceerd',
+    inUse:
+      'Patiënten gebruiken versie {{id}}, die {{name}} op {{date}} heeft gepubliceerd.',
+    notInUse:
+      'Tot een huisarts deze vragenlijst publiceert, krijgen patiënten alleen de vragen over alarmsignalen en de manieren om de praktijk te bereiken.',
+    rules:
+      'Het meest urgente antwoord beslist. Een spoedantwoord beëindigt de triage meteen, en een vraag die de urgentie niet kan verhogen wordt overgeslagen.',
+    warningTitle: 'Niet klinisch gevalideerd',
+    warningMessage:
+      'De standaardvragenlijst is door een AI-model geschreven op basis van openbare richtlijnen. Triagesoftware kan in de EU een medisch hulpmiddel zijn. Lees elk onderdeel voordat u publiceert.',
+    flows: 'Onderdelen van de vragenlijst',
+    placeholderTitle: 'Kies een onderdeel',
+    placeholderMessage: 'De vragen, uitkomsten en adviezen verschijnen hier.',
+    minimumOutcome: 'Uitkomst als geen antwoord urgenter is',
+    advice: 'Getoond bij zelfzorg',
+    crisisLine: 'Toont 113',
+    note: 'Getoond bij de uitkomst: {{note}}',
+    fromAge: 'Vanaf {{age}}',
+    underAge: 'Onder {{age}}',
+    months_one: '1 maand',
+    months_other: '{{count}} maanden',
+    years_one: '1 jaar',
+    years_other: '{{count}} jaar',
+  },
+  publish: {
+    label: 'Publiceren voor patiënten',
+    title: 'Deze vragenlijst publiceren?',
+    message:
+      'U bevestigt dat u de vragenlijst heeft gelezen en dat de praktijk achter de adviezen staat. Uw naam wordt vastgelegd.',
+    confirm: 'Publiceren',
+    cancel: 'Verder lezen',
+    success: 'De vragenlijst is gepubliceerd.',
+  },
+  errors: {
+    invalid_triage_answers:
+      'De vragen zijn gewijzigd. Het advies op dit scherm blijft gelden.',
+    triage_set_outdated:
+      'Er is een nieuwere versie. Lees die voordat u publiceert.',
+  },
 };

@@ -20,7 +20,9 @@ export function TriageMenuGroup(): ReactElement | null {
         icon="clipboard-pulse-outline"
         label={t('review.title')}
         description={
-          urgentCount ? t('review.urgentCount', {count: urgentCount}) : undefined
+          urgentCount
+            ? t('review.urgentCount', {count: urgentCount})
+            : undefined
         }
         count={unreviewedCount}
         onPress={() => navigation.navigate('TriageReview')}

@@ -43,7 +43,9 @@ export function EmergencyView({flow}: {flow: TriageFlowState}): ReactElement {
         contentContainerStyle={[styles.scroll, {paddingBottom: insets.bottom}]}>
         {/* With large text the hero shrinks, so that the call button needs no scrolling. */}
         <View style={[styles.hero, isLargeText && styles.compactHero]}>
-          {!isLargeText && <Icon name="phone-alert" size={72} color="onBrand" />}
+          {!isLargeText && (
+            <Icon name="phone-alert" size={72} color="onBrand" />
+          )}
           <FocusedHeading
             title={t('emergency.title')}
             variant="hero"

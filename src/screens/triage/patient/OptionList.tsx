@@ -21,7 +21,10 @@ export function OptionList({
     <RadioGroup
       label={label}
       isLabelHidden
-      options={options.map(({id, text}) => ({value: id, label: localize(text)}))}
+      options={options.map(({id, text}) => ({
+        value: id,
+        label: localize(text),
+      }))}
       value={selectedId}
       onChange={onSelect}
     />

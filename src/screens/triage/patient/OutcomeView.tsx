@@ -34,7 +34,9 @@ interface OutcomeViewProps {
   outcome: Exclude<TriageOutcome, 'emergency'>;
 }
 
-function OutcomeCard({outcome}: Pick<OutcomeViewProps, 'outcome'>): ReactElement {
+function OutcomeCard({
+  outcome,
+}: Pick<OutcomeViewProps, 'outcome'>): ReactElement {
   const {t} = useTranslation('triage');
   const {isLargeText} = useLayout();
   const {practice} = useAccount();
@@ -100,7 +102,9 @@ function OtherRoutes({flow, outcome}: OutcomeViewProps): ReactElement {
   return (
     <MenuGroup
       title={t(
-        outcome === 'selfcare' ? 'outcome.contactAnyway' : 'outcome.otherRoutes',
+        outcome === 'selfcare'
+          ? 'outcome.contactAnyway'
+          : 'outcome.otherRoutes',
       )}>
       {outcome !== 'chat' && (
         <MenuRow

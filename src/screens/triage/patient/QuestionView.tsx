@@ -27,7 +27,10 @@ interface QuestionViewProps {
   question: TriageQuestion;
 }
 
-export function QuestionView({flow, question}: QuestionViewProps): ReactElement {
+export function QuestionView({
+  flow,
+  question,
+}: QuestionViewProps): ReactElement {
   const {t} = useTranslation(['triage', 'common']);
   const localize = useTriageText();
   const navigation = useNavigation();
@@ -89,7 +92,10 @@ export function QuestionView({flow, question}: QuestionViewProps): ReactElement 
         </AppText>
       </View>
       {isGrouped ? (
-        <GroupedOptions groups={flow.path.questionSet.groups} {...optionProps} />
+        <GroupedOptions
+          groups={flow.path.questionSet.groups}
+          {...optionProps}
+        />
       ) : (
         <OptionList {...optionProps} />
       )}

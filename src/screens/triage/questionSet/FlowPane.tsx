@@ -61,7 +61,9 @@ export function FlowPane({flowId}: {flowId: string}): ReactElement {
   return (
     <ScrollBody>
       <QueryView query={usePublicationStatus()}>
-        {({latestSet}) => <FlowContent questionSet={latestSet} flowId={flowId} />}
+        {({latestSet}) => (
+          <FlowContent questionSet={latestSet} flowId={flowId} />
+        )}
       </QueryView>
     </ScrollBody>
   );

@@ -7,7 +7,11 @@ import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {isUrgentOutcome} from '../outcomeStyles';
 
 /** The thread and appointment that followed from a session, and the patient. */
-export function SessionLinks({session}: {session: TriageSession}): ReactElement {
+export function SessionLinks({
+  session,
+}: {
+  session: TriageSession;
+}): ReactElement {
   const {t} = useTranslation('triage');
   const {navigate} = useNavigation();
   const {formatDateTime} = useDateFormatter();

@@ -55,7 +55,7 @@ function ReviewNotice({session}: SessionProps): ReactElement | null {
   const {t} = useTranslation('triage');
   const {formatDateTime} = useDateFormatter();
   const {outcome, reviewedAt, reviewedByName} = session;
-  if (reviewedAt) {
+  if (reviewedAt && reviewedByName) {
     const time = formatDateTime(reviewedAt);
     return (
       <Notice
