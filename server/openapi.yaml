@@ -3038,6 +3038,21 @@ components:
       required:
       - questionId
       - value
+    TriageAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        isCancelled:
+          type: boolean
+      required:
+      - id
+      - isCancelled
+      - start
     TriageFlow:
       type: object
       properties:
@@ -3286,6 +3301,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TriageSessionAnswer'
+        threadId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        appointment:
+          oneOf:
+          - $ref: '#/components/schemas/TriageAppointment'
+          - type: 'null'
         proxyName:
           type:
           - string
@@ -3296,6 +3320,7 @@ components:
           - 'null'
       required:
       - answers
+      - appointment
       - complaint
       - createdAt
       - decidingAnswer
@@ -3308,6 +3333,7 @@ components:
       - questionSetId
       - reviewedAt
       - reviewedByName
+      - threadId
     TriageSessionAnswer:
       type: object
       properties:
@@ -3319,6 +3345,10 @@ components:
           $ref: '#/components/schemas/TriageText'
         answer:
           $ref: '#/components/schemas/TriageText'
+        otherOptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/TriageText'
         outcome:
           enum:
           - selfcare
@@ -3332,6 +3362,7 @@ components:
           - 'null'
       required:
       - answer
+      - otherOptions
       - outcome
       - question
       - questionId

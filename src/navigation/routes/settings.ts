@@ -1,3 +1,4 @@
+import {useUnreviewedCount} from '../../hooks/triageReview';
 import {MoreScreen} from '../../screens/more/MoreScreen';
 import {ChangePinScreen} from '../../screens/pin/ChangePinScreen';
 import {AppSettingsScreen} from '../../screens/settings/AppSettingsScreen';
@@ -16,7 +17,12 @@ export const settingsRoutes: FeatureRoutes = {
       roles: PATIENT_ROLES,
       getComponent: () => AppSettingsScreen,
     },
-    {name: 'More', roles: STAFF_ROLES, getComponent: () => MoreScreen},
+    {
+      name: 'More',
+      roles: STAFF_ROLES,
+      getComponent: () => MoreScreen,
+      useBadgeCount: useUnreviewedCount,
+    },
   ],
   screens: [
     {
