@@ -1,6 +1,7 @@
 """Decodes an uploaded image and encodes it again: upright, in sRGB and without metadata."""
 
 import math
+import struct
 from contextlib import suppress
 from io import BytesIO
 
@@ -43,7 +44,7 @@ def get_stored_size(image: Image.Image) -> tuple[int, int]:
 def read_transposition(image: Image.Image) -> Image.Transpose | None:
     try:
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    except (SyntaxError, ValueError):
+    except (SyntaxError, ValueError, struct.error):
         # The EXIF block is malformed; the pixels are still usable.
         return None
     return TRANSPOSITIONS_BY_ORIENTATION.get(orientation)

@@ -21,6 +21,11 @@ class AssigneeUnavailableError(ApiError):
     code = "assignee_unavailable"
 
 
+class PatientUnreachableError(ApiError):
+    status = 409
+    code = "patient_unreachable"
+
+
 class TemplateLimitReachedError(ApiError):
     status = 409
     code = "template_limit_reached"

@@ -27,3 +27,7 @@ def emit_message(api, thread, body="Hello", **fields):
     assert acknowledgement["ok"], acknowledgement
     thread.refresh_from_db()
     return acknowledgement["data"]
+
+
+def forward_thread(api, thread, **fields):
+    return api.post(f"/threads/{thread.id}/forward", {"clientId": "forward", "note": "", **fields})
