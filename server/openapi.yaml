@@ -3540,6 +3540,7 @@ components:
       - not_authenticated
       - not_found
       - patient_not_bookable
+      - patient_unreachable
       - payload_too_large
       - practice_not_connected
       - rate_limited

@@ -5,6 +5,8 @@ from datetime import timedelta
 TASK_INTERVALS: dict[str, timedelta] = {
     "accounts.tasks.delete_expired_failure_counters": timedelta(hours=1),
     "accounts.tasks.expire_activation_codes": timedelta(minutes=15),
+    "attachments.tasks.delete_unused_attachments": timedelta(hours=1),
+    "chat.tasks.close_answered_threads": timedelta(minutes=15),
     "notifications.tasks.deliver_due_notifications": timedelta(seconds=2),
 }
 

@@ -115,8 +115,8 @@ THREADS = [
         [
             MessageScript(
                 "parent",
-                2 * HOUR,
-                "She has had earache for two days. No fever, and she is drinking well. How "
+                52,
+                "She has earache again. No fever, and she is drinking well. How "
                 "long can I give paracetamol?",
             ),
         ],
@@ -227,12 +227,12 @@ THREADS = [
 TEMPLATES = {
     "Normal results": "Dear {name}, your results are in and they are normal. You do not need to do "
     "anything. Let us know if your complaints continue.",
-    "Please book an appointment": "Dear {name}, we would like to see you about this. You can book a time under "
-    "Appointments in the app.",
+    "Please book an appointment": "Dear {name}, we would like to see you about this. "
+    "You can book a time under Appointments in the app.",
     "Please send a photo": "Dear {name}, could you send a sharp photo, taken in daylight? Tap the "
     "paperclip to add it.",
-    "Passed on to the GP": "Dear {name}, I have passed your question on to the GP. Please call us if you"
-    " feel worse in the meantime.",
+    "Passed on to the GP": "Dear {name}, I have passed your question on to the GP. "
+    "Please call us if you feel worse in the meantime.",
     "Referral sent": "Dear {name}, we have sent your referral. You can make an appointment with "
     "them from tomorrow.",
 }
