@@ -475,6 +475,35 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /medications/{medicationId}:
+    put:
+      operationId: updateMedication
+      parameters:
+      - in: path
+        name: medicationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - medications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedicationUpdateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMedication'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/appointments:
     get:
       operationId: listAppointments
@@ -564,6 +593,178 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/medications:
+    post:
+      operationId: createMedication
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMedicationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMedication'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/record:
+    get:
+      operationId: getRecord
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/record-entries:
+    get:
+      operationId: getStaffRecord
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createRecordEntry
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEntryRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/repeat-requests:
+    get:
+      operationId: listPatientRepeats
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientRepeatsPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: submitRepeatRequest
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepeatSubmissionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatRequest'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/threads:
     get:
       operationId: listThreads
@@ -643,6 +844,199 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /record-drafts:
+    get:
+      operationId: listRecordDrafts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      tags:
+      - record-drafts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordDraftPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}:
+    put:
+      operationId: updateRecordDraft
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftUpdateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}/correct:
+    post:
+      operationId: correctRecordEntry
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryCorrectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}/discard:
+    post:
+      operationId: discardRecordDraft
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordVersionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}/publish:
+    post:
+      operationId: publishRecordEntry
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordVersionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}/retract:
+    post:
+      operationId: retractRecordEntry
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryRetractionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffRecordEntry'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /record-entries/{entryId}/revisions:
+    get:
+      operationId: listEntryRevisions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - record-entries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntryRevisionPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /refresh:
     post:
       operationId: refresh
@@ -660,6 +1054,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests:
+    get:
+      operationId: listRepeatQueue
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - decide
+          - prepare
+          - done
+          type: string
+          default: decide
+          minLength: 1
+      tags:
+      - repeat-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatQueuePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests/{requestId}:
+    get:
+      operationId: getRepeatReview
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - repeat-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatReview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests/{requestId}/decisions:
+    post:
+      operationId: decideRepeatItems
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - repeat-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepeatDecisionsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatReview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests/{requestId}/ready:
+    post:
+      operationId: markRepeatItemsReady
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - repeat-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepeatReadyRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatReview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests/{requestId}/staff-note:
+    put:
+      operationId: updateRepeatStaffNote
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - repeat-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepeatStaffNoteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatReview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /repeat-requests/{requestId}/withdraw:
+    post:
+      operationId: withdrawRepeatRequest
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - repeat-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepeatRequest'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1836,6 +2396,20 @@ components:
       required:
       - next
       - results
+    DraftUpdateRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw.
+        content:
+          $ref: '#/components/schemas/EntryContentInputRequest'
+        shouldPublish:
+          type: boolean
+          default: false
+      required:
+      - content
+      - version
     Enrolment:
       type: object
       properties:
@@ -1848,6 +2422,168 @@ components:
       required:
       - secret
       - uri
+    EntryBrief:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - episode
+          - allergy
+          - lab
+          - letter
+          type: string
+        title:
+          type: string
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - id
+      - kind
+      - title
+    EntryContent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        date:
+          type: string
+          format: date
+        labValue:
+          type: string
+          description: Empty, or a number such as `6.0` or `<5`.
+        labUnit:
+          type: string
+        referenceLow:
+          type: string
+        referenceHigh:
+          type: string
+        rangeStatus:
+          enum:
+          - below
+          - within
+          - above
+          - null
+          type:
+          - string
+          - 'null'
+        attachmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        attachmentFileName:
+          type:
+          - string
+          - 'null'
+        publishedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        publishedByName:
+          type:
+          - string
+          - 'null'
+      required:
+      - attachmentFileName
+      - attachmentId
+      - body
+      - date
+      - id
+      - labUnit
+      - labValue
+      - publishedAt
+      - publishedByName
+      - rangeStatus
+      - referenceHigh
+      - referenceLow
+      - title
+    EntryContentInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          default: ''
+          maxLength: 4000
+        date:
+          type: string
+          format: date
+        labValue:
+          type: string
+          default: ''
+          maxLength: 24
+        labUnit:
+          type: string
+          default: ''
+          maxLength: 24
+        referenceLow:
+          type: string
+          default: ''
+          maxLength: 24
+        referenceHigh:
+          type: string
+          default: ''
+          maxLength: 24
+        attachmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - date
+      - title
+    EntryCorrectionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw.
+        content:
+          $ref: '#/components/schemas/EntryContentInputRequest'
+      required:
+      - content
+      - version
+    EntryRetractionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - reason
+      - version
+    EntryRevisionPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryContent'
+      required:
+      - next
+      - results
     ForwardThreadRequest:
       type: object
       properties:
@@ -2009,6 +2745,47 @@ components:
       required:
       - password
       - username
+    Medication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dose:
+          type: string
+        repeatable:
+          type: boolean
+      required:
+      - dose
+      - id
+      - name
+      - repeatable
+    MedicationUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 200
+        repeatable:
+          type: boolean
+        version:
+          type: integer
+          description: The version that the caller saw.
+        isActive:
+          type: boolean
+      required:
+      - dose
+      - isActive
+      - name
+      - repeatable
+      - version
     Message:
       type: object
       properties:
@@ -2074,6 +2851,49 @@ components:
       - next
       - results
       - thread
+    NewEntryRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - episode
+          - allergy
+          - lab
+          - letter
+          type: string
+        content:
+          $ref: '#/components/schemas/EntryContentInputRequest'
+        shouldPublish:
+          type: boolean
+          default: false
+      required:
+      - clientId
+      - content
+      - kind
+    NewMedicationRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 200
+        repeatable:
+          type: boolean
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - clientId
+      - dose
+      - name
+      - repeatable
     NewMessageEvent:
       type: object
       properties:
@@ -2258,6 +3078,25 @@ components:
         isActive:
           type: boolean
       required: []
+    PatientRepeatsPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatRequest'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatMedication'
+      required:
+      - medications
+      - next
+      - results
     PendingAccount:
       type: object
       properties:
@@ -2336,6 +3175,56 @@ components:
       required:
       - platform
       - token
+    QueuedRepeat:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        note:
+          type: string
+        status:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          type: string
+        canWithdraw:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatItem'
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        staffNote:
+          type: string
+      required:
+      - canWithdraw
+      - createdAt
+      - id
+      - items
+      - note
+      - patientBirthDate
+      - patientId
+      - patientName
+      - staffNote
+      - status
+      - updatedAt
     ReadThreadRequest:
       type: object
       properties:
@@ -2345,6 +3234,184 @@ components:
           description: '`createdAt` of the newest message shown.'
       required:
       - seenUntil
+    RecordBrief:
+      type: object
+      properties:
+        allergies:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        episodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+      required:
+      - allergies
+      - episodes
+      - medications
+    RecordDraft:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        kind:
+          enum:
+          - episode
+          - allergy
+          - lab
+          - letter
+          type: string
+        title:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedByName:
+          type: string
+      required:
+      - createdAt
+      - id
+      - kind
+      - patientId
+      - patientName
+      - title
+      - updatedByName
+    RecordDraftPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordDraft'
+        totalCount:
+          type: integer
+      required:
+      - next
+      - results
+      - totalCount
+    RecordEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        date:
+          type: string
+          format: date
+        labValue:
+          type: string
+          description: Empty, or a number such as `6.0` or `<5`.
+        labUnit:
+          type: string
+        referenceLow:
+          type: string
+        referenceHigh:
+          type: string
+        rangeStatus:
+          enum:
+          - below
+          - within
+          - above
+          - null
+          type:
+          - string
+          - 'null'
+        attachmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        attachmentFileName:
+          type:
+          - string
+          - 'null'
+        publishedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        publishedByName:
+          type:
+          - string
+          - 'null'
+        kind:
+          enum:
+          - episode
+          - allergy
+          - lab
+          - letter
+          type: string
+        isCorrected:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attachmentFileName
+      - attachmentId
+      - body
+      - createdAt
+      - date
+      - id
+      - isCorrected
+      - kind
+      - labUnit
+      - labValue
+      - publishedAt
+      - publishedByName
+      - rangeStatus
+      - referenceHigh
+      - referenceLow
+      - title
+    RecordPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordEntry'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+        retrievedAt:
+          type: string
+          format: date-time
+      required:
+      - medications
+      - next
+      - results
+      - retrievedAt
+    RecordVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The version that the caller saw.
+      required:
+      - version
     RefreshRequest:
       type: object
       properties:
@@ -2354,6 +3421,379 @@ components:
           maxLength: 2000
       required:
       - refresh
+    RepeatDecisionRequest:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - approved
+          - rejected
+          type: string
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+        acknowledgedVersion:
+          type:
+          - integer
+          - 'null'
+          description: The `medicationVersion` whose `medicationChange` the GP has
+            confirmed.
+      required:
+      - itemId
+      - status
+    RepeatDecisionsRequest:
+      type: object
+      properties:
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatDecisionRequest'
+          maxItems: 50
+          minItems: 1
+      required:
+      - decisions
+    RepeatItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dose:
+          type: string
+        requestedName:
+          type: string
+        requestedDose:
+          type: string
+        status:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          type: string
+        reason:
+          type: string
+        decidedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        decidedByName:
+          type:
+          - string
+          - 'null'
+        readyAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - decidedAt
+      - decidedByName
+      - dose
+      - id
+      - medicationId
+      - name
+      - readyAt
+      - reason
+      - requestedDose
+      - requestedName
+      - status
+    RepeatMedication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dose:
+          type: string
+        repeatable:
+          type: boolean
+        openRequestAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - dose
+      - id
+      - name
+      - openRequestAt
+      - repeatable
+    RepeatQueuePage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedRepeat'
+        decideCount:
+          type: integer
+        prepareCount:
+          type: integer
+      required:
+      - decideCount
+      - next
+      - prepareCount
+      - results
+    RepeatReadyRequest:
+      type: object
+      properties:
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+          minItems: 1
+      required:
+      - itemIds
+    RepeatRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        note:
+          type: string
+        status:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          type: string
+        canWithdraw:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatItem'
+      required:
+      - canWithdraw
+      - createdAt
+      - id
+      - items
+      - note
+      - patientId
+      - status
+      - updatedAt
+    RepeatReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        note:
+          type: string
+        status:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          type: string
+        canWithdraw:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RepeatReviewItem'
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        staffNote:
+          type: string
+        pharmacyName:
+          type: string
+        requestedByName:
+          type: string
+        isFromProxy:
+          type: boolean
+        staffNoteByName:
+          type:
+          - string
+          - 'null'
+        record:
+          $ref: '#/components/schemas/RecordBrief'
+      required:
+      - canWithdraw
+      - createdAt
+      - id
+      - isFromProxy
+      - items
+      - note
+      - patientBirthDate
+      - patientId
+      - patientName
+      - pharmacyName
+      - record
+      - requestedByName
+      - staffNote
+      - staffNoteByName
+      - status
+      - updatedAt
+    RepeatReviewItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        medicationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dose:
+          type: string
+        requestedName:
+          type: string
+        requestedDose:
+          type: string
+        status:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          type: string
+        reason:
+          type: string
+        decidedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        decidedByName:
+          type:
+          - string
+          - 'null'
+        readyAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        previousRequestAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        previousStatus:
+          enum:
+          - submitted
+          - approved
+          - rejected
+          - ready
+          - withdrawn
+          - null
+          type:
+          - string
+          - 'null'
+        medicationChange:
+          enum:
+          - stopped
+          - changed
+          - notRepeatable
+          - null
+          type:
+          - string
+          - 'null'
+        medicationVersion:
+          type: integer
+        currentName:
+          type: string
+        currentDose:
+          type: string
+      required:
+      - currentDose
+      - currentName
+      - decidedAt
+      - decidedByName
+      - dose
+      - id
+      - medicationChange
+      - medicationId
+      - medicationVersion
+      - name
+      - previousRequestAt
+      - previousStatus
+      - readyAt
+      - reason
+      - requestedDose
+      - requestedName
+      - status
+    RepeatStaffNoteRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 500
+        previousNote:
+          type: string
+          description: The note that the caller saw.
+          maxLength: 500
+      required:
+      - note
+      - previousNote
+    RepeatSubmissionRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        medicationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+          minItems: 1
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - clientId
+      - medicationIds
     ReplyTemplate:
       type: object
       properties:
@@ -2801,6 +4241,168 @@ components:
             $ref: '#/components/schemas/StaffAccount'
       required:
       - next
+      - results
+    StaffMedication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dose:
+          type: string
+        repeatable:
+          type: boolean
+        patientId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedByName:
+          type: string
+        isActive:
+          type: boolean
+      required:
+      - dose
+      - id
+      - isActive
+      - name
+      - patientId
+      - repeatable
+      - updatedAt
+      - updatedByName
+      - version
+    StaffRecordEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        date:
+          type: string
+          format: date
+        labValue:
+          type: string
+          description: Empty, or a number such as `6.0` or `<5`.
+        labUnit:
+          type: string
+        referenceLow:
+          type: string
+        referenceHigh:
+          type: string
+        rangeStatus:
+          enum:
+          - below
+          - within
+          - above
+          - null
+          type:
+          - string
+          - 'null'
+        attachmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        attachmentFileName:
+          type:
+          - string
+          - 'null'
+        publishedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        publishedByName:
+          type:
+          - string
+          - 'null'
+        kind:
+          enum:
+          - episode
+          - allergy
+          - lab
+          - letter
+          type: string
+        isCorrected:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        patientId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedByName:
+          type: string
+        status:
+          enum:
+          - draft
+          - published
+          - retracted
+          type: string
+        retractionReason:
+          type: string
+      required:
+      - attachmentFileName
+      - attachmentId
+      - body
+      - createdAt
+      - date
+      - id
+      - isCorrected
+      - kind
+      - labUnit
+      - labValue
+      - patientId
+      - publishedAt
+      - publishedByName
+      - rangeStatus
+      - referenceHigh
+      - referenceLow
+      - retractionReason
+      - status
+      - title
+      - updatedAt
+      - updatedByName
+      - version
+    StaffRecordPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffRecordEntry'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMedication'
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+      required:
+      - medications
+      - next
+      - patientBirthDate
+      - patientName
       - results
     StaffThread:
       type: object
@@ -3536,6 +5138,10 @@ components:
       - invalid_input
       - invalid_triage_answers
       - last_admin
+      - medication_already_requested
+      - medication_changed
+      - medication_limit_reached
+      - medication_not_repeatable
       - method_not_allowed
       - not_authenticated
       - not_found
@@ -3544,6 +5150,12 @@ components:
       - payload_too_large
       - practice_not_connected
       - rate_limited
+      - record_conflict
+      - record_entry_status
+      - repeat_already_decided
+      - repeat_not_approved
+      - repeat_note_conflict
+      - repeat_withdrawn
       - second_factor_blocked
       - second_factor_enrolment_required
       - second_factor_invalid

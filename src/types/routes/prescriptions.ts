@@ -1,5 +1,5 @@
 export type PrescriptionsRouteParams = {
-  Prescriptions: undefined;
+  Prescriptions: {tab?: 'medicines' | 'requests'} | undefined;
   Repeats: undefined;
   RepeatReview: {requestId: string};
 };

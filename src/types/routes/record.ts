@@ -1,4 +1,4 @@
 export type RecordRouteParams = {
-  Record: undefined;
+  Record: {entryId?: string} | undefined;
   StaffRecord: {patientId: string};
 };

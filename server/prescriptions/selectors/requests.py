@@ -1,0 +1,86 @@
+"""What patients and their proxies may see of repeat requests."""
+
+from collections import defaultdict
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.utils import timezone
+
+from accounts import permissions
+from accounts.access import authorize_patient
+from accounts.actors import Actor
+from core.pagination import paginate_rows
+from core.types import Row
+from prescriptions.models import RepeatRequest, RepeatRequestItem, RepeatStatus
+from prescriptions.rules import COLLECTION_PERIOD, build_open_filter, can_withdraw
+from records.selectors import MEDICATION_FIELDS, filter_active_medications
+
+REQUEST_FIELDS = ("id", "patient_id", "note", "status", "created_at", "updated_at")
+ITEM_FIELDS = (
+    "id",
+    "medication_id",
+    "name",
+    "dose",
+    "requested_name",
+    "requested_dose",
+    "status",
+    "reason",
+    "decided_at",
+    "ready_at",
+)
+
+
+def select_request_rows(*fields: str, **expressions: Any) -> QuerySet[RepeatRequest, Any]:
+    return RepeatRequest.objects.values(*REQUEST_FIELDS, *fields, **expressions)
+
+
+def add_items(requests: list[Row]) -> list[Row]:
+    items_by_request: dict[UUID, list[Row]] = defaultdict(list)
+    items = RepeatRequestItem.objects.filter(request_id__in=[row["id"] for row in requests])
+    rows: QuerySet[RepeatRequestItem, Any] = items.order_by("requested_name", "id").values(
+        *ITEM_FIELDS, "request_id", decided_by_name=F("decided_by__display_name")
+    )
+    for item in rows:
+        items_by_request[item.pop("request_id")].append(item)
+    return [
+        row
+        | {
+            "items": items_by_request[row["id"]],
+            "can_withdraw": can_withdraw([item["status"] for item in items_by_request[row["id"]]]),
+        }
+        for row in requests
+    ]
+
+
+def get_request_row(request_id: UUID) -> Row:
+    """The caller has checked access."""
+    return add_items([select_request_rows().get(id=request_id)])[0]
+
+
+def list_patient_repeats(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
+    """Returns a page of requests, newest first, and the active medications."""
+    authorize_patient(actor, permissions.READ_REPEATS, patient_id)
+    requests = select_request_rows().filter(patient_id=patient_id)
+    page = paginate_rows(requests, ["-created_at", "-id"], cursor)
+    open_items = RepeatRequestItem.objects.filter(
+        build_open_filter(timezone.now()), medication_id=OuterRef("id"), blocks_medication=True
+    )
+    medications = filter_active_medications(patient_id).values(
+        *MEDICATION_FIELDS, open_request_at=Subquery(open_items.values("request__created_at"))
+    )
+    return page | {"results": add_items(page["results"]), "medications": list(medications)}
+
+
+def count_ready_medications(patient_id: UUID) -> int:
+    """Counts the active medications marked ready within COLLECTION_PERIOD.
+
+    The caller has checked access.
+    """
+    items = RepeatRequestItem.objects.filter(
+        patient_id=patient_id,
+        status=RepeatStatus.READY,
+        ready_at__gte=timezone.now() - COLLECTION_PERIOD,
+        medication__is_active=True,
+    )
+    return items.values("medication_id").distinct().count()

@@ -1,0 +1,141 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, QuerySet, Value
+from django.db.models.functions import Concat, Lower
+from django.utils import timezone
+
+from accounts import permissions
+from accounts.access import authorize_patient, filter_accessible, get_accessible
+from accounts.actors import Actor
+from accounts.models import Patient
+from core.pagination import paginate_rows
+from core.types import Row
+from records.lab_values import get_range_status
+from records.models import (
+    CONTENT_FIELDS,
+    EntryKind,
+    EntryRevision,
+    EntryStatus,
+    Medication,
+    RecordEntry,
+)
+
+# The app loads every page. The ordering is immutable, so an edit cannot move a row between pages.
+RECORD_PAGE_SIZE = 500
+RECORD_ORDERING = ["created_at", "id"]
+MEDICATION_FIELDS = ("id", "name", "dose", "repeatable")
+ENTRY_FIELDS = ("id", "kind", "is_corrected", "created_at")
+STAFF_FIELDS = ("patient_id", "version", "updated_at")
+UPDATED_BY_NAME = F("updated_by__display_name")
+
+
+def select_content(rows: QuerySet[Any], *fields: str, **expressions: Any) -> QuerySet[Any, Any]:
+    return rows.values(
+        *CONTENT_FIELDS,
+        "published_at",
+        *fields,
+        attachment_file_name=F("attachment__file_name"),
+        published_by_name=F("published_by__display_name"),
+        **expressions,
+    )
+
+
+def add_range_status(row: Row) -> Row:
+    status = get_range_status(row["lab_value"], row["reference_low"], row["reference_high"])
+    return row | {"range_status": status}
+
+
+def filter_published_entries(patient_id: UUID) -> QuerySet[RecordEntry]:
+    return RecordEntry.objects.filter(patient_id=patient_id, status=EntryStatus.PUBLISHED)
+
+
+def filter_active_medications(patient_id: UUID) -> QuerySet[Medication]:
+    medications = Medication.objects.filter(patient_id=patient_id, is_active=True)
+    return medications.order_by("-repeatable", Lower("name"), "id")
+
+
+def select_staff_entries() -> QuerySet[RecordEntry, Any]:
+    fields = (*ENTRY_FIELDS, *STAFF_FIELDS, "status", "retraction_reason")
+    return select_content(RecordEntry.objects.all(), *fields, updated_by_name=UPDATED_BY_NAME)
+
+
+def select_staff_medications() -> QuerySet[Medication, Any]:
+    return Medication.objects.values(
+        *MEDICATION_FIELDS, *STAFF_FIELDS, "is_active", updated_by_name=UPDATED_BY_NAME
+    )
+
+
+def get_staff_entry_row(entry_id: UUID) -> Row:
+    """The caller has checked access."""
+    return add_range_status(select_staff_entries().get(id=entry_id))
+
+
+def paginate_entries(rows: QuerySet[RecordEntry, Any], cursor: str | None) -> Row:
+    page = paginate_rows(rows, RECORD_ORDERING, cursor, RECORD_PAGE_SIZE)
+    return page | {"results": [add_range_status(row) for row in page["results"]]}
+
+
+def get_published_record(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
+    authorize_patient(actor, permissions.READ_RECORD, patient_id)
+    entries = select_content(filter_published_entries(patient_id), *ENTRY_FIELDS)
+    return paginate_entries(entries, cursor) | {
+        "medications": list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+        "retrieved_at": timezone.now(),
+    }
+
+
+def get_staff_record(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
+    authorize_patient(actor, permissions.READ_RECORD_AS_STAFF, patient_id)
+    patient = Patient.objects.get(id=patient_id)
+    medications = select_staff_medications().filter(patient_id=patient_id)
+    return paginate_entries(select_staff_entries().filter(patient_id=patient_id), cursor) | {
+        "medications": list(medications.order_by("-is_active", Lower("name"), "id")),
+        "patient_name": patient.full_name,
+        "patient_birth_date": patient.birth_date,
+    }
+
+
+def list_entry_revisions(actor: Actor, entry_id: UUID, cursor: str | None = None) -> Row:
+    entries = RecordEntry.objects.values("patient_id")
+    get_accessible(entries, actor, permissions.READ_RECORD_AS_STAFF, entry_id)
+    revisions = select_content(EntryRevision.objects.filter(entry_id=entry_id), "id")
+    page = paginate_rows(revisions, ["-published_at", "-id"], cursor)
+    return page | {"results": [add_range_status(row) for row in page["results"]]}
+
+
+def list_drafts(actor: Actor, cursor: str | None = None) -> Row:
+    """Returns the practice's drafts, oldest first."""
+    drafts = filter_accessible(
+        RecordEntry.objects.filter(status=EntryStatus.DRAFT),
+        actor,
+        permissions.READ_RECORD_AS_STAFF,
+    )
+    rows = drafts.values(
+        "id",
+        "patient_id",
+        "kind",
+        "title",
+        "created_at",
+        patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+        updated_by_name=UPDATED_BY_NAME,
+    )
+    return paginate_rows(rows, RECORD_ORDERING, cursor) | {"total_count": drafts.count()}
+
+
+def get_record_brief(patient_id: UUID) -> Row:
+    """Returns published allergies and episodes, newest first, and active medications.
+
+    The caller has checked access.
+    """
+    entries = (
+        filter_published_entries(patient_id)
+        .filter(kind__in=[EntryKind.ALLERGY, EntryKind.EPISODE])
+        .order_by("-date", "-created_at")
+        .values("id", "kind", "title", "date")
+    )
+    return {
+        "allergies": [entry for entry in entries if entry["kind"] == EntryKind.ALLERGY],
+        "episodes": [entry for entry in entries if entry["kind"] == EntryKind.EPISODE],
+        "medications": list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+    }
