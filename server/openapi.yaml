@@ -3046,7 +3046,7 @@ components:
           maxItems: 21
         replyTimeWorkingDays:
           type: integer
-          maximum: 10
+          maximum: 5
           minimum: 1
         requiresSecondFactor:
           type: boolean

@@ -56,6 +56,7 @@ export function createFakeAdapters() {
       name: 'iPhone',
       getLanguageTags: jest.fn(() => ['en-GB']),
       dialNumber: jest.fn(async () => true),
+      openAuthenticator: jest.fn(async () => true),
       openSettings: createAsyncMock(),
     },
     permissions: {

@@ -12,6 +12,8 @@ export const device: DeviceAdapter = {
     showBanner({title: 'Phone', body: `Calling ${phoneNumber}`});
     return true;
   },
+  // A browser has no authenticator app.
+  openAuthenticator: async () => false,
   async openSettings() {
     showBanner({title: 'Settings', body: 'Opening system settings'});
   },

@@ -18,7 +18,7 @@ STAFF_ROLE_CHOICES = [choice for choice in Role.choices if choice[0] != Role.PAT
 # 6 to 15 digits, with the separators that people write in phone numbers.
 PHONE_PATTERN = r"^\+?[ ()-]*([0-9][ ()-]*){6,15}$"
 MAX_OPENING_PERIOD_COUNT = 21
-MAX_REPLY_TIME_WORKING_DAYS = 10
+MAX_REPLY_TIME_WORKING_DAYS = 5
 
 
 class ColleagueSerializer(serializers.Serializer):

@@ -21,3 +21,12 @@ it.each([
 
   await expect(device.dialNumber('112')).resolves.toBe(hasDialler);
 });
+
+it('reports whether an authenticator app took the otpauth URI', async () => {
+  const uri = 'otpauth://totp/Nabij:m.visser?secret=JBSWY3DP';
+  linking.openURL.mockResolvedValueOnce(true);
+  linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+  await expect(device.openAuthenticator(uri)).resolves.toBe(true);
+  await expect(device.openAuthenticator(uri)).resolves.toBe(false);
+});

@@ -29,5 +29,10 @@ export const device: DeviceAdapter = {
   name: getDeviceName(),
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   dialNumber,
+  openAuthenticator: uri =>
+    Linking.openURL(uri).then(
+      () => true,
+      () => false,
+    ),
   openSettings: () => Linking.openSettings(),
 };

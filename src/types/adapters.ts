@@ -31,6 +31,8 @@ export interface DeviceAdapter {
   getLanguageTags(): string[];
   /** Opens the dialler. Resolves to false on a device that has none, such as a tablet. */
   dialNumber(phoneNumber: string): Promise<boolean>;
+  /** Hands an otpauth URI to an authenticator app. Resolves to false when none is installed. */
+  openAuthenticator(uri: string): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

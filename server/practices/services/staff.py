@@ -12,6 +12,7 @@ from accounts.models import Practice, Role, User
 from accounts.services.activation_codes import issue_code
 from accounts.services.second_factor import reset_second_factor
 from accounts.services.users import create_staff_user, deactivate_user
+from chat.services.assignment import release_threads
 from core.errors import ForbiddenError, NotFoundError
 from core.events import Resource, disconnect_sockets, publish_resource_update
 from core.rooms import get_staff_room, get_user_room
@@ -73,6 +74,8 @@ def update_staff(actor: Actor, user_id: UUID, changes: Row) -> Row:
     if user.is_active and not is_active:
         deactivate_user(user.id)
     User.objects.filter(id=user.id).update(**changes)
+    if not is_active or role not in permissions.USE_INBOX.roles:
+        release_threads(actor.practice_id, user.id)
     publish_resource_update(Resource.ACCOUNT, [get_user_room(user.id)])
     if role != user.role:
         disconnect_sockets([get_user_room(user.id)])

@@ -2,6 +2,8 @@ import pytest
 
 from accounts.models import Role, SecondFactor, User
 from accounts.services.users import create_staff_user
+from chat.models import Thread
+from chat.tests.factories import create_thread
 from core.rooms import get_session_room, get_staff_room, get_user_room
 from practices.errors import LastAdminError
 from practices.services import staff
@@ -76,6 +78,21 @@ def test_deactivation_ends_access_and_the_socket(admin_api, gp, gp_api, events):
 
     assert gp_api.get("/me").status_code == 401
     assert get_session_room(gp_api.auth_session.id) in events.list_disconnected_rooms()
+
+
+@pytest.mark.parametrize(
+    ("changes", "is_assigned"),
+    [({"isActive": False}, False), ({"role": "admin"}, False), ({"role": "gp"}, True)],
+)
+def test_threads_return_to_the_shared_inbox_when_their_assignee_cannot_answer(
+    admin_api, assistant, patient, changes, is_assigned
+):
+    create_thread(patient)
+    Thread.objects.update(assignee=assistant)
+
+    admin_api.patch(f"/staff/{assistant.id}", changes)
+
+    assert Thread.objects.filter(assignee=assistant).exists() == is_assigned
 
 
 def test_reactivation_does_not_revive_sessions(admin_api, gp, gp_api):

@@ -1,67 +1,128 @@
-import {useMutation} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {type LoginInput, requestTokens} from '../../api/account';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import type {PasswordCredentials} from '../../api/security';
 import {
   AppText,
+  BrandMark,
   Button,
-  Card,
   FormTextField,
-  Notice,
   ScrollScreen,
 } from '../../components';
-import {useApi} from '../../hooks/useApi';
-import {useAuth} from '../../hooks/useAuth';
-import {getFailureMessage} from '../../i18n';
+import {useSignIn} from '../../hooks/signIn';
+import {spacing} from '../../theme';
+import type {ScreenProps} from '../../types/routes';
 import {EmergencyCallLayout} from '../emergency/EmergencyCallLayout';
 import {SignOutNotice} from '../pin/SignOutNotice';
+import {AuthCard} from './AuthCard';
+import {FailureNotice} from './FailureNotice';
+import {ForgotPasswordSheet} from './ForgotPasswordSheet';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation(['auth', 'common']);
-  const api = useApi();
-  const {signIn} = useAuth();
-  const {control, handleSubmit} = useForm<LoginInput>({
-    defaultValues: {username: '', password: ''},
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const {control, handleSubmit, resetField, setFocus} =
+    useForm<PasswordCredentials>({
+      defaultValues: {username: '', password: ''},
+    });
+  const signIn = useSignIn();
+
+  const submit = handleSubmit(credentials => {
+    if (signIn.isPending) {
+      return;
+    }
+    signIn.mutate(credentials, {
+      onSuccess: challenge => {
+        if (challenge) {
+          resetField('password');
+          navigation.navigate('SecondFactor', challenge);
+        }
+      },
+    });
   });
-  const {mutate, error, isPending} = useMutation({
-    mutationFn: async (input: LoginInput) =>
-      signIn(await requestTokens(api, input)),
-  });
-  const submit = handleSubmit(input => mutate(input));
-  const rules = {required: t('common:fields.required')};
+
+  function openHelp(): void {
+    Keyboard.dismiss();
+    setIsHelpVisible(true);
+  }
+
+  function openActivation(): void {
+    setIsHelpVisible(false);
+    navigation.navigate('Activation');
+  }
+
   return (
     <EmergencyCallLayout>
       <ScrollScreen background="brand" isCentered>
-        <Card>
-          <AppText role="heading" variant="title">
-            {t('signIn')}
+        <View accessible style={styles.brand}>
+          <BrandMark />
+          <AppText variant="hero" color="onBrand">
+            {t('common:appName')}
           </AppText>
+          <AppText color="onBrand" align="center">
+            {t('common:tagline')}
+          </AppText>
+        </View>
+        <AuthCard title={t('signIn')}>
           <SignOutNotice />
           <FormTextField
             control={control}
             name="username"
-            rules={rules}
+            rules={{required: true}}
             label={t('username')}
             icon="account-outline"
             autoComplete="username"
             autoCapitalize="none"
             autoCorrect={false}
+            maxLength={64}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('password')}
           />
           <FormTextField
             control={control}
             name="password"
-            rules={rules}
+            rules={{required: true}}
             label={t('password')}
             icon="lock-outline"
             autoComplete="current-password"
             isPassword
+            enterKeyHint="go"
             onSubmitEditing={submit}
           />
-          {error && <Notice tone="danger" message={getFailureMessage(error)} />}
-          <Button label={t('signIn')} isLoading={isPending} onPress={submit} />
-        </Card>
+          <FailureNotice error={signIn.error} />
+          <Button
+            label={t('signIn')}
+            isLoading={signIn.isPending}
+            onPress={submit}
+          />
+          <Button
+            label={t('haveCode')}
+            variant="outline"
+            onPress={openActivation}
+          />
+          <Button
+            label={t('forgot.title')}
+            variant="text"
+            isCompact
+            onPress={openHelp}
+            style={styles.help}
+          />
+        </AuthCard>
       </ScrollScreen>
+      <ForgotPasswordSheet
+        isVisible={isHelpVisible}
+        onClose={() => setIsHelpVisible(false)}
+        onEnterCode={openActivation}
+      />
     </EmergencyCallLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: {alignItems: 'center', paddingBottom: spacing.sm},
+  help: {marginTop: -spacing.xs, marginBottom: -spacing.md},
+});

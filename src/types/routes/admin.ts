@@ -1,1 +1,11 @@
-export type AdminRouteParams = Record<never, never>;
+export type AdminRouteParams = {
+  StaffList: undefined;
+  StaffMember: {userId: string};
+  AddStaff: undefined;
+  EditStaff: {
+    userId: string;
+    displayName: string;
+    role: 'assistant' | 'gp' | 'admin';
+  };
+  EditPractice: undefined;
+};

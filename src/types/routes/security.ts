@@ -1,1 +1,4 @@
-export type SecurityRouteParams = Record<never, never>;
+export type SecurityRouteParams = {
+  ChangePassword: undefined;
+  Devices: undefined;
+};
