@@ -1,0 +1,156 @@
+import {
+  expect,
+  failRequests,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
+import {
+  ANSWERS,
+  type Answers,
+  answerQuestions,
+  openFromMore,
+  openTriage,
+} from '../support/triage';
+
+async function walkTriage(
+  {page, t, createApiClient}: SceneContext,
+  answers: Answers,
+  stopAt?: string,
+) {
+  const api = await createApiClient('patient');
+  const questionSet = await api.get('/triage/question-set');
+  await openTriage(page, t);
+  await answerQuestions(page, questionSet, answers, {t, stopAt});
+}
+
+function buildQuestionScene(
+  name: string,
+  answers: Answers,
+  stopAt: string,
+): Scene {
+  return {
+    name,
+    persona: 'patient',
+    navigate: context => walkTriage(context, answers, stopAt),
+  };
+}
+
+function buildOutcomeScene(
+  name: string,
+  answers: Answers,
+  expectedTextKey: string,
+): Scene {
+  return {
+    name,
+    persona: 'patient',
+    async navigate(context) {
+      await walkTriage(context, answers);
+      await expectText(context, expectedTextKey);
+    },
+  };
+}
+
+async function expectText({page, t}: SceneContext, key: string) {
+  await expect(page.getByText(t(key), {exact: true})).toBeVisible();
+}
+
+async function openReview({page, t}: SceneContext) {
+  await openFromMore(page, t('triage:review.title'), t);
+}
+
+async function openQuestionSet({page, t}: SceneContext) {
+  await openFromMore(page, t('triage:questionSet.title'), t);
+}
+
+export const scenes: Scene[] = [
+  buildQuestionScene('red-flags', {}, 'red_flags_vital'),
+  buildQuestionScene('complaint', ANSWERS.book, 'complaint'),
+  buildQuestionScene('question', ANSWERS.book, 'cough_duration'),
+  buildOutcomeScene('emergency', ANSWERS.emergency, 'triage:emergency.title'),
+  {
+    ...buildOutcomeScene(
+      'emergency-unsaved',
+      {red_flags_vital: 'airway'},
+      'triage:outcome.saveFailed',
+    ),
+    arrange: ({page}) => failRequests(page, /\/triage-sessions$/),
+  },
+  buildOutcomeScene(
+    'call-with-crisis-line',
+    ANSWERS.suicidalThoughts,
+    'triage:crisisLine.title',
+  ),
+  buildOutcomeScene('book', ANSWERS.book, 'triage:outcome.book.title'),
+  buildOutcomeScene('chat', ANSWERS.chat, 'triage:outcome.chat.title'),
+  {
+    ...buildOutcomeScene(
+      'selfcare',
+      ANSWERS.selfcare,
+      'triage:outcome.adviceTitle',
+    ),
+    viewportHeight: 1300,
+  },
+  {
+    name: 'loading',
+    persona: 'patient',
+    arrange: ({page}) => holdRequests(page, '/triage/question-set'),
+    async navigate({page, t}) {
+      await openTriage(page, t);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'error',
+    persona: 'patient',
+    arrange: ({page}) => failRequests(page, '/triage/question-set'),
+    async navigate(context) {
+      await openTriage(context.page, context.t);
+      await expectText(context, 'common:loadFailed');
+    },
+  },
+  {
+    name: 'review',
+    persona: 'assistant',
+    async navigate(context) {
+      await openReview(context);
+      await expectText(context, 'triage:levels.emergency');
+    },
+  },
+  {
+    name: 'review-empty',
+    persona: 'assistant',
+    hasHistory: false,
+    async navigate(context) {
+      await openReview(context);
+      await expectText(context, 'triage:review.unreviewed.emptyTitle');
+    },
+  },
+  {
+    name: 'session',
+    persona: 'assistant',
+    async navigate(context) {
+      await openReview(context);
+      await context.page.getByRole('button', {name: 'Jan van der Berg'}).click();
+      await expectText(context, 'triage:session.answers');
+    },
+  },
+  {
+    name: 'question-set',
+    persona: 'gp',
+    hasHistory: false,
+    async navigate(context) {
+      await openQuestionSet(context);
+      await expectText(context, 'triage:questionSet.unpublished');
+    },
+  },
+  {
+    name: 'question-set-flow',
+    persona: 'gp',
+    async navigate(context) {
+      await openQuestionSet(context);
+      await context.page.getByRole('button', {name: /^(Cough|Hoesten)$/}).click();
+      await expectText(context, 'triage:questionSet.minimumOutcome');
+    },
+  },
+];
