@@ -131,7 +131,9 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openReview(context);
-      await context.page.getByRole('button', {name: 'Jan van der Berg'}).click();
+      await context.page
+        .getByRole('button', {name: 'Jan van der Berg'})
+        .click();
       await expectText(context, 'triage:session.answers');
     },
   },
@@ -149,7 +151,9 @@ export const scenes: Scene[] = [
     persona: 'gp',
     async navigate(context) {
       await openQuestionSet(context);
-      await context.page.getByRole('button', {name: /^(Cough|Hoesten)$/}).click();
+      await context.page
+        .getByRole('button', {name: /^(Cough|Hoesten)$/})
+        .click();
       await expectText(context, 'triage:questionSet.minimumOutcome');
     },
   },

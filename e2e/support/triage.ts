@@ -50,7 +50,11 @@ export async function answerQuestions(
       name: language === 'nl' ? text.nl : text.en,
       exact: true,
     });
-  const path: TriagePath = {questionSet, ageMonths: ADULT_AGE_MONTHS, steps: []};
+  const path: TriagePath = {
+    questionSet,
+    ageMonths: ADULT_AGE_MONTHS,
+    steps: [],
+  };
   for (;;) {
     const [question] = listRemainingQuestions(path);
     if (!question) {
