@@ -1,0 +1,114 @@
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {ConsultType} from '../api/appointments';
+import type {HttpClient} from '../api/httpClient';
+import {
+  changeSlots,
+  createSlot,
+  createSlotPattern,
+  fetchFreeSlots,
+  fetchRangeSummary,
+  fetchSchedule,
+  type FreeSlotWeek,
+  type NewSlot,
+  previewSlotPattern,
+  type Schedule,
+  type Slot,
+  type SlotChange,
+  type SlotPattern,
+  type SlotPatternResult,
+  type SlotRange,
+  type SlotRangeResult,
+  type SlotRangeSummary,
+} from '../api/slots';
+import {invalidateScheduling} from './appointments';
+import {useApi} from './useApi';
+
+/** Without `weekStart`, the server returns the first week that has a free slot. */
+export function useFreeSlots(
+  type: ConsultType,
+  weekStart: string | undefined,
+): UseQueryResult<FreeSlotWeek> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['slots', 'free', type, weekStart],
+    queryFn: ({signal}) => fetchFreeSlots(api, {type, date: weekStart}, signal),
+    // Patients get no event when someone else books.
+    staleTime: 0,
+  });
+}
+
+/** While `isPlaceholderData` is true, only `clinicians` applies to the requested week. */
+export function useSchedule(
+  staffId: string | undefined,
+  weekStart: string,
+): UseQueryResult<Schedule> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['slots', 'schedule', staffId, weekStart],
+    queryFn: ({signal}) =>
+      fetchSchedule(api, {staffId, date: weekStart}, signal),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function usePatternPreview(
+  pattern: SlotPattern,
+): UseQueryResult<SlotPatternResult> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['slots', 'preview', pattern],
+    queryFn: () => previewSlotPattern(api, pattern),
+    gcTime: 0,
+  });
+}
+
+export function useRangeSummary(
+  range: SlotRange,
+): UseQueryResult<SlotRangeSummary> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['slots', 'range', range],
+    queryFn: ({signal}) => fetchRangeSummary(api, range, signal),
+    gcTime: 0,
+  });
+}
+
+function useSlotMutation<Result, Input>(
+  sendRequest: (api: HttpClient, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: input => sendRequest(api, input),
+    onSettled: () => {
+      void invalidateScheduling(queryClient);
+    },
+  });
+}
+
+export function useCreateSlot(): UseMutationResult<Slot, Error, NewSlot> {
+  return useSlotMutation(createSlot);
+}
+
+export function useCreateSlotPattern(): UseMutationResult<
+  SlotPatternResult,
+  Error,
+  SlotPattern
+> {
+  return useSlotMutation(createSlotPattern);
+}
+
+export function useChangeSlots(): UseMutationResult<
+  SlotRangeResult,
+  Error,
+  SlotChange
+> {
+  return useSlotMutation(changeSlots);
+}

@@ -1,0 +1,118 @@
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {SlotAction, SlotRange} from '../../api/slots';
+import {
+  Button,
+  FormDateField,
+  FormTimeField,
+  Notice,
+  ScrollScreen,
+  SegmentedControl,
+  showSuccessToast,
+} from '../../components';
+import {useAccount} from '../../hooks/useAccount';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
+import type {ScreenProps} from '../../types/routes';
+import {toInstant} from '../../utils/calendarDates';
+import {RangeReviewSheet} from './RangeReviewSheet';
+import {validateEndDate} from './slotFormRules';
+
+const SLOT_ACTIONS: SlotAction[] = ['block', 'unblock', 'remove'];
+
+export function ChangeSlotsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChangeSlots'>): ReactElement {
+  const {t} = useTranslation('schedule');
+  const {clinician, date} = route.params;
+  const {timezone} = useAccount();
+  const [action, setAction] = useState<SlotAction>('block');
+  const [reviewedRange, setReviewedRange] = useState<SlotRange>();
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: {
+      startDate: date,
+      startTime: '00:00',
+      endDate: date,
+      endTime: '23:59',
+    },
+  });
+  const {discardDialog, allowLeave} = useUnsavedChangesGuard(formState.isDirty);
+
+  const reviewRange = handleSubmit(({startDate, startTime, endDate, endTime}) =>
+    setReviewedRange({
+      staffId: clinician.id,
+      start: toInstant(startDate, startTime, timezone),
+      end: toInstant(endDate, endTime, timezone),
+    }),
+  );
+
+  function finishChange(slotCount: number): void {
+    showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
+    setReviewedRange(undefined);
+    allowLeave();
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollScreen
+      title={t('range.title')}
+      subtitle={clinician.name}
+      onBack={navigation.goBack}
+      footer={<Button label={t('range.review')} onPress={reviewRange} />}>
+      <SegmentedControl
+        label={t('range.action')}
+        options={SLOT_ACTIONS.map(value => ({
+          value,
+          label: t(`range.actions.${value}`),
+        }))}
+        value={action}
+        onChange={setAction}
+      />
+      <Notice message={t(`range.explanations.${action}`)} />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={t('add.firstDate')}
+        rules={{required: true}}
+      />
+      <FormTimeField
+        control={control}
+        name="startTime"
+        label={t('range.firstTime')}
+        rules={{required: true}}
+      />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label={t('add.lastDate')}
+        rules={{
+          required: true,
+          validate: (endDate, {startDate}) =>
+            validateEndDate(startDate, endDate, t),
+        }}
+      />
+      <FormTimeField
+        control={control}
+        name="endTime"
+        label={t('range.lastTime')}
+        rules={{
+          required: true,
+          validate: (endTime, {startDate, startTime, endDate}) =>
+            endDate !== startDate ||
+            endTime > startTime ||
+            t('range.endsBeforeStart'),
+        }}
+      />
+      {reviewedRange && (
+        <RangeReviewSheet
+          action={action}
+          range={reviewedRange}
+          onChanged={finishChange}
+          onClose={() => setReviewedRange(undefined)}
+        />
+      )}
+      {discardDialog}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Appointment, AppointmentOutcome} from '../../api/appointments';
+import {
+  Button,
+  type IconName,
+  SectionCard,
+  showSuccessToast,
+} from '../../components';
+import {useConcludeAppointment} from '../../hooks/appointments';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {useServerNow} from '../../hooks/useServerNow';
+
+const OUTCOMES: {outcome: AppointmentOutcome; icon: IconName}[] = [
+  {outcome: 'completed', icon: 'check-circle-outline'},
+  {outcome: 'noShow', icon: 'account-off-outline'},
+];
+
+/** Sets or corrects the outcome. Renders nothing until one can be set. */
+export function OutcomeCard({
+  appointment,
+}: {
+  appointment: Appointment;
+}): ReactElement | null {
+  const {t} = useTranslation('schedule');
+  const {formatTime} = useDateFormatter();
+  const {id, state, start, completionOpensAt} = appointment;
+  const now = useServerNow([completionOpensAt, start]);
+  const {mutate, variables, isPending} = useConcludeAppointment(id);
+  if (state === 'cancelled' || now < Date.parse(completionOpensAt)) {
+    return null;
+  }
+  return (
+    <SectionCard title={t('appointment.outcome')}>
+      {OUTCOMES.filter(({outcome}) => outcome !== state).map(
+        ({outcome, icon}) => (
+          <Button
+            key={outcome}
+            variant="outline"
+            icon={icon}
+            label={t(`appointment.outcomes.${outcome}`)}
+            isLoading={isPending && variables === outcome}
+            disabledReason={
+              outcome === 'noShow' && now < Date.parse(start)
+                ? t('appointment.noShowFrom', {time: formatTime(start)})
+                : undefined
+            }
+            onPress={() =>
+              mutate(outcome, {
+                onSuccess: () =>
+                  showSuccessToast(t(`appointment.marked.${outcome}`)),
+              })
+            }
+          />
+        ),
+      )}
+    </SectionCard>
+  );
+}

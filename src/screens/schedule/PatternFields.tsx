@@ -1,0 +1,91 @@
+import type {ReactElement} from 'react';
+import {type Control, Controller} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {SlotPattern} from '../../api/slots';
+import {FormDateField, FormTimeField, MultiChoiceChips} from '../../components';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {spacing} from '../../theme';
+import {getWeekStart, listWeekDates} from '../../utils/calendarDates';
+import {getMinutesBetween, validateEndDate} from './slotFormRules';
+
+export function PatternFields({
+  control,
+}: {
+  control: Control<SlotPattern>;
+}): ReactElement {
+  const {t} = useTranslation('schedule');
+  const {formatIsoDate, formatPattern} = useDateFormatter();
+  const weekdayOptions = listWeekDates(
+    getWeekStart(formatIsoDate(Date.now())),
+  ).map((date, index) => ({
+    value: index + 1,
+    label: formatPattern(date, 'EEE'),
+  }));
+  return (
+    <>
+      <Controller
+        control={control}
+        name="weekdays"
+        rules={{
+          validate: weekdays =>
+            weekdays.length > 0 || t('add.weekdaysRequired'),
+        }}
+        render={({field, fieldState}) => (
+          <MultiChoiceChips
+            label={t('add.weekdays')}
+            options={weekdayOptions}
+            values={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <View style={styles.row}>
+        <View style={styles.time}>
+          <FormTimeField
+            control={control}
+            name="startTime"
+            label={t('add.startTime')}
+            rules={{required: true}}
+          />
+        </View>
+        <View style={styles.time}>
+          <FormTimeField
+            control={control}
+            name="endTime"
+            label={t('add.endTime')}
+            rules={{
+              required: true,
+              validate: (endTime, {startTime, durationMin}) =>
+                getMinutesBetween(startTime, endTime) < durationMin
+                  ? t('add.tooShort')
+                  : true,
+            }}
+          />
+        </View>
+      </View>
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={t('add.firstDate')}
+        rules={{required: true}}
+      />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label={t('add.lastDate')}
+        rules={{
+          required: true,
+          validate: (endDate, {startDate}) =>
+            validateEndDate(startDate, endDate, t),
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md},
+  time: {flex: 1},
+});

@@ -1,0 +1,127 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SlotAction, SlotRange, SlotRangeSummary} from '../../api/slots';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  ListSkeleton,
+  Notice,
+  QueryView,
+} from '../../components';
+import {useChangeSlots, useRangeSummary} from '../../hooks/slots';
+import {useAccount} from '../../hooks/useAccount';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {getFailureMessage} from '../../i18n';
+import {AffectedPatientList} from './AffectedPatientList';
+
+/** Counts the slots that `action` changes without cancelling an appointment. */
+function countChangedSlots(
+  action: SlotAction,
+  {freeCount, blockedCount}: SlotRangeSummary,
+): number {
+  return {
+    block: freeCount,
+    unblock: blockedCount,
+    remove: freeCount + blockedCount,
+  }[action];
+}
+
+interface RangeReviewSheetProps {
+  action: SlotAction;
+  range: SlotRange;
+  onChanged: (slotCount: number) => void;
+  onClose: () => void;
+}
+
+export function RangeReviewSheet({
+  action,
+  range,
+  onChanged,
+  onClose,
+}: RangeReviewSheetProps): ReactElement {
+  const {t} = useTranslation('schedule');
+  const {role} = useAccount();
+  const {formatDateTime} = useDateFormatter();
+  const query = useRangeSummary(range);
+  const {mutate, variables, isPending, error} = useChangeSlots();
+  const slotCount = query.data ? countChangedSlots(action, query.data) : 0;
+  const appointments =
+    action === 'block' ? (query.data?.appointments ?? []) : [];
+  const hasAppointments = appointments.length > 0;
+  const isCancelling = variables?.cancelAppointmentIds !== undefined;
+
+  function applyChange(cancelAppointmentIds?: string[]): void {
+    mutate(
+      {action, ...range, cancelAppointmentIds},
+      {onSuccess: result => onChanged(result.slotCount)},
+    );
+  }
+
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={getFailureMessage(error)} />}
+      {hasAppointments && (
+        <Button
+          variant="danger"
+          label={t('range.confirm.cancel', {count: appointments.length})}
+          isLoading={isPending && isCancelling}
+          onPress={() => applyChange(appointments.map(({id}) => id))}
+        />
+      )}
+      {slotCount > 0 && (
+        <Button
+          variant={
+            hasAppointments
+              ? 'outline'
+              : action === 'remove'
+                ? 'danger'
+                : 'primary'
+          }
+          label={
+            hasAppointments
+              ? t('range.confirm.freeOnly')
+              : t(`range.confirm.${action}`, {count: slotCount})
+          }
+          isLoading={isPending && !isCancelling}
+          onPress={() => applyChange()}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(`range.reviewTitles.${action}`)}
+      onClose={onClose}
+      footer={(hasAppointments || slotCount > 0) && footer}>
+      <AppText
+        variant="label"
+        color="accentText">{`${formatDateTime(range.start)} – ${formatDateTime(range.end)}`}</AppText>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {({bookedCount}) =>
+          hasAppointments ? (
+            <AffectedPatientList appointments={appointments} />
+          ) : (
+            <>
+              <AppText>
+                {t(
+                  slotCount === 0
+                    ? 'range.nothing'
+                    : `range.explanations.${action}`,
+                )}
+              </AppText>
+              {bookedCount > 0 && action !== 'unblock' && (
+                <Notice
+                  tone="warning"
+                  message={`${t('range.kept', {count: bookedCount})}${role === 'admin' ? ` ${t('range.askColleague')}` : ''}`}
+                />
+              )}
+            </>
+          )
+        }
+      </QueryView>
+    </BottomSheet>
+  );
+}
