@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 TASK_INTERVALS: dict[str, timedelta] = {
+    "scheduling.tasks.queue_appointment_reminders": timedelta(minutes=1),
     "accounts.tasks.delete_expired_failure_counters": timedelta(hours=1),
     "accounts.tasks.expire_activation_codes": timedelta(minutes=15),
     "attachments.tasks.delete_unused_attachments": timedelta(hours=1),
