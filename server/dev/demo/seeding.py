@@ -6,12 +6,14 @@ from django.db import transaction
 
 from accounts.models import Practice
 from core.types import Row
+from dev.demo.chat import seed_chat
 from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
 from dev.demo.scheduling import seed_scheduling
 
 HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
     seed_scheduling,
+    seed_chat,
 ]
 
 
