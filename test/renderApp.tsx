@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {AppState, type AppStateStatus} from 'react-native';
@@ -11,6 +12,9 @@ import type {RouteName, RouteParams} from '../src/types/routes';
 import {createTestDevice, TEST_PIN} from './testDevice';
 
 export {createTestDevice, TEST_PIN};
+
+// TanStack Query notifies its observers from a timer, which is outside the test's own act().
+notifyManager.setNotifyFunction(notify => act(notify));
 
 /** Lets pending promises and zero-delay timers run. It needs real timers. */
 export async function flushUpdates() {

@@ -32,6 +32,8 @@ export interface ScopedStorage {
   removeItem(name: string): Promise<void>;
 }
 
+type ScopeFilter = (scope: {kind: string; patientId: string}) => boolean;
+
 const createCipher = managedNonce(gcm);
 
 // Hermes has no TextDecoder.
@@ -43,20 +45,23 @@ function decodeUtf8(bytes: Uint8Array): string {
 export class EncryptedStorage {
   private readonly queue = new TaskQueue();
   private key: Uint8Array | null = null;
-  private generation = 0;
+  private readonly clearedScopeFilters: ScopeFilter[] = [];
 
   constructor(
     private readonly keychain: SecureStorageAdapter,
     private readonly storage: KeyValueStorageAdapter,
   ) {}
 
-  /** Writes through the result are dropped after `clearAll`, so a late one cannot undo a sign-out. */
+  /** Once the scope is cleared, writes through the result are dropped: a late one cannot restore data. */
   openScope({userId, kind, patientId = ''}: StorageScope): ScopedStorage {
-    const {generation} = this;
+    const firstFilterIndex = this.clearedScopeFilters.length;
     const getKey = (name: string): string =>
       [KEY_PREFIX, userId, kind, patientId, name].join('/');
     const runWrite = async (write: () => Promise<void>): Promise<void> => {
-      if (generation === this.generation) {
+      const isCleared = this.clearedScopeFilters
+        .slice(firstFilterIndex)
+        .some(isMatch => isMatch({kind, patientId}));
+      if (!isCleared) {
         await this.queue.run(write);
       }
     };
@@ -69,24 +74,22 @@ export class EncryptedStorage {
   }
 
   clearPatient(patientId: string): Promise<void> {
-    return this.queue.run(() =>
-      this.removeItems(scope => scope.patientId === patientId),
-    );
+    return this.clearScopes(scope => scope.patientId === patientId);
   }
 
   clearCaches(): Promise<void> {
-    return this.queue.run(() =>
-      this.removeItems(scope => scope.kind === 'cache'),
-    );
+    return this.clearScopes(scope => scope.kind === 'cache');
   }
 
-  clearAll(): Promise<void> {
-    this.generation += 1;
-    return this.queue.run(async () => {
+  async clearAll(): Promise<void> {
+    const removeKey = (): Promise<void> => {
       this.key = null;
-      await this.keychain.removeItem(KEYCHAIN_KEY);
-      await this.removeItems(() => true);
-    });
+      return this.keychain.removeItem(KEYCHAIN_KEY);
+    };
+    await Promise.all([
+      this.queue.run(removeKey),
+      this.clearScopes(() => true),
+    ]);
   }
 
   private async readValue<Value>(storageKey: string): Promise<Value | null> {
@@ -122,13 +125,14 @@ export class EncryptedStorage {
     return this.key;
   }
 
-  private async removeItems(
-    isMatch: (scope: {kind?: string; patientId?: string}) => boolean,
-  ): Promise<void> {
-    const storageKeys = (await this.storage.getAllKeys()).filter(storageKey => {
-      const [prefix, , kind, patientId] = storageKey.split('/');
-      return prefix === KEY_PREFIX && isMatch({kind, patientId});
+  private clearScopes(isMatch: ScopeFilter): Promise<void> {
+    this.clearedScopeFilters.push(isMatch);
+    return this.queue.run(async () => {
+      const storageKeys = (await this.storage.getAllKeys()).filter(key => {
+        const [prefix, , kind, patientId] = key.split('/');
+        return prefix === KEY_PREFIX && isMatch({kind, patientId});
+      });
+      await Promise.all(storageKeys.map(key => this.storage.removeItem(key)));
     });
-    await Promise.all(storageKeys.map(key => this.storage.removeItem(key)));
   }
 }

@@ -1,0 +1,67 @@
+import type {ParseKeys} from 'i18next';
+import {expect, type Scene, type SceneContext} from '../support';
+
+type Label = ParseKeys<['settings', 'pin']>;
+
+async function openSettingsRow({page, t}: SceneContext, label: Label) {
+  await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
+  await page.getByRole('button', {name: t(label)}).click();
+}
+
+function buildRowScene(
+  name: string,
+  label: Label,
+  expectedHeading: Label,
+): Scene {
+  return {
+    name,
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      await openSettingsRow(context, label);
+      const {page, t} = context;
+      await expect(
+        page.getByRole('heading', {name: t(expectedHeading)}),
+      ).toBeVisible();
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'patient',
+    persona: 'patient',
+    hasHistory: false,
+    viewportHeight: 1000,
+    async navigate({page, t}) {
+      await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
+      await expect(page.getByRole('switch')).toBeVisible();
+    },
+  },
+  buildRowScene(
+    'text-size',
+    'settings:textSize.label',
+    'settings:textSize.label',
+  ),
+  buildRowScene('change-pin', 'pin:change.title', 'pin:change.currentTitle'),
+  buildRowScene('sign-out', 'settings:signOut.label', 'settings:signOut.title'),
+  {
+    ...buildRowScene(
+      'practice',
+      'settings:practice.title',
+      'settings:practice.openingHours',
+    ),
+    viewportHeight: 1100,
+  },
+  {
+    name: 'staff-more',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await page.getByRole('tab', {name: t('settings:tabs.More')}).click();
+      await expect(
+        page.getByRole('button', {name: t('settings:signOut.label')}),
+      ).toBeVisible();
+    },
+  },
+];
