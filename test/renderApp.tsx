@@ -1,4 +1,4 @@
-import {notifyManager} from '@tanstack/react-query';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {AppState, type AppStateStatus} from 'react-native';
@@ -15,6 +15,14 @@ export {createTestDevice, TEST_PIN};
 
 // TanStack Query notifies its observers from a timer, which is outside the test's own act().
 notifyManager.setNotifyFunction(notify => act(notify));
+
+// A request that settles after its test starts a 30-minute cache timer, which would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
 
 /** Lets pending promises and zero-delay timers run. It needs real timers. */
 export async function flushUpdates() {

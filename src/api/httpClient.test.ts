@@ -80,13 +80,13 @@ describe('token refresh', () => {
     expect(http.getRequests('post', '/refresh')).toEqual([]);
   });
 
-  it('refreshes before it gives out a header that is about to expire', async () => {
+  it('refreshes before a transfer when the token is about to expire', async () => {
     const {api, tokens} = await launchWithRejectedToken();
-    expect(await api.getAuthorizationHeader()).toBe(`Bearer ${tokens.access}`);
+    const getHeader = () =>
+      api.authorize(async headers => headers.Authorization);
+    expect(await getHeader()).toBe(`Bearer ${tokens.access}`);
     jest.useFakeTimers({now: Date.now() + 14.9 * 60_000});
-    expect(await api.getAuthorizationHeader()).not.toBe(
-      `Bearer ${tokens.access}`,
-    );
+    expect(await getHeader()).not.toBe(`Bearer ${tokens.access}`);
   });
 });
 

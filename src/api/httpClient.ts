@@ -24,6 +24,10 @@ interface CommonOptions {
 
 type PathParameters = Record<string, string | number>;
 
+type RequestHeaders = Record<string, string>;
+
+type Sender<Result> = (headers: RequestHeaders) => Promise<Result>;
+
 interface UntypedOptions extends CommonOptions {
   path?: PathParameters;
   query?: unknown;
@@ -45,9 +49,13 @@ type RequestFunction<Method extends HttpMethod> = <
 export type HttpClient = {[Method in HttpMethod]: RequestFunction<Method>} & {
   clock: ServerClock;
   /** The absolute URL of an operation, for file transfers. */
-  getUrl(path: PathFor<HttpMethod>, parameters?: PathParameters): string;
-  /** An `Authorization` value that is not about to expire, for file transfers. */
-  getAuthorizationHeader(): Promise<string>;
+  getUrl(
+    path: PathFor<HttpMethod>,
+    parameters?: PathParameters,
+    query?: unknown,
+  ): string;
+  /** Runs a file transfer as the signed-in user, with the same token refresh as a request. */
+  authorize<Result>(send: Sender<Result>): Promise<Result>;
 };
 
 interface HttpClientOptions {
@@ -74,6 +82,27 @@ function convertTransportError(error: unknown): unknown {
   });
 }
 
+// The caller reads `credentials` once, so a retry never runs as the next user of the device.
+async function sendWithCredentials<Result>(
+  send: Sender<Result>,
+  credentials: Credentials | null,
+): Promise<Result> {
+  if (!credentials) {
+    return send({});
+  }
+  const sendWithToken = (token: string): Promise<Result> =>
+    send({Authorization: `Bearer ${token}`});
+  const accessToken = await credentials.getAccessToken();
+  try {
+    return await sendWithToken(accessToken);
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_authenticated')) {
+      throw error;
+    }
+    return sendWithToken(await credentials.replaceAccessToken(accessToken));
+  }
+}
+
 export function createHttpClient({
   serverUrl,
   getCredentials,
@@ -89,15 +118,9 @@ export function createHttpClient({
     adapter,
   });
 
-  async function sendRequest(
-    config: AxiosRequestConfig,
-    accessToken?: string,
-  ): Promise<unknown> {
+  async function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
     const response: AxiosResponse<unknown> = await client
-      .request({
-        ...config,
-        headers: accessToken ? {Authorization: `Bearer ${accessToken}`} : {},
-      })
+      .request(config)
       .catch(error => Promise.reject(convertTransportError(error)));
     if (response.headers.date) {
       clock.synchronize(response.headers.date);
@@ -108,25 +131,6 @@ export function createHttpClient({
     return response.status === 204 ? undefined : response.data;
   }
 
-  // The credentials are read once, so a retry never runs as the next user of the device.
-  async function sendAuthorizedRequest(
-    config: AxiosRequestConfig,
-    credentials: Credentials,
-  ): Promise<unknown> {
-    const accessToken = await credentials.getAccessToken();
-    try {
-      return await sendRequest(config, accessToken);
-    } catch (error) {
-      if (!hasErrorCode(error, 'not_authenticated')) {
-        throw error;
-      }
-      return sendRequest(
-        config,
-        await credentials.replaceAccessToken(accessToken),
-      );
-    }
-  }
-
   function createRequestFunction<Method extends HttpMethod>(
     method: Method,
   ): RequestFunction<Method> {
@@ -134,9 +138,10 @@ export function createHttpClient({
       const {credentials = getCredentials(), query, body, signal} = options;
       const url = fillPath(path, options.path);
       const config = {method, url, params: query, data: body, signal};
-      return credentials
-        ? sendAuthorizedRequest(config, credentials)
-        : sendRequest(config);
+      return sendWithCredentials(
+        headers => sendRequest({...config, headers}),
+        credentials,
+      );
     };
     return request as RequestFunction<Method>;
   }
@@ -148,17 +153,8 @@ export function createHttpClient({
     patch: createRequestFunction('patch'),
     delete: createRequestFunction('delete'),
     clock,
-    getUrl: (path, parameters) =>
-      client.getUri({url: fillPath(path, parameters)}),
-    async getAuthorizationHeader() {
-      const credentials = getCredentials();
-      if (!credentials) {
-        throw new ApiError({
-          code: 'not_authenticated',
-          message: 'No user is signed in',
-        });
-      }
-      return `Bearer ${await credentials.getAccessToken()}`;
-    },
+    getUrl: (path, parameters, query) =>
+      client.getUri({url: fillPath(path, parameters), params: query}),
+    authorize: send => sendWithCredentials(send, getCredentials()),
   };
 }

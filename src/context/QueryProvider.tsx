@@ -46,6 +46,10 @@ function createQueryClient(): QueryClient {
 /** Each mount has a cache of its own, so no response reaches the device's next user. */
 export function QueryProvider({children}: PropsWithChildren): ReactElement {
   const [client] = useState(createQueryClient);
-  useEffect(() => () => client.clear(), [client]);
+  // Deferred until the observers below have unsubscribed, which starts their retention timers.
+  useEffect(
+    () => () => void Promise.resolve().then(() => client.clear()),
+    [client],
+  );
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

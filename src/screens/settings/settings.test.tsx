@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {PRACTICE} from '../../../dev/fakeBackend';
 import {
   createTestDevice,
+  flushUpdates,
   renderRoute,
   renderSignedIn,
 } from '../../../test/renderApp';
@@ -10,6 +11,7 @@ import {ErrorBoundary} from '../startup/ErrorBoundary';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', {name}));
+  await flushUpdates();
 }
 
 describe('Settings', () => {
