@@ -765,6 +765,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/summary:
+    get:
+      operationId: getPatientSummary
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/threads:
     get:
       operationId: listThreads
@@ -2657,12 +2680,15 @@ components:
       properties:
         unreadMessageCount:
           type: integer
+        readyMedicineCount:
+          type: integer
         nextAppointment:
           oneOf:
           - $ref: '#/components/schemas/Appointment'
           - type: 'null'
       required:
       - nextAppointment
+      - readyMedicineCount
       - unreadMessageCount
     InboxCounts:
       type: object
@@ -3097,6 +3123,44 @@ components:
       - medications
       - next
       - results
+    PatientSummary:
+      type: object
+      properties:
+        allergies:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        episodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+        id:
+          type: string
+          format: uuid
+        givenName:
+          type: string
+        familyName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        nextAppointment:
+          oneOf:
+          - $ref: '#/components/schemas/Appointment'
+          - type: 'null'
+      required:
+      - allergies
+      - birthDate
+      - episodes
+      - familyName
+      - givenName
+      - id
+      - medications
+      - nextAppointment
     PendingAccount:
       type: object
       properties:

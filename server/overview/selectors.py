@@ -5,8 +5,11 @@ from uuid import UUID
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
+from accounts.models import Patient
 from chat.selectors import count_unread_messages
 from core.types import Row
+from prescriptions.selectors.requests import count_ready_medications
+from records.selectors import get_record_brief
 from scheduling.selectors.appointments import find_next_appointment
 
 
@@ -14,5 +17,16 @@ def get_home(actor: Actor, patient_id: UUID) -> Row:
     authorize_patient(actor, permissions.READ_HOME, patient_id)
     return {
         "unread_message_count": count_unread_messages(patient_id),
+        "ready_medicine_count": count_ready_medications(patient_id),
+        "next_appointment": find_next_appointment(patient_id),
+    }
+
+
+def get_patient_summary(actor: Actor, patient_id: UUID) -> Row:
+    authorize_patient(actor, permissions.READ_RECORD_AS_STAFF, patient_id)
+    patients = Patient.objects.values("id", "given_name", "family_name", "birth_date")
+    return {
+        **patients.get(id=patient_id),
+        **get_record_brief(patient_id),
         "next_appointment": find_next_appointment(patient_id),
     }

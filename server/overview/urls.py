@@ -4,4 +4,5 @@ from overview import views
 
 urlpatterns = [
     path("patients/<uuid:patient_id>/home", views.HomeView.as_view()),
+    path("patients/<uuid:patient_id>/summary", views.PatientSummaryView.as_view()),
 ]

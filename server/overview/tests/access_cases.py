@@ -7,4 +7,5 @@ def build_patient_call(clinic):
 
 ACCESS_CASES = {
     "getHome": AccessCase(Scope.PATIENT, "patient", build_patient_call),
+    "getPatientSummary": AccessCase(Scope.PATIENT, "assistant gp", build_patient_call),
 }

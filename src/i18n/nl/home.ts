@@ -15,7 +15,7 @@ export const home: Translation<typeof english> = {
   readyMedicines_other: 'medicijnen\nliggen klaar',
   tiles: {
     chat: 'Chat',
-    triage: 'Klachtcheck',
+    triage: 'Triage',
     appointments: 'Afspraken',
     prescriptions: 'Recepten',
     record: 'Dossier',

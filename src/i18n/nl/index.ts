@@ -15,6 +15,7 @@ import {prescriptions} from './prescriptions';
 import {record} from './record';
 import {schedule} from './schedule';
 import {settings} from './settings';
+import {summary} from './summary';
 import {triage} from './triage';
 import {video} from './video';
 
@@ -36,6 +37,7 @@ export const nl = {
   record,
   schedule,
   settings,
+  summary,
   triage,
   video,
 };

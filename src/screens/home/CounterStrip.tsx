@@ -49,6 +49,18 @@ export function CounterStrip({home}: {home: Home | undefined}): ReactElement {
         caption={t('unreadMessages', {count: home?.unreadMessageCount ?? 0})}
         onPress={() => navigation.navigate('Chat')}
       />
+      {!!home?.readyMedicineCount && (
+        <>
+          {!isLargeText && <View style={styles.divider} />}
+          <Counter
+            count={home.readyMedicineCount}
+            caption={t('readyMedicines', {count: home.readyMedicineCount})}
+            onPress={() =>
+              navigation.navigate('Prescriptions', {tab: 'requests'})
+            }
+          />
+        </>
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {EmergencyCallBanner} from '../emergency/EmergencyCallBanner';
 import {CounterStrip} from './CounterStrip';
 import {FeatureTiles} from './FeatureTiles';
 import {GreetingPanel} from './GreetingPanel';
+import {NextAppointment} from './NextAppointment';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation('home');
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
       <CounterStrip home={query.data} />
       <View style={styles.body}>
         <FeatureTiles />
+        <NextAppointment query={query} />
       </View>
     </ScrollScreen>
   );

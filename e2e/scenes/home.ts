@@ -1,0 +1,41 @@
+import {expect, failRequests, holdRequests, type Scene} from '../support';
+
+const HOME_PATH = /\/home$/;
+
+export const scenes: Scene[] = [
+  {
+    name: 'overview',
+    persona: 'patient',
+    async navigate({page, t}) {
+      await expect(
+        page.getByText(t('home:readyMedicines', {count: 1})),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'empty',
+    persona: 'senior',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await expect(page.getByText(t('home:noAppointment'))).toBeVisible();
+    },
+  },
+  {
+    name: 'loading',
+    persona: 'patient',
+    hasHistory: false,
+    arrange: ({page}) => holdRequests(page, HOME_PATH),
+    async navigate({page}) {
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'error',
+    persona: 'patient',
+    hasHistory: false,
+    arrange: ({page}) => failRequests(page, HOME_PATH),
+    async navigate({page, t}) {
+      await expect(page.getByText(t('home:loadFailed'))).toBeVisible();
+    },
+  },
+];
