@@ -3,7 +3,9 @@ import {type Credentials, DEMO_PIN, PENDING_LOGIN_KEY} from './demoLogin';
 const POLL_INTERVAL_MS = 20;
 
 /** Has no timeout: a login with a second factor waits here until the developer has entered it. */
-async function waitUntil<Result>(getResult: () => Result): Promise<NonNullable<Result>> {
+async function waitUntil<Result>(
+  getResult: () => Result,
+): Promise<NonNullable<Result>> {
   await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   return getResult() || waitUntil(getResult);
 }
@@ -12,7 +14,10 @@ function waitForElement(selector: string): Promise<HTMLElement> {
   return waitUntil(() => document.querySelector<HTMLElement>(selector));
 }
 
-async function fillField(autocomplete: string, value: string): Promise<HTMLElement> {
+async function fillField(
+  autocomplete: string,
+  value: string,
+): Promise<HTMLElement> {
   const field = await waitForElement(`input[autocomplete="${autocomplete}"]`);
   // React ignores an input event when the value was assigned through the element's own setter.
   Reflect.set(HTMLInputElement.prototype, 'value', value, field);
@@ -25,7 +30,10 @@ function waitForKey(digit: string): Promise<HTMLElement> {
 }
 
 function getHeadingsText(): string {
-  return Array.from(document.querySelectorAll('[role="heading"]'), heading => heading.textContent).join();
+  return Array.from(
+    document.querySelectorAll('[role="heading"]'),
+    heading => heading.textContent,
+  ).join();
 }
 
 /** Resolves when the app has moved on to the next step. */
@@ -48,7 +56,9 @@ export async function signInWithPendingLogin(): Promise<void> {
   const {username, password}: Credentials = JSON.parse(pendingLogin);
   await fillField('username', username);
   const passwordField = await fillField('current-password', password);
-  passwordField.dispatchEvent(new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}));
+  passwordField.dispatchEvent(
+    new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}),
+  );
   await enterPin();
   await enterPin();
 }
