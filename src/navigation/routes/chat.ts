@@ -1,3 +1,4 @@
+import {ChatProvider} from '../../context/ChatProvider';
 import type {FeatureRoutes} from '../featureRoutes';
 
-export const chatRoutes: FeatureRoutes = {};
+export const chatRoutes: FeatureRoutes = {Provider: ChatProvider};

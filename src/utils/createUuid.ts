@@ -1,0 +1,2 @@
+// Hermes has no crypto.randomUUID.
+export {v4 as createUuid} from 'uuid';
