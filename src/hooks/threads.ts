@@ -65,7 +65,8 @@ function useOlderPage(threadId: string, cursor?: string | null): OlderPage {
   const queryClient = useQueryClient();
   const queryKey = useHistoryKey(threadId);
   const {mutate, isPending, error} = useMutation({
-    mutationFn: (pageCursor: string) => fetchMessages(api, threadId, pageCursor),
+    mutationFn: (pageCursor: string) =>
+      fetchMessages(api, threadId, pageCursor),
     onSuccess: (page, pageCursor) =>
       queryClient.setQueryData<ThreadHistory>(
         queryKey,
@@ -129,7 +130,8 @@ export function useThread(threadId: string): ThreadView {
       const page = await fetchMessages(api, threadId);
       return mergeNewestPage(queryClient.getQueryData(queryKey), page);
     },
-    enabled: !isOpenedUnconfirmed || Boolean(queryClient.getQueryData(queryKey)),
+    enabled:
+      !isOpenedUnconfirmed || Boolean(queryClient.getQueryData(queryKey)),
     // An event marks the cached thread as fresh, although earlier events may have been missed.
     staleTime: 0,
     gcTime: Infinity,

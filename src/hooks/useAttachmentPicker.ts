@@ -21,7 +21,10 @@ export interface AttachmentPicker {
 }
 
 /** Adds picked files that are within the limits to a draft. */
-export function useAttachmentPicker(target: DraftTarget, onAllAttached: () => void): AttachmentPicker {
+export function useAttachmentPicker(
+  target: DraftTarget,
+  onAllAttached: () => void,
+): AttachmentPicker {
   const {picker, files} = useAdapters();
   const drafts = useDrafts();
   const [problem, setProblem] = useState<PickProblem | null>(null);
@@ -39,7 +42,7 @@ export function useAttachmentPicker(target: DraftTarget, onAllAttached: () => vo
       getAttachedCount(),
     );
     for (const file of accepted) {
-      drafts.appendFiles(target, [await files.store(file)]);
+      drafts.merge(target, {files: [await files.store(file)]});
     }
     if (rejections.length > 0) {
       setProblem({status: 'rejected', rejections});

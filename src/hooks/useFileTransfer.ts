@@ -4,5 +4,8 @@ import {useServices} from '../context/ServicesProvider';
 
 export function useFileTransfer(): FileTransfer {
   const {api, adapters} = useServices();
-  return useMemo(() => createFileTransfer(api, adapters.files), [api, adapters]);
+  return useMemo(
+    () => createFileTransfer(api, adapters.files),
+    [api, adapters],
+  );
 }

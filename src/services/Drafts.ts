@@ -13,7 +13,7 @@ export interface Draft {
   files: StoredFile[];
   subject?: string;
   recipientRole?: RecipientRole;
-  triageSessionId?: string;
+  triageSessionId?: string | null;
 }
 
 export type DraftProblem = 'empty' | 'tooLong' | 'tooManyFiles';
@@ -25,6 +25,10 @@ export function getThreadDraftTarget(
   patientId: string,
 ): DraftTarget {
   return {key: `thread/${threadId}`, patientId};
+}
+
+export function getNewThreadDraftTarget(patientId: string): DraftTarget {
+  return {key: 'newThread', patientId};
 }
 
 export function findDraftProblem({body, files}: Draft): DraftProblem | null {
@@ -74,12 +78,20 @@ export class Drafts {
 
   /** Adds `text` as a paragraph of its own. */
   appendText(target: DraftTarget, text: string): void {
-    const paragraphs = [this.get(target).body.trimEnd(), text];
-    this.update(target, {body: paragraphs.filter(Boolean).join('\n\n')});
+    this.merge(target, {body: text});
   }
 
-  appendFiles(target: DraftTarget, files: StoredFile[]): void {
-    this.update(target, {files: [...this.get(target).files, ...files]});
+  /** Adds `addition` beneath the draft's text and files, and keeps its subject. */
+  merge(target: DraftTarget, addition: Partial<Draft>): void {
+    const draft = this.get(target);
+    const paragraphs = [draft.body.trimEnd(), addition.body];
+    this.update(target, {
+      body: paragraphs.filter(Boolean).join('\n\n'),
+      files: [...draft.files, ...(addition.files ?? [])],
+      subject: draft.subject || addition.subject,
+      recipientRole: addition.recipientRole ?? draft.recipientRole,
+      triageSessionId: addition.triageSessionId ?? draft.triageSessionId,
+    });
   }
 
   /** Clears the draft and returns it. The caller becomes the owner of its files. */

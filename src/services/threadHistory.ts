@@ -27,7 +27,10 @@ export function selectNewerThread(
 }
 
 /** Known messages keep their identity, so that their rows do not re-render. */
-export function mergeMessages(known: Message[], received: Message[]): Message[] {
+export function mergeMessages(
+  known: Message[],
+  received: Message[],
+): Message[] {
   const knownIds = new Set(known.map(({id}) => id));
   const added = received.filter(({id}) => !knownIds.has(id));
   return added.length === 0

@@ -44,6 +44,7 @@ export const attachments = {
   errors: {
     attachment_unavailable: 'A file has to be sent again. Please try again.',
     image_too_large: 'This photo is too large to send. Choose a smaller one.',
-    file_damaged: 'This file is damaged and cannot be sent. Choose another one.',
+    file_damaged:
+      'This file is damaged and cannot be sent. Choose another one.',
   },
 } as const;

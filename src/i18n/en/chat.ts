@@ -15,7 +15,8 @@ export const chat = {
     draft: 'Draft',
   },
   replyTime_one: 'The practice usually replies within 1 working day.',
-  replyTime_other: 'The practice usually replies within {{count}} working days.',
+  replyTime_other:
+    'The practice usually replies within {{count}} working days.',
   list: {
     newMessage: 'New message',
     emptyTitle: 'No messages yet',
@@ -30,7 +31,8 @@ export const chat = {
   },
   newThread: {
     recipient: 'Who is your message for?',
-    assistantDescription: 'Appointments, results, referrals and minor complaints',
+    assistantDescription:
+      'Appointments, results, referrals and minor complaints',
     gpDescription: 'Medical questions about your health or treatment',
     subject: 'Subject',
     subjectPlaceholder: 'For example: rash on my arm',

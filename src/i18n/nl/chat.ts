@@ -33,7 +33,8 @@ export const chat: Translation<typeof english> = {
   },
   newThread: {
     recipient: 'Voor wie is uw bericht?',
-    assistantDescription: 'Afspraken, uitslagen, verwijzingen en lichte klachten',
+    assistantDescription:
+      'Afspraken, uitslagen, verwijzingen en lichte klachten',
     gpDescription: 'Medische vragen over uw gezondheid of behandeling',
     subject: 'Onderwerp',
     subjectPlaceholder: 'Bijvoorbeeld: jeuk op mijn arm',
@@ -79,7 +80,8 @@ export const chat: Translation<typeof english> = {
     empty: 'Schrijf eerst een bericht of voeg een bestand toe.',
     tooLong:
       'Dit bericht is te lang. Maak het korter of verstuur het in twee delen.',
-    tooManyFiles: 'Dit bericht heeft te veel bestanden. Haal er een of meer weg.',
+    tooManyFiles:
+      'Dit bericht heeft te veel bestanden. Haal er een of meer weg.',
   },
   errors: {
     thread_closed: 'Dit gesprek is gesloten.',

@@ -1,3 +1,18 @@
-import type {FeatureRoutes} from '../featureRoutes';
+import {AttachmentViewerScreen} from '../../screens/attachments/AttachmentViewerScreen';
+import {DownloadCleanup} from '../../screens/attachments/DownloadCleanup';
+import {
+  CLINICAL_ROLES,
+  type FeatureRoutes,
+  PATIENT_ROLES,
+} from '../featureRoutes';
 
-export const attachmentsRoutes: FeatureRoutes = {};
+export const attachmentsRoutes: FeatureRoutes = {
+  screens: [
+    {
+      name: 'AttachmentViewer',
+      roles: [...PATIENT_ROLES, ...CLINICAL_ROLES],
+      getComponent: () => AttachmentViewerScreen,
+    },
+  ],
+  Provider: DownloadCleanup,
+};

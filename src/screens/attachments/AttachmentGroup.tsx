@@ -43,7 +43,8 @@ export function AttachmentGroup({
   if (files.length === 0) {
     return null;
   }
-  const photoHeight = files.length === 1 ? styles.largePhoto : styles.smallPhoto;
+  const photoHeight =
+    files.length === 1 ? styles.largePhoto : styles.smallPhoto;
   return (
     <View style={styles.group}>
       {files.map(file => (

@@ -38,7 +38,10 @@ export function DocumentRow({
     </>
   );
   return onPress ? (
-    <Touchable label={joinLabels(name, size)} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={joinLabels(name, size)}
+      onPress={onPress}
+      style={styles.row}>
       {content}
     </Touchable>
   ) : (

@@ -16,7 +16,11 @@ import {DocumentRow} from './DocumentRow';
 import {StoredThumbnail} from './Thumbnail';
 
 /** Previews of a draft's files, each with a button that removes it. */
-export function DraftFiles({target}: {target: DraftTarget}): ReactElement | null {
+export function DraftFiles({
+  target,
+}: {
+  target: DraftTarget;
+}): ReactElement | null {
   const {t} = useTranslation('attachments');
   const styles = useThemedStyles(buildStyles);
   const drafts = useDrafts();

@@ -1,4 +1,7 @@
-import {MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT} from '../../api/attachments';
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_ATTACHMENT_COUNT,
+} from '../../api/attachments';
 import {useLanguage} from '../../i18n';
 import {formatFileSize} from '../../utils/formatText';
 

@@ -12,7 +12,10 @@ import {
   useLayout,
   useThemedStyles,
 } from '../../theme';
-import {AttachmentGroup, type MessageFile} from '../attachments/AttachmentGroup';
+import {
+  AttachmentGroup,
+  type MessageFile,
+} from '../attachments/AttachmentGroup';
 
 export type BubbleKind = 'incoming' | 'outgoing' | 'note';
 
@@ -53,7 +56,9 @@ export function Bubble({
         files.length > 0 && styles.withFiles,
         styles[kind],
       ]}>
-      <AttachmentGroup files={files.filter(file => isImageType(file.mimeType))} />
+      <AttachmentGroup
+        files={files.filter(file => isImageType(file.mimeType))}
+      />
       {heading || body ? (
         <View
           accessible
@@ -102,7 +107,11 @@ const buildStyles = (palette: Palette) =>
       borderBottomRightRadius: spacing.xs,
       backgroundColor: palette.header,
     },
-    note: {width: '100%', maxWidth: '100%', backgroundColor: palette.warningFill},
+    note: {
+      width: '100%',
+      maxWidth: '100%',
+      backgroundColor: palette.warningFill,
+    },
     texts: {gap: 2, paddingHorizontal: 10, paddingVertical: 6},
     heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     headingText: {flexShrink: 1},

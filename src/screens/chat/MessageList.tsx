@@ -12,7 +12,12 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {type NativeScrollEvent, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  type NativeScrollEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type {Message} from '../../api/threads';
 import {Button, IconButton, Notice, QueryView} from '../../components';
 import type {ThreadView} from '../../hooks/threads';
@@ -154,7 +159,9 @@ export function MessageList({
             {query.isError && (
               <Notice
                 tone="warning"
-                message={t(thread ? 'common:refreshFailed' : 'thread.olderFailed')}
+                message={t(
+                  thread ? 'common:refreshFailed' : 'thread.olderFailed',
+                )}
                 action={{
                   label: t('common:actions.retry'),
                   onPress: () => query.refetch(),

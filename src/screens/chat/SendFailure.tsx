@@ -10,7 +10,11 @@ import {
   InlineAction,
   useAnnouncement,
 } from '../../components';
-import {getThreadDraftTarget, useDrafts} from '../../hooks/drafts';
+import {
+  getNewThreadDraftTarget,
+  getThreadDraftTarget,
+  useDrafts,
+} from '../../hooks/drafts';
 import {useOutbox} from '../../hooks/outbox';
 import type {ThreadView} from '../../hooks/threads';
 import {getErrorMessage} from '../../i18n';
@@ -27,7 +31,7 @@ const FILE_ERROR_CODES: ApiErrorCode[] = [
 ];
 
 export interface FailureHandlers {
-  /** Called after an entry's content has moved to the thread's draft. */
+  /** Called after an entry's content has moved to a draft: the new-thread one if the thread is now empty. */
   onEdit?: (entry: OutboxEntry) => void;
   onThreadReplaced: (threadId: string) => void;
 }
@@ -52,7 +56,7 @@ function useFailureReason(errorCode: ApiErrorCode): string {
 function useRecoveryActions({
   entry,
   errorCode,
-  view: {thread, seenUntil},
+  view: {thread, entries, seenUntil},
   onEdit,
   onThreadReplaced,
 }: SendFailureProps): Action[] {
@@ -64,9 +68,15 @@ function useRecoveryActions({
   const edit: Action = {
     label: t('common:actions.edit'),
     onPress() {
-      const target = getThreadDraftTarget(threadId, patientId);
-      drafts.appendText(target, entry.body);
-      drafts.appendFiles(target, entry.files);
+      const {body, files, newThread} = entry;
+      const {subject, recipientRole, triageSessionId} = newThread ?? {};
+      const isOnlyMessage = newThread && entries.length === 1;
+      drafts.merge(
+        isOnlyMessage
+          ? getNewThreadDraftTarget(patientId)
+          : getThreadDraftTarget(threadId, patientId),
+        {body, files, subject, recipientRole, triageSessionId},
+      );
       outbox.release(clientId);
       onEdit?.(entry);
     },
