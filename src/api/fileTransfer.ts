@@ -1,7 +1,7 @@
 import type {FilesAdapter, LocalFile, UploadRequest} from '../types/adapters';
 import {ApiError, createResponseError} from './ApiError';
 import {type HttpClient, REQUEST_TIMEOUT_MS} from './httpClient';
-import type {HttpMethod, PathFor} from './schemaTypes';
+import type {PathFor} from './schemaTypes';
 
 interface TransferOptions {
   path?: Record<string, string>;
@@ -24,7 +24,7 @@ interface DownloadOptions extends TransferOptions {
 export interface FileTransfer {
   upload<Result>(url: PathFor<'post'>, options: UploadOptions): Promise<Result>;
   download(
-    url: PathFor<HttpMethod>,
+    url: PathFor<'get'> | PathFor<'post'>,
     options: DownloadOptions,
   ): Promise<LocalFile>;
 }
@@ -52,7 +52,7 @@ export function createFileTransfer(
         const {status, body} = await files
           .upload({
             ...request,
-            url: api.getUrl(url, path),
+            url: api.getUrl(url as never, path),
             headers,
             fields,
             stallTimeoutMs: REQUEST_TIMEOUT_MS,
@@ -68,7 +68,7 @@ export function createFileTransfer(
         const response = await files
           .download({
             ...request,
-            url: api.getUrl(url, path, query),
+            url: api.getUrl(url as never, path, query),
             method: body === undefined ? 'GET' : 'POST',
             jsonBody: body,
             headers,
