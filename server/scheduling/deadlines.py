@@ -1,6 +1,6 @@
-"""The time rules of an appointment. Durations are elapsed time, so `start` must be in UTC."""
+"""The time rules of an appointment. Durations are elapsed time, also across a clock change."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from core.types import Row
 from scheduling.models import ConsultType
@@ -13,19 +13,26 @@ REMINDER_LEAD_TIMES = (2 * CHANGE_NOTICE, CHANGE_NOTICE + timedelta(hours=1))
 VIDEO_REMINDER_LEAD_TIME = timedelta(minutes=15)
 
 
+def add_elapsed_time(instant: datetime, duration: timedelta) -> datetime:
+    # Adding to a datetime in a timezone with daylight saving time would move the wall clock.
+    return instant.astimezone(UTC) + duration
+
+
 def get_change_deadline(start: datetime) -> datetime:
     """Returns the last instant, inclusive, at which a patient may cancel or reschedule."""
-    return start - CHANGE_NOTICE
+    return add_elapsed_time(start, -CHANGE_NOTICE)
 
 
 def get_video_window(start: datetime) -> tuple[datetime, datetime]:
     """Returns the instants at which the video room opens and closes."""
-    return start - VIDEO_OPENS_BEFORE_START, start + VIDEO_CLOSES_AFTER_START
+    return add_elapsed_time(start, -VIDEO_OPENS_BEFORE_START), add_elapsed_time(
+        start, VIDEO_CLOSES_AFTER_START
+    )
 
 
 def get_completion_opening(start: datetime) -> datetime:
     """Returns the first instant at which staff may mark `completed`: a consult can begin early."""
-    return start - VIDEO_OPENS_BEFORE_START
+    return add_elapsed_time(start, -VIDEO_OPENS_BEFORE_START)
 
 
 def get_deadlines(start: datetime, consult_type: str) -> Row:
@@ -40,12 +47,13 @@ def get_deadlines(start: datetime, consult_type: str) -> Row:
 
 
 def get_video_reminder_time(start: datetime, consult_type: str, now: datetime) -> datetime | None:
-    reminder_time = start - VIDEO_REMINDER_LEAD_TIME
+    reminder_time = add_elapsed_time(start, -VIDEO_REMINDER_LEAD_TIME)
     return reminder_time if consult_type == ConsultType.VIDEO and reminder_time > now else None
 
 
 def get_first_reminder_time(start: datetime, consult_type: str, now: datetime) -> datetime | None:
     for lead_time in REMINDER_LEAD_TIMES:
-        if start - lead_time > now:
-            return start - lead_time
+        reminder_time = add_elapsed_time(start, -lead_time)
+        if reminder_time > now:
+            return reminder_time
     return get_video_reminder_time(start, consult_type, now)

@@ -41,13 +41,14 @@ class AppointmentPeriod(models.TextChoices):
 
 
 def select_appointment_rows() -> QuerySet[Appointment, Any]:
-    return Appointment.objects.values(
+    rows: QuerySet[Appointment, Any] = Appointment.objects.values(
         *APPOINTMENT_FIELDS,
         staff_name=F("staff__display_name"),
         patient_name=PATIENT_NAME,
         patient_birth_date=F("patient__birth_date"),
         booked_by_name=F("booked_by__display_name"),
     )
+    return rows
 
 
 def add_deadlines(row: Row) -> Row:

@@ -57,9 +57,8 @@ def lock_appointment(
     appointment = get_accessible(Appointment.objects.all(), actor, permission, appointment_id)
     lock_patient(appointment.patient_id)
     appointment.refresh_from_db(fields=["slot"])
-    slots = Slot.objects.filter(
-        practice_id=actor.practice_id, id__in=[appointment.slot_id, target_slot_id]
-    )
+    slot_ids = [slot_id for slot_id in (appointment.slot_id, target_slot_id) if slot_id]
+    slots = Slot.objects.filter(practice_id=actor.practice_id, id__in=slot_ids)
     list(slots.order_by("id").select_for_update(no_key=True).values_list("id"))
     appointment.refresh_from_db()
     return appointment

@@ -35,3 +35,7 @@ def build_pattern(staff, **fields):
         "endTime": "08:30",
         **fields,
     }
+
+
+def post_cancellation(api, appointment):
+    return api.post(f"/appointments/{appointment.id}/cancel")

@@ -124,6 +124,7 @@ export const schedule = {
     newAppointment: 'New appointment',
   },
   appointment: {
+    openTriage: 'Triage answers',
     openPatient: 'Open patient',
     bookedBy: 'Booked by {{name}}',
     outcome: 'How did it go?',

@@ -130,6 +130,7 @@ export const schedule: Translation<typeof english> = {
     newAppointment: 'Nieuwe afspraak',
   },
   appointment: {
+    openTriage: 'Antwoorden van de triage',
     openPatient: 'Patiënt openen',
     bookedBy: 'Gepland door {{name}}',
     outcome: 'Hoe is het gegaan?',

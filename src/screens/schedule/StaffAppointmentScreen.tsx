@@ -1,12 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, QueryView, ScrollScreen} from '../../components';
+import {AppText, MenuGroup, MenuRow, QueryView, ScrollScreen} from '../../components';
 import {useAppointment} from '../../hooks/appointments';
 import type {ScreenProps} from '../../types/routes';
 import {AppointmentSummary} from '../appointments/AppointmentSummary';
 import {ChangeActions} from '../appointments/ChangeActions';
 import {OutcomeCard} from './OutcomeCard';
 import {PatientIdentityCard} from './PatientIdentityCard';
+
+function TriageLink({sessionId}: {sessionId: string}): ReactElement {
+  const {t} = useTranslation('schedule');
+  const navigation = useNavigation();
+  return (
+    <MenuGroup>
+      <MenuRow icon="clipboard-pulse-outline" label={t('appointment.openTriage')} onPress={() => navigation.navigate('TriageSession', {sessionId})} />
+    </MenuGroup>
+  );
+}
 
 export function StaffAppointmentScreen({
   navigation,
@@ -35,6 +46,7 @@ export function StaffAppointmentScreen({
               }}
             />
             <AppointmentSummary appointment={appointment} />
+            {appointment.triageSessionId && <TriageLink sessionId={appointment.triageSessionId} />}
             <OutcomeCard appointment={appointment} />
             <ChangeActions appointment={appointment} />
             <AppText variant="small" color="secondaryText" align="center">
