@@ -1,7 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, MenuGroup, MenuRow, QueryView, ScrollScreen} from '../../components';
+import {
+  AppText,
+  MenuGroup,
+  MenuRow,
+  QueryView,
+  ScrollScreen,
+} from '../../components';
 import {useAppointment} from '../../hooks/appointments';
 import type {ScreenProps} from '../../types/routes';
 import {AppointmentSummary} from '../appointments/AppointmentSummary';
@@ -14,7 +20,11 @@ function TriageLink({sessionId}: {sessionId: string}): ReactElement {
   const navigation = useNavigation();
   return (
     <MenuGroup>
-      <MenuRow icon="clipboard-pulse-outline" label={t('appointment.openTriage')} onPress={() => navigation.navigate('TriageSession', {sessionId})} />
+      <MenuRow
+        icon="clipboard-pulse-outline"
+        label={t('appointment.openTriage')}
+        onPress={() => navigation.navigate('TriageSession', {sessionId})}
+      />
     </MenuGroup>
   );
 }
@@ -46,7 +56,9 @@ export function StaffAppointmentScreen({
               }}
             />
             <AppointmentSummary appointment={appointment} />
-            {appointment.triageSessionId && <TriageLink sessionId={appointment.triageSessionId} />}
+            {appointment.triageSessionId && (
+              <TriageLink sessionId={appointment.triageSessionId} />
+            )}
             <OutcomeCard appointment={appointment} />
             <ChangeActions appointment={appointment} />
             <AppText variant="small" color="secondaryText" align="center">

@@ -1,0 +1,159 @@
+import {expect, failRequests, type Scene, type SceneContext} from '../support';
+
+async function openSchedule({page, t}: SceneContext) {
+  await page.getByRole('tab', {name: t('schedule:title')}).click();
+}
+
+async function pressButton({page}: SceneContext, name: string | RegExp) {
+  await page.getByRole('button', {name}).first().click();
+}
+
+async function openNextWeek(context: SceneContext) {
+  await openSchedule(context);
+  await pressButton(context, context.t('appointments:calendar.nextWeek'));
+  await expect(
+    context.page.getByRole('button', {name: /^09:40/}).first(),
+  ).toBeVisible();
+}
+
+async function openPatternForm(context: SceneContext) {
+  const {page, t} = context;
+  await openNextWeek(context);
+  await pressButton(context, t('schedule:add.title'));
+  await page.getByRole('tab', {name: t('schedule:add.weekly')}).click();
+  await expect(page.getByRole('checkbox').first()).toBeChecked();
+}
+
+async function openRangeForm(context: SceneContext) {
+  await openSchedule(context);
+  await pressButton(context, context.t('schedule:range.title'));
+  await expectText(context, context.t('schedule:range.explanations.block'));
+}
+
+async function reviewRange(context: SceneContext) {
+  const {page, t} = context;
+  await openRangeForm(context);
+  const lastDate = new Date(Date.now() + 7 * 24 * 60 * 60_000);
+  const parts = {
+    day: lastDate.getDate(),
+    month: lastDate.getMonth() + 1,
+    year: lastDate.getFullYear(),
+  };
+  for (const [part, value] of Object.entries(parts)) {
+    await page
+      .getByLabel(
+        `${t('schedule:add.lastDate')}, ${t(`common:fields.${part}`)}`,
+      )
+      .fill(String(value));
+  }
+  await pressButton(context, t('schedule:range.review'));
+}
+
+function expectText({page}: SceneContext, text: string) {
+  return expect(page.getByText(text).last()).toBeVisible();
+}
+
+const GP_NAME = 'Dr M. Visser';
+
+export const scenes: Scene[] = [
+  {
+    name: 'day',
+    persona: 'gp',
+    async navigate(context) {
+      await openSchedule(context);
+      await expectText(context, 'Anna de Vries');
+    },
+  },
+  {
+    name: 'empty',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      await openSchedule(context);
+      await expectText(context, context.t('schedule:empty.message'));
+    },
+  },
+  {
+    name: 'error',
+    persona: 'assistant',
+    hasHistory: false,
+    arrange: ({page}) => failRequests(page, '/schedule'),
+    async navigate(context) {
+      await openSchedule(context);
+      await expectText(context, context.t('schedule:loadFailed'));
+    },
+  },
+  {
+    name: 'slot-sheet',
+    persona: 'assistant',
+    async navigate(context) {
+      await openNextWeek(context);
+      await pressButton(
+        context,
+        new RegExp(`^09:40.*${context.t('schedule:states.free')}`),
+      );
+      await expectText(context, context.t('schedule:slot.remove'));
+    },
+  },
+  {
+    name: 'add-single',
+    persona: 'assistant',
+    hasHistory: false,
+    async navigate(context) {
+      await openSchedule(context);
+      await expectText(context, GP_NAME);
+      await pressButton(context, context.t('schedule:add.title'));
+      await expectText(context, context.t('schedule:add.time'));
+    },
+  },
+  {
+    name: 'add-pattern',
+    persona: 'assistant',
+    viewportHeight: 1100,
+    navigate: openPatternForm,
+  },
+  {
+    name: 'pattern-preview',
+    persona: 'assistant',
+    async navigate(context) {
+      await openPatternForm(context);
+      await pressButton(context, context.t('schedule:add.preview'));
+      await expectText(
+        context,
+        context.t('schedule:preview.slotCount', {count: 24}),
+      );
+    },
+  },
+  {
+    name: 'range-form',
+    persona: 'assistant',
+    hasHistory: false,
+    navigate: openRangeForm,
+  },
+  {
+    name: 'range-patients',
+    persona: 'assistant',
+    async navigate(context) {
+      await reviewRange(context);
+      await expectText(context, context.t('schedule:range.affectedMessage'));
+    },
+  },
+  {
+    name: 'range-admin',
+    persona: 'admin',
+    async navigate(context) {
+      await reviewRange(context);
+      await expectText(context, context.t('schedule:range.askColleague'));
+    },
+  },
+  {
+    name: 'appointment',
+    persona: 'gp',
+    viewportHeight: 1100,
+    async navigate(context) {
+      await openSchedule(context);
+      await pressButton(context, /Anna de Vries, Video/);
+      await expectText(context, context.t('schedule:appointment.outcome'));
+    },
+  },
+];
