@@ -55,6 +55,10 @@ def filter_active_medications(patient_id: UUID) -> QuerySet[Medication]:
     return medications.order_by("-repeatable", Lower("name"), "id")
 
 
+def select_published_entries(patient_id: UUID) -> QuerySet[RecordEntry, Any]:
+    return select_content(filter_published_entries(patient_id), *ENTRY_FIELDS)
+
+
 def select_staff_entries() -> QuerySet[RecordEntry, Any]:
     fields = (*ENTRY_FIELDS, *STAFF_FIELDS, "status", "retraction_reason")
     return select_content(RecordEntry.objects.all(), *fields, updated_by_name=UPDATED_BY_NAME)
@@ -78,8 +82,7 @@ def paginate_entries(rows: QuerySet[RecordEntry, Any], cursor: str | None) -> Ro
 
 def get_published_record(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
     authorize_patient(actor, permissions.READ_RECORD, patient_id)
-    entries = select_content(filter_published_entries(patient_id), *ENTRY_FIELDS)
-    return paginate_entries(entries, cursor) | {
+    return paginate_entries(select_published_entries(patient_id), cursor) | {
         "medications": list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
         "retrieved_at": timezone.now(),
     }

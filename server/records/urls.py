@@ -4,6 +4,7 @@ from records import views
 
 urlpatterns = [
     path("patients/<uuid:patient_id>/record", views.RecordView.as_view()),
+    path("patients/<uuid:patient_id>/record/pdf", views.RecordPdfView.as_view()),
     path("patients/<uuid:patient_id>/record-entries", views.PatientEntriesView.as_view()),
     path("patients/<uuid:patient_id>/medications", views.PatientMedicationsView.as_view()),
     path("record-drafts", views.DraftListView.as_view()),

@@ -1,5 +1,8 @@
+from io import BytesIO
 from uuid import UUID
 
+from django.http import FileResponse
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -9,7 +12,7 @@ from core.pagination import PageQuerySerializer
 from core.serializers import validate_input
 from records import selectors
 from records.serializers import inputs, outputs
-from records.services import entries, medications
+from records.services import entries, export, medications
 
 
 class RecordView(ActorView):
@@ -21,6 +24,18 @@ class RecordView(ActorView):
     def get(self, request: Request, patient_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         return Response(selectors.get_published_record(self.actor, patient_id, **query))
+
+
+class RecordPdfView(ActorView):
+    @extend_schema(
+        operation_id="downloadRecordPdf",
+        parameters=[inputs.RecordExportQuerySerializer],
+        responses={(200, "application/pdf"): OpenApiTypes.BINARY},
+    )
+    def get(self, request: Request, patient_id: UUID) -> FileResponse:
+        query = validate_input(inputs.RecordExportQuerySerializer, request.query_params)
+        content = export.export_record_pdf(self.actor, patient_id, **query)
+        return FileResponse(BytesIO(content), as_attachment=True, filename="record.pdf")
 
 
 class PatientEntriesView(ActorView):

@@ -5,6 +5,7 @@ from typing import Any
 from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
+from accounts.models import Language
 from core.serializers import InputSerializer
 from core.types import Row
 from records.lab_values import normalize_lab_number
@@ -70,6 +71,10 @@ class DraftUpdateSerializer(EntryCorrectionSerializer):
 
 class EntryRetractionSerializer(RecordVersionSerializer):
     reason = serializers.CharField(max_length=MAX_RETRACTION_REASON_LENGTH)
+
+
+class RecordExportQuerySerializer(InputSerializer):
+    language = serializers.ChoiceField(Language.choices, default=Language.ENGLISH.value)
 
 
 class MedicationInputSerializer(InputSerializer):

@@ -40,6 +40,7 @@ def build_drafts_call(clinic):
 
 ACCESS_CASES = {
     "getRecord": build_patient_case(CARE_PARTIES),
+    "downloadRecordPdf": build_patient_case(CARE_PARTIES),
     "getStaffRecord": build_patient_case(CLINICAL_STAFF),
     "listRecordDrafts": AccessCase(Scope.CALLER, CLINICAL_STAFF, build_drafts_call),
     "createRecordEntry": build_patient_case(

@@ -1,0 +1,56 @@
+from accounts.models import Language
+
+TEXTS: dict[str, dict[str, str]] = {
+    Language.ENGLISH: {
+        "title": "Medical record",
+        "born": "Born {date}",
+        "scope": "What the practice had shared in Nabij on {date}. "
+        "The practice's own record may hold more.",
+        "page": "Page {number}",
+        "medication": "Medications",
+        "allergy": "Allergies",
+        "episode": "Episodes",
+        "lab": "Lab results",
+        "letter": "Letters",
+        "empty": "None recorded.",
+        "no_allergies": "None recorded. This does not mean that there are none.",
+        "repeatable": "Repeat prescription",
+        "corrected": "Corrected",
+        "range": "range {low} to {high}",
+        "range_from": "range {low} or more",
+        "range_to": "range up to {high}",
+        "below": "below range",
+        "within": "in range",
+        "above": "above range",
+        "attachment": "Open {file_name} in the app.",
+        "months": "January February March April May June July August September October "
+        "November December",
+        "decimal_separator": ".",
+    },
+    Language.DUTCH: {
+        "title": "Medisch dossier",
+        "born": "Geboren op {date}",
+        "scope": "Wat de praktijk op {date} in Nabij had gedeeld. "
+        "In het dossier van de praktijk kan meer staan.",
+        "page": "Pagina {number}",
+        "medication": "Medicijnen",
+        "allergy": "Allergieën",
+        "episode": "Aandoeningen",
+        "lab": "Uitslagen",
+        "letter": "Brieven",
+        "empty": "Niets vastgelegd.",
+        "no_allergies": "Niets vastgelegd. Dat betekent niet dat er geen allergieën zijn.",
+        "repeatable": "Herhaalrecept",
+        "corrected": "Gecorrigeerd",
+        "range": "normaal {low} tot {high}",
+        "range_from": "normaal {low} of hoger",
+        "range_to": "normaal tot {high}",
+        "below": "lager dan normaal",
+        "within": "normaal",
+        "above": "hoger dan normaal",
+        "attachment": "Open {file_name} in de app.",
+        "months": "januari februari maart april mei juni juli augustus september oktober "
+        "november december",
+        "decimal_separator": ",",
+    },
+}

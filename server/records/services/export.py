@@ -1,0 +1,35 @@
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+from accounts import permissions
+from accounts.access import authorize_patient
+from accounts.actors import Actor
+from accounts.models import Patient
+from core.rate_limits import RateLimit, enforce_rate_limit
+from records.selectors import (
+    MEDICATION_FIELDS,
+    add_range_status,
+    filter_active_medications,
+    select_published_entries,
+)
+
+EXPORT_RATE_LIMIT = RateLimit("record_export", max_count=10, window_seconds=10 * 60)
+
+
+def export_record_pdf(actor: Actor, patient_id: UUID, language: str) -> bytes:
+    """Renders what the patient sees in the app: published entries and active medications."""
+    # Imported on first use, to keep fpdf2 out of the memory of idle workers.
+    from records.export.document import render_record
+
+    enforce_rate_limit(EXPORT_RATE_LIMIT, actor.user_id)
+    authorize_patient(actor, permissions.READ_RECORD, patient_id)
+    entries = select_published_entries(patient_id).order_by("-date", "title")
+    return render_record(
+        Patient.objects.select_related("practice").get(id=patient_id),
+        list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+        [add_range_status(entry) for entry in entries],
+        language,
+        timezone.localdate(timezone=ZoneInfo(actor.timezone)),
+    )
