@@ -708,6 +708,39 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/record/pdf:
+    get:
+      operationId: downloadRecordPdf
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - nl
+          type: string
+          default: en
+          minLength: 1
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/repeat-requests:
     get:
       operationId: listPatientRepeats

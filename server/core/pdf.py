@@ -72,7 +72,7 @@ class Document(FPDF):
         self.set_margin(MARGIN_MM)
         self.c_margin = 0
         # fpdf2 would otherwise replace "{nb}" in a user's text with the page count.
-        self.alias_nb_pages(None)
+        self.alias_nb_pages("")
         self.add_font(FONT_FAMILY, fname=REGULAR_FONT_PATH)
         self.add_font(FONT_FAMILY, "B", BOLD_FONT_PATH)
         self.set_font(FONT_FAMILY, size=11)

@@ -65,9 +65,10 @@ def select_staff_entries() -> QuerySet[RecordEntry, Any]:
 
 
 def select_staff_medications() -> QuerySet[Medication, Any]:
-    return Medication.objects.values(
+    rows: QuerySet[Medication, Any] = Medication.objects.values(
         *MEDICATION_FIELDS, *STAFF_FIELDS, "is_active", updated_by_name=UPDATED_BY_NAME
     )
+    return rows
 
 
 def get_staff_entry_row(entry_id: UUID) -> Row:

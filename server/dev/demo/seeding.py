@@ -8,12 +8,16 @@ from accounts.models import Practice
 from core.types import Row
 from dev.demo.chat import seed_chat
 from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
+from dev.demo.prescriptions import seed_prescriptions
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
+from dev.demo.records import seed_records
 from dev.demo.scheduling import seed_scheduling
 
 HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
     seed_scheduling,
     seed_chat,
+    seed_records,
+    seed_prescriptions,
 ]
 
 

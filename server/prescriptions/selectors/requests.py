@@ -32,7 +32,8 @@ ITEM_FIELDS = (
 
 
 def select_request_rows(*fields: str, **expressions: Any) -> QuerySet[RepeatRequest, Any]:
-    return RepeatRequest.objects.values(*REQUEST_FIELDS, *fields, **expressions)
+    requests: QuerySet[Any] = RepeatRequest.objects.all()
+    return requests.values(*REQUEST_FIELDS, *fields, **expressions)
 
 
 def add_items(requests: list[Row]) -> list[Row]:
