@@ -1,6 +1,16 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from './support';
-import {choosePin, generateTotpCode, getField, NEW_PASSWORD, pressButton, readCode, submitActivation, submitCredentials, submitNewPassword} from './support/accounts';
+import {
+  choosePin,
+  generateTotpCode,
+  getField,
+  NEW_PASSWORD,
+  pressButton,
+  readCode,
+  submitActivation,
+  submitCredentials,
+  submitNewPassword,
+} from './support/accounts';
 
 /** Completes the enrolment screen, and returns the secret. */
 async function enrol(page: Page) {
@@ -12,7 +22,11 @@ async function enrol(page: Page) {
   return {secret, totpCode};
 }
 
-test('staff enrol at their first sign-in, and need a new code at the next', async ({openApp, createApiClient, practice}) => {
+test('staff enrol at their first sign-in, and need a new code at the next', async ({
+  openApp,
+  createApiClient,
+  practice,
+}) => {
   const api = await createApiClient('admin');
   await api.patch('/practice', {requiresSecondFactor: true});
   const phone = await openApp(null);
@@ -27,23 +41,38 @@ test('staff enrol at their first sign-in, and need a new code at the next', asyn
   await getField(tablet, '6-digit code').fill(generateTotpCode(secret, 1));
   await pressButton(tablet, 'Sign in');
 
-  await expect(tablet.getByRole('heading', {name: 'Choose a PIN'})).toBeVisible();
+  await expect(
+    tablet.getByRole('heading', {name: 'Choose a PIN'}),
+  ).toBeVisible();
 });
 
-test('activation leads a new colleague to enrolment', async ({openApp, createApiClient, practice}) => {
+test('activation leads a new colleague to enrolment', async ({
+  openApp,
+  createApiClient,
+  practice,
+}) => {
   const api = await createApiClient('admin');
-  const {issuedCode} = await api.post('/staff', {displayName: 'Eva Bos', role: 'assistant'});
+  const {issuedCode} = await api.post('/staff', {
+    displayName: 'Eva Bos',
+    role: 'assistant',
+  });
   await api.patch('/practice', {requiresSecondFactor: true});
   const page = await openApp(null);
 
-  await submitActivation(page, {practiceCode: practice.practiceCode, code: issuedCode.code});
+  await submitActivation(page, {
+    practiceCode: practice.practiceCode,
+    code: issuedCode.code,
+  });
   await submitNewPassword(page);
   await enrol(page);
 
   await expect(page.getByRole('tab', {name: 'More'})).toBeVisible();
 });
 
-test('the admin turns the second factor on and resets that of a colleague', async ({openApp, practice}) => {
+test('the admin turns the second factor on and resets that of a colleague', async ({
+  openApp,
+  practice,
+}) => {
   const admin = await openApp('admin');
   await admin.getByRole('tab', {name: 'More'}).click();
   await admin.getByRole('button', {name: /^Edit practice details/}).click();
@@ -65,10 +94,16 @@ test('the admin turns the second factor on and resets that of a colleague', asyn
   await pressButton(desk, 'Reset and sign out');
 
   await submitCredentials(gp, practice.logins.gp);
-  await expect(gp.getByRole('heading', {name: 'Protect your account'})).toBeVisible();
+  await expect(
+    gp.getByRole('heading', {name: 'Protect your account'}),
+  ).toBeVisible();
 });
 
-test('a patient changes their password', async ({openApp, createApiClient, practice}) => {
+test('a patient changes their password', async ({
+  openApp,
+  createApiClient,
+  practice,
+}) => {
   const {username, password} = practice.logins.patient;
   const page = await openApp('patient');
   await page.getByRole('tab', {name: 'Settings'}).click();
@@ -94,5 +129,7 @@ test('a patient signs out a lost device', async ({openApp}) => {
   await pressButton(page, 'Sign out device');
 
   await expect(lostDevice.getByText('Your session has ended')).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Sign out Browser preview'})).toBeHidden();
+  await expect(
+    page.getByRole('button', {name: 'Sign out Browser preview'}),
+  ).toBeHidden();
 });

@@ -1,6 +1,14 @@
 import type {Page} from '@playwright/test';
 import {expect, test, VIEWPORTS} from './support';
-import {choosePin, getField, pressButton, readCode, submitActivation, submitCredentials, submitNewPassword} from './support/accounts';
+import {
+  choosePin,
+  getField,
+  pressButton,
+  readCode,
+  submitActivation,
+  submitCredentials,
+  submitNewPassword,
+} from './support/accounts';
 
 async function openRows(page: Page, ...names: string[]) {
   for (const name of names) {
@@ -13,7 +21,9 @@ async function openFromMore(page: Page, ...names: string[]) {
   await openRows(page, ...names);
 }
 
-test('the admin adds a colleague, who activates with the code on screen', async ({openApp}) => {
+test('the admin adds a colleague, who activates with the code on screen', async ({
+  openApp,
+}) => {
   const admin = await openApp('admin');
   await openFromMore(admin, 'Staff', 'Add colleague');
   await getField(admin, 'Name').fill('Dr Eva Bos');
@@ -22,17 +32,24 @@ test('the admin adds a colleague, who activates with the code on screen', async 
   const practiceCode = await readCode(admin, 'Practice code');
   const code = await readCode(admin, 'Activation code');
   await pressButton(admin, 'Done');
-  await expect(admin.getByRole('button', {name: 'Dr Eva Bos, GP, Not activated yet'})).toBeVisible();
+  await expect(
+    admin.getByRole('button', {name: 'Dr Eva Bos, GP, Not activated yet'}),
+  ).toBeVisible();
 
   const colleague = await openApp(null);
   await submitActivation(colleague, {practiceCode, code});
   await submitNewPassword(colleague);
   await choosePin(colleague);
 
-  await expect(admin.getByRole('button', {name: 'Dr Eva Bos, GP, Activated'})).toBeVisible();
+  await expect(
+    admin.getByRole('button', {name: 'Dr Eva Bos, GP, Activated'}),
+  ).toBeVisible();
 });
 
-test('a deactivated colleague is signed out until reactivated', async ({openApp, practice}) => {
+test('a deactivated colleague is signed out until reactivated', async ({
+  openApp,
+  practice,
+}) => {
   const assistant = await openApp('assistant');
   const admin = await openApp('admin', {viewport: VIEWPORTS.tablet});
 
@@ -46,10 +63,14 @@ test('a deactivated colleague is signed out until reactivated', async ({openApp,
   await expect(admin.getByText('Sanne Bakker has access again')).toBeVisible();
   await pressButton(assistant, 'Sign in');
 
-  await expect(assistant.getByRole('heading', {name: 'Enter your PIN'})).toBeVisible();
+  await expect(
+    assistant.getByRole('heading', {name: 'Enter your PIN'}),
+  ).toBeVisible();
 });
 
-test('a changed role applies on the device of the colleague', async ({openApp}) => {
+test('a changed role applies on the device of the colleague', async ({
+  openApp,
+}) => {
   const assistant = await openApp('assistant');
   await assistant.getByRole('tab', {name: 'More'}).click();
   const admin = await openApp('admin');
@@ -60,7 +81,9 @@ test('a changed role applies on the device of the colleague', async ({openApp}) 
 
   await expect(async () => {
     await assistant.getByRole('tab', {name: 'More'}).click();
-    await expect(assistant.getByRole('heading', {name: 'Administration'})).toBeVisible({timeout: 1000});
+    await expect(
+      assistant.getByRole('heading', {name: 'Administration'}),
+    ).toBeVisible({timeout: 1000});
   }).toPass();
 });
 
@@ -70,15 +93,22 @@ test('the last admin stays', async ({openApp}) => {
   await openFromMore(admin, 'Staff', 'Ruben de Boer', 'Deactivate');
   await pressButton(admin, 'Deactivate account');
 
-  await expect(admin.getByRole('alert')).toContainText('The practice needs an admin');
+  await expect(admin.getByRole('alert')).toContainText(
+    'The practice needs an admin',
+  );
 });
 
-test('patients see the practice details that the admin saved', async ({openApp}) => {
+test('patients see the practice details that the admin saved', async ({
+  openApp,
+}) => {
   const admin = await openApp('admin');
   await openFromMore(admin, 'Edit practice details');
   await getField(admin, 'Phone number').fill('030 555 0177');
   await admin.getByRole('switch', {name: 'Saturday'}).click();
-  await admin.getByRole('group', {name: 'Opening hours on Saturday'}).getByLabel('Until').fill('1230');
+  await admin
+    .getByRole('group', {name: 'Opening hours on Saturday'})
+    .getByLabel('Until')
+    .fill('1230');
   await pressButton(admin, 'Save');
   await expect(admin.getByText('Changes saved')).toBeVisible();
 

@@ -1,8 +1,29 @@
-import {expect, failRequests, holdRequests, type Scene, type SceneContext, stubRequests} from '../support';
-import {pressButton, submitActivation, submitCredentials, submitNewPassword} from '../support/accounts';
+import {
+  expect,
+  failRequests,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+  stubRequests,
+} from '../support';
+import {
+  pressButton,
+  submitActivation,
+  submitCredentials,
+  submitNewPassword,
+} from '../support/accounts';
 
-const ACTIVATION = {practiceCode: '01054321', birthDate: '1951-04-09', code: 'ACDE-FHJK-MNPR'};
-const PENDING_ACCOUNT = {username: 't.vanloon', displayName: 'Truus van Loon', practiceName: 'De Linde', isPasswordReset: false};
+const ACTIVATION = {
+  practiceCode: '01054321',
+  birthDate: '1951-04-09',
+  code: 'ACDE-FHJK-MNPR',
+};
+const PENDING_ACCOUNT = {
+  username: 't.vanloon',
+  displayName: 'Truus van Loon',
+  practiceName: 'De Linde',
+  isPasswordReset: false,
+};
 
 async function openSecurityRow({page, t}: SceneContext, key: string) {
   await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
@@ -19,12 +40,17 @@ async function signInOtherDevices({createApiClient, practice}: SceneContext) {
 const signedOutScenes: Omit<Scene, 'persona'>[] = [
   {
     name: 'sign-in',
-    navigate: ({page, t}) => expect(page.getByText(t('common:tagline'))).toBeVisible(),
+    navigate: ({page, t}) =>
+      expect(page.getByText(t('common:tagline'))).toBeVisible(),
   },
   {
     name: 'sign-in-refused',
     async navigate({page, t, practice}) {
-      await submitCredentials(page, {...practice.logins.patient, password: 'incorrect'}, t);
+      await submitCredentials(
+        page,
+        {...practice.logins.patient, password: 'incorrect'},
+        t,
+      );
       await expect(page.getByRole('alert')).toBeVisible();
     },
   },
@@ -44,7 +70,11 @@ const signedOutScenes: Omit<Scene, 'persona'>[] = [
   },
   {
     name: 'activation-expired',
-    arrange: ({page}) => failRequests(page, '/activate', {status: 410, code: 'activation_code_expired'}),
+    arrange: ({page}) =>
+      failRequests(page, '/activate', {
+        status: 410,
+        code: 'activation_code_expired',
+      }),
     async navigate({page, t}) {
       await submitActivation(page, ACTIVATION, t);
       await expect(page.getByRole('alert')).toBeVisible();
@@ -72,7 +102,11 @@ const signedOutScenes: Omit<Scene, 'persona'>[] = [
   },
   {
     name: 'second-factor',
-    arrange: ({page}) => failRequests(page, '/login', {status: 401, code: 'second_factor_required'}),
+    arrange: ({page}) =>
+      failRequests(page, '/login', {
+        status: 401,
+        code: 'second_factor_required',
+      }),
     async navigate({page, t, practice}) {
       await submitCredentials(page, practice.logins.gp, t);
       await expect(page.getByText(t('auth:secondFactor.intro'))).toBeVisible();
@@ -87,7 +121,9 @@ const settingsScenes: Omit<Scene, 'persona'>[] = [
       const {page, t} = context;
       await openSecurityRow(context, 'auth:changePassword.title');
       await submitNewPassword(page, 'tulip', t);
-      await expect(page.getByText(t('auth:errors.password_too_short'))).toBeVisible();
+      await expect(
+        page.getByText(t('auth:errors.password_too_short')),
+      ).toBeVisible();
     },
   },
   {

@@ -14,8 +14,13 @@ function openStaffRows(context: SceneContext, ...names: string[]) {
 
 async function changeStaff({createApiClient, practice}: SceneContext) {
   const api = await createApiClient('admin');
-  await api.post('/staff', {displayName: 'Eva van den Heuvel-Oostrom', role: 'assistant'});
-  await api.patch(`/staff/${practice.logins.colleague.userId}`, {isActive: false});
+  await api.post('/staff', {
+    displayName: 'Eva van den Heuvel-Oostrom',
+    role: 'assistant',
+  });
+  await api.patch(`/staff/${practice.logins.colleague.userId}`, {
+    isActive: false,
+  });
 }
 
 const adminScenes: Omit<Scene, 'persona'>[] = [
@@ -24,7 +29,9 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     arrange: changeStaff,
     async navigate(context) {
       await openStaffRows(context);
-      await expect(context.page.getByText('Dr M. Visser')).toBeVisible();
+      await expect(
+        context.page.getByRole('button', {name: /^Eva/}),
+      ).toBeVisible();
     },
   },
   {
@@ -32,7 +39,11 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     arrange: ({page}) => failRequests(page, '/staff/accounts'),
     async navigate(context) {
       await openStaffRows(context);
-      await expect(context.page.getByRole('button', {name: context.t('common:actions.retry')})).toBeVisible();
+      await expect(
+        context.page.getByRole('button', {
+          name: context.t('common:actions.retry'),
+        }),
+      ).toBeVisible();
     },
   },
   {
@@ -47,17 +58,29 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     name: 'deactivate',
     async navigate(context) {
       const {page, t} = context;
-      await openStaffRows(context, 'Dr M. Visser', t('admin:actions.deactivate.label'));
-      await expect(page.getByText(t('admin:actions.deactivate.confirm'))).toBeVisible();
+      await openStaffRows(
+        context,
+        'Dr M. Visser',
+        t('admin:actions.deactivate.label'),
+      );
+      await expect(
+        page.getByText(t('admin:actions.deactivate.confirm')),
+      ).toBeVisible();
     },
   },
   {
     name: 'issued-code',
     async navigate(context) {
       const {page, t} = context;
-      await openStaffRows(context, 'Dr M. Visser', t('admin:actions.issueCode.label'));
+      await openStaffRows(
+        context,
+        'Dr M. Visser',
+        t('admin:actions.issueCode.label'),
+      );
       await pressButton(page, t('admin:actions.issueCode.confirm'));
-      await expect(page.getByText(t('auth:issuedCode.shownOnce'))).toBeVisible();
+      await expect(
+        page.getByText(t('auth:issuedCode.shownOnce')),
+      ).toBeVisible();
     },
   },
   {
@@ -75,7 +98,9 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
       await openStaffRows(context, t('admin:add.title'));
       await getField(page, t('admin:form.name')).fill('Eva Bos');
       await pressButton(page, t('admin:add.submit'));
-      await expect(page.getByText(t('auth:issuedCode.shownOnce'))).toBeVisible();
+      await expect(
+        page.getByText(t('auth:issuedCode.shownOnce')),
+      ).toBeVisible();
     },
   },
   {
@@ -89,4 +114,8 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
   },
 ];
 
-export const scenes: Scene[] = adminScenes.map(scene => ({...scene, persona: 'admin', hasHistory: false}));
+export const scenes: Scene[] = adminScenes.map(scene => ({
+  ...scene,
+  persona: 'admin',
+  hasHistory: false,
+}));

@@ -15,7 +15,7 @@ const DATE_PARTS = [
   {name: 'month', digitCount: 2},
   {name: 'year', digitCount: 4},
 ] as const;
-const BOX_PADDING_WIDTH = 44;
+const BOX_PADDING_WIDTH = 40;
 const DIGIT_WIDTH = 14;
 
 type DateParts = Record<(typeof DATE_PARTS)[number]['name'], string>;

@@ -17,7 +17,7 @@ export const auth = {
   activation: {
     title: 'Activation',
     step: 'Step {{number}} of 2',
-    heading: 'Enter your code',
+    heading: 'Enter your codes',
     intro: {
       patient: 'Your practice gave you two codes, in a letter or by phone.',
       staff: 'The admin of your practice gave you two codes.',

@@ -20,7 +20,7 @@ export const auth: Translation<typeof english> = {
   activation: {
     title: 'Activeren',
     step: 'Stap {{number}} van 2',
-    heading: 'Vul uw code in',
+    heading: 'Vul uw codes in',
     intro: {
       patient: 'U kreeg twee codes van uw praktijk, per brief of telefoon.',
       staff: 'U kreeg twee codes van de beheerder van uw praktijk.',

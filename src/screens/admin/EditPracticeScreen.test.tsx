@@ -5,9 +5,12 @@ import {createTestDevice, renderRoute} from '../../../test/renderApp';
 
 let http;
 
-const listSavedChanges = () => http.getRequests('patch', '/practice').map(request => request.body);
-const toggleSwitch = name => fireEvent.press(screen.getByRole('switch', {name}));
-const withinMonday = () => within(screen.getByLabelText('Opening hours on Monday'));
+const listSavedChanges = () =>
+  http.getRequests('patch', '/practice').map(request => request.body);
+const toggleSwitch = name =>
+  fireEvent.press(screen.getByRole('switch', {name}));
+const withinMonday = () =>
+  within(screen.getByLabelText('Opening hours on Monday'));
 
 function addMondayPeriod(opens, closes) {
   fireEvent.press(withinMonday().getByRole('button', {name: 'Add a period'}));
@@ -35,7 +38,15 @@ it('saves an added period and a closed day', async () => {
   await pressButton('Save');
 
   const [monday, ...otherDays] = PRACTICE.openingHours.slice(0, 4);
-  expect(listSavedChanges()).toEqual([{openingHours: [monday, {weekday: 1, opens: '18:00', closes: '20:30'}, ...otherDays]}]);
+  expect(listSavedChanges()).toEqual([
+    {
+      openingHours: [
+        monday,
+        {weekday: 1, opens: '18:00', closes: '20:30'},
+        ...otherDays,
+      ],
+    },
+  ]);
 });
 
 it.each([

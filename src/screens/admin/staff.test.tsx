@@ -2,15 +2,38 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {fillField, pressButton} from '../../../test/forms';
 import {createTestDevice, renderRoute} from '../../../test/renderApp';
 
-const GP = {id: 'user-gp', displayName: 'Dr M. Visser', username: 'm.visser', role: 'gp', isActive: true, hasSecondFactor: true, activationState: 'activated', codeStatus: null, codeExpiresAt: null};
-const ADMIN = {...GP, id: 'user-admin', displayName: 'Karin Smit', role: 'admin'};
-const ISSUED_CODE = {displayName: 'Eva Bos', username: 'e.bos', code: 'ACDE-FHJK-3467', expiresAt: '2027-01-25T09:00:00Z'};
+const GP = {
+  id: 'user-gp',
+  displayName: 'Dr M. Visser',
+  username: 'm.visser',
+  role: 'gp',
+  isActive: true,
+  hasSecondFactor: true,
+  activationState: 'activated',
+  codeStatus: null,
+  codeExpiresAt: null,
+};
+const ADMIN = {
+  ...GP,
+  id: 'user-admin',
+  displayName: 'Karin Smit',
+  role: 'admin',
+};
+const ISSUED_CODE = {
+  displayName: 'Eva Bos',
+  username: 'e.bos',
+  code: 'ACDE-FHJK-3467',
+  expiresAt: '2027-01-25T09:00:00Z',
+};
 const SPOKEN_CODE = 'Activation code, A C D E, F H J K, 3 4 6 7';
 
 async function renderAsAdmin(route, params?) {
   const device = createTestDevice('admin');
   const {http} = device.backend;
-  http.handle('get', '/staff/accounts', () => ({results: [GP, ADMIN], next: null}));
+  http.handle('get', '/staff/accounts', () => ({
+    results: [GP, ADMIN],
+    next: null,
+  }));
   await renderRoute(device, route, params);
   return http;
 }
@@ -29,7 +52,10 @@ it('adds a colleague and spells their code for screen readers', async () => {
   await pressButton('Add and show code');
 
   expect(await screen.findByLabelText(SPOKEN_CODE)).toBeOnTheScreen();
-  expect(http.getRequests('post', '/staff')[0].body).toEqual({displayName: 'Eva Bos', role: 'gp'});
+  expect(http.getRequests('post', '/staff')[0].body).toEqual({
+    displayName: 'Eva Bos',
+    role: 'gp',
+  });
 });
 
 it('asks before discarding a typed name', async () => {

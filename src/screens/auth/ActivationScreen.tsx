@@ -36,10 +36,6 @@ export function ActivationScreen({
   const isPatient = audience === 'patient';
 
   const submit = handleSubmit(values => {
-    // A repeated request would count as another of the three allowed failures.
-    if (check.isPending) {
-      return;
-    }
     const activation = {
       practiceCode: removeSeparators(values.practiceCode),
       birthDate: isPatient ? values.birthDate : undefined,
@@ -110,8 +106,8 @@ export function ActivationScreen({
           autoComplete="off"
           autoCorrect={false}
           maxLength={64}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
+          // Only the button submits, so that a refusal beside it is never off screen.
+          enterKeyHint="done"
         />
         <FailureNotice error={check.error} />
         <Button

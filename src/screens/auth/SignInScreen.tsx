@@ -59,7 +59,7 @@ export function SignInScreen({
       <ScrollScreen background="brand" isCentered>
         <View accessible style={styles.brand}>
           <BrandMark />
-          <AppText variant="hero" color="onBrand">
+          <AppText variant="hero" color="onBrand" style={styles.name}>
             {t('common:appName')}
           </AppText>
           <AppText color="onBrand" align="center">
@@ -124,5 +124,6 @@ export function SignInScreen({
 
 const styles = StyleSheet.create({
   brand: {alignItems: 'center', paddingBottom: spacing.sm},
+  name: {marginTop: spacing.sm},
   help: {marginTop: -spacing.xs, marginBottom: -spacing.md},
 });

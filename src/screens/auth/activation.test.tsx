@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {fillField, findHeading, pressButton} from '../../../test/forms';
-import {createTestDevice, flushUpdates, renderApp} from '../../../test/renderApp';
+import {createTestDevice, renderApp} from '../../../test/renderApp';
 
 const PASSWORD = 'linden tree in june';
 let device;
@@ -9,7 +9,12 @@ let http;
 beforeEach(async () => {
   device = createTestDevice();
   http = device.backend.http;
-  http.handle('post', '/activate', () => ({username: 'a.devries', displayName: 'Anna de Vries', practiceName: 'De Linde', isPasswordReset: false}));
+  http.handle('post', '/activate', () => ({
+    username: 'a.devries',
+    displayName: 'Anna de Vries',
+    practiceName: 'De Linde',
+    isPasswordReset: false,
+  }));
   http.handle('post', '/activate/password', () => undefined);
   await renderApp(device);
   await pressButton('I have an activation code');
@@ -31,7 +36,12 @@ it('sets the password and signs in with the issued username', async () => {
   await submitPassword();
 
   expect(await findHeading('Choose a PIN')).toBeOnTheScreen();
-  expect(http.getRequests('post', '/activate/password')[0].body).toEqual({practiceCode: '01054321', birthDate: '1968-03-14', code: 'acde fhjk mnpr', password: PASSWORD});
+  expect(http.getRequests('post', '/activate/password')[0].body).toEqual({
+    practiceCode: '01054321',
+    birthDate: '1968-03-14',
+    code: 'acde fhjk mnpr',
+    password: PASSWORD,
+  });
   expect(http.getRequests('post', '/login')[0].body.username).toBe('a.devries');
 });
 
@@ -39,7 +49,9 @@ it('sends no birth date for staff', async () => {
   fireEvent.press(screen.getByRole('tab', {name: 'Staff'}));
   await pressButton('Continue');
 
-  expect(http.getRequests('post', '/activate')[0].body).not.toHaveProperty('birthDate');
+  expect(http.getRequests('post', '/activate')[0].body).not.toHaveProperty(
+    'birthDate',
+  );
 });
 
 it('does not spend an attempt on an incomplete code', async () => {
@@ -53,8 +65,7 @@ it('does not spend an attempt on an incomplete code', async () => {
 it('sends one request while the first is unanswered', async () => {
   http.handle('post', '/activate', () => new Promise(() => {}));
   await pressButton('Continue');
-  fireEvent(screen.getByLabelText('Activation code'), 'submitEditing');
-  await flushUpdates();
+  await pressButton('Continue');
 
   expect(http.getRequests('post', '/activate')).toHaveLength(1);
 });
@@ -74,12 +85,16 @@ it.each([
 it('refuses a repeated password that differs', async () => {
   await submitPassword('linden tree in july');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/passwords are different/);
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /passwords are different/,
+  );
   expect(http.getRequests('post', '/activate/password')).toEqual([]);
 });
 
 it('shows the password rule that the server reports', async () => {
-  http.refuse('post', '/activate/password', 400, 'invalid_input', {password: ['password_too_common']});
+  http.refuse('post', '/activate/password', 400, 'invalid_input', {
+    password: ['password_too_common'],
+  });
   await submitPassword();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/easy to guess/);
@@ -97,7 +112,9 @@ it('reports the code when it was replaced before the password was set', async ()
   http.refuse('post', '/login', 401, 'invalid_credentials');
   await submitPassword();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/code has been used/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /code has been used/,
+  );
 });
 
 it('asks for the second factor after the password', async () => {

@@ -16,29 +16,46 @@ describe('change password', () => {
     device.backend.http.handle('post', '/me/password', () => undefined);
     await submitChange(device);
 
-    expect(await screen.findByText('Your password has been changed')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Your password has been changed'),
+    ).toBeOnTheScreen();
     expect(screen.queryByLabelText('Current password')).toBeNull();
   });
 
   it('marks an incorrect current password and keeps the new one', async () => {
     const device = createTestDevice();
-    device.backend.http.refuse('post', '/me/password', 403, 'incorrect_password');
+    device.backend.http.refuse(
+      'post',
+      '/me/password',
+      403,
+      'incorrect_password',
+    );
     await submitChange(device);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/not your current password/);
-    expect(screen.getByLabelText('New password')).toHaveDisplayValue('harbour view at dawn');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /not your current password/,
+    );
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+      'harbour view at dawn',
+    );
   });
 });
 
 describe('devices', () => {
-  const times = {createdAt: '2027-01-04T09:00:00Z', lastActiveAt: '2027-01-05T09:00:00Z'};
+  const times = {
+    createdAt: '2027-01-04T09:00:00Z',
+    lastActiveAt: '2027-01-05T09:00:00Z',
+  };
   const phone = {id: 'phone', deviceName: 'iPhone', isCurrent: true, ...times};
   const tablet = {id: 'tablet', deviceName: 'iPad', isCurrent: false, ...times};
 
   async function renderDevices() {
     const device = createTestDevice();
     const {http} = device.backend;
-    http.handle('get', '/me/devices', () => ({results: [phone, tablet], next: null}));
+    http.handle('get', '/me/devices', () => ({
+      results: [phone, tablet],
+      next: null,
+    }));
     await renderRoute(device, 'Devices');
     return http;
   }
@@ -51,7 +68,9 @@ describe('devices', () => {
     await pressButton('Sign out device');
 
     expect(await screen.findByText('iPad is signed out')).toBeOnTheScreen();
-    expect(http.getRequests('delete', '/me/devices/{sessionId}')[0].url).toBe('/me/devices/tablet');
+    expect(http.getRequests('delete', '/me/devices/{sessionId}')[0].url).toBe(
+      '/me/devices/tablet',
+    );
     expect(screen.queryByRole('button', {name: /^Sign out/})).toBeNull();
   });
 
