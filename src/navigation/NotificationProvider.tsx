@@ -18,7 +18,7 @@ function isTargetOnScreen({kind, targetId}: NotificationData): boolean {
   return (
     !!route &&
     route.name === (kind === 'message' ? 'Thread' : 'VideoCall') &&
-    Object.values(route.params ?? {}).includes(targetId)
+    Object.values(route.params ?? {}).some(value => value === targetId)
   );
 }
 

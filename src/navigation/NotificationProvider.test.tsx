@@ -1,0 +1,143 @@
+import {act, screen} from '@testing-library/react-native';
+import {CHILD, PATIENT} from '../../dev/fakeBackend';
+import {
+  createTestDevice,
+  enterPin,
+  flushUpdates,
+  renderApp,
+  renderRoute,
+  renderSignedInApp,
+} from '../../test/renderApp';
+import {navigationRef} from './navigationRef';
+
+const TOKEN_PATH = '/me/push-token';
+const REMINDER = {
+  kind: 'appointmentReminder',
+  patientId: PATIENT.id,
+  targetId: 'appointment-1',
+};
+
+function createDevice() {
+  const device = createTestDevice();
+  device.backend.http.handle('put', TOKEN_PATH, () => undefined);
+  device.backend.http.handle('delete', TOKEN_PATH, () => undefined);
+  return device;
+}
+
+async function callListener(subscribe, value) {
+  act(() => subscribe.mock.lastCall[0](value));
+  await flushUpdates();
+  await flushUpdates();
+}
+
+const issueToken = (device, token) =>
+  callListener(device.adapters.notifications.subscribeToToken, {
+    token,
+    platform: 'ios',
+  });
+const tapNotification = (device, data) =>
+  callListener(device.adapters.notifications.subscribeToTaps, data);
+const receiveMessage = (device, data) =>
+  callListener(device.adapters.notifications.subscribeToMessages, {
+    title: 'Nabij',
+    body: 'Text',
+    data,
+  });
+
+describe('push token', () => {
+  it('is registered, and again when it is renewed', async () => {
+    const device = createDevice();
+    await renderSignedInApp(device);
+
+    await issueToken(device, 'first');
+    await issueToken(device, 'second');
+
+    const requests = device.backend.http.getRequests('put', TOKEN_PATH);
+    expect(requests.map(({body}) => body.token)).toEqual(['first', 'second']);
+  });
+
+  it('is removed when the permission is denied', async () => {
+    const device = createDevice();
+    device.adapters.permissions.check.mockResolvedValue('denied');
+    device.adapters.permissions.request.mockResolvedValue('denied');
+    await renderSignedInApp(device);
+
+    await issueToken(device, 'first');
+
+    expect(device.backend.http.getRequests('delete', TOKEN_PATH)).toHaveLength(
+      1,
+    );
+  });
+});
+
+describe('a tap', () => {
+  it('opens its screen only after the PIN', async () => {
+    const device = createDevice();
+    await device.launchSignedIn();
+    await renderApp(device);
+    await tapNotification(device, REMINDER);
+    expect(navigationRef.isReady()).toBe(false);
+
+    await enterPin();
+    await screen.findByRole('button', {name: 'Back'});
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'AppointmentDetail',
+      params: {appointmentId: 'appointment-1'},
+    });
+  });
+
+  it("switches to the family member's profile", async () => {
+    const device = createDevice();
+    device.backend.account = {
+      ...device.backend.account,
+      patients: [PATIENT, CHILD],
+    };
+    const requestedPatientIds = [];
+    device.backend.http.handle('get', '/patients/{patientId}/home', ({url}) => {
+      requestedPatientIds.push(url.split('/').at(-2));
+      return {
+        unreadMessageCount: 0,
+        readyMedicineCount: 0,
+        nextAppointment: null,
+      };
+    });
+    await renderSignedInApp(device);
+
+    await tapNotification(device, {...REMINDER, patientId: CHILD.id});
+
+    expect(requestedPatientIds.at(-1)).toBe(CHILD.id);
+    expect(navigationRef.getCurrentRoute().name).toBe('AppointmentDetail');
+  });
+
+  it('is ignored for a patient to whom access has ended', async () => {
+    const device = createDevice();
+    await renderSignedInApp(device);
+
+    await tapNotification(device, {...REMINDER, patientId: CHILD.id});
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  });
+});
+
+describe('a message in the foreground', () => {
+  const reply = {kind: 'message', patientId: PATIENT.id, targetId: 'thread-1'};
+
+  it('is displayed', async () => {
+    const device = createDevice();
+    await renderSignedInApp(device);
+
+    await receiveMessage(device, reply);
+
+    expect(device.adapters.notifications.display).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not displayed while its thread is on screen', async () => {
+    const device = createDevice();
+    await renderRoute(device, 'Thread', {threadId: 'thread-1'});
+
+    await receiveMessage(device, reply);
+
+    expect(device.adapters.notifications.display).not.toHaveBeenCalled();
+  });
+});
