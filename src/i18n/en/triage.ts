@@ -11,6 +11,7 @@ export const triage = {
     number: 'Question {{number}}',
     progress: 'Progress',
     chooseFirst: 'If more than one fits, choose the first.',
+    noneHint: '“{{label}}” is at the bottom.',
     answerMissing: 'Choose an answer first.',
   },
   stop: {

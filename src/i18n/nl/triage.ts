@@ -14,6 +14,7 @@ export const triage: Translation<typeof english> = {
     number: 'Vraag {{number}}',
     progress: 'Voortgang',
     chooseFirst: 'Past er meer dan één? Kies dan de bovenste.',
+    noneHint: '‘{{label}}’ staat onderaan.',
     answerMissing: 'Kies eerst een antwoord.',
   },
   stop: {

@@ -40,6 +40,12 @@ export function QuestionView({
   const answerCount = flow.path.steps.length;
   const complaint = findComplaintFlow(flow.path);
   const isGrouped = question.options.every(option => option.groupId);
+  const noneOption = question.options.find(option => option.id === 'none');
+  const hints = [
+    question.help ? localize(question.help) : t('question.chooseFirst'),
+    // On a small screen this option is out of view, and a patient may think that they must pick a sign.
+    noneOption && t('question.noneHint', {label: localize(noneOption.text)}),
+  ];
   const optionProps = {
     label: localize(question.text),
     options: question.options,
@@ -88,7 +94,7 @@ export function QuestionView({
           variant={isLargeText ? 'heading' : 'display'}
         />
         <AppText variant="small" color="secondaryText">
-          {question.help ? localize(question.help) : t('question.chooseFirst')}
+          {hints.filter(Boolean).join(' ')}
         </AppText>
       </View>
       {isGrouped ? (
