@@ -34,7 +34,7 @@ export const triage = {
   crisisLine: {
     title: 'Talk to 113',
     message:
-      'You do not have to face this alone. 113 Suicide Prevention listens day and night, anonymously. You can also chat at 113.nl.',
+      'You do not have to face this alone. 113 Suicide Prevention listens day and night, anonymously. Calling 0800-0113 is free, and you can chat at 113.nl.',
   },
   outcome: {
     selfcare: {

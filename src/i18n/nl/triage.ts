@@ -37,7 +37,7 @@ export const triage: Translation<typeof english> = {
   crisisLine: {
     title: 'Praat met 113',
     message:
-      'U hoeft dit niet alleen te doen. 113 Zelfmoordpreventie luistert dag en nacht, anoniem. Chatten kan ook, op 113.nl.',
+      'U hoeft dit niet alleen te doen. 113 Zelfmoordpreventie luistert dag en nacht, anoniem. Bellen met 0800-0113 is gratis en chatten kan op 113.nl.',
   },
   outcome: {
     selfcare: {
