@@ -257,6 +257,10 @@ test('patients get only the contact routes until a GP publishes the set', async 
   await expect(desk.getByText('which Dr M. Visser published')).toBeVisible();
 
   await restartApp(page);
-  await completeTriage(page, gpApi, ANSWERS.selfcare);
+  // The stored set shows first, and a session keeps the set with which it starts.
+  const setResponse = page.waitForResponse(/\/question-set$/);
+  await openTriage(page);
+  const questionSet = await (await setResponse).json();
+  await answerQuestions(page, questionSet, ANSWERS.selfcare);
   await expect(locateHeading(page, 'What you can do')).toBeVisible();
 });

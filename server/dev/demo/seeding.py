@@ -12,9 +12,11 @@ from dev.demo.prescriptions import seed_prescriptions
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
 from dev.demo.records import seed_records
 from dev.demo.scheduling import seed_scheduling
+from dev.demo.triage import seed_triage
 
 HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
     seed_scheduling,
+    seed_triage,
     seed_chat,
     seed_records,
     seed_prescriptions,
