@@ -50,7 +50,7 @@ export type HttpClient = {[Method in HttpMethod]: RequestFunction<Method>} & {
   clock: ServerClock;
   /** The absolute URL of an operation, for file transfers. */
   getUrl(
-    path: PathFor<HttpMethod>,
+    path: PathFor<'get'> | PathFor<'post'>,
     parameters?: PathParameters,
     query?: unknown,
   ): string;
