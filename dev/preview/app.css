@@ -23,3 +23,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text, as it does on a device. */
+textarea {
+  field-sizing: content;
+}
