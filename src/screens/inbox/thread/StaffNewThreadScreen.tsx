@@ -1,0 +1,67 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MAX_SUBJECT_LENGTH} from '../../../api/threads';
+import {Button, Notice, QueryView, ScrollScreen, TextField} from '../../../components';
+import {useDraft, useDrafts} from '../../../hooks/drafts';
+import {useOutbox} from '../../../hooks/outbox';
+import {usePatientSummary} from '../../../hooks/summary';
+import {findDraftProblem} from '../../../services/Drafts';
+import type {ScreenProps} from '../../../types/routes';
+import {createUuid} from '../../../utils/createUuid';
+import {DraftMessageField} from '../../chat/DraftMessageField';
+import {getNewThreadDraftTarget} from '../staffThread';
+import {TemplatePicker} from '../templates/TemplatePicker';
+
+export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewThread'>): ReactElement {
+  const {patientId, triageSessionId} = route.params;
+  const {t} = useTranslation(['inbox', 'chat', 'common']);
+  const summary = usePatientSummary(patientId);
+  const outbox = useOutbox();
+  const drafts = useDrafts();
+  const target = getNewThreadDraftTarget(patientId);
+  const draft = useDraft(target);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const problem = isSubmitted ? findDraftProblem(draft) : null;
+
+  function sendMessage(): void {
+    if (findDraftProblem(drafts.get(target))) {
+      setIsSubmitted(true);
+      return;
+    }
+    const {body, files, subject} = drafts.take(target);
+    const threadId = createUuid();
+    outbox.enqueue({threadId, patientId, body, files, newThread: {patientId, subject, triageSessionId}});
+    navigation.replace('StaffThread', {threadId});
+  }
+
+  return (
+    <ScrollScreen
+      title={t('newThread.title')}
+      onBack={navigation.goBack}
+      footer={summary.data && <Button label={t('common:actions.send')} icon="send" onPress={sendMessage} />}>
+      <QueryView query={summary}>
+        {({patient}) => (
+          <>
+            <Notice
+              icon="account-outline"
+              title={t('newThread.recipient', {name: `${patient.givenName} ${patient.familyName}`})}
+              message={t('newThread.explanation')}
+            />
+            <TextField
+              label={t('common:fields.optional', {label: t('newThread.subject')})}
+              maxLength={MAX_SUBJECT_LENGTH}
+              value={draft.subject ?? ''}
+              onChangeText={subject => drafts.update(target, {subject})}
+            />
+            <DraftMessageField
+              target={target}
+              label={t('newThread.message')}
+              error={problem ? t(`chat:composer.${problem}`) : undefined}
+            />
+            <TemplatePicker target={target} patientName={patient.givenName} isProminent />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {StaffThread} from '../../../api/inbox';
+import {Button, InlineAction} from '../../../components';
+import {useToggleAssignment} from '../../../hooks/inboxActions';
+import {useAccount} from '../../../hooks/useAccount';
+import {type Palette, spacing, useThemedStyles} from '../../../theme';
+import {ThreadTags, useThreadTags} from '../ThreadTags';
+
+export type ThreadDialog = 'forward' | 'close';
+
+interface ThreadToolbarProps {
+  thread: StaffThread;
+  onOpenDialog: (dialog: ThreadDialog) => void;
+}
+
+export function ThreadToolbar({thread, onOpenDialog}: ThreadToolbarProps): ReactElement {
+  const {t} = useTranslation('inbox');
+  const styles = useThemedStyles(buildStyles);
+  const navigation = useNavigation();
+  const {user} = useAccount();
+  const tags = useThreadTags(thread);
+  const assignment = useToggleAssignment();
+  const {assigneeId, triageSessionId} = thread.staff;
+  const claimAction = assigneeId ? 'takeOver' : 'claim';
+  const assignmentAction = assigneeId === user.id ? 'release' : claimAction;
+  const buttonProps = {variant: 'outline', isCompact: true, style: styles.button} as const;
+
+  return (
+    <View style={styles.toolbar}>
+      <View style={styles.status}>
+        <ThreadTags tags={tags} />
+        {triageSessionId ? (
+          <InlineAction
+            label={t('thread.triageAnswers')}
+            onPress={() => navigation.navigate('TriageSession', {sessionId: triageSessionId})}
+          />
+        ) : null}
+      </View>
+      {thread.status !== 'closed' && (
+        <View style={styles.buttons}>
+          <Button
+            {...buttonProps}
+            label={t(`thread.${assignmentAction}`)}
+            isLoading={assignment.isPending}
+            onPress={() => assignment.mutate(thread)}
+          />
+          <Button {...buttonProps} label={t('thread.forward')} onPress={() => onOpenDialog('forward')} />
+          <Button {...buttonProps} label={t('thread.close')} onPress={() => onOpenDialog('close')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    toolbar: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: palette.divider,
+      backgroundColor: palette.card,
+    },
+    // Takes the spare width when both fit on one line; on their own line the buttons fill it.
+    status: {
+      flexGrow: 100,
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    buttons: {flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    button: {flexGrow: 1},
+  });

@@ -1,0 +1,80 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useDefaultFilter, useNextThread} from '../../../hooks/inbox';
+import type {ThreadView} from '../../../hooks/threads';
+import {useLayout} from '../../../theme';
+import type {WaitingFilter} from '../../../types/routes/inbox';
+import {MessageList} from '../../chat/MessageList';
+import {type ThreadReference, toStaffThread} from '../staffThread';
+import {CloseDialog} from './CloseDialog';
+import {ClosedFooter} from './ClosedFooter';
+import {ForwardSheet} from './ForwardSheet';
+import {NextThreadBanner} from './NextThreadBanner';
+import {ReplyBox} from './ReplyBox';
+import {type ThreadDialog, ThreadToolbar} from './ThreadToolbar';
+
+interface ThreadWorkspaceProps {
+  view: ThreadView;
+  /** The waiting list from which the thread was opened. */
+  filter?: WaitingFilter;
+  /** Called without a thread to return to the list. */
+  onOpen: (thread?: ThreadReference) => void;
+}
+
+/** A thread's actions, messages and reply box. Key it by thread. */
+export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): ReactElement {
+  const {isLargeText, isWide} = useLayout();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const defaultFilter = useDefaultFilter();
+  const nextThread = useNextThread(filter ?? defaultFilter, view.threadId);
+  const [dialog, setDialog] = useState<ThreadDialog>();
+  const [isNote, setIsNote] = useState(false);
+  const thread = toStaffThread(view.thread);
+  const patientId = thread?.patientId;
+  const {isDiscarded} = view;
+
+  useEffect(() => {
+    if (isDiscarded) {
+      onOpen();
+    }
+  }, [isDiscarded, onOpen]);
+
+  function finishThread(): void {
+    setDialog(undefined);
+    if (filter) {
+      onOpen(nextThread);
+    }
+  }
+
+  const toolbar = thread && <ThreadToolbar thread={thread} onOpenDialog={setDialog} />;
+  // With large text, or with a phone's keyboard, a pinned toolbar leaves no room for messages.
+  const isToolbarPinned = !isLargeText && (isWide || !isKeyboardVisible);
+  const dialogProps = {onCancel: () => setDialog(undefined), onDone: finishThread};
+
+  return (
+    <View style={styles.workspace}>
+      {isToolbarPinned && toolbar}
+      <MessageList
+        view={view}
+        footer={isLargeText && toolbar}
+        onEdit={() => setIsNote(false)}
+        onThreadReplaced={id => patientId && onOpen({id, patientId})}
+      />
+      {thread && (
+        <>
+          {filter && <NextThreadBanner thread={thread} entries={view.entries} nextThread={nextThread} onOpen={onOpen} />}
+          {thread.status === 'closed' ? (
+            <ClosedFooter thread={thread} />
+          ) : (
+            <ReplyBox thread={thread} seenUntil={view.seenUntil} isNote={isNote} onChangeIsNote={setIsNote} />
+          )}
+          {dialog === 'forward' && <ForwardSheet thread={thread} {...dialogProps} />}
+          {dialog === 'close' && <CloseDialog thread={thread} view={view} {...dialogProps} />}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({workspace: {flex: 1}});
