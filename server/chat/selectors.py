@@ -6,7 +6,7 @@ from django.db.models import F, OuterRef, QuerySet, Subquery, Sum
 from accounts import permissions
 from accounts.access import authorize_patient, get_accessible, require_permission
 from accounts.actors import Actor
-from accounts.models import User
+from accounts.models import Patient, ProxyGrant, User
 from chat.models import Message, ReplyTemplate, Thread
 from chat.payloads import MESSAGE_FIELDS, STAFF_FIELDS, THREAD_FIELDS, build_thread_payload
 from core.pagination import paginate_rows
@@ -65,6 +65,24 @@ def count_unread_messages(patient_id: UUID) -> int:
     """The caller authorizes access to `patient_id`."""
     threads = Thread.objects.filter(patient_id=patient_id)
     return int(threads.aggregate(total=Sum("unread_for_patient", default=0))["total"])
+
+
+def describe_recipient(patient_id: UUID) -> Row:
+    """A patient is reachable if they or a proxy can sign in to read a message."""
+    patient = Patient.objects.select_related("user").get(id=patient_id)
+    has_account = patient.user and patient.user.is_active and patient.user.has_usable_password()
+    grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id, user__is_active=True)
+    return {
+        "given_name": patient.given_name,
+        "family_name": patient.family_name,
+        "birth_date": patient.birth_date,
+        "is_reachable": has_account or grants.exists(),
+    }
+
+
+def get_recipient(actor: Actor, patient_id: UUID) -> Row:
+    authorize_patient(actor, permissions.READ_PATIENTS, patient_id)
+    return describe_recipient(patient_id)
 
 
 def list_templates(actor: Actor) -> Row:

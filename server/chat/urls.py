@@ -11,6 +11,7 @@ urlpatterns = [
     path("threads/<uuid:thread_id>/unassign", inbox.UnassignThreadView.as_view()),
     path("threads/<uuid:thread_id>/forward", inbox.ForwardThreadView.as_view()),
     path("threads/<uuid:thread_id>/close", inbox.CloseThreadView.as_view()),
+    path("patients/<uuid:patient_id>/message-recipient", inbox.RecipientView.as_view()),
     path("inbox", inbox.InboxView.as_view()),
     path("inbox/search", inbox.InboxSearchView.as_view()),
     path("reply-templates", templates.TemplateListView.as_view()),

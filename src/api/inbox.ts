@@ -6,6 +6,7 @@ export type StaffThreadPage = Schemas['StaffThreadPage'];
 export type InboxPage = Schemas['InboxPage'];
 export type InboxCounts = Schemas['InboxCounts'];
 export type ThreadForwarding = Schemas['ForwardThreadRequest'];
+export type MessageRecipient = Schemas['MessageRecipient'];
 type InboxQuery = NonNullable<Operation<'get', '/inbox'>['parameters']['query']>;
 export type InboxFilter = NonNullable<InboxQuery['filter']>;
 
@@ -17,6 +18,10 @@ export function fetchInbox(api: HttpClient, query: InboxQuery, signal: AbortSign
 
 export function searchInbox(api: HttpClient, body: Schemas['InboxSearchRequest'], signal: AbortSignal): Promise<StaffThreadPage> {
   return api.post('/inbox/search', {body, signal});
+}
+
+export function fetchRecipient(api: HttpClient, patientId: string): Promise<MessageRecipient> {
+  return api.get('/patients/{patientId}/message-recipient', {path: {patientId}});
 }
 
 export function claimThread(api: HttpClient, {id, staff}: StaffThread): Promise<StaffThread> {

@@ -1,6 +1,6 @@
-import {keepPreviousData, useQueryClient} from '@tanstack/react-query';
+import {keepPreviousData, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {fetchInbox, type InboxCounts, type InboxFilter, type InboxPage, searchInbox, type StaffThread, type StaffThreadPage} from '../api/inbox';
+import {fetchInbox, fetchRecipient, type MessageRecipient, type InboxCounts, type InboxFilter, type InboxPage, searchInbox, type StaffThread, type StaffThreadPage} from '../api/inbox';
 import type {WaitingFilter} from '../types/routes/inbox';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {useOutboxEntries} from './outbox';
@@ -27,6 +27,14 @@ export function useInboxSearch(search: string): PagedQuery<StaffThreadPage> {
     fetchPage: (cursor, signal) => searchInbox(api, {search, cursor}, signal),
     enabled: search !== '',
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useRecipient(patientId: string): UseQueryResult<MessageRecipient> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['patients', patientId, 'recipient'],
+    queryFn: () => fetchRecipient(api, patientId),
   });
 }
 

@@ -39,6 +39,13 @@ class InboxSearchSerializer(PageQuerySerializer):
     search = serializers.CharField(max_length=100)
 
 
+class MessageRecipientSerializer(serializers.Serializer):
+    given_name = serializers.CharField()
+    family_name = serializers.CharField()
+    birth_date = serializers.DateField()
+    is_reachable = serializers.BooleanField()
+
+
 class ClaimThreadSerializer(InputSerializer):
     current_assignee_id = serializers.UUIDField(allow_null=True)
 

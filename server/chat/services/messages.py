@@ -8,12 +8,11 @@ from django.db import transaction
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
-from accounts.models import Patient, ProxyGrant
 from attachments.services import claim_attachments
 from chat.errors import PatientUnreachableError
 from chat.models import PREVIEW_LENGTH, Message, RecipientRole, Thread, ThreadStatus
 from chat.payloads import build_thread_payload
-from chat.selectors import STAFF_MESSAGE_ROWS
+from chat.selectors import STAFF_MESSAGE_ROWS, describe_recipient
 from chat.services.threads import (
     LOCKED_THREAD_ROWS,
     get_change_time,
@@ -45,20 +44,12 @@ class OutgoingMessage:
     new_thread: Row | None = None
 
 
-def require_reachable(patient_id: UUID) -> None:
-    """Refuses if nobody can sign in to read the patient's messages."""
-    patient = Patient.objects.select_related("user").get(id=patient_id)
-    has_account = patient.user and patient.user.is_active and patient.user.has_usable_password()
-    grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id, user__is_active=True)
-    if not has_account and not grants.exists():
-        raise PatientUnreachableError(f"Patient id={patient_id} has no active account or proxy")
-
-
 def create_and_lock_thread(actor: Actor, thread_id: UUID, fields: Row) -> Row:
     """Inserts the thread unless it exists. The same transaction adds its first message."""
     authorize_patient(actor, permissions.WRITE_THREADS, fields["patient_id"])
     if actor.is_staff:
-        require_reachable(fields["patient_id"])
+        if not describe_recipient(fields["patient_id"])["is_reachable"]:
+            raise PatientUnreachableError("patient has no active account or proxy")
         fields = {**fields, "recipient_role": actor.role}
     now = get_current_time()
     thread = Thread(

@@ -55,6 +55,11 @@ ACCESS_CASES = {
         CLINICAL_STAFF, {"clientId": "forward", "recipientRole": "gp", "note": "Please advise"}
     ),
     "closeThread": build_thread_case(CLINICAL_STAFF, {"seenUntil": SEEN_UNTIL}),
+    "getMessageRecipient": AccessCase(
+        Scope.PATIENT,
+        "assistant gp admin",
+        lambda clinic: Call(path={"patientId": clinic.patient.id}),
+    ),
     "listInbox": build_inbox_case(),
     "searchInbox": build_inbox_case({"search": "anna"}),
     "listReplyTemplates": AccessCase(Scope.CALLER, CLINICAL_STAFF),

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from accounts.views import ActorView
 from chat.inbox import list_inbox, search_inbox
+from chat.selectors import get_recipient
 from chat.serializers.inbox import (
     ClaimThreadSerializer,
     CloseThreadSerializer,
@@ -13,6 +14,7 @@ from chat.serializers.inbox import (
     InboxPageSerializer,
     InboxQuerySerializer,
     InboxSearchSerializer,
+    MessageRecipientSerializer,
     StaffThreadPageSerializer,
     StaffThreadSerializer,
 )
@@ -40,6 +42,12 @@ class InboxSearchView(ActorView):
     def post(self, request: Request) -> Response:
         data = validate_input(InboxSearchSerializer, request.data)
         return Response(search_inbox(self.actor, **data))
+
+
+class RecipientView(ActorView):
+    @extend_schema(operation_id="getMessageRecipient", responses=MessageRecipientSerializer)
+    def get(self, request: Request, patient_id: UUID) -> Response:
+        return Response(get_recipient(self.actor, patient_id))
 
 
 class ClaimThreadView(ActorView):

@@ -87,7 +87,7 @@ export const inbox = {
   newThread: {
     title: 'New message',
     recipient: 'To {{name}}',
-    explanation: 'They can read it and reply in the app. For anything urgent, phone them.',
+    unreachable: '{{name}} cannot get messages',
     subject: 'Subject',
     message: 'Message',
   },

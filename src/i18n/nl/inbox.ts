@@ -90,7 +90,7 @@ export const inbox: Translation<typeof english> = {
   newThread: {
     title: 'Nieuw bericht',
     recipient: 'Aan {{name}}',
-    explanation: 'De patiënt kan het in de app lezen en beantwoorden. Bel als het dringend is.',
+    unreachable: '{{name}} kan geen berichten ontvangen',
     subject: 'Onderwerp',
     message: 'Bericht',
   },

@@ -1,6 +1,5 @@
 import type {StaffThread} from '../../api/inbox';
 import type {Thread} from '../../api/threads';
-import type {DraftTarget} from '../../services/Drafts';
 
 /** Enough to open a thread and the patient's summary together. */
 export type ThreadReference = Pick<Thread, 'id' | 'patientId'>;
@@ -11,8 +10,4 @@ export function toStaffThread(thread?: Thread): StaffThread | undefined {
 
 export function getPatientName({staff}: StaffThread): string {
   return `${staff.patientGivenName} ${staff.patientFamilyName}`;
-}
-
-export function getNewThreadDraftTarget(patientId: string): DraftTarget {
-  return {key: `new/${patientId}`, patientId};
 }

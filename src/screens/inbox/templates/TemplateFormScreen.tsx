@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {MAX_TEMPLATE_TITLE_LENGTH, type ReplyTemplateFields} from '../../../api/replyTemplates';
-import {MAX_MESSAGE_LENGTH} from '../../../api/threads';
+import {MAX_BODY_LENGTH} from '../../../api/threads';
 import {Button, ConfirmDialog, FormTextField, Notice, ScrollScreen, showSuccessToast} from '../../../components';
 import {useDeleteTemplate, useSaveTemplate} from '../../../hooks/replyTemplates';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
@@ -55,7 +55,7 @@ export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTempla
         rules={NOT_BLANK}
         label={t('templates.text')}
         hint={t('templates.textHint')}
-        maxLength={MAX_MESSAGE_LENGTH}
+        maxLength={MAX_BODY_LENGTH}
         multiline
         hasCounter
       />

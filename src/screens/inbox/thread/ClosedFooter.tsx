@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
 import {Notice} from '../../../components';
-import {getThreadDraftTarget, useDraft, useDrafts} from '../../../hooks/drafts';
+import {getNewThreadDraftTarget, getThreadDraftTarget, useDraft, useDrafts} from '../../../hooks/drafts';
+import {hasDraftContent} from '../../../services/Drafts';
 import {spacing} from '../../../theme';
-import {getNewThreadDraftTarget} from '../staffThread';
 
 /** Replaces the reply box. A reply that was being typed moves to the new message. */
 export function ClosedFooter({thread}: {thread: StaffThread}): ReactElement {
@@ -15,15 +15,12 @@ export function ClosedFooter({thread}: {thread: StaffThread}): ReactElement {
   const drafts = useDrafts();
   const {id, patientId} = thread;
   const replyTarget = getThreadDraftTarget(id, patientId);
-  const {body, files} = useDraft(replyTarget);
-  const hasDraft = body !== '' || files.length > 0;
+  const hasDraft = hasDraftContent(useDraft(replyTarget));
 
   function startThread(): void {
     if (hasDraft) {
-      const target = getNewThreadDraftTarget(patientId);
-      drafts.take(replyTarget);
-      drafts.appendText(target, body);
-      drafts.update(target, {files: [...drafts.get(target).files, ...files]});
+      const {body, files} = drafts.take(replyTarget);
+      drafts.merge(getNewThreadDraftTarget(patientId), {body, files, subject: thread.subject});
     }
     navigation.navigate('StaffNewThread', {patientId});
   }

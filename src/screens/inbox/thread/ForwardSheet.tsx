@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StaffThread} from '../../../api/inbox';
-import {MAX_MESSAGE_LENGTH} from '../../../api/threads';
+import {MAX_BODY_LENGTH} from '../../../api/threads';
 import {BottomSheet, Button, ChoiceChips, Notice, showSuccessToast, TextField} from '../../../components';
 import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useForwardThread} from '../../../hooks/inboxActions';
@@ -86,7 +86,7 @@ export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): Rea
         label={t('common:fields.optional', {label: t('reply.modes.note')})}
         hint={t('forward.noteHint')}
         multiline
-        maxLength={MAX_MESSAGE_LENGTH}
+        maxLength={MAX_BODY_LENGTH}
         value={note}
         onChangeText={body => {
           drafts.update(noteTarget, {body});

@@ -71,7 +71,7 @@ const buildStyles = (palette: Palette) =>
     modes: {flexShrink: 1, flexDirection: 'row', gap: spacing.sm},
     mode: {flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
     composer: {
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
       borderTopWidth: 1,
       borderTopColor: palette.divider,

@@ -1,21 +1,22 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_SUBJECT_LENGTH} from '../../../api/threads';
-import {Button, Notice, QueryView, ScrollScreen, TextField} from '../../../components';
-import {useDraft, useDrafts} from '../../../hooks/drafts';
+import {Button, EmptyState, Notice, QueryView, ScrollScreen, TextField} from '../../../components';
+import {getNewThreadDraftTarget, useDraft, useDrafts} from '../../../hooks/drafts';
+import {useRecipient} from '../../../hooks/inbox';
 import {useOutbox} from '../../../hooks/outbox';
-import {usePatientSummary} from '../../../hooks/summary';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {findDraftProblem} from '../../../services/Drafts';
 import type {ScreenProps} from '../../../types/routes';
 import {createUuid} from '../../../utils/createUuid';
 import {DraftMessageField} from '../../chat/DraftMessageField';
-import {getNewThreadDraftTarget} from '../staffThread';
 import {TemplatePicker} from '../templates/TemplatePicker';
 
 export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewThread'>): ReactElement {
   const {patientId, triageSessionId} = route.params;
   const {t} = useTranslation(['inbox', 'chat', 'common']);
-  const summary = usePatientSummary(patientId);
+  const {formatBirthDate} = useDateFormatter();
+  const recipient = useRecipient(patientId);
   const outbox = useOutbox();
   const drafts = useDrafts();
   const target = getNewThreadDraftTarget(patientId);
@@ -38,14 +39,14 @@ export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewT
     <ScrollScreen
       title={t('newThread.title')}
       onBack={navigation.goBack}
-      footer={summary.data && <Button label={t('common:actions.send')} icon="send" onPress={sendMessage} />}>
-      <QueryView query={summary}>
-        {({patient}) => (
+      footer={recipient.data?.isReachable && <Button label={t('common:actions.send')} icon="send" onPress={sendMessage} />}>
+      <QueryView query={recipient}>
+        {patient => patient.isReachable ? (
           <>
             <Notice
               icon="account-outline"
               title={t('newThread.recipient', {name: `${patient.givenName} ${patient.familyName}`})}
-              message={t('newThread.explanation')}
+              message={formatBirthDate(patient.birthDate)}
             />
             <TextField
               label={t('common:fields.optional', {label: t('newThread.subject')})}
@@ -60,6 +61,8 @@ export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewT
             />
             <TemplatePicker target={target} patientName={patient.givenName} isProminent />
           </>
+        ) : (
+          <EmptyState icon="cellphone-off" title={t('newThread.unreachable', {name: patient.givenName})} message={t('errors.patient_unreachable')} />
         )}
       </QueryView>
     </ScrollScreen>

@@ -1,8 +1,10 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useDefaultFilter, useNextThread} from '../../../hooks/inbox';
 import type {ThreadView} from '../../../hooks/threads';
+import type {OutboxEntry} from '../../../services/outbox/entries';
 import {useLayout} from '../../../theme';
 import type {WaitingFilter} from '../../../types/routes/inbox';
 import {MessageList} from '../../chat/MessageList';
@@ -24,6 +26,7 @@ interface ThreadWorkspaceProps {
 
 /** A thread's actions, messages and reply box. Key it by thread. */
 export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): ReactElement {
+  const navigation = useNavigation();
   const {isLargeText, isWide} = useLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const defaultFilter = useDefaultFilter();
@@ -32,13 +35,23 @@ export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): R
   const [isNote, setIsNote] = useState(false);
   const thread = toStaffThread(view.thread);
   const patientId = thread?.patientId;
-  const {isDiscarded} = view;
+  const [editedEntry, setEditedEntry] = useState<OutboxEntry>();
 
-  useEffect(() => {
-    if (isDiscarded) {
-      onOpen();
+  // The first message of a new thread was deleted, or was taken back for editing.
+  const leaveDiscardedThread = useEffectEvent(() => {
+    onOpen();
+    if (editedEntry) {
+      navigation.navigate('StaffNewThread', {
+        patientId: editedEntry.patientId,
+        triageSessionId: editedEntry.newThread?.triageSessionId ?? undefined,
+      });
     }
-  }, [isDiscarded, onOpen]);
+  });
+  useEffect(() => {
+    if (view.isDiscarded) {
+      leaveDiscardedThread();
+    }
+  }, [view.isDiscarded]);
 
   function finishThread(): void {
     setDialog(undefined);
@@ -58,7 +71,10 @@ export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): R
       <MessageList
         view={view}
         footer={isLargeText && toolbar}
-        onEdit={() => setIsNote(false)}
+        onEdit={entry => {
+ setIsNote(false);
+ setEditedEntry(entry);
+}}
         onThreadReplaced={id => patientId && onOpen({id, patientId})}
       />
       {thread && (
