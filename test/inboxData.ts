@@ -28,7 +28,10 @@ export function buildStaffThread(
 /** An assistant's device. The backend lists `inbox.threads`, each with `inbox.messages`. */
 export function createInboxDevice(threads = [buildStaffThread()]) {
   const device = createTestDevice('assistant');
-  const inbox: {threads: StaffThread[]; messages: Message[]} = {threads, messages: [buildMessage()]};
+  const inbox: {threads: StaffThread[]; messages: Message[]} = {
+    threads,
+    messages: [buildMessage()],
+  };
   const {http} = device.backend;
   http.handle('get', '/inbox', () => ({
     results: inbox.threads,

@@ -1,6 +1,21 @@
-import {keepPreviousData, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {fetchInbox, fetchRecipient, type MessageRecipient, type InboxCounts, type InboxFilter, type InboxPage, searchInbox, type StaffThread, type StaffThreadPage} from '../api/inbox';
+import {
+  fetchInbox,
+  fetchRecipient,
+  type MessageRecipient,
+  type InboxCounts,
+  type InboxFilter,
+  type InboxPage,
+  searchInbox,
+  type StaffThread,
+  type StaffThreadPage,
+} from '../api/inbox';
 import type {WaitingFilter} from '../types/routes/inbox';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {useOutboxEntries} from './outbox';
@@ -30,7 +45,9 @@ export function useInboxSearch(search: string): PagedQuery<StaffThreadPage> {
   });
 }
 
-export function useRecipient(patientId: string): UseQueryResult<MessageRecipient> {
+export function useRecipient(
+  patientId: string,
+): UseQueryResult<MessageRecipient> {
   const api = useApi();
   return useQuery({
     queryKey: ['patients', patientId, 'recipient'],
@@ -71,7 +88,10 @@ export function useInboxSync(): void {
 }
 
 /** The longest-waiting thread that is the user's to answer, other than `currentThreadId`. */
-export function useNextThread(filter: WaitingFilter, currentThreadId?: string): StaffThread | undefined {
+export function useNextThread(
+  filter: WaitingFilter,
+  currentThreadId?: string,
+): StaffThread | undefined {
   const {user} = useAccount();
   const entries = useOutboxEntries();
   return useInbox(filter).items.find(({id, recipientRole, staff}) => {

@@ -1,13 +1,28 @@
-import {useMutation, type UseMutationResult, useQueryClient} from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {isTransientError} from '../api/ApiError';
-import {claimThread, closeThread, forwardThread, type StaffThread, type ThreadForwarding, unassignThread} from '../api/inbox';
+import {
+  claimThread,
+  closeThread,
+  forwardThread,
+  type StaffThread,
+  type ThreadForwarding,
+  unassignThread,
+} from '../api/inbox';
 import {INBOX_KEY} from './inbox';
 import {useApplyThread} from './threads';
 import {useAccount} from './useAccount';
 import {useActionMutation} from './useActionMutation';
 import {useApi} from './useApi';
 
-type ThreadMutation<Variables> = UseMutationResult<StaffThread, Error, Variables>;
+type ThreadMutation<Variables> = UseMutationResult<
+  StaffThread,
+  Error,
+  Variables
+>;
 
 interface CacheCallbacks {
   onSuccess: (thread: StaffThread) => void;
@@ -37,23 +52,31 @@ export function useToggleAssignment(): ThreadMutation<StaffThread> {
   const {user} = useAccount();
   return useActionMutation({
     mutationFn: (thread: StaffThread) =>
-      thread.staff.assigneeId === user.id ? unassignThread(api, thread.id) : claimThread(api, thread),
+      thread.staff.assigneeId === user.id
+        ? unassignThread(api, thread.id)
+        : claimThread(api, thread),
     ...useCacheCallbacks(),
   });
 }
 
-export function useForwardThread(threadId: string): ThreadMutation<ThreadForwarding> {
+export function useForwardThread(
+  threadId: string,
+): ThreadMutation<ThreadForwarding> {
   const api = useApi();
   return useMutation({
-    mutationFn: (forwarding: ThreadForwarding) => forwardThread(api, threadId, forwarding),
+    mutationFn: (forwarding: ThreadForwarding) =>
+      forwardThread(api, threadId, forwarding),
     ...useCacheCallbacks(),
   });
 }
 
-export function useCloseThread(threadId: string): ThreadMutation<string | null> {
+export function useCloseThread(
+  threadId: string,
+): ThreadMutation<string | null> {
   const api = useApi();
   return useMutation({
-    mutationFn: (seenUntil: string | null) => closeThread(api, threadId, seenUntil),
+    mutationFn: (seenUntil: string | null) =>
+      closeThread(api, threadId, seenUntil),
     ...useCacheCallbacks(),
   });
 }

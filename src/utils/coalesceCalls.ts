@@ -2,7 +2,10 @@
  * Returns a function that runs `task` at once. Calls during that run, or within `pauseMs` after it,
  * cause one further run. `task` must not reject.
  */
-export function coalesceCalls(task: () => Promise<void>, pauseMs: number): () => void {
+export function coalesceCalls(
+  task: () => Promise<void>,
+  pauseMs: number,
+): () => void {
   let isBusy = false;
   let isRequested = false;
 

@@ -2,7 +2,13 @@ export const inbox = {
   title: 'Inbox',
   loadFailed: 'We could not load the conversations',
   filterLabel: 'Show conversations',
-  filters: {open: 'Open', mine: 'Mine', gp: 'GP', answered: 'Answered', closed: 'Closed'},
+  filters: {
+    open: 'Open',
+    mine: 'Mine',
+    gp: 'GP',
+    answered: 'Answered',
+    closed: 'Closed',
+  },
   unsent_one: '1 message was not sent. Check it.',
   unsent_other: '{{count}} messages were not sent. Check them.',
   archive: {
@@ -13,12 +19,33 @@ export const inbox = {
   },
   empty: {
     showOpen: 'Show all open conversations',
-    open: {title: 'Nobody is waiting', message: 'New messages appear here as soon as they arrive.'},
-    mine: {title: 'Nothing is waiting for you', message: 'Conversations that you claim, or that are forwarded to you, appear here.'},
-    gp: {title: 'Nothing is waiting for a GP', message: 'Questions for the GP and forwarded conversations appear here.'},
-    answered: {title: 'No answered conversations', message: 'A conversation stays here for 14 days after the last reply.'},
-    closed: {title: 'No closed conversations', message: 'Conversations move here when you close them, or 14 days after the last reply.'},
-    search: {title: 'No conversations found', message: 'Try part of the name, the patient number or a word from the subject.'},
+    open: {
+      title: 'Nobody is waiting',
+      message: 'New messages appear here as soon as they arrive.',
+    },
+    mine: {
+      title: 'Nothing is waiting for you',
+      message:
+        'Conversations that you claim, or that are forwarded to you, appear here.',
+    },
+    gp: {
+      title: 'Nothing is waiting for a GP',
+      message: 'Questions for the GP and forwarded conversations appear here.',
+    },
+    answered: {
+      title: 'No answered conversations',
+      message: 'A conversation stays here for 14 days after the last reply.',
+    },
+    closed: {
+      title: 'No closed conversations',
+      message:
+        'Conversations move here when you close them, or 14 days after the last reply.',
+    },
+    search: {
+      title: 'No conversations found',
+      message:
+        'Try part of the name, the patient number or a word from the subject.',
+    },
   },
   placeholder: {
     title: 'Choose a conversation',
@@ -56,7 +83,8 @@ export const inbox = {
     next: 'Next: {{name}}',
     noNext: 'Nothing else is waiting for you',
     closed: 'This conversation is closed.',
-    closedWithDraft: 'This conversation is closed. You can send what you typed as a new message.',
+    closedWithDraft:
+      'This conversation is closed. You can send what you typed as a new message.',
   },
   reply: {
     modeLabel: 'Type of message',
@@ -70,14 +98,19 @@ export const inbox = {
     noteHint: 'The patient does not see this.',
     submit: 'Forward conversation',
     colleaguesFailed: 'We could not load your colleagues’ names.',
-    done: {gp: 'Forwarded to the GPs', assistant: 'Forwarded to the assistants'},
+    done: {
+      gp: 'Forwarded to the GPs',
+      assistant: 'Forwarded to the assistants',
+    },
     doneNamed: 'Forwarded to {{name}}',
   },
   close: {
     title: 'Close this conversation?',
-    message: '{{name}} can still read it and start a new one. It cannot be reopened.',
+    message:
+      '{{name}} can still read it and start a new one. It cannot be reopened.',
     waitingTitle: 'Close without an answer?',
-    waitingMessage: '{{name}} is still waiting for an answer. A closed conversation cannot be reopened.',
+    waitingMessage:
+      '{{name}} is still waiting for an answer. A closed conversation cannot be reopened.',
     confirm: 'Close conversation',
     cancel: 'Keep it open',
     done: 'Conversation with {{name}} closed',
@@ -100,7 +133,8 @@ export const inbox = {
     add: 'New template',
     editTitle: 'Edit template',
     emptyTitle: 'No templates yet',
-    emptyMessage: 'Save the replies that you often write, for you and your colleagues.',
+    emptyMessage:
+      'Save the replies that you often write, for you and your colleagues.',
     name: 'Name',
     nameHint: 'Only colleagues see this.',
     text: 'Text',
@@ -113,10 +147,14 @@ export const inbox = {
     deleted: 'Template deleted',
   },
   errors: {
-    unseen_messages: 'A new message arrived before yours was sent. Read it first.',
-    assignee_changed: 'A colleague has just taken or passed on this conversation.',
-    assignee_unavailable: 'This colleague cannot answer messages. Choose someone else.',
-    patient_unreachable: 'This patient does not use the app and nobody uses it for them. Please phone them.',
+    unseen_messages:
+      'A new message arrived before yours was sent. Read it first.',
+    assignee_changed:
+      'A colleague has just taken or passed on this conversation.',
+    assignee_unavailable:
+      'This colleague cannot answer messages. Choose someone else.',
+    patient_unreachable:
+      'This patient does not use the app and nobody uses it for them. Please phone them.',
     template_limit_reached: 'The practice has 100 templates. Delete one first.',
   },
 } as const;

@@ -5,7 +5,13 @@ export const inbox: Translation<typeof english> = {
   title: 'Inbox',
   loadFailed: 'We konden de gesprekken niet laden',
   filterLabel: 'Gesprekken tonen',
-  filters: {open: 'Open', mine: 'Van mij', gp: 'Huisarts', answered: 'Beantwoord', closed: 'Gesloten'},
+  filters: {
+    open: 'Open',
+    mine: 'Van mij',
+    gp: 'Huisarts',
+    answered: 'Beantwoord',
+    closed: 'Gesloten',
+  },
   unsent_one: '1 bericht is niet verstuurd. Bekijk het.',
   unsent_other: '{{count}} berichten zijn niet verstuurd. Bekijk ze.',
   archive: {
@@ -16,12 +22,33 @@ export const inbox: Translation<typeof english> = {
   },
   empty: {
     showOpen: 'Toon alle open gesprekken',
-    open: {title: 'Er wacht niemand', message: 'Nieuwe berichten verschijnen hier zodra ze binnenkomen.'},
-    mine: {title: 'Er wacht niets op u', message: 'Hier staan de gesprekken die u oppakt of die naar u zijn doorgezet.'},
-    gp: {title: 'Er wacht niets op een huisarts', message: 'Hier staan vragen aan de huisarts en doorgezette gesprekken.'},
-    answered: {title: 'Geen beantwoorde gesprekken', message: 'Een gesprek blijft hier tot 14 dagen na het laatste antwoord.'},
-    closed: {title: 'Geen gesloten gesprekken', message: 'Een gesprek komt hier als u het sluit, of 14 dagen na het laatste antwoord.'},
-    search: {title: 'Geen gesprekken gevonden', message: 'Probeer een deel van de naam, het patiëntnummer of een woord uit het onderwerp.'},
+    open: {
+      title: 'Er wacht niemand',
+      message: 'Nieuwe berichten verschijnen hier zodra ze binnenkomen.',
+    },
+    mine: {
+      title: 'Er wacht niets op u',
+      message:
+        'Hier staan de gesprekken die u oppakt of die naar u zijn doorgezet.',
+    },
+    gp: {
+      title: 'Er wacht niets op een huisarts',
+      message: 'Hier staan vragen aan de huisarts en doorgezette gesprekken.',
+    },
+    answered: {
+      title: 'Geen beantwoorde gesprekken',
+      message: 'Een gesprek blijft hier tot 14 dagen na het laatste antwoord.',
+    },
+    closed: {
+      title: 'Geen gesloten gesprekken',
+      message:
+        'Een gesprek komt hier als u het sluit, of 14 dagen na het laatste antwoord.',
+    },
+    search: {
+      title: 'Geen gesprekken gevonden',
+      message:
+        'Probeer een deel van de naam, het patiëntnummer of een woord uit het onderwerp.',
+    },
   },
   placeholder: {
     title: 'Kies een gesprek',
@@ -59,7 +86,8 @@ export const inbox: Translation<typeof english> = {
     next: 'Volgende: {{name}}',
     noNext: 'Er wacht verder niets op u',
     closed: 'Dit gesprek is gesloten.',
-    closedWithDraft: 'Dit gesprek is gesloten. U kunt uw tekst als nieuw bericht versturen.',
+    closedWithDraft:
+      'Dit gesprek is gesloten. U kunt uw tekst als nieuw bericht versturen.',
   },
   reply: {
     modeLabel: 'Soort bericht',
@@ -73,14 +101,19 @@ export const inbox: Translation<typeof english> = {
     noteHint: 'De patiënt ziet dit niet.',
     submit: 'Gesprek doorzetten',
     colleaguesFailed: 'We konden de namen van uw collega’s niet laden.',
-    done: {gp: 'Doorgezet naar de huisartsen', assistant: 'Doorgezet naar de assistenten'},
+    done: {
+      gp: 'Doorgezet naar de huisartsen',
+      assistant: 'Doorgezet naar de assistenten',
+    },
     doneNamed: 'Doorgezet naar {{name}}',
   },
   close: {
     title: 'Dit gesprek sluiten?',
-    message: '{{name}} kan het nog lezen en een nieuw gesprek beginnen. U kunt het niet heropenen.',
+    message:
+      '{{name}} kan het nog lezen en een nieuw gesprek beginnen. U kunt het niet heropenen.',
     waitingTitle: 'Sluiten zonder antwoord?',
-    waitingMessage: '{{name}} wacht nog op antwoord. Een gesloten gesprek kunt u niet heropenen.',
+    waitingMessage:
+      '{{name}} wacht nog op antwoord. Een gesloten gesprek kunt u niet heropenen.',
     confirm: 'Gesprek sluiten',
     cancel: 'Open laten',
     done: 'Gesprek met {{name}} gesloten',
@@ -103,7 +136,8 @@ export const inbox: Translation<typeof english> = {
     add: 'Nieuw sjabloon',
     editTitle: 'Sjabloon bewerken',
     emptyTitle: 'Nog geen sjablonen',
-    emptyMessage: 'Bewaar antwoorden die u vaak schrijft, voor uzelf en uw collega’s.',
+    emptyMessage:
+      'Bewaar antwoorden die u vaak schrijft, voor uzelf en uw collega’s.',
     name: 'Naam',
     nameHint: 'Alleen collega’s zien dit.',
     text: 'Tekst',
@@ -116,10 +150,15 @@ export const inbox: Translation<typeof english> = {
     deleted: 'Sjabloon verwijderd',
   },
   errors: {
-    unseen_messages: 'Er kwam een nieuw bericht voordat het uwe werd verstuurd. Lees dat eerst.',
-    assignee_changed: 'Een collega heeft dit gesprek net opgepakt of doorgezet.',
-    assignee_unavailable: 'Deze collega kan geen berichten beantwoorden. Kies iemand anders.',
-    patient_unreachable: 'Deze patiënt gebruikt de app niet en heeft geen gemachtigde. Bel de patiënt.',
-    template_limit_reached: 'De praktijk heeft 100 sjablonen. Verwijder er eerst een.',
+    unseen_messages:
+      'Er kwam een nieuw bericht voordat het uwe werd verstuurd. Lees dat eerst.',
+    assignee_changed:
+      'Een collega heeft dit gesprek net opgepakt of doorgezet.',
+    assignee_unavailable:
+      'Deze collega kan geen berichten beantwoorden. Kies iemand anders.',
+    patient_unreachable:
+      'Deze patiënt gebruikt de app niet en heeft geen gemachtigde. Bel de patiënt.',
+    template_limit_reached:
+      'De praktijk heeft 100 sjablonen. Verwijder er eerst een.',
   },
 };

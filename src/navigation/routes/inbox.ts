@@ -12,7 +12,14 @@ import {CLINICAL_ROLES, type FeatureRoutes} from '../featureRoutes';
 const roles = CLINICAL_ROLES;
 
 export const inboxRoutes: FeatureRoutes = {
-  tabs: [{name: 'Inbox', roles, getComponent: () => InboxScreen, useBadgeCount: useInboxBadgeCount}],
+  tabs: [
+    {
+      name: 'Inbox',
+      roles,
+      getComponent: () => InboxScreen,
+      useBadgeCount: useInboxBadgeCount,
+    },
+  ],
   screens: [
     {name: 'InboxArchive', roles, getComponent: () => ArchiveScreen},
     {name: 'StaffThread', roles, getComponent: () => StaffThreadScreen},

@@ -26,7 +26,10 @@ export function useThreadTags(thread: StaffThread): ThreadTag[] {
         : {label: t('tags.read'), tone: 'info'},
     );
   } else if (thread.recipientRole === 'gp') {
-    tags.push({label: t(staff.forwardedById ? 'tags.forwardedToGp' : 'tags.forGp'), tone: 'info'});
+    tags.push({
+      label: t(staff.forwardedById ? 'tags.forwardedToGp' : 'tags.forGp'),
+      tone: 'info',
+    });
   } else if (staff.forwardedById) {
     tags.push({label: t('tags.forwarded'), tone: 'info'});
   }
@@ -52,5 +55,10 @@ export function ThreadTags({tags}: {tags: ThreadTag[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tags: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  tags: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+  },
 });

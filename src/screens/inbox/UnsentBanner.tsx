@@ -11,7 +11,10 @@ interface UnsentBannerProps {
 }
 
 /** Leads back to a message that failed after the user moved on; its thread may be in no list. */
-export function UnsentBanner({currentThreadId, onOpen}: UnsentBannerProps): ReactElement | null {
+export function UnsentBanner({
+  currentThreadId,
+  onOpen,
+}: UnsentBannerProps): ReactElement | null {
   const {t} = useTranslation('inbox');
   const failedEntries = useOutboxEntries().filter(
     ({errorCode, threadId}) => errorCode && threadId !== currentThreadId,

@@ -1,7 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_SEARCH_LENGTH} from '../../../api/inbox';
-import {EmptyState, Screen, SearchField, SegmentedControl} from '../../../components';
+import {
+  EmptyState,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../../components';
 import {useInbox, useInboxSearch} from '../../../hooks/inbox';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import type {ScreenProps} from '../../../types/routes';
@@ -10,7 +15,10 @@ import {ThreadBrowser} from './ThreadBrowser';
 const FILTERS = ['answered', 'closed'] as const;
 
 /** Answered and closed threads, or the search results across all threads. */
-export function ArchiveScreen({navigation, route}: ScreenProps<'InboxArchive'>): ReactElement {
+export function ArchiveScreen({
+  navigation,
+  route,
+}: ScreenProps<'InboxArchive'>): ReactElement {
   const {t} = useTranslation('inbox');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('answered');
   const [searchText, setSearchText] = useState('');
@@ -36,7 +44,10 @@ export function ArchiveScreen({navigation, route}: ScreenProps<'InboxArchive'>):
             {!search && (
               <SegmentedControl
                 label={t('filterLabel')}
-                options={FILTERS.map(value => ({value, label: t(`filters.${value}`)}))}
+                options={FILTERS.map(value => ({
+                  value,
+                  label: t(`filters.${value}`),
+                }))}
                 value={filter}
                 onChange={setFilter}
               />

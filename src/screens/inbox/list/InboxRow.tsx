@@ -19,12 +19,21 @@ interface InboxRowProps {
 
 function usePreview(thread: StaffThread): string {
   const {t} = useTranslation('inbox');
-  const text = thread.preview || t('row.attachments', {count: thread.previewAttachmentCount});
-  const isFromPatient = thread.previewSenderRole === 'patient' && !thread.previewIsFromProxy;
-  return isFromPatient ? text : t('row.from', {name: thread.previewSenderName, text});
+  const text =
+    thread.preview ||
+    t('row.attachments', {count: thread.previewAttachmentCount});
+  const isFromPatient =
+    thread.previewSenderRole === 'patient' && !thread.previewIsFromProxy;
+  return isFromPatient
+    ? text
+    : t('row.from', {name: thread.previewSenderName, text});
 }
 
-export const InboxRow = memo(function InboxRow({thread, isSelected, onOpen}: InboxRowProps): ReactElement {
+export const InboxRow = memo(function InboxRow({
+  thread,
+  isSelected,
+  onOpen,
+}: InboxRowProps): ReactElement {
   const {t} = useTranslation('inbox');
   const {formatWaitingTime, formatListTimestamp, getAge} = useDateFormatter();
   const {isLargeText} = useLayout();
@@ -37,12 +46,21 @@ export const InboxRow = memo(function InboxRow({thread, isSelected, onOpen}: Inb
   const time = waitingSince
     ? t('row.waiting', {duration: formatWaitingTime(waitingSince)})
     : formatListTimestamp(thread.lastMessageAt);
-  const isLongWait = waitingSince !== null && now.getTime() - Date.parse(waitingSince) >= LONG_WAIT_MS;
+  const isLongWait =
+    waitingSince !== null &&
+    now.getTime() - Date.parse(waitingSince) >= LONG_WAIT_MS;
   const lineCount = isLargeText ? 2 : 1;
 
   return (
     <Card
-      label={joinLabels(name, t('row.age', {count: age}), time, thread.subject, preview, ...tags.map(tag => tag.label))}
+      label={joinLabels(
+        name,
+        t('row.age', {count: age}),
+        time,
+        thread.subject,
+        preview,
+        ...tags.map(tag => tag.label),
+      )}
       isSelected={isSelected}
       onPress={() => onOpen(thread)}
       style={styles.card}>
@@ -50,7 +68,9 @@ export const InboxRow = memo(function InboxRow({thread, isSelected, onOpen}: Inb
         <AppText variant="bodyStrong" style={styles.name}>
           {`${name}\u00a0·\u00a0${age}`}
         </AppText>
-        <AppText variant={isLongWait ? 'captionStrong' : 'caption'} color={isLongWait ? 'dangerText' : 'secondaryText'}>
+        <AppText
+          variant={isLongWait ? 'captionStrong' : 'caption'}
+          color={isLongWait ? 'dangerText' : 'secondaryText'}>
           {time}
         </AppText>
       </View>
@@ -59,7 +79,11 @@ export const InboxRow = memo(function InboxRow({thread, isSelected, onOpen}: Inb
           {thread.subject}
         </AppText>
       ) : null}
-      <AppText variant="small" color="secondaryText" numberOfLines={lineCount} style={styles.preview}>
+      <AppText
+        variant="small"
+        color="secondaryText"
+        numberOfLines={lineCount}
+        style={styles.preview}>
         {preview}
       </AppText>
       <ThreadTags tags={tags} />
@@ -69,7 +93,12 @@ export const InboxRow = memo(function InboxRow({thread, isSelected, onOpen}: Inb
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingVertical: spacing.md},
-  titleRow: {flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.sm},
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   name: {flexShrink: 1},
   preview: {marginBottom: 6},
 });

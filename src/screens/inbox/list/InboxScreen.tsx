@@ -1,7 +1,17 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, IconButton, Screen, SegmentedControl} from '../../../components';
-import {useDefaultFilter, useInbox, useInboxCounts, useNextThread} from '../../../hooks/inbox';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  SegmentedControl,
+} from '../../../components';
+import {
+  useDefaultFilter,
+  useInbox,
+  useInboxCounts,
+  useNextThread,
+} from '../../../hooks/inbox';
 import {useAccount} from '../../../hooks/useAccount';
 import type {ScreenProps} from '../../../types/routes';
 import type {WaitingFilter} from '../../../types/routes/inbox';
@@ -27,8 +37,18 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
       subtitle={`${practice.name} · ${user.displayName}`}
       actions={
         <>
-          <IconButton label={t('archive.open')} icon="archive-outline" color="onBrand" onPress={() => openArchive(false)} />
-          <IconButton label={t('archive.search')} icon="magnify" color="onBrand" onPress={() => openArchive(true)} />
+          <IconButton
+            label={t('archive.open')}
+            icon="archive-outline"
+            color="onBrand"
+            onPress={() => openArchive(false)}
+          />
+          <IconButton
+            label={t('archive.search')}
+            icon="magnify"
+            color="onBrand"
+            onPress={() => openArchive(true)}
+          />
         </>
       }>
       <ThreadBrowser
@@ -38,7 +58,11 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
         toolbar={
           <SegmentedControl
             label={t('filterLabel')}
-            options={FILTERS.map(value => ({value, label: t(`filters.${value}`), count: counts?.[value]}))}
+            options={FILTERS.map(value => ({
+              value,
+              label: t(`filters.${value}`),
+              count: counts?.[value],
+            }))}
             value={filter}
             onChange={setFilter}
           />
@@ -49,7 +73,9 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
             title={t(`empty.${filter}.title`)}
             message={t(`empty.${filter}.message`)}
             action={
-              filter !== 'open' && counts?.open ? {label: t('empty.showOpen'), onPress: () => setFilter('open')} : undefined
+              filter !== 'open' && counts?.open
+                ? {label: t('empty.showOpen'), onPress: () => setFilter('open')}
+                : undefined
             }
           />
         }

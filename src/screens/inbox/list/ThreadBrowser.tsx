@@ -3,7 +3,12 @@ import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
-import {EmptyState, PagedList, type PagedListProps, SplitView} from '../../../components';
+import {
+  EmptyState,
+  PagedList,
+  type PagedListProps,
+  SplitView,
+} from '../../../components';
 import {useLayout} from '../../../theme';
 import type {WaitingFilter} from '../../../types/routes/inbox';
 import {PatientSummary} from '../../summary/PatientSummary';
@@ -22,7 +27,13 @@ interface ThreadBrowserProps {
 }
 
 /** A list of threads. On a tablet the selected thread and its patient appear beside it. */
-export function ThreadBrowser({list, toolbar, empty, filter, firstThread}: ThreadBrowserProps): ReactElement {
+export function ThreadBrowser({
+  list,
+  toolbar,
+  empty,
+  filter,
+  firstThread,
+}: ThreadBrowserProps): ReactElement {
   const {t} = useTranslation('inbox');
   const navigation = useNavigation();
   const {isWide} = useLayout();
@@ -30,7 +41,9 @@ export function ThreadBrowser({list, toolbar, empty, filter, firstThread}: Threa
   const selected = isWide ? selection : undefined;
   const openThread = useCallback(
     (thread: ThreadReference) =>
-      isWide ? setSelection(thread) : navigation.navigate('StaffThread', {threadId: thread.id, filter}),
+      isWide
+        ? setSelection(thread)
+        : navigation.navigate('StaffThread', {threadId: thread.id, filter}),
     [isWide, navigation, filter],
   );
 
@@ -47,21 +60,44 @@ export function ThreadBrowser({list, toolbar, empty, filter, firstThread}: Threa
             errorTitle={t('loadFailed')}
             getKey={thread => thread.id}
             renderItem={thread => (
-              <InboxRow thread={thread} isSelected={thread.id === selected?.id} onOpen={openThread} />
+              <InboxRow
+                thread={thread}
+                isSelected={thread.id === selected?.id}
+                onOpen={openThread}
+              />
             )}
           />
         }
         detail={
-          selected && <ThreadPane key={selected.id} reference={selected} filter={filter} onOpen={setSelection} />
+          selected && (
+            <ThreadPane
+              key={selected.id}
+              reference={selected}
+              filter={filter}
+              onOpen={setSelection}
+            />
+          )
         }
-        aside={selected && <PatientSummary key={selected.patientId} patientId={selected.patientId} />}
+        aside={
+          selected && (
+            <PatientSummary
+              key={selected.patientId}
+              patientId={selected.patientId}
+            />
+          )
+        }
         placeholder={
           <View style={styles.placeholder}>
             <EmptyState
               icon="forum-outline"
               title={t('placeholder.title')}
               message={t('placeholder.message')}
-              action={firstThread && {label: t('placeholder.start'), onPress: () => openThread(firstThread)}}
+              action={
+                firstThread && {
+                  label: t('placeholder.start'),
+                  onPress: () => openThread(firstThread),
+                }
+              }
             />
           </View>
         }

@@ -9,7 +9,11 @@ interface TemplateCardProps {
   onPress: () => void;
 }
 
-export function TemplateCard({title, body, onPress}: TemplateCardProps): ReactElement {
+export function TemplateCard({
+  title,
+  body,
+  onPress,
+}: TemplateCardProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   return (
     <Card label={joinLabels(title, body)} onPress={onPress} style={styles.card}>
@@ -23,5 +27,10 @@ export function TemplateCard({title, body, onPress}: TemplateCardProps): ReactEl
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    card: {gap: 0, paddingVertical: spacing.md, borderWidth: 1, borderColor: palette.divider},
+    card: {
+      gap: 0,
+      paddingVertical: spacing.md,
+      borderWidth: 1,
+      borderColor: palette.divider,
+    },
   });

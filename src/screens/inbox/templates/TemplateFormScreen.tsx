@@ -1,17 +1,33 @@
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {MAX_TEMPLATE_TITLE_LENGTH, type ReplyTemplateFields} from '../../../api/replyTemplates';
+import {
+  MAX_TEMPLATE_TITLE_LENGTH,
+  type ReplyTemplateFields,
+} from '../../../api/replyTemplates';
 import {MAX_BODY_LENGTH} from '../../../api/threads';
-import {Button, ConfirmDialog, FormTextField, Notice, ScrollScreen, showSuccessToast} from '../../../components';
-import {useDeleteTemplate, useSaveTemplate} from '../../../hooks/replyTemplates';
+import {
+  Button,
+  ConfirmDialog,
+  FormTextField,
+  Notice,
+  ScrollScreen,
+  showSuccessToast,
+} from '../../../components';
+import {
+  useDeleteTemplate,
+  useSaveTemplate,
+} from '../../../hooks/replyTemplates';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {getFailureMessage} from '../../../i18n';
 import type {ScreenProps} from '../../../types/routes';
 
 const NOT_BLANK = {required: true, pattern: /\S/};
 
-export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTemplateForm'>): ReactElement {
+export function TemplateFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReplyTemplateForm'>): ReactElement {
   const {template} = route.params;
   const {t} = useTranslation(['inbox', 'common']);
   const {control, handleSubmit, formState} = useForm<ReplyTemplateFields>({
@@ -29,7 +45,9 @@ export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTempla
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit(fields => saving.mutate(fields, {onSuccess: () => leaveScreen(t('templates.saved'))}));
+  const submitForm = handleSubmit(fields =>
+    saving.mutate(fields, {onSuccess: () => leaveScreen(t('templates.saved'))}),
+  );
 
   return (
     <ScrollScreen
@@ -37,8 +55,14 @@ export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTempla
       onBack={navigation.goBack}
       footer={
         <>
-          {saving.error && <Notice tone="danger" message={getFailureMessage(saving.error)} />}
-          <Button label={t('common:actions.save')} isLoading={saving.isPending} onPress={() => submitForm()} />
+          {saving.error && (
+            <Notice tone="danger" message={getFailureMessage(saving.error)} />
+          )}
+          <Button
+            label={t('common:actions.save')}
+            isLoading={saving.isPending}
+            onPress={() => submitForm()}
+          />
         </>
       }>
       <FormTextField
@@ -61,7 +85,12 @@ export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTempla
       />
       {template && (
         <>
-          <Button label={t('templates.delete')} icon="delete-outline" variant="dangerOutline" onPress={() => setIsDeleteOpen(true)} />
+          <Button
+            label={t('templates.delete')}
+            icon="delete-outline"
+            variant="dangerOutline"
+            onPress={() => setIsDeleteOpen(true)}
+          />
           <ConfirmDialog
             isVisible={isDeleteOpen}
             title={t('templates.deleteTitle')}
@@ -70,8 +99,14 @@ export function TemplateFormScreen({navigation, route}: ScreenProps<'ReplyTempla
             cancelLabel={t('templates.keep')}
             isDestructive
             isLoading={deletion.isPending}
-            error={deletion.error ? getFailureMessage(deletion.error) : undefined}
-            onConfirm={() => deletion.mutate(template.id, {onSuccess: () => leaveScreen(t('templates.deleted'))})}
+            error={
+              deletion.error ? getFailureMessage(deletion.error) : undefined
+            }
+            onConfirm={() =>
+              deletion.mutate(template.id, {
+                onSuccess: () => leaveScreen(t('templates.deleted')),
+              })
+            }
             onCancel={() => setIsDeleteOpen(false)}
           />
         </>

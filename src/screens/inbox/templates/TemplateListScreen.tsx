@@ -5,10 +5,15 @@ import {useTemplates} from '../../../hooks/replyTemplates';
 import type {ScreenProps} from '../../../types/routes';
 import {TemplateCard} from './TemplateCard';
 
-export function TemplateListScreen({navigation}: ScreenProps<'ReplyTemplates'>): ReactElement {
+export function TemplateListScreen({
+  navigation,
+}: ScreenProps<'ReplyTemplates'>): ReactElement {
   const {t} = useTranslation('inbox');
   const query = useTemplates();
-  const addAction = {label: t('templates.add'), onPress: () => navigation.navigate('ReplyTemplateForm', {})};
+  const addAction = {
+    label: t('templates.add'),
+    onPress: () => navigation.navigate('ReplyTemplateForm', {}),
+  };
   return (
     <ListScreen
       title={t('templates.title')}

@@ -2,7 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {BottomSheet, Button, EmptyState, Icon, Pill, QueryView, Touchable} from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  Icon,
+  Pill,
+  QueryView,
+  Touchable,
+} from '../../../components';
 import {useDrafts} from '../../../hooks/drafts';
 import {useTemplates} from '../../../hooks/replyTemplates';
 import type {DraftTarget} from '../../../services/Drafts';
@@ -19,17 +27,34 @@ interface TemplatePickerProps {
   onInserted?: () => void;
 }
 
-function TemplateChoices({patientName, onChoose}: {patientName: string; onChoose: (text: string) => void}): ReactElement {
+function TemplateChoices({
+  patientName,
+  onChoose,
+}: {
+  patientName: string;
+  onChoose: (text: string) => void;
+}): ReactElement {
   const {t} = useTranslation('inbox');
   return (
     <QueryView query={useTemplates()}>
       {templates =>
         templates.length === 0 ? (
-          <EmptyState icon="text-box-plus-outline" title={t('templates.emptyTitle')} message={t('templates.emptyMessage')} />
+          <EmptyState
+            icon="text-box-plus-outline"
+            title={t('templates.emptyTitle')}
+            message={t('templates.emptyMessage')}
+          />
         ) : (
           templates.map(({id, title, body}) => {
             const text = fillTemplate(body, patientName);
-            return <TemplateCard key={id} title={title} body={text} onPress={() => onChoose(text)} />;
+            return (
+              <TemplateCard
+                key={id}
+                title={title}
+                body={text}
+                onPress={() => onChoose(text)}
+              />
+            );
           })
         )
       }
@@ -37,7 +62,12 @@ function TemplateChoices({patientName, onChoose}: {patientName: string; onChoose
   );
 }
 
-export function TemplatePicker({target, patientName, isProminent, onInserted}: TemplatePickerProps): ReactElement {
+export function TemplatePicker({
+  target,
+  patientName,
+  isProminent,
+  onInserted,
+}: TemplatePickerProps): ReactElement {
   const {t} = useTranslation('inbox');
   const navigation = useNavigation();
   const {isLargeText} = useLayout();
@@ -58,17 +88,36 @@ export function TemplatePicker({target, patientName, isProminent, onInserted}: T
   return (
     <>
       {isProminent ? (
-        <Button label={t('templates.use')} icon="text-box-outline" variant="outline" onPress={() => setIsOpen(true)} />
+        <Button
+          label={t('templates.use')}
+          icon="text-box-outline"
+          variant="outline"
+          onPress={() => setIsOpen(true)}
+        />
       ) : (
-        <Touchable label={t('templates.open')} onPress={() => setIsOpen(true)} style={styles.smallButton}>
-          {isLargeText ? <Icon name="text-box-outline" size={32} /> : <Pill label={t('templates.open')} />}
+        <Touchable
+          label={t('templates.open')}
+          onPress={() => setIsOpen(true)}
+          style={styles.smallButton}>
+          {isLargeText ? (
+            <Icon name="text-box-outline" size={32} />
+          ) : (
+            <Pill label={t('templates.open')} />
+          )}
         </Touchable>
       )}
       <BottomSheet
         isVisible={isOpen}
         title={t('templates.title')}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('templates.manage')} icon="pencil-outline" variant="outline" onPress={editTemplates} />}>
+        footer={
+          <Button
+            label={t('templates.manage')}
+            icon="pencil-outline"
+            variant="outline"
+            onPress={editTemplates}
+          />
+        }>
         <TemplateChoices patientName={patientName} onChoose={insertText} />
       </BottomSheet>
     </>
@@ -76,5 +125,10 @@ export function TemplatePicker({target, patientName, isProminent, onInserted}: T
 }
 
 const styles = StyleSheet.create({
-  smallButton: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
+  smallButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

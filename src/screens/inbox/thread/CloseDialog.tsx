@@ -2,7 +2,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../../api/ApiError';
 import type {StaffThread} from '../../../api/inbox';
-import {ConfirmDialog, showFailureToast, showSuccessToast} from '../../../components';
+import {
+  ConfirmDialog,
+  showFailureToast,
+  showSuccessToast,
+} from '../../../components';
 import {useCloseThread} from '../../../hooks/inboxActions';
 import type {ThreadView} from '../../../hooks/threads';
 import {getFailureMessage} from '../../../i18n';
@@ -15,7 +19,12 @@ interface CloseDialogProps {
   onDone: () => void;
 }
 
-export function CloseDialog({thread, view, onCancel, onDone}: CloseDialogProps): ReactElement {
+export function CloseDialog({
+  thread,
+  view,
+  onCancel,
+  onDone,
+}: CloseDialogProps): ReactElement {
   const {t} = useTranslation('inbox');
   const closing = useCloseThread(thread.id);
   // The dialog covers the messages, so one that arrives while it is open has not been seen.

@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
 import {Notice} from '../../../components';
-import {getNewThreadDraftTarget, getThreadDraftTarget, useDraft, useDrafts} from '../../../hooks/drafts';
+import {
+  getNewThreadDraftTarget,
+  getThreadDraftTarget,
+  useDraft,
+  useDrafts,
+} from '../../../hooks/drafts';
 import {hasDraftContent} from '../../../services/Drafts';
 import {spacing} from '../../../theme';
 
@@ -20,7 +25,11 @@ export function ClosedFooter({thread}: {thread: StaffThread}): ReactElement {
   function startThread(): void {
     if (hasDraft) {
       const {body, files} = drafts.take(replyTarget);
-      drafts.merge(getNewThreadDraftTarget(patientId), {body, files, subject: thread.subject});
+      drafts.merge(getNewThreadDraftTarget(patientId), {
+        body,
+        files,
+        subject: thread.subject,
+      });
     }
     navigation.navigate('StaffNewThread', {patientId});
   }

@@ -2,7 +2,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StaffThread} from '../../../api/inbox';
 import {MAX_BODY_LENGTH} from '../../../api/threads';
-import {BottomSheet, Button, ChoiceChips, Notice, showSuccessToast, TextField} from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  ChoiceChips,
+  Notice,
+  showSuccessToast,
+  TextField,
+} from '../../../components';
 import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useForwardThread} from '../../../hooks/inboxActions';
 import {useColleagues} from '../../../hooks/staff';
@@ -18,7 +25,11 @@ interface ForwardSheetProps {
   onDone: () => void;
 }
 
-export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): ReactElement {
+export function ForwardSheet({
+  thread,
+  onCancel,
+  onDone,
+}: ForwardSheetProps): ReactElement {
   const {t} = useTranslation(['inbox', 'common']);
   const {user} = useAccount();
   const colleagues = useColleagues();
@@ -27,19 +38,27 @@ export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): Rea
   const noteTarget = {key: `forward/${thread.id}`, patientId: thread.patientId};
   const note = useDraft(noteTarget).body;
   // A role, or a colleague's id.
-  const [recipient, setRecipient] = useState(user.role === 'gp' ? 'assistant' : 'gp');
+  const [recipient, setRecipient] = useState(
+    user.role === 'gp' ? 'assistant' : 'gp',
+  );
   // Only an unchanged retry keeps its id, which the server then treats as a duplicate.
   const [clientId, setClientId] = useState(createUuid);
 
   function submitForwarding(): void {
     const recipientRole = ROLES.find(role => role === recipient);
     forwarding.mutate(
-      {clientId, note, ...(recipientRole ? {recipientRole} : {assigneeId: recipient})},
+      {
+        clientId,
+        note,
+        ...(recipientRole ? {recipientRole} : {assigneeId: recipient}),
+      },
       {
         onSuccess({staff, recipientRole: role}) {
           drafts.discard(noteTarget);
           showSuccessToast(
-            staff.assigneeName ? t('forward.doneNamed', {name: staff.assigneeName}) : t(`forward.done.${role}`),
+            staff.assigneeName
+              ? t('forward.doneNamed', {name: staff.assigneeName})
+              : t(`forward.done.${role}`),
           );
           onDone();
         },
@@ -54,8 +73,18 @@ export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): Rea
       onClose={onCancel}
       footer={
         <>
-          {forwarding.error && <Notice tone="danger" message={getFailureMessage(forwarding.error)} />}
-          <Button label={t('forward.submit')} icon="share" isLoading={forwarding.isPending} onPress={submitForwarding} />
+          {forwarding.error && (
+            <Notice
+              tone="danger"
+              message={getFailureMessage(forwarding.error)}
+            />
+          )}
+          <Button
+            label={t('forward.submit')}
+            icon="share"
+            isLoading={forwarding.isPending}
+            onPress={submitForwarding}
+          />
         </>
       }>
       {ROLES.map(role => (
@@ -65,7 +94,10 @@ export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): Rea
           options={[
             {value: role, label: t(`forward.anyone.${role}`)},
             ...(colleagues.data ?? [])
-              .filter(colleague => colleague.role === role && colleague.id !== user.id)
+              .filter(
+                colleague =>
+                  colleague.role === role && colleague.id !== user.id,
+              )
               .map(({id, displayName}) => ({value: id, label: displayName})),
           ]}
           value={recipient}
@@ -79,7 +111,10 @@ export function ForwardSheet({thread, onCancel, onDone}: ForwardSheetProps): Rea
         <Notice
           tone="warning"
           message={t('forward.colleaguesFailed')}
-          action={{label: t('common:actions.retry'), onPress: () => colleagues.refetch()}}
+          action={{
+            label: t('common:actions.retry'),
+            onPress: () => colleagues.refetch(),
+          }}
         />
       )}
       <TextField

@@ -14,7 +14,12 @@ interface NextThreadBannerProps {
 }
 
 /** Appears once `thread` needs nothing more from the user. */
-export function NextThreadBanner({thread, entries, nextThread, onOpen}: NextThreadBannerProps): ReactElement | null {
+export function NextThreadBanner({
+  thread,
+  entries,
+  nextThread,
+  onOpen,
+}: NextThreadBannerProps): ReactElement | null {
   const {t} = useTranslation('inbox');
   const {user} = useAccount();
   const isHandled =
@@ -28,7 +33,11 @@ export function NextThreadBanner({thread, entries, nextThread, onOpen}: NextThre
     <Banner
       icon={nextThread ? 'inbox-arrow-down-outline' : 'check-all'}
       tone={nextThread ? 'info' : 'success'}
-      label={nextThread ? t('thread.next', {name: getPatientName(nextThread)}) : t('thread.noNext')}
+      label={
+        nextThread
+          ? t('thread.next', {name: getPatientName(nextThread)})
+          : t('thread.noNext')
+      }
       onPress={() => onOpen(nextThread)}
     />
   );

@@ -21,7 +21,12 @@ interface ReplyBoxProps {
   onChangeIsNote: (isNote: boolean) => void;
 }
 
-export function ReplyBox({thread, seenUntil, isNote, onChangeIsNote}: ReplyBoxProps): ReactElement {
+export function ReplyBox({
+  thread,
+  seenUntil,
+  isNote,
+  onChangeIsNote,
+}: ReplyBoxProps): ReactElement {
   const {t} = useTranslation('inbox');
   const styles = useThemedStyles(buildStyles);
   const outbox = useOutbox();
@@ -34,7 +39,10 @@ export function ReplyBox({thread, seenUntil, isNote, onChangeIsNote}: ReplyBoxPr
   return (
     <>
       <View style={styles.toolbar}>
-        <View role="radiogroup" aria-label={t('reply.modeLabel')} style={styles.modes}>
+        <View
+          role="radiogroup"
+          aria-label={t('reply.modeLabel')}
+          style={styles.modes}>
           {MODES.map(mode => {
             const isSelected = mode.isNote === isNote;
             const label = t(`reply.modes.${mode.name}`);
@@ -46,19 +54,39 @@ export function ReplyBox({thread, seenUntil, isNote, onChangeIsNote}: ReplyBoxPr
                 aria-checked={isSelected}
                 onPress={() => onChangeIsNote(mode.isNote)}
                 style={styles.mode}>
-                <Pill label={label} icon={isSelected ? mode.icon : undefined} tone={isSelected ? mode.tone : 'neutral'} />
+                <Pill
+                  label={label}
+                  icon={isSelected ? mode.icon : undefined}
+                  tone={isSelected ? mode.tone : 'neutral'}
+                />
               </Touchable>
             );
           })}
         </View>
-        <TemplatePicker target={replyTarget} patientName={name} onInserted={() => onChangeIsNote(false)} />
+        <TemplatePicker
+          target={replyTarget}
+          patientName={name}
+          onInserted={() => onChangeIsNote(false)}
+        />
       </View>
       <View style={[styles.composer, isNote && styles.noteComposer]}>
         <Composer
           key={target.key}
           target={target}
-          placeholder={t(isNote ? 'reply.notePlaceholder' : 'reply.placeholder', {name})}
-          onSend={({body, files}) => outbox.enqueue({threadId, patientId, body, files, isInternal: isNote, seenUntil})}
+          placeholder={t(
+            isNote ? 'reply.notePlaceholder' : 'reply.placeholder',
+            {name},
+          )}
+          onSend={({body, files}) =>
+            outbox.enqueue({
+              threadId,
+              patientId,
+              body,
+              files,
+              isInternal: isNote,
+              seenUntil,
+            })
+          }
         />
       </View>
     </>
@@ -67,9 +95,18 @@ export function ReplyBox({thread, seenUntil, isNote, onChangeIsNote}: ReplyBoxPr
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    toolbar: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: spacing.lg},
+    toolbar: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+    },
     modes: {flexShrink: 1, flexDirection: 'row', gap: spacing.sm},
-    mode: {flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
+    mode: {
+      flexShrink: 1,
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+    },
     composer: {
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,

@@ -1,8 +1,19 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_SUBJECT_LENGTH} from '../../../api/threads';
-import {Button, EmptyState, Notice, QueryView, ScrollScreen, TextField} from '../../../components';
-import {getNewThreadDraftTarget, useDraft, useDrafts} from '../../../hooks/drafts';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  QueryView,
+  ScrollScreen,
+  TextField,
+} from '../../../components';
+import {
+  getNewThreadDraftTarget,
+  useDraft,
+  useDrafts,
+} from '../../../hooks/drafts';
 import {useRecipient} from '../../../hooks/inbox';
 import {useOutbox} from '../../../hooks/outbox';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
@@ -12,7 +23,10 @@ import {createUuid} from '../../../utils/createUuid';
 import {DraftMessageField} from '../../chat/DraftMessageField';
 import {TemplatePicker} from '../templates/TemplatePicker';
 
-export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewThread'>): ReactElement {
+export function StaffNewThreadScreen({
+  navigation,
+  route,
+}: ScreenProps<'StaffNewThread'>): ReactElement {
   const {patientId, triageSessionId} = route.params;
   const {t} = useTranslation(['inbox', 'chat', 'common']);
   const {formatBirthDate} = useDateFormatter();
@@ -31,7 +45,13 @@ export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewT
     }
     const {body, files, subject} = drafts.take(target);
     const threadId = createUuid();
-    outbox.enqueue({threadId, patientId, body, files, newThread: {patientId, subject, triageSessionId}});
+    outbox.enqueue({
+      threadId,
+      patientId,
+      body,
+      files,
+      newThread: {patientId, subject, triageSessionId},
+    });
     navigation.replace('StaffThread', {threadId});
   }
 
@@ -39,31 +59,53 @@ export function StaffNewThreadScreen({navigation, route}: ScreenProps<'StaffNewT
     <ScrollScreen
       title={t('newThread.title')}
       onBack={navigation.goBack}
-      footer={recipient.data?.isReachable && <Button label={t('common:actions.send')} icon="send" onPress={sendMessage} />}>
+      footer={
+        recipient.data?.isReachable && (
+          <Button
+            label={t('common:actions.send')}
+            icon="send"
+            onPress={sendMessage}
+          />
+        )
+      }>
       <QueryView query={recipient}>
-        {patient => patient.isReachable ? (
-          <>
-            <Notice
-              icon="account-outline"
-              title={t('newThread.recipient', {name: `${patient.givenName} ${patient.familyName}`})}
-              message={formatBirthDate(patient.birthDate)}
+        {patient =>
+          patient.isReachable ? (
+            <>
+              <Notice
+                icon="account-outline"
+                title={t('newThread.recipient', {
+                  name: `${patient.givenName} ${patient.familyName}`,
+                })}
+                message={formatBirthDate(patient.birthDate)}
+              />
+              <TextField
+                label={t('common:fields.optional', {
+                  label: t('newThread.subject'),
+                })}
+                maxLength={MAX_SUBJECT_LENGTH}
+                value={draft.subject ?? ''}
+                onChangeText={subject => drafts.update(target, {subject})}
+              />
+              <DraftMessageField
+                target={target}
+                label={t('newThread.message')}
+                error={problem ? t(`chat:composer.${problem}`) : undefined}
+              />
+              <TemplatePicker
+                target={target}
+                patientName={patient.givenName}
+                isProminent
+              />
+            </>
+          ) : (
+            <EmptyState
+              icon="cellphone-off"
+              title={t('newThread.unreachable', {name: patient.givenName})}
+              message={t('errors.patient_unreachable')}
             />
-            <TextField
-              label={t('common:fields.optional', {label: t('newThread.subject')})}
-              maxLength={MAX_SUBJECT_LENGTH}
-              value={draft.subject ?? ''}
-              onChangeText={subject => drafts.update(target, {subject})}
-            />
-            <DraftMessageField
-              target={target}
-              label={t('newThread.message')}
-              error={problem ? t(`chat:composer.${problem}`) : undefined}
-            />
-            <TemplatePicker target={target} patientName={patient.givenName} isProminent />
-          </>
-        ) : (
-          <EmptyState icon="cellphone-off" title={t('newThread.unreachable', {name: patient.givenName})} message={t('errors.patient_unreachable')} />
-        )}
+          )
+        }
       </QueryView>
     </ScrollScreen>
   );

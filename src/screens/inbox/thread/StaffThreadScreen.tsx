@@ -11,7 +11,10 @@ import {SummaryButton} from './SummaryButton';
 import {ThreadWorkspace} from './ThreadWorkspace';
 import {useThreadHeading} from './useThreadHeading';
 
-function ThreadContent({navigation, route}: ScreenProps<'StaffThread'>): ReactElement {
+function ThreadContent({
+  navigation,
+  route,
+}: ScreenProps<'StaffThread'>): ReactElement {
   const {threadId, filter} = route.params;
   const styles = useThemedStyles(buildStyles);
   const hasAsidePane = useHasAsidePane();
@@ -31,7 +34,10 @@ function ThreadContent({navigation, route}: ScreenProps<'StaffThread'>): ReactEl
     <Screen
       {...heading}
       onBack={navigation.goBack}
-      actions={patientId && !hasAsidePane && <SummaryButton patientId={patientId} color="onBrand" />}
+      actions={
+        patientId &&
+        !hasAsidePane && <SummaryButton patientId={patientId} color="onBrand" />
+      }
       banner={<UnsentBanner currentThreadId={threadId} onOpen={openThread} />}>
       <View style={styles.panes}>
         <ThreadWorkspace view={view} filter={filter} onOpen={openThread} />
@@ -45,12 +51,19 @@ function ThreadContent({navigation, route}: ScreenProps<'StaffThread'>): ReactEl
   );
 }
 
-export function StaffThreadScreen(props: ScreenProps<'StaffThread'>): ReactElement {
+export function StaffThreadScreen(
+  props: ScreenProps<'StaffThread'>,
+): ReactElement {
   return <ThreadContent key={props.route.params.threadId} {...props} />;
 }
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     panes: {flex: 1, flexDirection: 'row'},
-    aside: {width: 320, borderLeftWidth: 1, borderLeftColor: palette.divider, backgroundColor: palette.card},
+    aside: {
+      width: 320,
+      borderLeftWidth: 1,
+      borderLeftColor: palette.divider,
+      backgroundColor: palette.card,
+    },
   });

@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components';
 import type {ColorName} from '../../../theme';
 
-export function SummaryButton({patientId, color}: {patientId: string; color: ColorName}): ReactElement {
+export function SummaryButton({
+  patientId,
+  color,
+}: {
+  patientId: string;
+  color: ColorName;
+}): ReactElement {
   const {t} = useTranslation('inbox');
   const navigation = useNavigation();
   return (

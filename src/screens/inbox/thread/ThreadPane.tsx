@@ -17,7 +17,11 @@ interface ThreadPaneProps {
 }
 
 /** The middle pane on a tablet. */
-export function ThreadPane({reference, filter, onOpen}: ThreadPaneProps): ReactElement {
+export function ThreadPane({
+  reference,
+  filter,
+  onOpen,
+}: ThreadPaneProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const hasAsidePane = useHasAsidePane();
   const view = useThread(reference.id);
@@ -26,14 +30,24 @@ export function ThreadPane({reference, filter, onOpen}: ThreadPaneProps): ReactE
     <>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" maxScale={1.4} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxScale={1.4}
+            numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="small" color="secondaryText" maxScale={1.4} numberOfLines={2}>
+          <AppText
+            variant="small"
+            color="secondaryText"
+            maxScale={1.4}
+            numberOfLines={2}>
             {subtitle}
           </AppText>
         </View>
-        {!hasAsidePane && <SummaryButton patientId={reference.patientId} color="accentText" />}
+        {!hasAsidePane && (
+          <SummaryButton patientId={reference.patientId} color="accentText" />
+        )}
       </View>
       <ThreadWorkspace view={view} filter={filter} onOpen={onOpen} />
     </>

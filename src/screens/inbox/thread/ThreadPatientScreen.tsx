@@ -5,7 +5,10 @@ import type {ScreenProps} from '../../../types/routes';
 import {PatientSummary} from '../../summary/PatientSummary';
 
 /** The patient's summary, where there is no room for it beside the thread. */
-export function ThreadPatientScreen({navigation, route}: ScreenProps<'ThreadPatient'>): ReactElement {
+export function ThreadPatientScreen({
+  navigation,
+  route,
+}: ScreenProps<'ThreadPatient'>): ReactElement {
   const {t} = useTranslation('inbox');
   return (
     <Screen title={t('thread.summary')} onBack={navigation.goBack}>

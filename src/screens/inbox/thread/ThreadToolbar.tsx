@@ -16,7 +16,10 @@ interface ThreadToolbarProps {
   onOpenDialog: (dialog: ThreadDialog) => void;
 }
 
-export function ThreadToolbar({thread, onOpenDialog}: ThreadToolbarProps): ReactElement {
+export function ThreadToolbar({
+  thread,
+  onOpenDialog,
+}: ThreadToolbarProps): ReactElement {
   const {t} = useTranslation('inbox');
   const styles = useThemedStyles(buildStyles);
   const navigation = useNavigation();
@@ -26,7 +29,11 @@ export function ThreadToolbar({thread, onOpenDialog}: ThreadToolbarProps): React
   const {assigneeId, triageSessionId} = thread.staff;
   const claimAction = assigneeId ? 'takeOver' : 'claim';
   const assignmentAction = assigneeId === user.id ? 'release' : claimAction;
-  const buttonProps = {variant: 'outline', isCompact: true, style: styles.button} as const;
+  const buttonProps = {
+    variant: 'outline',
+    isCompact: true,
+    style: styles.button,
+  } as const;
 
   return (
     <View style={styles.toolbar}>
@@ -35,7 +42,9 @@ export function ThreadToolbar({thread, onOpenDialog}: ThreadToolbarProps): React
         {triageSessionId ? (
           <InlineAction
             label={t('thread.triageAnswers')}
-            onPress={() => navigation.navigate('TriageSession', {sessionId: triageSessionId})}
+            onPress={() =>
+              navigation.navigate('TriageSession', {sessionId: triageSessionId})
+            }
           />
         ) : null}
       </View>
@@ -47,8 +56,16 @@ export function ThreadToolbar({thread, onOpenDialog}: ThreadToolbarProps): React
             isLoading={assignment.isPending}
             onPress={() => assignment.mutate(thread)}
           />
-          <Button {...buttonProps} label={t('thread.forward')} onPress={() => onOpenDialog('forward')} />
-          <Button {...buttonProps} label={t('thread.close')} onPress={() => onOpenDialog('close')} />
+          <Button
+            {...buttonProps}
+            label={t('thread.forward')}
+            onPress={() => onOpenDialog('forward')}
+          />
+          <Button
+            {...buttonProps}
+            label={t('thread.close')}
+            onPress={() => onOpenDialog('close')}
+          />
         </View>
       )}
     </View>
@@ -77,6 +94,12 @@ const buildStyles = (palette: Palette) =>
       alignItems: 'center',
       columnGap: spacing.sm,
     },
-    buttons: {flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    buttons: {
+      flexGrow: 1,
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.sm,
+    },
     button: {flexGrow: 1},
   });

@@ -25,7 +25,11 @@ interface ThreadWorkspaceProps {
 }
 
 /** A thread's actions, messages and reply box. Key it by thread. */
-export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): ReactElement {
+export function ThreadWorkspace({
+  view,
+  filter,
+  onOpen,
+}: ThreadWorkspaceProps): ReactElement {
   const navigation = useNavigation();
   const {isLargeText, isWide} = useLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -60,10 +64,15 @@ export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): R
     }
   }
 
-  const toolbar = thread && <ThreadToolbar thread={thread} onOpenDialog={setDialog} />;
+  const toolbar = thread && (
+    <ThreadToolbar thread={thread} onOpenDialog={setDialog} />
+  );
   // With large text, or with a phone's keyboard, a pinned toolbar leaves no room for messages.
   const isToolbarPinned = !isLargeText && (isWide || !isKeyboardVisible);
-  const dialogProps = {onCancel: () => setDialog(undefined), onDone: finishThread};
+  const dialogProps = {
+    onCancel: () => setDialog(undefined),
+    onDone: finishThread,
+  };
 
   return (
     <View style={styles.workspace}>
@@ -72,21 +81,37 @@ export function ThreadWorkspace({view, filter, onOpen}: ThreadWorkspaceProps): R
         view={view}
         footer={isLargeText && toolbar}
         onEdit={entry => {
- setIsNote(false);
- setEditedEntry(entry);
-}}
+          setIsNote(false);
+          setEditedEntry(entry);
+        }}
         onThreadReplaced={id => patientId && onOpen({id, patientId})}
       />
       {thread && (
         <>
-          {filter && <NextThreadBanner thread={thread} entries={view.entries} nextThread={nextThread} onOpen={onOpen} />}
+          {filter && (
+            <NextThreadBanner
+              thread={thread}
+              entries={view.entries}
+              nextThread={nextThread}
+              onOpen={onOpen}
+            />
+          )}
           {thread.status === 'closed' ? (
             <ClosedFooter thread={thread} />
           ) : (
-            <ReplyBox thread={thread} seenUntil={view.seenUntil} isNote={isNote} onChangeIsNote={setIsNote} />
+            <ReplyBox
+              thread={thread}
+              seenUntil={view.seenUntil}
+              isNote={isNote}
+              onChangeIsNote={setIsNote}
+            />
           )}
-          {dialog === 'forward' && <ForwardSheet thread={thread} {...dialogProps} />}
-          {dialog === 'close' && <CloseDialog thread={thread} view={view} {...dialogProps} />}
+          {dialog === 'forward' && (
+            <ForwardSheet thread={thread} {...dialogProps} />
+          )}
+          {dialog === 'close' && (
+            <CloseDialog thread={thread} view={view} {...dialogProps} />
+          )}
         </>
       )}
     </View>

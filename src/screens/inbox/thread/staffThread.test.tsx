@@ -5,18 +5,36 @@ import {buildStaffThread, createInboxDevice} from '../../../../test/inboxData';
 import {flushUpdates, renderRoute} from '../../../../test/renderApp';
 
 const FIRST = buildStaffThread();
-const HELD_BY_COLLEAGUE = buildStaffThread({id: 'thread-2'}, {assigneeId: 'colleague'});
+const HELD_BY_COLLEAGUE = buildStaffThread(
+  {id: 'thread-2'},
+  {assigneeId: 'colleague'},
+);
 const FOR_GP = buildStaffThread({id: 'thread-3', recipientRole: 'gp'});
-const NEXT = buildStaffThread({id: 'thread-4'}, {patientGivenName: 'Pieter', patientFamilyName: 'Smit'});
+const NEXT = buildStaffThread(
+  {id: 'thread-4'},
+  {patientGivenName: 'Pieter', patientFamilyName: 'Smit'},
+);
 
 async function openThread() {
   const context = createInboxDevice([FIRST, HELD_BY_COLLEAGUE, FOR_GP, NEXT]);
   const sendMessage = jest.fn(({clientId, body, isInternal = false}) => ({
-    message: buildReply({clientId, body, isInternal, senderId: 'user-assistant', createdAt: buildTime(5)}),
-    thread: buildStaffThread({updatedAt: buildTime(5)}, isInternal ? {} : {waitingSince: null}),
+    message: buildReply({
+      clientId,
+      body,
+      isInternal,
+      senderId: 'user-assistant',
+      createdAt: buildTime(5),
+    }),
+    thread: buildStaffThread(
+      {updatedAt: buildTime(5)},
+      isInternal ? {} : {waitingSince: null},
+    ),
   }));
   context.socket.handle('message:send', sendMessage);
-  await renderRoute(context.device, 'StaffThread', {threadId: FIRST.id, filter: 'open'});
+  await renderRoute(context.device, 'StaffThread', {
+    threadId: FIRST.id,
+    filter: 'open',
+  });
   await screen.findByLabelText('Message');
   return {...context, sendMessage};
 }
@@ -40,7 +58,9 @@ it('sends a reply with the time of the newest message shown', async () => {
 
   await sendText('It is on its way.');
 
-  expect(sendMessage).toHaveBeenCalledWith(expect.objectContaining({isInternal: false, seenUntil: buildTime(0)}));
+  expect(sendMessage).toHaveBeenCalledWith(
+    expect.objectContaining({isInternal: false, seenUntil: buildTime(0)}),
+  );
 });
 
 it("offers the next thread that is the user's to answer after a reply", async () => {
@@ -50,7 +70,9 @@ it("offers the next thread that is the user's to answer after a reply", async ()
   await sendText('It is on its way.');
   await pressControl('Next: Pieter Smit');
 
-  expect(await screen.findByRole('heading', {name: /^Pieter Smit/})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: /^Pieter Smit/}),
+  ).toBeOnTheScreen();
 });
 
 it("keeps a note's text out of the reply", async () => {
@@ -63,7 +85,12 @@ it("keeps a note's text out of the reply", async () => {
   await pressControl('Internal note', 'radio');
   await pressControl('Send');
 
-  expect(sendMessage).toHaveBeenCalledWith(expect.objectContaining({isInternal: true, body: 'Third request this week.'}));
+  expect(sendMessage).toHaveBeenCalledWith(
+    expect.objectContaining({
+      isInternal: true,
+      body: 'Third request this week.',
+    }),
+  );
 });
 
 it('keeps the text of a reply that is refused for an unseen message', async () => {
@@ -76,7 +103,9 @@ it('keeps the text of a reply that is refused for an unseen message', async () =
   expect(screen.queryByRole('button', {name: /^Next/})).toBeNull();
   await pressControl('Edit');
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('It is on its way.');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'It is on its way.',
+  );
 });
 
 it('leads from the inbox back to a reply that failed', async () => {
@@ -89,66 +118,107 @@ it('leads from the inbox back to a reply that failed', async () => {
   await pressControl('Back');
   await pressControl(/1 message was not sent/);
 
-  expect(await screen.findByRole('button', {name: 'Send anyway'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Send anyway'}),
+  ).toBeOnTheScreen();
 });
 
 it("appends a template with the patient's name to the typed text", async () => {
   const {http} = await openThread();
-  http.handle('get', '/reply-templates', () => ({results: [{id: 'template-1', title: 'Thanks', body: 'Thank you, {Naam}.'}]}));
+  http.handle('get', '/reply-templates', () => ({
+    results: [{id: 'template-1', title: 'Thanks', body: 'Thank you, {Naam}.'}],
+  }));
   typeMessage('All fine.');
 
   await pressControl('Templates');
   await pressControl(/^Thanks/);
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('All fine.\n\nThank you, Anna.');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'All fine.\n\nThank you, Anna.',
+  );
 });
 
 it('shows who holds the thread when a colleague claimed it first', async () => {
   const {http, inbox} = await openThread();
   http.refuse('post', '/threads/{threadId}/claim', 409, 'assignee_changed');
-  inbox.threads = [buildStaffThread({updatedAt: buildTime(1)}, {assigneeId: 'colleague', assigneeName: 'Lotte Jansen'})];
+  inbox.threads = [
+    buildStaffThread(
+      {updatedAt: buildTime(1)},
+      {assigneeId: 'colleague', assigneeName: 'Lotte Jansen'},
+    ),
+  ];
 
   await pressControl('Claim');
 
-  expect(await screen.findByRole('button', {name: 'Take over'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Take over'}),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Lotte Jansen')).toBeOnTheScreen();
 });
 
 it('retries a failed forward with the same note and clientId', async () => {
   const {http} = await openThread();
-  http.refuse('post', '/threads/{threadId}/forward', 503, 'service_unavailable');
+  http.refuse(
+    'post',
+    '/threads/{threadId}/forward',
+    503,
+    'service_unavailable',
+  );
   await pressControl('Forward');
-  fireEvent.changeText(screen.getByLabelText('Internal note (optional)'), 'Please advise');
+  fireEvent.changeText(
+    screen.getByLabelText('Internal note (optional)'),
+    'Please advise',
+  );
 
   await pressControl('Forward conversation');
   await screen.findByText(/not available right now/);
   await pressControl('Forward conversation');
 
-  const [first, second] = http.getRequests('post', '/threads/{threadId}/forward');
-  expect(first?.body).toMatchObject({recipientRole: 'gp', note: 'Please advise'});
+  const [first, second] = http.getRequests(
+    'post',
+    '/threads/{threadId}/forward',
+  );
+  expect(first?.body).toMatchObject({
+    recipientRole: 'gp',
+    note: 'Please advise',
+  });
   expect(second?.body).toEqual(first?.body);
 });
 
 it('opens the next thread after a close', async () => {
   const {http} = await openThread();
-  http.handle('post', '/threads/{threadId}/close', () => ({...FIRST, status: 'closed'}));
+  http.handle('post', '/threads/{threadId}/close', () => ({
+    ...FIRST,
+    status: 'closed',
+  }));
 
   await pressControl('Close');
   await pressControl('Close conversation');
 
-  expect(await screen.findByRole('heading', {name: /^Pieter Smit/})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: /^Pieter Smit/}),
+  ).toBeOnTheScreen();
 });
 
 it('does not count a message that arrives behind the close dialog as seen', async () => {
   const {http, socket} = await openThread();
   http.refuse('post', '/threads/{threadId}/close', 409, 'unseen_messages');
   await pressControl('Close');
-  act(() => socket.emit('message:new', {patientId: FIRST.patientId, message: buildMessage({createdAt: buildTime(3)})}));
+  act(() =>
+    socket.emit('message:new', {
+      patientId: FIRST.patientId,
+      message: buildMessage({createdAt: buildTime(3)}),
+    }),
+  );
 
   await pressControl('Close conversation');
 
-  await waitFor(() => expect(screen.queryByText('Close without an answer?')).toBeNull());
-  expect(http.getRequests('post', '/threads/{threadId}/close')[0]?.body).toEqual({seenUntil: buildTime(0)});
+  await waitFor(() =>
+    expect(screen.queryByText('Close without an answer?')).toBeNull(),
+  );
+  expect(
+    http.getRequests('post', '/threads/{threadId}/close')[0]?.body,
+  ).toEqual({seenUntil: buildTime(0)});
 });
 
 it('moves typed text to a new message when a colleague closes the thread', async () => {
@@ -161,8 +231,16 @@ it('moves typed text to a new message when a colleague closes the thread', async
   }));
   typeMessage('One more thing.');
 
-  act(() => socket.emit('thread:update', {...FIRST, status: 'closed', updatedAt: buildTime(2)}));
+  act(() =>
+    socket.emit('thread:update', {
+      ...FIRST,
+      status: 'closed',
+      updatedAt: buildTime(2),
+    }),
+  );
   await pressControl('New message');
 
-  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('One more thing.');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+    'One more thing.',
+  );
 });

@@ -3,7 +3,10 @@ import type {ThreadView} from '../../../hooks/threads';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {getPatientName, toStaffThread} from '../staffThread';
 
-export function useThreadHeading(view: ThreadView): {title: string; subtitle?: string} {
+export function useThreadHeading(view: ThreadView): {
+  title: string;
+  subtitle?: string;
+} {
   const {t} = useTranslation('inbox');
   const {getAge} = useDateFormatter();
   const thread = toStaffThread(view.thread);

@@ -1,0 +1,140 @@
+import {
+  expect,
+  failRequests,
+  goOffline,
+  goOnline,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
+import {findInboxRow, openInboxThread, sendMessage} from '../support/inbox';
+
+const REFERRAL = 'Referral for physiotherapy';
+
+function findButton({page, t}: SceneContext, key: string) {
+  return page.getByRole('button', {name: t(key), exact: true});
+}
+
+async function expectText({page, t}: SceneContext, key: string) {
+  await expect(page.getByText(t(key), {exact: true})).toBeVisible();
+}
+
+async function typeMessage({page, t}: SceneContext, text: string) {
+  await page
+    .getByRole('textbox', {name: t('chat:composer.label'), exact: true})
+    .fill(text);
+}
+
+async function openSearchResult(context: SceneContext, subject: string) {
+  await findButton(context, 'inbox:archive.search').click();
+  await context.page.getByRole('searchbox').fill(subject);
+  await expect(
+    context.page.getByRole('tab', {name: context.t('inbox:filters.closed')}),
+  ).toBeHidden();
+  await openInboxThread(context.page, subject);
+}
+
+function buildScene(
+  name: string,
+  navigate: Scene['navigate'],
+  options: Partial<Scene> = {},
+): Scene {
+  return {name, persona: 'assistant', navigate, ...options};
+}
+
+/** Opens the referral thread and presses the buttons with `keys`, which leads to `expectedKey`. */
+function buildThreadScene(name: string, keys: string[], expectedKey: string) {
+  return buildScene(name, async context => {
+    await openInboxThread(context.page, REFERRAL);
+    for (const key of keys) {
+      await findButton(context, key).click();
+    }
+    await expectText(context, expectedKey);
+  });
+}
+
+export const scenes: Scene[] = [
+  buildScene('list', ({page}) =>
+    expect(findInboxRow(page, REFERRAL)).toBeVisible(),
+  ),
+  buildScene(
+    'list-empty',
+    context => expectText(context, 'inbox:empty.open.title'),
+    {hasHistory: false},
+  ),
+  buildScene(
+    'list-loading',
+    ({page}) => expect(page.getByRole('progressbar')).toBeVisible(),
+    {
+      arrange: ({page}) => holdRequests(page, '/inbox'),
+    },
+  ),
+  buildScene(
+    'list-failed',
+    context => expectText(context, 'inbox:loadFailed'),
+    {
+      arrange: ({page}) => failRequests(page, '/inbox'),
+    },
+  ),
+  buildScene('answered', async context => {
+    await findButton(context, 'inbox:archive.open').click();
+    await expect(findInboxRow(context.page, 'Rash')).toBeVisible();
+  }),
+  buildThreadScene('thread', [], 'inbox:thread.release'),
+  buildScene('thread-note', async context => {
+    const {page, t} = context;
+    await openSearchResult(context, 'Earache');
+    await page.getByRole('radio', {name: t('inbox:reply.modes.note')}).click();
+    await typeMessage(context, 'Third time this winter.');
+  }),
+  buildScene('thread-replied', async context => {
+    await openInboxThread(context.page, REFERRAL);
+    await typeMessage(context, 'I have sent the letter again.');
+    await findButton(context, 'common:actions.send').click();
+    await expectText(context, 'inbox:tags.unread');
+  }),
+  buildScene('thread-conflict', async context => {
+    const {page, createApiClient} = context;
+    const {results} = await (
+      await createApiClient('assistant')
+    ).get('/inbox', {filter: 'mine'});
+    await openInboxThread(page, REFERRAL);
+    await goOffline(page);
+    await typeMessage(context, 'I have sent the letter again.');
+    await findButton(context, 'common:actions.send').click();
+    const body = 'They have just found it after all.';
+    await sendMessage(await createApiClient('patient'), {
+      threadId: results[0].id,
+      body,
+    });
+    await goOnline(page);
+    await expect(page.getByRole('log').getByText(body)).toBeVisible();
+    await expect(findButton(context, 'chat:message.sendAnyway')).toBeVisible();
+  }),
+  buildScene('thread-closed', async context => {
+    await openSearchResult(context, 'Flu vaccination');
+    await expectText(context, 'inbox:thread.closed');
+  }),
+  buildThreadScene('forward', ['inbox:thread.forward'], 'inbox:forward.submit'),
+  buildThreadScene('close', ['inbox:thread.close'], 'inbox:close.waitingTitle'),
+  buildThreadScene(
+    'template-picker',
+    ['inbox:templates.open'],
+    'inbox:templates.manage',
+  ),
+  buildThreadScene(
+    'template-list',
+    ['inbox:templates.open', 'inbox:templates.manage'],
+    'inbox:templates.add',
+  ),
+  buildThreadScene(
+    'template-form',
+    ['inbox:templates.open', 'inbox:templates.manage', 'inbox:templates.add'],
+    'inbox:templates.textHint',
+  ),
+  buildScene('new-thread', async context => {
+    await openSearchResult(context, 'Flu vaccination');
+    await findButton(context, 'inbox:newThread.title').click();
+    await expectText(context, 'inbox:templates.use');
+  }),
+];
