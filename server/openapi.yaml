@@ -622,6 +622,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/message-recipient:
+    get:
+      operationId: getMessageRecipient
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageRecipient'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/record:
     get:
       operationId: getRecord
@@ -2910,6 +2933,23 @@ components:
       - next
       - results
       - thread
+    MessageRecipient:
+      type: object
+      properties:
+        givenName:
+          type: string
+        familyName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        isReachable:
+          type: boolean
+      required:
+      - birthDate
+      - familyName
+      - givenName
+      - isReachable
     NewEntryRequest:
       type: object
       properties:

@@ -29,11 +29,7 @@ function usePreview(thread: StaffThread): string {
     : t('row.from', {name: thread.previewSenderName, text});
 }
 
-export const InboxRow = memo(function InboxRow({
-  thread,
-  isSelected,
-  onOpen,
-}: InboxRowProps): ReactElement {
+function InboxCard({thread, isSelected, onOpen}: InboxRowProps): ReactElement {
   const {t} = useTranslation('inbox');
   const {formatWaitingTime, formatListTimestamp, getAge} = useDateFormatter();
   const {isLargeText} = useLayout();
@@ -89,7 +85,9 @@ export const InboxRow = memo(function InboxRow({
       <ThreadTags tags={tags} />
     </Card>
   );
-});
+}
+
+export const InboxRow = memo(InboxCard);
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingVertical: spacing.md},

@@ -42,7 +42,7 @@ export function ForwardSheet({
     user.role === 'gp' ? 'assistant' : 'gp',
   );
   // Only an unchanged retry keeps its id, which the server then treats as a duplicate.
-  const [clientId, setClientId] = useState(createUuid);
+  const [clientId, setClientId] = useState(() => createUuid());
 
   function submitForwarding(): void {
     const recipientRole = ROLES.find(role => role === recipient);
