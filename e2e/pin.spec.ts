@@ -97,6 +97,11 @@ test('every key and action is reachable at 320 × 568 with 200% text', async ({
       ratio: 1,
     });
   }
+  await page.getByRole('button', {name: 'Emergency?'}).click();
+  await expect(page.getByRole('button', {name: 'Call 1 1 2'})).toBeInViewport({
+    ratio: 1,
+  });
+  await page.getByRole('button', {name: 'Close', exact: true}).click();
   await page.getByRole('button', {name: 'Forgot PIN'}).click();
   await page.getByRole('button', {name: 'Sign out'}).click();
   await expect(page.getByText('Sign in to choose a new PIN.')).toBeVisible();

@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'forgot',
-    persona: 'patient',
+    persona: 'assistant',
     hasHistory: false,
     async navigate(context) {
       const {page, t} = context;

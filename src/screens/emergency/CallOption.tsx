@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, type ButtonVariant} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {CallButton} from './CallButton';
 
 interface CallOptionProps {
@@ -17,17 +17,21 @@ export function CallOption({
   phoneNumber,
   variant,
 }: CallOptionProps): ReactElement {
+  // In large text the explanation would push the button off a small screen, so it comes last.
+  const {isLargeText} = useLayout();
+  const explanation = <AppText color="secondaryText">{message}</AppText>;
   return (
     <View style={styles.option}>
       <AppText role="heading" variant="bodyStrong">
         {title}
       </AppText>
-      <AppText color="secondaryText">{message}</AppText>
+      {!isLargeText && explanation}
       <CallButton
         phoneNumber={phoneNumber}
         variant={variant}
         style={styles.button}
       />
+      {isLargeText && explanation}
     </View>
   );
 }

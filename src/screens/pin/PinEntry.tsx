@@ -81,7 +81,7 @@ export function PinEntry({
       style={styles.page}
       contentContainerStyle={styles.content}
       bounces={false}>
-      <View style={[styles.prompt, {marginTop: hasHeader ? 0 : insets.top}]}>
+      <View style={[styles.prompt, !hasHeader && {marginTop: insets.top}]}>
         {!hasHeader && !(isCompact && isLargeText) && (
           <BrandMark size={isCompact ? 40 : 56} />
         )}

@@ -9,7 +9,7 @@ import {NotificationGroup} from './NotificationGroup';
 import {SecurityGroup} from './SecurityGroup';
 import {SignOutGroup} from './SignOutGroup';
 
-/** A tab for patients. Staff open it from More, which already shows the account and the practice. */
+/** A tab for patients. Staff open it from More, which shows their account and practice. */
 export function AppSettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
@@ -20,7 +20,7 @@ export function AppSettingsScreen({
       title={t('tabs.Settings')}
       onBack={isStaff ? navigation.goBack : undefined}>
       {!isStaff && <AccountCard />}
-      <NotificationGroup />
+      {!isStaff && <NotificationGroup />}
       <DisplayGroup />
       <SecurityGroup />
       {!isStaff && (

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   AppText,
   Card,
@@ -10,6 +11,7 @@ import {
 } from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {usePracticeStatus} from '../../hooks/usePracticeStatus';
+import {spacing} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {formatDigitsForSpeech} from '../../utils/formatText';
 import {CallButton} from '../emergency/CallButton';
@@ -27,7 +29,7 @@ export function PracticeInfoScreen({
       title={t('practice.title')}
       onBack={navigation.goBack}
       banner={!isStaff && <EmergencyCallBanner />}>
-      <Card>
+      <Card style={styles.summary}>
         <AppText role="heading" variant="title">
           {practice.name}
         </AppText>
@@ -71,3 +73,5 @@ export function PracticeInfoScreen({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({summary: {gap: spacing.md}});
