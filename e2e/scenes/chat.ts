@@ -1,0 +1,168 @@
+import {
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
+import {
+  buildPdf,
+  buildPhoto,
+  findButton,
+  findInThread,
+  openChatTab,
+  openThread,
+  OVERSIZED_PDF,
+  pickFiles,
+} from '../support/chat';
+
+const RASH_SUBJECT = 'Rash on my forearm';
+const LIST_PATH = /\/threads$/;
+
+async function openRashThread({page}: SceneContext) {
+  await openThread(page, RASH_SUBJECT);
+  await expect(findInThread(page, /^Thanks for the photo/)).toBeVisible();
+}
+
+async function openUploadSheet(context: SceneContext) {
+  await openRashThread(context);
+  await findButton(context.page, context.t('attachments:attach')).click();
+  await expect(context.page.getByRole('dialog')).toBeVisible();
+}
+
+async function typeMessage({page, t}: SceneContext, text: string) {
+  await page.getByRole('textbox', {name: t('chat:composer.label')}).fill(text);
+}
+
+async function sendMessageText(context: SceneContext, text: string) {
+  await typeMessage(context, text);
+  await findButton(context.page, context.t('common:actions.send')).click();
+}
+
+async function attachFiles(context: SceneContext) {
+  const {page, t} = context;
+  const files = [await buildPhoto(page), await buildPdf(page)];
+  await openUploadSheet(context);
+  await pickFiles(page, t('attachments:sources.file'), files);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function openAttachment(context: SceneContext, name: RegExp) {
+  await openRashThread(context);
+  await context.page.getByRole('log').hover();
+  await context.page.mouse.wheel(0, -2000);
+  await context.page.getByRole('button', {name}).click();
+}
+
+const patientScenes: Omit<Scene, 'persona'>[] = [
+  {
+    name: 'list',
+    async navigate({page}) {
+      await openChatTab(page);
+      await expect(page.getByText(RASH_SUBJECT)).toBeVisible();
+    },
+  },
+  {
+    name: 'list-empty',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await openChatTab(page);
+      await expect(page.getByText(t('chat:list.emptyTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'list-failed',
+    hasHistory: false,
+    arrange: ({page}) => failRequests(page, LIST_PATH),
+    async navigate({page, t}) {
+      await openChatTab(page);
+      await expect(page.getByText(t('chat:list.loadFailed'))).toBeVisible();
+    },
+  },
+  {
+    name: 'new-thread',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await openChatTab(page);
+      await findButton(page, t('chat:list.newMessage')).click();
+      await expect(findButton(page, t('chat:newThread.send'))).toBeVisible();
+    },
+  },
+  {name: 'thread', navigate: openRashThread},
+  {
+    name: 'thread-loading',
+    arrange: ({page}) => holdRequests(page, /\/messages$/),
+    async navigate({page}) {
+      await openThread(page, RASH_SUBJECT);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'thread-closed',
+    async navigate({page, t}) {
+      await openThread(page, 'Flu vaccination');
+      await expect(page.getByText(t('chat:thread.closedTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'thread-offline',
+    async navigate(context) {
+      const {page, t} = context;
+      await openRashThread(context);
+      await goOffline(page);
+      await sendMessageText(context, 'Thank you. Can I still swim?');
+      await expect(
+        findInThread(page, t('chat:message.waitingForConnection')),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'thread-failed',
+    arrange: ({page}) => failRequests(page, '/attachments'),
+    async navigate(context) {
+      await attachFiles(context);
+      await sendMessageText(context, 'This is how it looks today.');
+      await expect(context.page.getByRole('alert')).toBeVisible();
+    },
+  },
+  {
+    name: 'composer-full',
+    async navigate(context) {
+      await attachFiles(context);
+      await typeMessage(context, 'It itches a little less today. '.repeat(62));
+      await expect(context.page.getByText(/1921/)).toBeVisible();
+    },
+  },
+  {
+    name: 'upload-rejected',
+    async navigate(context) {
+      const {page, t} = context;
+      await openUploadSheet(context);
+      await pickFiles(page, t('attachments:sources.file'), [OVERSIZED_PDF]);
+      await expect(page.getByRole('alert')).toBeVisible();
+    },
+  },
+  {
+    name: 'viewer-photo',
+    async navigate(context) {
+      await openAttachment(context, /Forearm\.jpg/);
+      await expect(context.page.getByText('100%')).toBeVisible();
+    },
+  },
+  {
+    name: 'viewer-pdf',
+    async navigate(context) {
+      const {page, t} = context;
+      await openAttachment(context, /^Skin care\.pdf/);
+      await expect(
+        page.getByText(t('attachments:viewer.pageCount', {count: 1})),
+      ).toBeVisible();
+    },
+  },
+];
+
+export const scenes: Scene[] = patientScenes.map(scene => ({
+  ...scene,
+  persona: 'patient',
+}));
