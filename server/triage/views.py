@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +8,7 @@ from rest_framework.response import Response
 from accounts.views.base import ActorView
 from core.serializers import validate_input
 from triage import serializers, services
-from triage.selectors.question_sets import get_active_question_set, get_publication_status
+from triage.selectors.question_sets import get_active_question_set_json, get_publication_status
 from triage.selectors.sessions import get_session, list_review_sessions
 
 
@@ -15,8 +16,8 @@ class QuestionSetView(ActorView):
     @extend_schema(
         operation_id="getTriageQuestionSet", responses=serializers.TriageQuestionSetSerializer
     )
-    def get(self, request: Request) -> Response:
-        return Response(get_active_question_set(self.actor))
+    def get(self, request: Request) -> HttpResponse:
+        return HttpResponse(get_active_question_set_json(self.actor), "application/json")
 
 
 class PublicationView(ActorView):

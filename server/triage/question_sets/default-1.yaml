@@ -1209,6 +1209,11 @@ questions:
       - id: breathless_at_rest
         en: Very short of breath or breathing very fast, even when sitting still
         nl: Erg benauwd of heel snel ademen, ook in rust
+        from_age: 12y
+      - id: breathless_child
+        en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
+        nl: Te benauwd om te praten, spelen of drinken, of de ribben trekken bij elke ademhaling diep in
+        under_age: 12y
       - id: sudden_chest_pain
         en: Sudden chest pain with shortness of breath
         nl: Plotselinge pijn op de borst met benauwdheid
@@ -1263,22 +1268,22 @@ questions:
       en: Count from the first day, even if it was mild.
       nl: Tel vanaf de eerste dag, ook als het toen meeviel.
     options:
-      - id: days
-        en: Less than a week
-        nl: Korter dan een week
-        outcome: selfcare
-      - id: weeks
-        en: One to three weeks
-        nl: Eén tot drie weken
-        outcome: selfcare
-      - id: long
-        en: More than three weeks
-        nl: Langer dan drie weken
-        outcome: book
       - id: recurrent
         en: It keeps coming back, or comes with weight loss or night sweats
         nl: Het komt steeds terug, of gaat samen met afvallen of nachtzweten
         outcome: book
+      - id: long
+        en: More than three weeks
+        nl: Langer dan drie weken
+        outcome: book
+      - id: weeks
+        en: One to three weeks
+        nl: Eén tot drie weken
+        outcome: selfcare
+      - id: days
+        en: Less than a week
+        nl: Korter dan een week
+        outcome: selfcare
 
   - id: cold_danger
     en: Does it come with any of these?
@@ -1288,6 +1293,11 @@ questions:
       - id: breathless_at_rest
         en: Very short of breath or breathing very fast, even when sitting still
         nl: Erg benauwd of heel snel ademen, ook in rust
+        from_age: 12y
+      - id: breathless_child
+        en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
+        nl: Te benauwd om te praten, spelen of drinken, of de ribben trekken bij elke ademhaling diep in
+        under_age: 12y
       - id: chest
         en: Sudden chest pain, or coughing up more than streaks of blood
         nl: Plotselinge pijn op de borst, of meer dan streepjes bloed ophoesten
@@ -1490,6 +1500,9 @@ questions:
       - id: belly
         en: Green vomit, or severe, constant belly pain
         nl: Groen braaksel, of hevige, aanhoudende buikpijn
+      - id: high_risk
+        en: Very ill or shaking, during chemotherapy or after a trip to the tropics
+        nl: Erg ziek of rillerig, tijdens chemotherapie of na een reis naar de tropen
 
   - id: child_fever_urgent
     en: And any of these?
@@ -1523,6 +1536,11 @@ questions:
       - id: at_rest
         en: Very short of breath or breathing very fast, even when sitting still
         nl: Erg benauwd of heel snel ademen, ook in rust
+        from_age: 12y
+      - id: breathless_child
+        en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
+        nl: Te benauwd om te praten, spelen of drinken, of de ribben trekken bij elke ademhaling diep in
+        under_age: 12y
       - id: sudden
         en: It came on suddenly, for no clear reason, and is not easing
         nl: Het kwam plotseling, zonder duidelijke reden, en wordt niet minder
@@ -1854,6 +1872,11 @@ questions:
     nl: Geldt een van deze dingen?
     checklist_outcome: book
     options:
+      - id: toddler
+        en: Ear pain with fever or bad nights
+        nl: Oorpijn met koorts of slechte nachten
+        from_age: 1y
+        under_age: 2y
       - id: hearing
         en: Slowly worsening hearing, or an ear that stays blocked
         nl: Langzaam slechter horen, of een oor dat dicht blijft zitten
@@ -3672,6 +3695,10 @@ questions:
     nl: En een van deze dingen?
     checklist_outcome: callPractice
     options:
+      - id: stuck_in_throat
+        en: Swallowed an object, and now drooling, unable to swallow or breathing noisily
+        nl: Een voorwerp ingeslikt, en nu kwijlen, niet kunnen slikken of hoorbaar ademen
+        outcome: emergency
       - id: suicidal_thoughts
         en: Thoughts of suicide or self-harm
         nl: Gedachten aan zelfmoord of zelfbeschadiging

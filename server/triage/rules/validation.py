@@ -4,8 +4,13 @@ from collections import Counter
 from collections.abc import Iterable, Iterator
 from graphlib import CycleError, TopologicalSorter
 
-from triage.rules.definition import START_FLOW_ID, UNPUBLISHED_FLOW_ID, QuestionSet
-from triage.rules.outcomes import Outcome
+from triage.rules.definition import (
+    START_FLOW_ID,
+    UNPUBLISHED_FLOW_ID,
+    UNSURE_OPTION_ID,
+    QuestionSet,
+)
+from triage.rules.outcomes import Outcome, get_urgency
 from triage.rules.paths import Path, enumerate_paths_at_every_age
 
 MAX_PATH_LENGTH = 10
@@ -55,6 +60,18 @@ def check_cycles(question_set: QuestionSet) -> Iterator[str]:
         yield f"flows form a cycle: {', '.join(error.args[1])}"
 
 
+def check_option_order(question_set: QuestionSet) -> Iterator[str]:
+    """Patients are asked to choose the first option that fits."""
+    for question in question_set.questions_by_id.values():
+        urgencies = [
+            get_urgency(option.outcome)
+            for option in question.options
+            if not option.go_to and option.id != UNSURE_OPTION_ID
+        ]
+        if urgencies != sorted(urgencies, reverse=True):
+            yield f"options of {question.id} are not ordered from most to least urgent"
+
+
 def check_path(path: Path) -> Iterator[str]:
     flow = path.flow
     if path.outcome is None:
@@ -80,6 +97,6 @@ def check_paths(question_set: QuestionSet) -> Iterator[str]:
 
 def validate_question_set(question_set: QuestionSet) -> None:
     # Each check relies on the ones before it.
-    for check in (check_references, check_cycles, check_paths):
+    for check in (check_references, check_cycles, check_option_order, check_paths):
         if problems := sorted(set(check(question_set))):
             raise InvalidQuestionSetError(f"question set {question_set.id}: {'; '.join(problems)}")

@@ -8,6 +8,7 @@ from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import Practice
+from core.json import encode_json
 from core.types import Row
 from triage.models import TriagePublication, TriageQuestionSet
 from triage.rules.definition import (
@@ -26,10 +27,6 @@ from triage.rules.files import load_latest_question_set
 def load_stored_question_set(set_id: str) -> QuestionSet:
     """Stored sets never change, so each process parses one once."""
     return QuestionSet.model_validate(TriageQuestionSet.objects.get(id=set_id).definition)
-
-
-def get_published_set_id(actor: Actor) -> str:
-    return Practice.objects.values_list("triage_set_id", flat=True).get(id=actor.practice_id)
 
 
 def describe_age_limited_text(item: AgeLimitedText) -> Row:
@@ -85,15 +82,22 @@ def describe_question_set(question_set: QuestionSet, start_flow_id: str, flows: 
     }
 
 
-def get_active_question_set(actor: Actor) -> Row:
-    """Returns the published set, or only the red flags and contact routes if there is none."""
-    require_permission(actor, permissions.READ_TRIAGE)
-    if set_id := get_published_set_id(actor):
-        question_set = load_stored_question_set(set_id)
-        return describe_question_set(question_set, START_FLOW_ID, question_set.flows)
+@cache
+def encode_question_set(published_set_id: str) -> bytes:
+    """Without a published set, the result holds only the red flags and the contact routes."""
+    if published_set_id:
+        question_set = load_stored_question_set(published_set_id)
+        return encode_json(describe_question_set(question_set, START_FLOW_ID, question_set.flows))
     question_set = load_latest_question_set()
     flows = [question_set.flows_by_id[UNPUBLISHED_FLOW_ID]]
-    return describe_question_set(question_set, UNPUBLISHED_FLOW_ID, flows)
+    return encode_json(describe_question_set(question_set, UNPUBLISHED_FLOW_ID, flows))
+
+
+def get_active_question_set_json(actor: Actor) -> bytes:
+    """Returns encoded JSON, because the set is large and the same for every caller."""
+    require_permission(actor, permissions.READ_TRIAGE)
+    set_id = Practice.objects.values_list("triage_set_id", flat=True).get(id=actor.practice_id)
+    return encode_question_set(set_id)
 
 
 def get_publication_status(actor: Actor) -> Row:

@@ -80,6 +80,7 @@ def test_selfcare_without_advice_is_refused(definition):
         ({"go_to": "start"}, "flows form a cycle"),
         ({"go_to": "missing"}, "unknown flow missing"),
         ({"group": "missing"}, "unknown group missing"),
+        ({"outcome": "chat"}, "not ordered from most to least urgent"),
         ({"id": "second"}, "option signs.second is defined twice"),
         ({"from_age": "2y", "under_age": "6m"}, "option signs.first is unreachable"),
     ],

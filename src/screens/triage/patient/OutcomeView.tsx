@@ -116,7 +116,7 @@ function OtherRoutes({flow, outcome}: OutcomeViewProps): ReactElement {
       {outcome !== 'book' && (
         <MenuRow
           icon="calendar-plus"
-          label={t('outcome.bookAction')}
+          label={t('outcome.book.title')}
           onPress={() => navigate('BookAppointment', bookingParams)}
         />
       )}
