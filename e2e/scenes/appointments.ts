@@ -212,9 +212,18 @@ export const scenes: Scene[] = [
     name: 'slot-taken',
     persona: 'patient',
     async navigate(context) {
-      const {page, t} = context;
+      const {page, t, createApiClient, practice} = context;
+      const api = await createApiClient('traveller');
       await openConfirmation(context);
-      await failRequests(page, LIST_PATH, {status: 409, code: 'slot_taken'});
+      await page.route(LIST_PATH, async route => {
+        if (route.request().method() === 'POST') {
+          await api.post(
+            `/patients/${practice.patientIds.traveller}/appointments`,
+            route.request().postDataJSON(),
+          );
+        }
+        await route.continue();
+      });
       await page
         .getByRole('button', {name: t('appointments:confirm.book')})
         .click();

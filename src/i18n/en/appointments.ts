@@ -78,7 +78,7 @@ export const appointments = {
     step: 'Step {{index}} of {{total}}',
     offline: 'Booking needs a connection.',
     reasonLabel: 'What is the appointment for?',
-    reasonHint: 'A few words are enough. Only the practice reads this.',
+    reasonHint: 'A few words are enough.',
     reasonRequired: 'Please say what the appointment is for.',
     staffReasonLabel: 'Reason',
     staffReasonHint: 'The patient can read this in the app.',

@@ -80,7 +80,7 @@ export const appointments: Translation<typeof english> = {
     step: 'Stap {{index}} van {{total}}',
     offline: 'Voor een afspraak maken is internet nodig.',
     reasonLabel: 'Waarvoor is de afspraak?',
-    reasonHint: 'Een paar woorden is genoeg. Alleen de praktijk leest dit.',
+    reasonHint: 'Een paar woorden is genoeg.',
     reasonRequired: 'Vul in waarvoor de afspraak is.',
     staffReasonLabel: 'Reden',
     staffReasonHint: 'De patiënt kan dit in de app lezen.',

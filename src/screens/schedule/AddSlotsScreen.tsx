@@ -23,7 +23,7 @@ import {PatternFields} from './PatternFields';
 import {PatternPreviewSheet} from './PatternPreviewSheet';
 
 const MODES = ['single', 'weekly'] as const;
-const DURATION_OPTIONS = [5, 10, 15, 20, 30, 45, 60].map(value => ({
+const DURATION_OPTIONS = [5, 10, 15, 20, 30, 60].map(value => ({
   value,
   label: String(value),
 }));
