@@ -58,13 +58,13 @@ export const admin: Translation<typeof english> = {
       confirm: 'Code uitgeven',
     },
     resetSecondFactor: {
-      label: 'Inloggen in twee stappen herstellen',
+      label: 'Inloggen in twee stappen resetten',
       description: 'Bij een nieuwe of verloren telefoon',
-      title: 'Inloggen in twee stappen herstellen?',
+      title: 'Inloggen in twee stappen resetten?',
       message:
         '{{name}} wordt overal uitgelogd en stelt het bij het inloggen opnieuw in. Controleer of het verzoek echt van deze collega komt.',
-      confirm: 'Herstellen en uitloggen',
-      done: 'Inloggen in twee stappen is hersteld',
+      confirm: 'Resetten en uitloggen',
+      done: 'Inloggen in twee stappen is gereset',
     },
     deactivate: {
       label: 'Deactiveren',

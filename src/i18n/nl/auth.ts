@@ -65,7 +65,7 @@ export const auth: Translation<typeof english> = {
     codeInvalid: 'De code heeft 6 cijfers.',
     submit: 'Inloggen',
     lostPhone:
-      'Telefoon nieuw of kwijt? Vraag uw beheerder om inloggen in twee stappen te herstellen.',
+      'Telefoon nieuw of kwijt? Vraag uw beheerder om inloggen in twee stappen te resetten.',
   },
   enrolment: {
     heading: 'Beveilig uw account',
@@ -140,11 +140,11 @@ export const auth: Translation<typeof english> = {
     second_factor_required:
       'Inloggen in twee stappen is zojuist ingesteld. Log opnieuw in.',
     second_factor_enrolment_required:
-      'Inloggen in twee stappen is hersteld. Ga terug en log opnieuw in.',
+      'Inloggen in twee stappen is gereset. Ga terug en log opnieuw in.',
     second_factor_invalid:
       'Deze code klopt niet of is al gebruikt. Wacht op de volgende code en probeer het opnieuw.',
     second_factor_blocked:
-      'Te veel foute codes. Wacht een uur, of vraag uw beheerder om inloggen in twee stappen te herstellen.',
+      'Te veel foute codes. Wacht een uur, of vraag uw beheerder om inloggen in twee stappen te resetten.',
     password_too_short: 'Gebruik minstens 10 tekens.',
     password_entirely_numeric: 'Gebruik ook letters, niet alleen cijfers.',
     password_too_common:

@@ -38,7 +38,7 @@ export function OpeningDayFields({
   return (
     <View>
       <SwitchRow
-        label={day}
+        label={day.charAt(0).toUpperCase() + day.slice(1)}
         description={isOpen ? undefined : t('settings:practice.closed')}
         value={isOpen}
         onChange={() => replace(isOpen ? [] : [DEFAULT_PERIOD])}
