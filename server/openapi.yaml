@@ -3,6 +3,122 @@ info:
   title: Nabij API
   version: 0.1.0
 paths:
+  /access-log:
+    get:
+      operationId: listAccessLog
+      parameters:
+      - in: query
+        name: actorId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: fromDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: subject
+        schema:
+          enum:
+          - thread
+          - attachment
+          - record
+          - repeatRequest
+          - triageSession
+          - appointment
+          - profile
+          type: string
+          minLength: 1
+      - in: query
+        name: toDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - access-log
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessLogPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /access-log/export:
+    get:
+      operationId: exportAccessLog
+      parameters:
+      - in: query
+        name: actorId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: fromDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - nl
+          type: string
+          default: en
+          minLength: 1
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: subject
+        schema:
+          enum:
+          - thread
+          - attachment
+          - record
+          - repeatRequest
+          - triageSession
+          - appointment
+          - profile
+          type: string
+          minLength: 1
+      - in: query
+        name: toDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - access-log
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /activate:
     post:
       operationId: activate
@@ -504,6 +620,35 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/access-log:
+    get:
+      operationId: listAccessDays
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessDayPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/appointments:
     get:
       operationId: listAppointments
@@ -643,6 +788,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/MessageRecipient'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/proxy-grants:
+    get:
+      operationId: getFamilyAccess
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FamilyAccess'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: grantAccess
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProxyGrantRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /patients/{patientId}/record:
@@ -921,6 +1113,25 @@ paths:
               schema:
                 $ref: '#/components/schemas/Practice'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /proxy-grants/{grantId}:
+    delete:
+      operationId: revokeAccess
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proxy-grants
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /record-drafts:
@@ -2068,6 +2279,147 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AccessDay:
+      type: object
+      properties:
+        actorId:
+          type: string
+          format: uuid
+        actorName:
+          type: string
+        actorRole:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        date:
+          type: string
+          format: date
+        lastAccessAt:
+          type: string
+          format: date-time
+        opened:
+          type: array
+          items:
+            enum:
+            - thread
+            - attachment
+            - record
+            - repeatRequest
+            - triageSession
+            - appointment
+            - profile
+            type: string
+        changed:
+          type: array
+          items:
+            enum:
+            - thread
+            - attachment
+            - record
+            - repeatRequest
+            - triageSession
+            - appointment
+            - profile
+            type: string
+      required:
+      - actorId
+      - actorName
+      - actorRole
+      - changed
+      - date
+      - lastAccessAt
+      - opened
+    AccessDayPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessDay'
+      required:
+      - next
+      - results
+    AccessLogEntry:
+      type: object
+      properties:
+        id:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        actorId:
+          type: string
+          format: uuid
+        actorName:
+          type: string
+        actorRole:
+          enum:
+          - patient
+          - assistant
+          - gp
+          - admin
+          type: string
+        subject:
+          enum:
+          - thread
+          - attachment
+          - record
+          - repeatRequest
+          - triageSession
+          - appointment
+          - profile
+          type: string
+        action:
+          enum:
+          - opened
+          - changed
+          type: string
+        objectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+      required:
+      - action
+      - actorId
+      - actorName
+      - actorRole
+      - createdAt
+      - id
+      - objectId
+      - patientBirthDate
+      - patientId
+      - patientName
+      - subject
+    AccessLogPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessLogEntry'
+      required:
+      - next
+      - results
     Account:
       type: object
       properties:
@@ -2663,6 +3015,26 @@ components:
       required:
       - next
       - results
+    FamilyAccess:
+      type: object
+      properties:
+        patientName:
+          type: string
+        terms:
+          $ref: '#/components/schemas/GrantTerms'
+        proxies:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProxyGrant'
+        dependants:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProxyGrant'
+      required:
+      - dependants
+      - patientName
+      - proxies
+      - terms
     ForwardThreadRequest:
       type: object
       properties:
@@ -2731,6 +3103,22 @@ components:
       - nextFreeDate
       - slots
       - weekStart
+    GrantTerms:
+      type: object
+      properties:
+        allowsParent:
+          type: boolean
+        parentNeedsConsent:
+          type: boolean
+        endsOn:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - allowsParent
+      - endsOn
+      - parentNeedsConsent
     Home:
       type: object
       properties:
@@ -3004,6 +3392,23 @@ components:
       required:
       - message
       - patientId
+    NewProxyGrantRequest:
+      type: object
+      properties:
+        proxyPatientId:
+          type: string
+          format: uuid
+        relationship:
+          enum:
+          - parent
+          - carer
+          type: string
+        hasConsent:
+          type: boolean
+          default: false
+      required:
+      - proxyPatientId
+      - relationship
     NewSlotRequest:
       type: object
       properties:
@@ -3287,6 +3692,50 @@ components:
       - replyTimeWorkingDays
       - requiresSecondFactor
       - timezone
+    ProxyGrant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        proxyPatientId:
+          type: string
+          format: uuid
+        proxyName:
+          type: string
+        relationship:
+          enum:
+          - parent
+          - carer
+          type: string
+        hasConsent:
+          type: boolean
+        grantedByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - grantedByName
+      - hasConsent
+      - id
+      - patientId
+      - patientName
+      - proxyName
+      - proxyPatientId
+      - relationship
     PublishTriageSetRequest:
       type: object
       properties:
@@ -5267,6 +5716,8 @@ components:
       - assignee_unavailable
       - attachment_unavailable
       - change_window_closed
+      - consent_required
+      - export_too_large
       - file_damaged
       - forbidden
       - image_too_large
@@ -5282,10 +5733,13 @@ components:
       - method_not_allowed
       - not_authenticated
       - not_found
+      - parent_access_ended
       - patient_not_bookable
       - patient_unreachable
       - payload_too_large
       - practice_not_connected
+      - proxy_has_no_account
+      - proxy_not_eligible
       - rate_limited
       - record_conflict
       - record_entry_status

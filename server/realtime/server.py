@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import time
 from collections.abc import Iterable
 from typing import Any
 
@@ -115,7 +116,8 @@ class RealtimeServer:
 
     async def revalidate_periodically(self) -> None:
         while True:
-            await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS)
+            # Aligned to the clock, so that a run starts at midnight, when proxy grants expire.
+            await asyncio.sleep(-time.time() % REVALIDATION_INTERVAL_SECONDS)
             try:
                 await self.revalidate_sockets()
             except DatabaseError as error:

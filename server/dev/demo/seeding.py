@@ -7,6 +7,7 @@ from django.db import transaction
 from accounts.models import Practice
 from core.types import Row
 from dev.demo.chat import seed_chat
+from dev.demo.family import seed_access_log, seed_parent_grant
 from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
 from dev.demo.prescriptions import seed_prescriptions
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
@@ -15,6 +16,8 @@ from dev.demo.scheduling import seed_scheduling
 from dev.demo.triage import seed_triage
 
 HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
+    seed_parent_grant,
+    seed_access_log,
     seed_scheduling,
     seed_triage,
     seed_chat,

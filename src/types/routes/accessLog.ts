@@ -1,1 +1,4 @@
-export type AccessLogRouteParams = Record<never, never>;
+export type AccessLogRouteParams = {
+  RecordViewers: undefined;
+  AccessLog: undefined;
+};

@@ -1,1 +1,4 @@
-export type FamilyRouteParams = Record<never, never>;
+export type FamilyRouteParams = {
+  FamilyAccess: {patientId: string};
+  GrantAccess: {patientId: string; proxy?: {id: string; name: string}};
+};

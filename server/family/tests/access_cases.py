@@ -1,0 +1,25 @@
+from accounts.models import ProxyGrant
+from test.access import AccessCase, Call, Scope
+from test.factories import PatientFactory, ProxyGrantFactory
+
+EVERYONE = "patient assistant gp admin"
+
+
+def build_grant_call(clinic):
+    proxy = PatientFactory(practice=clinic.practice)
+    body = {"proxyPatientId": proxy.id, "relationship": "carer", "hasConsent": True}
+    return Call(path={"patientId": clinic.patient.id}, body=body)
+
+
+def build_revoke_call(clinic):
+    callers_grant = ProxyGrant.objects.filter(patient=clinic.patient).first()
+    return Call(path={"grantId": (callers_grant or ProxyGrantFactory(patient=clinic.patient)).id})
+
+
+ACCESS_CASES = {
+    "getFamilyAccess": AccessCase(
+        Scope.PATIENT, EVERYONE, lambda clinic: Call(path={"patientId": clinic.patient.id})
+    ),
+    "grantAccess": AccessCase(Scope.PATIENT, "assistant gp admin", build_grant_call),
+    "revokeAccess": AccessCase(Scope.PATIENT, EVERYONE, build_revoke_call),
+}
