@@ -1,42 +1,15 @@
-import {randomUUID} from 'node:crypto';
-import type {Page} from '@playwright/test';
+import {expect, goOffline, goOnline, test, VIEWPORTS} from './support';
 import {
-  type ApiClient,
-  expect,
-  goOffline,
-  goOnline,
-  test,
-  VIEWPORTS,
-} from './support';
-import {findInboxRow, openInboxThread, sendMessage} from './support/inbox';
-
-async function startThread(api: ApiClient, patientId: string, subject: string) {
-  const threadId = randomUUID();
-  await sendMessage(api, {
-    threadId,
-    body: 'I have a question.',
-    newThread: {patientId, subject},
-  });
-  return threadId;
-}
-
-async function listBodies(api: ApiClient, threadId: string) {
-  const {results} = await api.get(`/threads/${threadId}/messages`);
-  return results.map(({body}: {body: string}) => body).reverse();
-}
-
-function findButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-function findComposer(page: Page) {
-  return page.getByRole('textbox', {name: 'Message', exact: true});
-}
-
-async function sendText(page: Page, text: string) {
-  await findComposer(page).fill(text);
-  await findButton(page, 'Send').click();
-}
+  buildPdf,
+  findButton,
+  findComposer,
+  listBodies,
+  pickFiles,
+  sendMessage,
+  sendText,
+  startThread,
+} from './support/chat';
+import {findInboxRow, openInboxThread} from './support/inbox';
 
 test('an assistant clears the inbox without returning to the list', async ({
   openApp,
@@ -86,6 +59,9 @@ test('a forward reaches the GP with a note that the patient never gets', async (
   const office = await openApp('gp', {viewport: VIEWPORTS.tablet});
 
   await openInboxThread(desk, 'Dizziness');
+  await findButton(desk, 'Patient summary').click();
+  await expect(desk.getByText(/14 March 1968/)).toBeVisible();
+  await findButton(desk, 'Back').click();
   await findButton(desk, 'Claim').click();
   await expect(findButton(desk, 'Release')).toBeVisible();
   await findButton(desk, 'Forward').click();
@@ -158,15 +134,7 @@ test('a new template is used in a reply with a file, and the patient reads it', 
   await desk.getByRole('button', {name: /^Letter sent/}).click();
   await expect(findComposer(desk)).toHaveValue('Here it is, Anna.');
   await findButton(desk, 'Add a photo or file').click();
-  const chooser = desk.waitForEvent('filechooser');
-  await findButton(desk, 'Choose a file').click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'Letter.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.4\n%%EOF'),
-  });
+  await pickFiles(desk, 'Choose a file', [await buildPdf(desk)]);
   await expect(findButton(desk, 'Remove Letter.pdf')).toBeVisible();
   await findButton(desk, 'Send').click();
 

@@ -7,7 +7,8 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {findInboxRow, openInboxThread, sendMessage} from '../support/inbox';
+import {sendMessage} from '../support/chat';
+import {findInboxRow, openInboxThread} from '../support/inbox';
 
 const REFERRAL = 'Referral for physiotherapy';
 

@@ -47,7 +47,7 @@ class Thread(PatientOwnedModel):
     # Set while the thread needs an answer: the time of the oldest unanswered patient message, or
     # of the forward if the thread was already answered.
     waiting_since = models.DateTimeField(null=True)
-    # Set until someone else answers. This user's own replies leave the thread waiting.
+    # Set until the recipient of the forward answers. Other replies leave the thread waiting.
     forwarded_by = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )

@@ -4,7 +4,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {
   fetchInbox,
   fetchRecipient,
@@ -94,7 +94,8 @@ export function useNextThread(
 ): StaffThread | undefined {
   const {user} = useAccount();
   const entries = useOutboxEntries();
-  return useInbox(filter).items.find(({id, recipientRole, staff}) => {
+  const {query, items} = useInbox(filter);
+  const nextThread = items.find(({id, recipientRole, staff}) => {
     const isForUser = staff.assigneeId
       ? staff.assigneeId === user.id
       : recipientRole === user.role && staff.forwardedById !== user.id;
@@ -103,4 +104,15 @@ export function useNextThread(
     );
     return isForUser && !hasQueuedReply && id !== currentThreadId;
   });
+
+  // The loaded pages can hold only colleagues' threads.
+  const {fetchNextPage} = query;
+  const needsNextPage =
+    !nextThread && query.hasNextPage && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (needsNextPage) {
+      void fetchNextPage();
+    }
+  }, [needsNextPage, items, fetchNextPage]);
+  return nextThread;
 }

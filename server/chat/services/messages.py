@@ -81,6 +81,14 @@ def build_preview_changes(message: Row) -> Row:
     }
 
 
+def is_forward_recipient(actor: Actor, thread: Row) -> bool:
+    if thread["assignee_id"]:
+        return bool(thread["assignee_id"] == actor.user_id)
+    return bool(
+        thread["recipient_role"] == actor.role and thread["forwarded_by_id"] != actor.user_id
+    )
+
+
 def build_status_changes(actor: Actor, thread: Row, sent_at: datetime) -> Row:
     if not actor.is_staff:
         return {"status": ThreadStatus.OPEN, "waiting_since": thread["waiting_since"] or sent_at}
@@ -89,7 +97,7 @@ def build_status_changes(actor: Actor, thread: Row, sent_at: datetime) -> Row:
         "unread_for_patient": thread["unread_for_patient"] + 1,
     }
     # "I have passed this on to the GP" must not remove the thread from the GP's list.
-    if thread["forwarded_by_id"] == actor.user_id:
+    if thread["forwarded_by_id"] and not is_forward_recipient(actor, thread):
         return changes
     if thread["assignee_id"] is None:
         changes |= {"assignee_id": actor.user_id, "assignee_name": actor.display_name}

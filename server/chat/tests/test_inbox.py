@@ -111,6 +111,18 @@ def test_forwarded_thread_waits_until_the_recipient_replies(
     assert (list_ids(gp_api, "gp"), list_ids(gp_api, "answered")) == ([], [str(thread.id)])
 
 
+@pytest.mark.parametrize("is_assigned", [True, False])
+def test_reply_of_another_assistant_leaves_a_forward_waiting(
+    thread, assistant_api, gp_api, is_assigned
+):
+    recipient = {"assigneeId": gp_api.user.id} if is_assigned else {"recipientRole": "gp"}
+    forward_thread(assistant_api, thread, **recipient)
+
+    emit_message(ApiClient(UserFactory(practice=thread.practice)), thread)
+
+    assert list_ids(gp_api, "gp") == [str(thread.id)]
+
+
 @pytest.mark.parametrize("fields", [{"is_active": False}, {"role": "admin"}, {"role": "patient"}])
 def test_forward_refuses_a_user_who_cannot_answer(thread, assistant_api, fields):
     user = UserFactory(practice=thread.practice, **fields)

@@ -49,7 +49,7 @@ export const inbox = {
   },
   placeholder: {
     title: 'Choose a conversation',
-    message: 'You will see the messages and the patient’s details here.',
+    message: 'Its messages appear here.',
     start: 'Open the next one for you',
   },
   row: {
@@ -74,7 +74,7 @@ export const inbox = {
   thread: {
     title: 'Conversation',
     summary: 'Patient summary',
-    triageAnswers: 'Triage answers',
+    triageAnswers: 'From triage. Show the answers',
     claim: 'Claim',
     takeOver: 'Take over',
     release: 'Release',

@@ -52,7 +52,7 @@ export const inbox: Translation<typeof english> = {
   },
   placeholder: {
     title: 'Kies een gesprek',
-    message: 'Hier ziet u dan de berichten en de gegevens van de patiënt.',
+    message: 'De berichten verschijnen hier.',
     start: 'Open het volgende voor u',
   },
   row: {
@@ -77,7 +77,7 @@ export const inbox: Translation<typeof english> = {
   thread: {
     title: 'Gesprek',
     summary: 'Patiëntoverzicht',
-    triageAnswers: 'Antwoorden',
+    triageAnswers: 'Uit triage. Toon de antwoorden',
     claim: 'Pak op',
     takeOver: 'Neem over',
     release: 'Geef vrij',

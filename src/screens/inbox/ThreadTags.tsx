@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../api/inbox';
-import {Pill} from '../../components';
+import {Pill, Touchable} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
-import {spacing, type Tone} from '../../theme';
+import {sizes, spacing, type Tone} from '../../theme';
 
 export interface ThreadTag {
   label: string;
   tone: Tone;
+  triageSessionId?: string;
 }
 
 export function useThreadTags(thread: StaffThread): ThreadTag[] {
@@ -34,7 +35,11 @@ export function useThreadTags(thread: StaffThread): ThreadTag[] {
     tags.push({label: t('tags.forwarded'), tone: 'info'});
   }
   if (staff.triageSessionId) {
-    tags.push({label: t('tags.fromTriage'), tone: 'warning'});
+    tags.push({
+      label: t('tags.fromTriage'),
+      tone: 'warning',
+      triageSessionId: staff.triageSessionId,
+    });
   }
   tags.push(
     staff.assigneeId === user.id
@@ -44,21 +49,42 @@ export function useThreadTags(thread: StaffThread): ThreadTag[] {
   return tags;
 }
 
-export function ThreadTags({tags}: {tags: ThreadTag[]}): ReactElement {
+interface ThreadTagsProps {
+  tags: ThreadTag[];
+  /** Makes the triage tag a button. */
+  onOpenTriage?: (sessionId: string) => void;
+}
+
+export function ThreadTags({
+  tags,
+  onOpenTriage,
+}: ThreadTagsProps): ReactElement {
+  const {t} = useTranslation('inbox');
   return (
     <View style={styles.tags}>
-      {tags.map(tag => (
-        <Pill key={tag.label} {...tag} />
-      ))}
+      {tags.map(({label, tone, triageSessionId}) =>
+        triageSessionId && onOpenTriage ? (
+          <Touchable
+            key={label}
+            label={t('thread.triageAnswers')}
+            onPress={() => onOpenTriage(triageSessionId)}
+            style={styles.button}>
+            <Pill label={label} tone={tone} icon="open-in-new" />
+          </Touchable>
+        ) : (
+          <Pill key={label} label={label} tone={tone} />
+        ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tags: {
-    flexShrink: 1,
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
   },
+  button: {minHeight: sizes.touchTarget, justifyContent: 'center'},
 });

@@ -4,6 +4,7 @@ import {MenuGroup, MenuRow, ScrollScreen} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import type {ScreenProps} from '../../types/routes';
 import {AdminGroup} from '../admin/AdminGroup';
+import {TemplateMenuGroup} from '../inbox/templates/TemplateMenuGroup';
 import {AccountCard} from '../settings/AccountCard';
 import {SignOutGroup} from '../settings/SignOutGroup';
 import {TriageMenuGroup} from '../triage/TriageMenuGroup';
@@ -15,6 +16,7 @@ export function MoreScreen({navigation}: ScreenProps<'More'>): ReactElement {
     <ScrollScreen title={t('tabs.More')}>
       <AccountCard />
       <TriageMenuGroup />
+      {role !== 'admin' && <TemplateMenuGroup />}
       {role === 'admin' && <AdminGroup />}
       <MenuGroup>
         <MenuRow

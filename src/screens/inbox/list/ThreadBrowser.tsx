@@ -16,6 +16,7 @@ import type {ThreadReference} from '../staffThread';
 import {ThreadPane} from '../thread/ThreadPane';
 import {UnsentBanner} from '../UnsentBanner';
 import {InboxRow} from './InboxRow';
+import {InboxSkeleton} from './InboxSkeleton';
 
 interface ThreadBrowserProps {
   list: Pick<PagedListProps<StaffThread>, 'query' | 'items'>;
@@ -57,6 +58,7 @@ export function ThreadBrowser({
             items={list.items}
             toolbar={toolbar}
             empty={empty}
+            skeleton={<InboxSkeleton />}
             errorTitle={t('loadFailed')}
             getKey={thread => thread.id}
             renderItem={thread => (
@@ -87,19 +89,21 @@ export function ThreadBrowser({
           )
         }
         placeholder={
-          <View style={styles.placeholder}>
-            <EmptyState
-              icon="forum-outline"
-              title={t('placeholder.title')}
-              message={t('placeholder.message')}
-              action={
-                firstThread && {
-                  label: t('placeholder.start'),
-                  onPress: () => openThread(firstThread),
+          list.items.length > 0 && (
+            <View style={styles.placeholder}>
+              <EmptyState
+                icon="forum-outline"
+                title={t('placeholder.title')}
+                message={t('placeholder.message')}
+                action={
+                  firstThread && {
+                    label: t('placeholder.start'),
+                    onPress: () => openThread(firstThread),
+                  }
                 }
-              }
-            />
-          </View>
+              />
+            </View>
+          )
         }
       />
     </>

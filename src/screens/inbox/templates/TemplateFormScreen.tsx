@@ -81,7 +81,6 @@ export function TemplateFormScreen({
         hint={t('templates.textHint')}
         maxLength={MAX_BODY_LENGTH}
         multiline
-        hasCounter
       />
       {template && (
         <>

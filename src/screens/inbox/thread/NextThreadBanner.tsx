@@ -24,6 +24,8 @@ export function NextThreadBanner({
   const {user} = useAccount();
   const isHandled =
     !thread.staff.waitingSince ||
+    (thread.previewSenderId === user.id &&
+      thread.staff.assigneeId !== user.id) ||
     thread.staff.forwardedById === user.id ||
     entries.some(entry => !entry.isInternal);
   if (!isHandled || entries.some(entry => entry.errorCode)) {

@@ -100,6 +100,9 @@ const buildStyles = (palette: Palette) =>
       justifyContent: 'space-between',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
+      borderTopWidth: 1,
+      borderTopColor: palette.divider,
+      backgroundColor: palette.card,
     },
     modes: {flexShrink: 1, flexDirection: 'row', gap: spacing.sm},
     mode: {
@@ -110,8 +113,6 @@ const buildStyles = (palette: Palette) =>
     composer: {
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
-      borderTopWidth: 1,
-      borderTopColor: palette.divider,
       backgroundColor: palette.card,
     },
     noteComposer: {backgroundColor: palette.warningFill},

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
-import {Button, InlineAction} from '../../../components';
+import {Button} from '../../../components';
 import {useToggleAssignment} from '../../../hooks/inboxActions';
 import {useAccount} from '../../../hooks/useAccount';
 import {type Palette, spacing, useThemedStyles} from '../../../theme';
@@ -26,7 +26,7 @@ export function ThreadToolbar({
   const {user} = useAccount();
   const tags = useThreadTags(thread);
   const assignment = useToggleAssignment();
-  const {assigneeId, triageSessionId} = thread.staff;
+  const {assigneeId} = thread.staff;
   const claimAction = assigneeId ? 'takeOver' : 'claim';
   const assignmentAction = assigneeId === user.id ? 'release' : claimAction;
   const buttonProps = {
@@ -38,15 +38,12 @@ export function ThreadToolbar({
   return (
     <View style={styles.toolbar}>
       <View style={styles.status}>
-        <ThreadTags tags={tags} />
-        {triageSessionId ? (
-          <InlineAction
-            label={t('thread.triageAnswers')}
-            onPress={() =>
-              navigation.navigate('TriageSession', {sessionId: triageSessionId})
-            }
-          />
-        ) : null}
+        <ThreadTags
+          tags={tags}
+          onOpenTriage={sessionId =>
+            navigation.navigate('TriageSession', {sessionId})
+          }
+        />
       </View>
       {thread.status !== 'closed' && (
         <View style={styles.buttons}>
@@ -86,14 +83,7 @@ const buildStyles = (palette: Palette) =>
       backgroundColor: palette.card,
     },
     // Takes the spare width when both fit on one line; on their own line the buttons fill it.
-    status: {
-      flexGrow: 100,
-      maxWidth: '100%',
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-    },
+    status: {flexGrow: 100, maxWidth: '100%'},
     buttons: {
       flexGrow: 1,
       maxWidth: '100%',

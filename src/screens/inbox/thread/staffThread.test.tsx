@@ -75,6 +75,27 @@ it("offers the next thread that is the user's to answer after a reply", async ()
   ).toBeOnTheScreen();
 });
 
+it('looks for the next thread on later pages', async () => {
+  const {device, http} = createInboxDevice([
+    buildStaffThread({}, {waitingSince: null}),
+  ]);
+  http.handle('get', '/inbox', ({query}) => ({
+    ...(query?.cursor
+      ? {results: [NEXT], next: null}
+      : {results: [FOR_GP], next: 'page-2'}),
+    counts: {open: 2, mine: 0, gp: 1},
+  }));
+
+  await renderRoute(device, 'StaffThread', {
+    threadId: FIRST.id,
+    filter: 'open',
+  });
+
+  expect(
+    await screen.findByRole('button', {name: 'Next: Pieter Smit'}),
+  ).toBeOnTheScreen();
+});
+
 it("keeps a note's text out of the reply", async () => {
   const {sendMessage} = await openThread();
   await pressControl('Internal note', 'radio');
