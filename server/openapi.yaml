@@ -620,6 +620,106 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patients:
+    get:
+      operationId: searchPatients
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPatient
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPatientRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedPatient'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}:
+    get:
+      operationId: getPatient
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientProfile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePatient
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPatientChangeRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientListItem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients/{patientId}/access-log:
     get:
       operationId: listAccessDays
@@ -646,6 +746,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AccessDayPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/activation-code:
+    post:
+      operationId: issuePatientCode
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedCode'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -713,6 +836,25 @@ paths:
               schema:
                 $ref: '#/components/schemas/Appointment'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/devices:
+    delete:
+      operationId: signOutPatient
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /patients/{patientId}/home:
@@ -1091,6 +1233,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SavedTriageSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/duplicates:
+    post:
+      operationId: findDuplicatePatients
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatientIdentityRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientDuplicates'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2713,6 +2877,30 @@ components:
           format: uuid
       required:
       - currentAssigneeId
+    ClinicalBrief:
+      type: object
+      properties:
+        allergies:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        episodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryBrief'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+        nextAppointment:
+          oneOf:
+          - $ref: '#/components/schemas/Appointment'
+          - type: 'null'
+      required:
+      - allergies
+      - episodes
+      - medications
+      - nextAppointment
     Clinician:
       type: object
       properties:
@@ -2777,6 +2965,44 @@ components:
       required:
       - next
       - results
+    CreatedPatient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        givenName:
+          type: string
+        familyName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        patientNumber:
+          type: string
+        isActive:
+          type: boolean
+        activationState:
+          enum:
+          - notInvited
+          - pending
+          - locked
+          - expired
+          - activated
+          type: string
+        issuedCode:
+          oneOf:
+          - $ref: '#/components/schemas/IssuedCode'
+          - type: 'null'
+      required:
+      - activationState
+      - birthDate
+      - familyName
+      - givenName
+      - id
+      - isActive
+      - issuedCode
+      - patientNumber
     CredentialsRequest:
       type: object
       properties:
@@ -3392,6 +3618,47 @@ components:
       required:
       - message
       - patientId
+    NewPatientRequest:
+      type: object
+      properties:
+        givenName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        familyName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        birthDate:
+          type: string
+          format: date
+        patientNumber:
+          oneOf:
+          - type: string
+            pattern: ^[A-Za-z0-9][A-Za-z0-9./-]{0,31}$
+          - type: string
+            maxLength: 0
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        pharmacyName:
+          type: string
+          maxLength: 100
+        id:
+          type: string
+          format: uuid
+          description: A retry with this id adds no patient
+        shouldInvite:
+          type: boolean
+          description: Also issue a code
+      required:
+      - birthDate
+      - familyName
+      - givenName
     NewProxyGrantRequest:
       type: object
       properties:
@@ -3521,6 +3788,39 @@ components:
       required:
       - currentPassword
       - newPassword
+    PatchedPatientChangeRequest:
+      type: object
+      properties:
+        givenName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        familyName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        birthDate:
+          type: string
+          format: date
+        patientNumber:
+          oneOf:
+          - type: string
+            pattern: ^[A-Za-z0-9][A-Za-z0-9./-]{0,31}$
+          - type: string
+            maxLength: 0
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        pharmacyName:
+          type: string
+          maxLength: 100
+        isActive:
+          type: boolean
+      required: []
     PatchedPracticeChangeRequest:
       type: object
       properties:
@@ -3582,6 +3882,149 @@ components:
         isActive:
           type: boolean
       required: []
+    PatientDuplicates:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientListItem'
+      required:
+      - results
+    PatientIdentityRequest:
+      type: object
+      properties:
+        givenName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        familyName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        birthDate:
+          type: string
+          format: date
+      required:
+      - birthDate
+      - familyName
+      - givenName
+    PatientListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        givenName:
+          type: string
+        familyName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        patientNumber:
+          type: string
+        isActive:
+          type: boolean
+        activationState:
+          enum:
+          - notInvited
+          - pending
+          - locked
+          - expired
+          - activated
+          type: string
+      required:
+      - activationState
+      - birthDate
+      - familyName
+      - givenName
+      - id
+      - isActive
+      - patientNumber
+    PatientPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientListItem'
+      required:
+      - next
+      - results
+    PatientProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        givenName:
+          type: string
+        familyName:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        patientNumber:
+          type: string
+        isActive:
+          type: boolean
+        activationState:
+          enum:
+          - notInvited
+          - pending
+          - locked
+          - expired
+          - activated
+          type: string
+        codeStatus:
+          enum:
+          - pending
+          - locked
+          - expired
+          - null
+          type:
+          - string
+          - 'null'
+        codeExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        email:
+          type: string
+        pharmacyName:
+          type: string
+        username:
+          type:
+          - string
+          - 'null'
+        deviceCount:
+          type: integer
+        clinical:
+          oneOf:
+          - $ref: '#/components/schemas/ClinicalBrief'
+          - type: 'null'
+          description: Null for an admin
+      required:
+      - activationState
+      - birthDate
+      - clinical
+      - codeExpiresAt
+      - codeStatus
+      - deviceCount
+      - email
+      - familyName
+      - givenName
+      - id
+      - isActive
+      - patientNumber
+      - pharmacyName
+      - username
     PatientRepeatsPage:
       type: object
       properties:
@@ -5716,6 +6159,7 @@ components:
       - assignee_unavailable
       - attachment_unavailable
       - change_window_closed
+      - code_replaced
       - consent_required
       - export_too_large
       - file_damaged
@@ -5735,6 +6179,7 @@ components:
       - not_found
       - parent_access_ended
       - patient_not_bookable
+      - patient_number_taken
       - patient_unreachable
       - payload_too_large
       - practice_not_connected

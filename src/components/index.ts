@@ -8,6 +8,7 @@ export * from './Card';
 export * from './ChoiceChips';
 export * from './ChoiceRow';
 export * from './ConfirmDialog';
+export * from './ConfirmedMenuRow';
 export * from './CountBadge';
 export * from './DateField';
 export * from './Divider';

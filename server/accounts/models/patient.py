@@ -1,13 +1,47 @@
+from typing import Any
+
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from accounts.models.practice import Practice
 from accounts.models.user import User
+from accounts.search.keys import build_search_keys, build_sort_name
 from core.models import UuidModel
+
+# Spreadsheets drop leading zeros, so 00123 and 123 are the same number.
+CANONICAL_NUMBER = Upper(
+    models.Func(
+        "patient_number", models.Value("0"), function="LTRIM", output_field=models.CharField()
+    )
+)
+# save(update_fields=...) and upserts must name these when a name, birth date or number changes.
+DERIVED_FIELDS = ["sort_name", "search_keys"]
+
+
+def to_canonical_number(patient_number: str) -> str:
+    """The value of CANONICAL_NUMBER."""
+    return patient_number.lstrip("0").upper()
+
+
+class SortNameField(models.TextField):
+    """Derived in pre_save(), which bulk_create() also calls."""
+
+    def pre_save(self, patient: Any, add: bool) -> str:
+        return build_sort_name(patient.given_name, patient.family_name)
+
+
+class SearchKeysField(ArrayField):
+    """Derived in pre_save(), which bulk_create() also calls."""
+
+    def pre_save(self, patient: Any, add: bool) -> list[str]:
+        return build_search_keys(patient.full_name, patient.birth_date, patient.patient_number)
 
 
 class Patient(UuidModel):
-    practice = models.ForeignKey(Practice, models.PROTECT, related_name="patients")
+    practice = models.ForeignKey(Practice, models.PROTECT, related_name="patients", db_index=False)
     # A child has a record and no account.
     user = models.OneToOneField(User, models.PROTECT, null=True, related_name="patient")
     given_name = models.CharField(max_length=100)
@@ -18,11 +52,20 @@ class Patient(UuidModel):
     pharmacy_name = models.CharField(max_length=100, blank=True)
     is_active = models.BooleanField(default=True)
     created_at = models.DateTimeField(default=timezone.now)
+    sort_name = SortNameField(db_collation="C", default="")
+    search_keys = SearchKeysField(models.TextField(), default=list)
 
     class Meta:
+        indexes = [
+            models.Index(fields=["practice", "birth_date"], name="patient_birth_date"),
+            models.Index(fields=["practice", "sort_name", "id"], name="patient_sort_name"),
+            # Every search would scan the pending list that fastupdate keeps.
+            GinIndex(fields=["practice", "search_keys"], name="patient_search", fastupdate=False),
+        ]
         constraints = [
             models.UniqueConstraint(
-                fields=["practice", "patient_number"],
+                "practice",
+                CANONICAL_NUMBER,
                 condition=~models.Q(patient_number=""),
                 name="patient_number_unique_in_practice",
             )

@@ -1,1 +1,139 @@
-export const patients = {} as const;
+export const patients = {
+  title: 'Patients',
+  number: 'no.\u00a0{{patientNumber}}',
+  deactivated: 'Deactivated',
+  search: {
+    label: 'Search patients',
+    placeholder: 'Name, date of birth or number',
+    noMatch: {
+      title: 'No patient found',
+      message:
+        'Try the first letters of the name, or the date of birth, such as 1-3-1952.',
+    },
+    noPatients: {
+      title: 'No patients yet',
+      message:
+        'Add your first patient. An admin can also import everyone from a file.',
+    },
+  },
+  choose: {
+    title: 'Choose a patient',
+    message: 'Search by name, date of birth or patient number.',
+  },
+  fields: {
+    givenName: 'First name',
+    familyName: 'Last name',
+    birthDate: 'Date of birth',
+    patientNumber: 'Patient number',
+    email: 'Email',
+    pharmacyName: 'Pharmacy',
+  },
+  form: {
+    familyNameHint: 'With any prefix, such as van der Berg.',
+    numberHint: 'From your own system. Not the citizen service number (BSN).',
+    birthDateOutOfRange: 'Enter a date between 1900 and today.',
+    invalidNumber: 'Use only letters, digits, dots, dashes and slashes.',
+    invalidEmail: 'Enter an email address, such as name@example.nl.',
+  },
+  add: {
+    title: 'Add patient',
+    invite: 'Issue an activation code now',
+    inviteHint: 'The code is valid for 14 days.',
+    childHint:
+      'A child under 12 needs no account. Give a parent access instead.',
+    done: '{{name}} has been added',
+    notInvited:
+      'On the patient’s page you can issue a code or give a family member access.',
+    open: 'Open patient',
+  },
+  duplicates: {
+    title: 'Already registered?',
+    message_one: 'This patient has similar details. Check before you add.',
+    message_other: 'These patients have similar details. Check before you add.',
+    addAnyway: 'Add as a new patient',
+  },
+  edit: {title: 'Edit details', done: 'Details saved'},
+  quickActions: {message: 'Message', book: 'Book', record: 'Record'},
+  page: {
+    tabsLabel: 'Show',
+    tabs: {care: 'Care', account: 'Account'},
+    sections: {
+      summary: 'Summary',
+      threads: 'Conversations',
+      appointments: 'Appointments',
+      repeats: 'Repeats',
+    },
+    deactivatedNotice:
+      'This patient cannot use Nabij and gets no messages. The record is kept.',
+    noThreads: 'No conversations yet.',
+    olderThreads: 'Show older conversations',
+    details: 'Details',
+    notRecorded: 'Not recorded',
+    appAccess: 'App access',
+    noAccount: 'No account yet',
+    signedInOn: 'Signed in on',
+    deviceCount_one: '{{count}} device',
+    deviceCount_other: '{{count}} devices',
+    code: {
+      pending: 'Not used yet, valid until {{date}}',
+      locked: 'Locked after 3 wrong tries',
+      expired: 'Expired on {{date}}',
+    },
+  },
+  actions: {
+    invite: {
+      label: 'Issue activation code',
+      description: 'Read it out or print the letter',
+      title: 'Issue a code for {{name}}?',
+      message:
+        'The code gives access to the medical record. First check who you are giving it to.',
+      confirm: 'Issue code',
+    },
+    replaceCode: {
+      label: 'Issue new activation code',
+      description: 'Read it out or print the letter',
+      title: 'Issue a new code for {{name}}?',
+      message:
+        'The earlier code stops working. First check who you are giving the new one to.',
+      confirm: 'Issue code',
+    },
+    resetPassword: {
+      label: 'Issue new activation code',
+      description: 'For a forgotten password',
+      title: 'Issue a new code for {{name}}?',
+      message:
+        'The code sets a new password and keeps all messages. First check who you are giving it to.',
+      confirm: 'Issue code',
+    },
+    signOut: {
+      label: 'Sign out all devices',
+      description: 'For a lost or stolen phone',
+      title: 'Sign {{name}} out everywhere?',
+      message: 'They can sign in again with their username and password.',
+      confirm: 'Sign out everywhere',
+      done: 'All devices are signed out',
+    },
+    deactivate: {
+      label: 'Deactivate patient',
+      description: 'When someone leaves the practice or has died',
+      title: 'Deactivate {{name}}?',
+      message:
+        'The patient and their family lose access at once. The record is kept, and booked appointments stay until you cancel them.',
+      confirm: 'Deactivate',
+      done: 'Patient deactivated',
+    },
+    reactivate: {
+      label: 'Reactivate patient',
+      description: 'Gives access to Nabij again',
+      title: 'Reactivate {{name}}?',
+      message:
+        'They can sign in with their existing password. Family access that has not ended works again too.',
+      confirm: 'Reactivate',
+      done: 'Patient reactivated',
+    },
+  },
+  errors: {
+    patient_number_taken: 'Another patient already has this patient number.',
+    code_replaced: 'This code is no longer valid. Issue a new one.',
+  },
+} as const;

@@ -1,4 +1,146 @@
 import type {patients as english} from '../en/patients';
 import type {Translation} from '../translation';
 
-export const patients: Translation<typeof english> = {};
+export const patients: Translation<typeof english> = {
+  title: 'Patiënten',
+  number: 'nr.\u00a0{{patientNumber}}',
+  deactivated: 'Gedeactiveerd',
+  search: {
+    label: 'Patiënten zoeken',
+    placeholder: 'Naam, geboortedatum of nummer',
+    noMatch: {
+      title: 'Geen patiënt gevonden',
+      message:
+        'Probeer de eerste letters van de naam, of de geboortedatum, zoals 1-3-1952.',
+    },
+    noPatients: {
+      title: 'Nog geen patiënten',
+      message:
+        'Voeg uw eerste patiënt toe. Een beheerder kan ook iedereen uit een bestand importeren.',
+    },
+  },
+  choose: {
+    title: 'Kies een patiënt',
+    message: 'Zoek op naam, geboortedatum of patiëntnummer.',
+  },
+  fields: {
+    givenName: 'Voornaam',
+    familyName: 'Achternaam',
+    birthDate: 'Geboortedatum',
+    patientNumber: 'Patiëntnummer',
+    email: 'E-mailadres',
+    pharmacyName: 'Apotheek',
+  },
+  form: {
+    familyNameHint: 'Met tussenvoegsel, zoals van der Berg.',
+    numberHint: 'Uit uw eigen systeem. Niet het burgerservicenummer (BSN).',
+    birthDateOutOfRange: 'Vul een datum in tussen 1900 en vandaag.',
+    invalidNumber:
+      'Gebruik alleen letters, cijfers, punten, streepjes en schuine strepen.',
+    invalidEmail: 'Vul een e-mailadres in, zoals naam@example.nl.',
+  },
+  add: {
+    title: 'Patiënt toevoegen',
+    invite: 'Nu een activatiecode maken',
+    inviteHint: 'De code is 14 dagen geldig.',
+    childHint:
+      'Een kind onder de 12 heeft geen account nodig. Geef een ouder toegang.',
+    done: '{{name}} is toegevoegd',
+    notInvited:
+      'Op de pagina van de patiënt kunt u een code maken of een familielid toegang geven.',
+    open: 'Patiënt openen',
+  },
+  duplicates: {
+    title: 'Al ingeschreven?',
+    message_one:
+      'Deze patiënt heeft bijna dezelfde gegevens. Controleer dit eerst.',
+    message_other:
+      'Deze patiënten hebben bijna dezelfde gegevens. Controleer dit eerst.',
+    addAnyway: 'Toch toevoegen',
+  },
+  edit: {title: 'Gegevens wijzigen', done: 'Gegevens opgeslagen'},
+  quickActions: {message: 'Bericht', book: 'Afspraak', record: 'Dossier'},
+  page: {
+    tabsLabel: 'Tonen',
+    tabs: {care: 'Zorg', account: 'Account'},
+    sections: {
+      summary: 'Overzicht',
+      threads: 'Gesprekken',
+      appointments: 'Afspraken',
+      repeats: 'Recepten',
+    },
+    deactivatedNotice:
+      'Deze patiënt kan Nabij niet gebruiken en krijgt geen berichten. Het dossier blijft bewaard.',
+    noThreads: 'Nog geen gesprekken.',
+    olderThreads: 'Oudere gesprekken tonen',
+    details: 'Gegevens',
+    notRecorded: 'Niet ingevuld',
+    appAccess: 'Toegang tot de app',
+    noAccount: 'Nog geen account',
+    signedInOn: 'Ingelogd op',
+    deviceCount_one: '{{count}} apparaat',
+    deviceCount_other: '{{count}} apparaten',
+    code: {
+      pending: 'Nog niet gebruikt, geldig tot {{date}}',
+      locked: 'Geblokkeerd na 3 foute pogingen',
+      expired: 'Verlopen op {{date}}',
+    },
+  },
+  actions: {
+    invite: {
+      label: 'Activatiecode maken',
+      description: 'Lees hem voor of print de brief',
+      title: 'Een code maken voor {{name}}?',
+      message:
+        'De code geeft toegang tot het medisch dossier. Controleer eerst aan wie u hem geeft.',
+      confirm: 'Code maken',
+    },
+    replaceCode: {
+      label: 'Nieuwe activatiecode maken',
+      description: 'Lees hem voor of print de brief',
+      title: 'Een nieuwe code maken voor {{name}}?',
+      message:
+        'De vorige code werkt dan niet meer. Controleer eerst aan wie u de nieuwe geeft.',
+      confirm: 'Code maken',
+    },
+    resetPassword: {
+      label: 'Nieuwe activatiecode maken',
+      description: 'Bij een vergeten wachtwoord',
+      title: 'Een nieuwe code maken voor {{name}}?',
+      message:
+        'Met de code kiest de patiënt een nieuw wachtwoord. Alle berichten blijven bewaard. Controleer eerst aan wie u hem geeft.',
+      confirm: 'Code maken',
+    },
+    signOut: {
+      label: 'Alle apparaten uitloggen',
+      description: 'Bij een verloren of gestolen telefoon',
+      title: '{{name}} overal uitloggen?',
+      message:
+        'De patiënt kan opnieuw inloggen met gebruikersnaam en wachtwoord.',
+      confirm: 'Overal uitloggen',
+      done: 'Alle apparaten zijn uitgelogd',
+    },
+    deactivate: {
+      label: 'Patiënt deactiveren',
+      description: 'Bij uitschrijving of overlijden',
+      title: '{{name}} deactiveren?',
+      message:
+        'De patiënt en gemachtigde familie hebben direct geen toegang meer. Het dossier blijft bewaard. Afspraken blijven staan tot u ze annuleert.',
+      confirm: 'Deactiveren',
+      done: 'Patiënt gedeactiveerd',
+    },
+    reactivate: {
+      label: 'Patiënt weer activeren',
+      description: 'Geeft weer toegang tot Nabij',
+      title: '{{name}} weer activeren?',
+      message:
+        'De patiënt kan inloggen met het bestaande wachtwoord. Machtigingen die nog lopen, werken ook weer.',
+      confirm: 'Weer activeren',
+      done: 'Patiënt weer geactiveerd',
+    },
+  },
+  errors: {
+    patient_number_taken: 'Een andere patiënt heeft dit patiëntnummer al.',
+    code_replaced: 'Deze code is niet meer geldig. Maak een nieuwe.',
+  },
+};

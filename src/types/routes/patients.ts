@@ -1,4 +1,6 @@
 export type PatientsRouteParams = {
   Patients: undefined;
   PatientDetail: {patientId: string};
+  AddPatient: undefined;
+  EditPatient: {patientId: string};
 };

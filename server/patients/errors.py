@@ -1,0 +1,11 @@
+from core.errors import ApiError
+
+
+class PatientNumberTakenError(ApiError):
+    status = 409
+    code = "patient_number_taken"
+
+
+class CodeReplacedError(ApiError):
+    status = 409
+    code = "code_replaced"

@@ -1,0 +1,89 @@
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, Q, QuerySet
+
+from accounts import permissions
+from accounts.access import authorize_patient, require_permission
+from accounts.activation_state import build_activation_annotations
+from accounts.actors import Actor
+from accounts.models import AuthSession, Patient
+from accounts.search.conditions import build_search_conditions
+from accounts.search.keys import build_sort_name, get_family_name_stem, split_words
+from core.pagination import paginate_rows
+from core.types import Row
+from records.selectors import get_record_brief
+from scheduling.selectors.appointments import find_next_appointment
+
+LIST_FIELDS = ["id", "given_name", "family_name", "birth_date", "patient_number", "is_active"]
+BY_NAME = ["sort_name", "id"]
+MAX_DUPLICATE_COUNT = 5
+
+
+def select_list_items(patients: QuerySet[Patient], *extra_fields: str) -> QuerySet[Patient, Any]:
+    state = build_activation_annotations("user__")["activation_state"]
+    return patients.values(*LIST_FIELDS, *extra_fields, activation_state=state)
+
+
+def filter_patients(actor: Actor, search: str = "") -> QuerySet[Patient]:
+    require_permission(actor, permissions.READ_PATIENTS)
+    conditions = build_search_conditions(search).values()
+    return Patient.objects.filter(*conditions, practice_id=actor.practice_id)
+
+
+def search_patients(actor: Actor, search: str, cursor: str | None = None) -> Row:
+    rows = select_list_items(filter_patients(actor, search), "sort_name")
+    page = paginate_rows(rows, BY_NAME, cursor)
+    for row in page["results"]:
+        del row["sort_name"]
+    return page
+
+
+def list_likely_duplicates(
+    actor: Actor, *, given_name: str, family_name: str, birth_date: date
+) -> list[Row]:
+    """Returns the patients who share at least two of the three, closest first."""
+    given_words, family_stem = split_words(given_name), get_family_name_stem(family_name)
+
+    def count_equal_details(row: Row) -> int:
+        return (
+            (split_words(row["given_name"]) == given_words)
+            + (get_family_name_stem(row["family_name"]) == family_stem)
+            + (row["birth_date"] == birth_date)
+        )
+
+    candidates = filter_patients(actor).filter(
+        Q(birth_date=birth_date) | Q(sort_name=build_sort_name(given_name, family_name))
+    )
+    rows = [row for row in select_list_items(candidates) if count_equal_details(row) >= 2]
+    rows.sort(key=lambda row: (-count_equal_details(row), abs(row["birth_date"] - birth_date)))
+    return rows[:MAX_DUPLICATE_COUNT]
+
+
+def get_list_item(patient_id: UUID) -> Row:
+    return dict(select_list_items(Patient.objects.all()).get(id=patient_id))
+
+
+def get_patient_profile(actor: Actor, patient_id: UUID) -> Row:
+    """Assistants and GPs also get the clinical brief, so the log says that they saw the record."""
+    is_clinician = actor.role in permissions.READ_RECORD_AS_STAFF.roles
+    permission = permissions.READ_RECORD_AS_STAFF if is_clinician else permissions.READ_PATIENTS
+    authorize_patient(actor, permission, patient_id)
+    profile = Patient.objects.values(
+        *LIST_FIELDS,
+        "email",
+        "pharmacy_name",
+        username=F("user__username"),
+        **build_activation_annotations("user__"),
+    ).get(id=patient_id)
+    sessions = AuthSession.objects.filter_live().filter(user__patient=patient_id)
+    return {
+        **profile,
+        "device_count": sessions.count(),
+        "clinical": get_clinical_brief(patient_id) if is_clinician else None,
+    }
+
+
+def get_clinical_brief(patient_id: UUID) -> Row:
+    return {**get_record_brief(patient_id), "next_appointment": find_next_appointment(patient_id)}

@@ -1,0 +1,43 @@
+"""What follows every change to patients, whether made by hand or by an import."""
+
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from uuid import UUID
+
+from django.db import IntegrityError
+from django.db.models import OuterRef, Subquery, Value
+from django.db.models.functions import Concat
+
+from accounts.actors import Actor
+from accounts.models import Patient, User
+from core.events import Resource, publish_resource_update
+from core.rooms import get_patient_room, get_staff_room
+from patients.errors import PatientNumberTakenError
+
+
+@contextmanager
+def refuse_taken_number() -> Iterator[None]:
+    try:
+        yield
+    except IntegrityError as error:
+        if "patient_number_unique_in_practice" not in str(error):
+            raise
+        raise PatientNumberTakenError(
+            "patient_number belongs to another patient", {"patient_number": ["unique"]}
+        ) from error
+
+
+def publish_patient_change(actor: Actor, patient_id: UUID | None = None) -> None:
+    publish_resource_update(Resource.PATIENTS, [get_staff_room(actor.practice_id)], patient_id)
+
+
+def propagate_details(patients: Sequence[Patient]) -> None:
+    """Copies the saved names to the users, and has the patients' apps reload their accounts."""
+    full_name = Patient.objects.filter(user_id=OuterRef("id")).values(
+        name=Concat("given_name", Value(" "), "family_name")
+    )
+    users = User.objects.filter(id__in=[patient.user_id for patient in patients])
+    users.update(display_name=Subquery(full_name))
+    if patients:
+        rooms = [get_patient_room(patient.id) for patient in patients]
+        publish_resource_update(Resource.ACCOUNT, rooms)

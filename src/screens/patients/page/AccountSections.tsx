@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PatientProfile} from '../../../api/patients';
+import {Button, FactRow, MenuGroup, SectionCard} from '../../../components';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {formatDigitsForSpeech} from '../../../utils/formatText';
+import {AccessAction, IssueCodeAction, SignOutAction} from './AccountActions';
+
+interface SectionProps {
+  patient: PatientProfile;
+}
+
+function DetailsSection({patient}: SectionProps): ReactElement {
+  const {t} = useTranslation(['patients', 'common']);
+  const navigation = useNavigation();
+  const {id, patientNumber, email, pharmacyName} = patient;
+  const missingText = t('page.notRecorded');
+  return (
+    <SectionCard
+      title={t('page.details')}
+      icon="card-account-details-outline"
+      action={
+        <Button
+          isCompact
+          variant="text"
+          icon="pencil-outline"
+          label={t('common:actions.edit')}
+          accessibilityLabel={t('edit.title')}
+          onPress={() => navigation.navigate('EditPatient', {patientId: id})}
+        />
+      }>
+      <FactRow
+        icon="pound"
+        label={t('fields.patientNumber')}
+        value={patientNumber || missingText}
+        spokenValue={formatDigitsForSpeech(patientNumber) || missingText}
+      />
+      <FactRow
+        icon="email-outline"
+        label={t('fields.email')}
+        value={email || missingText}
+      />
+      <FactRow
+        icon="mortar-pestle-plus"
+        label={t('fields.pharmacyName')}
+        value={pharmacyName || missingText}
+      />
+    </SectionCard>
+  );
+}
+
+function AppAccessSection({patient}: SectionProps): ReactElement {
+  const {t} = useTranslation(['patients', 'auth']);
+  const {formatLongDate} = useDateFormatter();
+  const {username, deviceCount, codeStatus, codeExpiresAt} = patient;
+  return (
+    <SectionCard title={t('page.appAccess')} icon="cellphone-key">
+      <FactRow
+        icon="account-outline"
+        label={t('auth:username')}
+        value={username ?? t('page.noAccount')}
+      />
+      {codeStatus && codeExpiresAt && (
+        <FactRow
+          icon="key-outline"
+          label={t('auth:activationCode')}
+          value={t(`page.code.${codeStatus}`, {
+            date: formatLongDate(codeExpiresAt),
+          })}
+        />
+      )}
+      {patient.activationState === 'activated' && (
+        <FactRow
+          icon="cellphone"
+          label={t('page.signedInOn')}
+          value={t('page.deviceCount', {count: deviceCount})}
+        />
+      )}
+    </SectionCard>
+  );
+}
+
+export function AccountSections({patient}: SectionProps): ReactElement {
+  return (
+    <>
+      <AppAccessSection patient={patient} />
+      {patient.isActive && (
+        <MenuGroup>
+          <IssueCodeAction patient={patient} />
+          {patient.deviceCount > 0 && <SignOutAction patient={patient} />}
+        </MenuGroup>
+      )}
+      <DetailsSection patient={patient} />
+      <MenuGroup>
+        <AccessAction patient={patient} />
+      </MenuGroup>
+    </>
+  );
+}
