@@ -16,6 +16,7 @@ import {
   type TriageReviewStatus,
   type TriageSession,
 } from '../api/triage';
+import {useSocketEvent} from './realtime';
 import {useAccount} from './useAccount';
 import {useActionMutation} from './useActionMutation';
 import {useApi} from './useApi';
@@ -49,10 +50,22 @@ export function useTriageSession(
   sessionId: string,
 ): UseQueryResult<TriageSession> {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['triage', 'session', sessionId],
     queryFn: () => fetchSession(api, sessionId),
   });
+  // A linked thread or appointment can appear while the session is on screen.
+  useSocketEvent('thread:update', thread => {
+    if (thread.staff?.triageSessionId === sessionId) {
+      void query.refetch();
+    }
+  });
+  useSocketEvent('resource:update', ({resource, patientId}) => {
+    if (resource === 'appointments' && patientId === query.data?.patientId) {
+      void query.refetch();
+    }
+  });
+  return query;
 }
 
 export function useMarkReviewed(): UseMutationResult<void, Error, string> {

@@ -814,7 +814,7 @@ questions:
           nl: Onthoud hoe laat het begon. Eet en drink niets.
       - id: consciousness
         en: Unconscious, hard to wake, suddenly confused, having a fit, or a first fit today
-        nl: Bewusteloos, moeilijk te wekken, plotseling verward, nu een aanval met schokken, of vandaag voor het eerst
+        nl: Bewusteloos, moeilijk te wekken, plotseling verward, of een aanval met schokken (nu, of vandaag de eerste)
         note:
           en: Not breathing normally? Say so first. 112 will tell you what to do.
           nl: Geen normale ademhaling? Zeg dat als eerste. 112 vertelt u wat u moet doen.

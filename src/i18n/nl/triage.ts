@@ -61,7 +61,7 @@ export const triage: Translation<typeof english> = {
         'Dit moet vandaag beoordeeld worden. Bel {{practice}} en zeg dat het dringend is. Wacht niet op antwoord in de app.',
     },
     callOutOfHours: {
-      title: 'Bel nu de huisartsenspoedpost',
+      title: 'Bel nu de huisartsenpost',
       message:
         '{{practice}} is gesloten en dit kan niet wachten tot de praktijk opengaat. Houd een lijst van de gebruikte medicijnen bij de hand.',
     },

@@ -4,7 +4,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   AppText,
-  Button,
   FocusedHeading,
   Icon,
   IconTile,
@@ -20,9 +19,9 @@ import {
   useThemedStyles,
 } from '../../../theme';
 import {CallButton} from '../../emergency/CallButton';
+import {BackToHomeButton} from './BackToHomeButton';
 import {SafetyNotes} from './SafetyNotes';
 import {SaveFailureNotice} from './SaveFailureNotice';
-import {useReturnHome} from './useReturnHome';
 
 const INSTRUCTIONS = [
   {key: 'location', icon: 'map-marker-outline'},
@@ -35,7 +34,6 @@ export function EmergencyView({flow}: {flow: TriageFlowState}): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const {isLargeText} = useLayout();
-  const returnHome = useReturnHome();
   return (
     <View style={styles.page}>
       <View style={[styles.statusBar, {height: insets.top}]} />
@@ -71,12 +69,7 @@ export function EmergencyView({flow}: {flow: TriageFlowState}): ReactElement {
             ))}
           </SectionCard>
           <SaveFailureNotice save={flow.save} />
-          <Button
-            variant="text"
-            label={t('outcome.backToHome')}
-            onPress={returnHome}
-            style={styles.homeButton}
-          />
+          <BackToHomeButton variant="text" style={styles.homeButton} />
         </View>
       </ScrollView>
     </View>

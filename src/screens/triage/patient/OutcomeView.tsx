@@ -24,6 +24,7 @@ import {CallButton} from '../../emergency/CallButton';
 import {EmergencyCallBanner} from '../../emergency/EmergencyCallBanner';
 import {AdviceCards} from '../AdviceCards';
 import {OUTCOME_STYLES} from '../outcomeStyles';
+import {BackToHomeButton} from './BackToHomeButton';
 import {SafetyNotes} from './SafetyNotes';
 import {SaveFailureNotice} from './SaveFailureNotice';
 import {useHandOver} from './useHandOver';
@@ -66,7 +67,6 @@ function MainAction({flow, outcome}: OutcomeViewProps): ReactElement {
   const {dispatch} = useNavigation();
   const {phoneNumber} = usePracticeStatus(useAccount().practice);
   const {threadParams, bookingParams} = useHandOver(flow);
-  const returnHome = useReturnHome();
   switch (outcome) {
     case 'callPractice':
       return <CallButton phoneNumber={phoneNumber} />;
@@ -91,7 +91,7 @@ function MainAction({flow, outcome}: OutcomeViewProps): ReactElement {
         />
       );
     case 'selfcare':
-      return <Button label={t('outcome.backToHome')} onPress={returnHome} />;
+      return <BackToHomeButton />;
   }
 }
 

@@ -78,6 +78,22 @@ it('uses the set stored at sign-in when the server is unavailable', async () => 
   expect(getHeading('Call 112 now')).toBeOnTheScreen();
 });
 
+it.each([
+  [100, true],
+  [1000, false],
+])(
+  'handles Back to Home %i ms after Next (keeps 112: %s)',
+  async (delayMs, keepsOutcome) => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await openTriage();
+    await chooseAnswers('Chest pain');
+    now.mockReturnValue(Date.now() + delayMs);
+    await pressButton('Back to Home');
+    expect(screen.queryByText('Call 112 now') !== null).toBe(keepsOutcome);
+    now.mockRestore();
+  },
+);
+
 it('asks for an answer before it continues', async () => {
   await openTriage();
   await pressButton('Next');

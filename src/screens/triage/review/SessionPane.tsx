@@ -12,11 +12,13 @@ import {
   QueryView,
   ScrollBody,
 } from '../../../components';
+import {useTriageText} from '../../../hooks/triage';
 import {useMarkReviewed, useTriageSession} from '../../../hooks/triageReview';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
+import {formatSummary} from './formatSummary';
 import {SessionAnswers} from './SessionAnswers';
 import {SessionLinks} from './SessionLinks';
 
@@ -26,6 +28,7 @@ interface SessionProps {
 
 function PatientCard({session}: SessionProps): ReactElement {
   const {t} = useTranslation('triage');
+  const localize = useTriageText();
   const {formatBirthDate, formatDateTime} = useDateFormatter();
   const time = formatDateTime(session.createdAt);
   return (
@@ -41,6 +44,7 @@ function PatientCard({session}: SessionProps): ReactElement {
           </AppText>
         </View>
       </View>
+      <AppText>{formatSummary(session, localize)}</AppText>
       <OutcomePill outcome={session.outcome} />
       <AppText variant="small" color="secondaryText">
         {session.proxyName

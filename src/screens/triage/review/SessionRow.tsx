@@ -8,6 +8,7 @@ import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing, toneColors, useLayout, usePalette} from '../../../theme';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
+import {formatSummary} from './formatSummary';
 
 interface SessionRowProps {
   session: TriageSessionSummary;
@@ -25,14 +26,12 @@ export function SessionRow({
   const palette = usePalette();
   const {isLargeText} = useLayout();
   const {formatListTimestamp, getAge} = useDateFormatter();
-  const {outcome, complaint, decidingAnswer} = session;
+  const {outcome} = session;
   const needsAttention = !session.reviewedAt && isUrgentOutcome(outcome);
   const edgeColor = palette[toneColors[OUTCOME_STYLES[outcome].tone].text];
   const name = `${session.patientName} (${getAge(session.patientBirthDate)})`;
   const time = formatListTimestamp(session.createdAt);
-  const summary = [complaint, decidingAnswer]
-    .flatMap(text => (text ? localize(text) : []))
-    .join(': ');
+  const summary = formatSummary(session, localize);
   return (
     <Card
       label={joinLabels(t(`levels.${outcome}`), name, summary, time)}
