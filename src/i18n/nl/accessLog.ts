@@ -1,4 +1,48 @@
 import type {accessLog as english} from '../en/accessLog';
 import type {Translation} from '../translation';
 
-export const accessLog: Translation<typeof english> = {};
+export const accessLog: Translation<typeof english> = {
+  privacy: 'Privacy',
+  title: 'Toegangslog',
+  description: 'Wie welk dossier opende of wijzigde',
+  proxyRole: 'Ouder of mantelzorger',
+  opened: 'Bekeken: {{subjects}}',
+  changed: 'Toegevoegd of gewijzigd: {{subjects}}',
+  subjects: {
+    thread: 'Berichten',
+    attachment: 'Foto’s en bestanden',
+    record: 'Medisch dossier',
+    repeatRequest: 'Herhaalrecepten',
+    triageSession: 'Triage-antwoorden',
+    appointment: 'Afspraken',
+    profile: 'Persoonsgegevens',
+  },
+  viewers: {
+    title: 'Wie bekeek mijn dossier',
+    intro: 'Telkens als iemand anders dit dossier opent of wijzigt, ziet u dat hier. Herkent u iets niet? Vraag het uw praktijk.',
+    emptyTitle: 'Nog niemand anders',
+    emptyMessage: 'Als iemand van uw praktijk dit dossier opent of wijzigt, ziet u dat hier.',
+  },
+  filter: {
+    title: 'Filter',
+    activeCount: 'Filter ({{count}})',
+    patient: 'Patiënt',
+    choosePatient: 'Kies een patiënt',
+    staff: 'Medewerker',
+    subject: 'Onderdeel van het dossier',
+    fromDate: 'Vanaf',
+    toDate: 'Tot en met',
+    all: 'Alle',
+    apply: 'Regels tonen',
+    clear: 'Filter wissen',
+  },
+  empty: {
+    title: 'Geen regels',
+    message: 'Er komt een regel bij als iemand gegevens van een patiënt opent of wijzigt.',
+    filteredMessage: 'Geen enkele regel past bij dit filter.',
+  },
+  export: {label: 'CSV exporteren', fileName: 'toegangslog.csv', done: 'De export is opgeslagen'},
+  errors: {
+    export_too_large: 'Een export bevat maximaal 50.000 regels. Kies een kortere periode of één patiënt.',
+  },
+};

@@ -1,4 +1,8 @@
+import type {AccessLogFilterValues} from '../accessLog';
+
 export type AccessLogRouteParams = {
   RecordViewers: undefined;
-  AccessLog: undefined;
+  AccessLog: AccessLogFilterValues | undefined;
+  AccessLogFilter: AccessLogFilterValues | undefined;
+  AccessLogPatient: undefined;
 };

@@ -1,0 +1,17 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MenuGroup, MenuRow} from '../../components';
+import {useActivePatient} from '../../hooks/useActivePatient';
+
+export function PrivacyGroup(): ReactElement {
+  const {t} = useTranslation(['accessLog', 'family']);
+  const navigation = useNavigation();
+  const {id: patientId} = useActivePatient();
+  return (
+    <MenuGroup title={t('privacy')}>
+      <MenuRow icon="account-heart-outline" label={t('family:title')} onPress={() => navigation.navigate('FamilyAccess', {patientId})} />
+      <MenuRow icon="shield-search" label={t('viewers.title')} onPress={() => navigation.navigate('RecordViewers')} />
+    </MenuGroup>
+  );
+}
