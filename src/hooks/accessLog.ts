@@ -1,6 +1,13 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {type AccessDay, type AccessLogEntry, type AccessLogFilter, downloadAccessLog, fetchAccessDays, fetchAccessLog} from '../api/accessLog';
+import {
+  type AccessDay,
+  type AccessLogEntry,
+  type AccessLogFilter,
+  downloadAccessLog,
+  fetchAccessDays,
+  fetchAccessLog,
+} from '../api/accessLog';
 import type {Page} from '../api/schemaTypes';
 import {showSuccessToast} from '../components';
 import {getLanguage} from '../i18n';
@@ -21,7 +28,9 @@ export function useAccessDays(): PagedQuery<Page<AccessDay>> {
   });
 }
 
-export function useAccessLog(filter: AccessLogFilter): PagedQuery<Page<AccessLogEntry>> {
+export function useAccessLog(
+  filter: AccessLogFilter,
+): PagedQuery<Page<AccessLogEntry>> {
   const api = useApi();
   return usePagedQuery({
     queryKey: ['accessLog', 'practice', filter],
@@ -30,13 +39,22 @@ export function useAccessLog(filter: AccessLogFilter): PagedQuery<Page<AccessLog
   });
 }
 
-export function useExportAccessLog(): UseMutationResult<void, Error, AccessLogFilter> {
+export function useExportAccessLog(): UseMutationResult<
+  void,
+  Error,
+  AccessLogFilter
+> {
   const {t} = useTranslation('accessLog');
   const {files} = useAdapters();
   const transfer = useFileTransfer();
   return useActionMutation({
     async mutationFn(filter: AccessLogFilter) {
-      const file = await downloadAccessLog(transfer, filter, getLanguage(), t('export.fileName'));
+      const file = await downloadAccessLog(
+        transfer,
+        filter,
+        getLanguage(),
+        t('export.fileName'),
+      );
       if ((await files.save(file)) === 'saved') {
         showSuccessToast(t('export.done'));
       }

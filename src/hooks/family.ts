@@ -1,8 +1,22 @@
-import {useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
-import {type FamilyAccess, fetchFamilyAccess, grantAccess, type NewProxyGrant, revokeAccess} from '../api/family';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type FamilyAccess,
+  fetchFamilyAccess,
+  grantAccess,
+  type NewProxyGrant,
+  revokeAccess,
+} from '../api/family';
 import {useApi} from './useApi';
 
-export function useFamilyAccess(patientId: string): UseQueryResult<FamilyAccess> {
+export function useFamilyAccess(
+  patientId: string,
+): UseQueryResult<FamilyAccess> {
   const api = useApi();
   return useQuery({
     queryKey: ['patients', patientId, 'family'],
@@ -23,9 +37,13 @@ function useGrantMutation<Variables>(
   });
 }
 
-export function useGrantAccess(patientId: string): UseMutationResult<void, Error, NewProxyGrant> {
+export function useGrantAccess(
+  patientId: string,
+): UseMutationResult<void, Error, NewProxyGrant> {
   const api = useApi();
-  return useGrantMutation((grant: NewProxyGrant) => grantAccess(api, patientId, grant));
+  return useGrantMutation((grant: NewProxyGrant) =>
+    grantAccess(api, patientId, grant),
+  );
 }
 
 export function useRevokeAccess(): UseMutationResult<void, Error, string> {

@@ -1,4 +1,12 @@
-export const ACCESS_SUBJECTS = ['record', 'thread', 'attachment', 'appointment', 'repeatRequest', 'triageSession', 'profile'] as const;
+export const ACCESS_SUBJECTS = [
+  'record',
+  'thread',
+  'attachment',
+  'appointment',
+  'repeatRequest',
+  'triageSession',
+  'profile',
+] as const;
 
 /** An absent or empty value leaves that filter out. */
 export interface AccessLogFilterValues {

@@ -16,9 +16,11 @@ export const accessLog = {
   },
   viewers: {
     title: 'Who viewed my record',
-    intro: 'Each time someone else opens or changes this record, it is listed here. Do you see something you do not recognise? Ask your practice.',
+    intro:
+      'Each time someone else opens or changes this record, it is listed here. Do you see something you do not recognise? Ask your practice.',
     emptyTitle: 'Nobody else yet',
-    emptyMessage: 'When someone at your practice opens or changes this record, you will see it here.',
+    emptyMessage:
+      'When someone at your practice opens or changes this record, you will see it here.',
   },
   filter: {
     title: 'Filter',
@@ -35,11 +37,17 @@ export const accessLog = {
   },
   empty: {
     title: 'No entries',
-    message: 'An entry appears each time someone opens or changes a patient’s data.',
+    message:
+      'An entry appears each time someone opens or changes a patient’s data.',
     filteredMessage: 'No entry matches this filter.',
   },
-  export: {label: 'Export CSV', fileName: 'access-log.csv', done: 'The export is saved'},
+  export: {
+    label: 'Export CSV',
+    fileName: 'access-log.csv',
+    done: 'The export is saved',
+  },
   errors: {
-    export_too_large: 'An export holds up to 50,000 entries. Choose a shorter period or one patient.',
+    export_too_large:
+      'An export holds up to 50,000 entries. Choose a shorter period or one patient.',
   },
 } as const;

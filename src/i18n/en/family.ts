@@ -13,12 +13,15 @@ export const family = {
   proxiesOfSelf: 'Can act for you',
   dependants: '{{name}} can act for',
   dependantsOfSelf: 'You can act for',
-  scope: 'A parent or carer can read the record and all messages, write to the practice, book appointments and request medicines.',
+  scope:
+    'A parent or carer can read the record and all messages, write to the practice, book appointments and request medicines.',
   askPractice: 'To add a child or a carer, ask your practice.',
   empty: {
     title: 'No family access',
-    patientMessage: 'A parent or carer can use Nabij for someone else. Ask your practice to set this up.',
-    staffMessage: 'Give a parent or carer access, so that they can use Nabij for this patient.',
+    patientMessage:
+      'A parent or carer can use Nabij for someone else. Ask your practice to set this up.',
+    staffMessage:
+      'Give a parent or carer access, so that they can use Nabij for this patient.',
   },
   grant: {
     grantedBy: 'Given by {{name}} on {{date}}',
@@ -32,7 +35,8 @@ export const family = {
   },
   revoke: {
     title: 'End this access?',
-    message: '{{proxy}} can no longer use Nabij for {{patient}}, from this moment. Only the practice can give access again.',
+    message:
+      '{{proxy}} can no longer use Nabij for {{patient}}, from this moment. Only the practice can give access again.',
     keep: 'Keep access',
     done: 'Access has ended',
   },
@@ -48,15 +52,19 @@ export const family = {
     guardianConsent: 'A parent of {{name}} has given consent',
     consentDescription: 'This is recorded under your name.',
     consentMissing: 'Record the consent first.',
-    endsAt12: 'Access ends on {{date}}, the 12th birthday. You can then renew it with the child’s consent.',
+    endsAt12:
+      'Access ends on {{date}}, the 12th birthday. You can then renew it with the child’s consent.',
     endsAt16: 'Access ends on {{date}}, the 16th birthday.',
     noEndDate: 'Access lasts until the patient or the practice ends it.',
     done: '{{name}} now has access',
   },
   errors: {
     consent_required: 'This access needs the patient’s consent.',
-    parent_access_ended: 'From the age of 16, a parent can only get access as a carer, with consent.',
-    proxy_not_eligible: 'Choose someone other than the patient, aged 16 or over.',
-    proxy_has_no_account: 'This person has no Nabij account yet. Issue an activation code on their patient page first.',
+    parent_access_ended:
+      'From the age of 16, a parent can only get access as a carer, with consent.',
+    proxy_not_eligible:
+      'Choose someone other than the patient, aged 16 or over.',
+    proxy_has_no_account:
+      'This person has no Nabij account yet. Issue an activation code on their patient page first.',
   },
 } as const;

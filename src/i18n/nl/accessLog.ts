@@ -19,9 +19,11 @@ export const accessLog: Translation<typeof english> = {
   },
   viewers: {
     title: 'Wie bekeek mijn dossier',
-    intro: 'Telkens als iemand anders dit dossier opent of wijzigt, ziet u dat hier. Herkent u iets niet? Vraag het uw praktijk.',
+    intro:
+      'Telkens als iemand anders dit dossier opent of wijzigt, ziet u dat hier. Herkent u iets niet? Vraag het uw praktijk.',
     emptyTitle: 'Nog niemand anders',
-    emptyMessage: 'Als iemand van uw praktijk dit dossier opent of wijzigt, ziet u dat hier.',
+    emptyMessage:
+      'Als iemand van uw praktijk dit dossier opent of wijzigt, ziet u dat hier.',
   },
   filter: {
     title: 'Filter',
@@ -38,11 +40,17 @@ export const accessLog: Translation<typeof english> = {
   },
   empty: {
     title: 'Geen regels',
-    message: 'Er komt een regel bij als iemand gegevens van een patiënt opent of wijzigt.',
+    message:
+      'Er komt een regel bij als iemand gegevens van een patiënt opent of wijzigt.',
     filteredMessage: 'Geen enkele regel past bij dit filter.',
   },
-  export: {label: 'CSV exporteren', fileName: 'toegangslog.csv', done: 'De export is opgeslagen'},
+  export: {
+    label: 'CSV exporteren',
+    fileName: 'toegangslog.csv',
+    done: 'De export is opgeslagen',
+  },
   errors: {
-    export_too_large: 'Een export bevat maximaal 50.000 regels. Kies een kortere periode of één patiënt.',
+    export_too_large:
+      'Een export bevat maximaal 50.000 regels. Kies een kortere periode of één patiënt.',
   },
 };

@@ -16,12 +16,16 @@ export const family: Translation<typeof english> = {
   proxiesOfSelf: 'Gemachtigd voor u',
   dependants: '{{name}} is gemachtigd voor',
   dependantsOfSelf: 'U bent gemachtigd voor',
-  scope: 'Een gemachtigde kan het dossier en alle berichten lezen, de praktijk schrijven, afspraken maken en medicijnen aanvragen.',
-  askPractice: 'Wilt u een kind of mantelzorger toevoegen? Vraag het uw praktijk.',
+  scope:
+    'Een gemachtigde kan het dossier en alle berichten lezen, de praktijk schrijven, afspraken maken en medicijnen aanvragen.',
+  askPractice:
+    'Wilt u een kind of mantelzorger toevoegen? Vraag het uw praktijk.',
   empty: {
     title: 'Niemand is gemachtigd',
-    patientMessage: 'Een ouder of mantelzorger kan Nabij voor een ander gebruiken. Uw praktijk stelt dit in.',
-    staffMessage: 'Geef een ouder of mantelzorger toegang, zodat die Nabij voor deze patiënt kan gebruiken.',
+    patientMessage:
+      'Een ouder of mantelzorger kan Nabij voor een ander gebruiken. Uw praktijk stelt dit in.',
+    staffMessage:
+      'Geef een ouder of mantelzorger toegang, zodat die Nabij voor deze patiënt kan gebruiken.',
   },
   grant: {
     grantedBy: 'Gegeven door {{name}} op {{date}}',
@@ -35,7 +39,8 @@ export const family: Translation<typeof english> = {
   },
   revoke: {
     title: 'Deze toegang stoppen?',
-    message: '{{proxy}} kan Nabij vanaf nu niet meer gebruiken voor {{patient}}. Alleen de praktijk kan opnieuw toegang geven.',
+    message:
+      '{{proxy}} kan Nabij vanaf nu niet meer gebruiken voor {{patient}}. Alleen de praktijk kan opnieuw toegang geven.',
     keep: 'Toegang behouden',
     done: 'De toegang is gestopt',
   },
@@ -51,15 +56,19 @@ export const family: Translation<typeof english> = {
     guardianConsent: 'Een ouder van {{name}} heeft toestemming gegeven',
     consentDescription: 'Dit wordt op uw naam vastgelegd.',
     consentMissing: 'Leg eerst de toestemming vast.',
-    endsAt12: 'De toegang stopt op {{date}}, de 12e verjaardag. Daarna kunt u verlengen met toestemming van het kind.',
+    endsAt12:
+      'De toegang stopt op {{date}}, de 12e verjaardag. Daarna kunt u verlengen met toestemming van het kind.',
     endsAt16: 'De toegang stopt op {{date}}, de 16e verjaardag.',
     noEndDate: 'De toegang blijft tot de patiënt of de praktijk die stopt.',
     done: '{{name}} heeft nu toegang',
   },
   errors: {
     consent_required: 'Voor deze toegang is toestemming van de patiënt nodig.',
-    parent_access_ended: 'Vanaf 16 jaar kan een ouder alleen als mantelzorger toegang krijgen, met toestemming.',
-    proxy_not_eligible: 'Kies iemand anders dan de patiënt, van 16 jaar of ouder.',
-    proxy_has_no_account: 'Deze persoon heeft nog geen Nabij-account. Maak eerst een activatiecode op de patiëntpagina.',
+    parent_access_ended:
+      'Vanaf 16 jaar kan een ouder alleen als mantelzorger toegang krijgen, met toestemming.',
+    proxy_not_eligible:
+      'Kies iemand anders dan de patiënt, van 16 jaar of ouder.',
+    proxy_has_no_account:
+      'Deze persoon heeft nog geen Nabij-account. Maak eerst een activatiecode op de patiëntpagina.',
   },
 };

@@ -6,9 +6,21 @@ import {type FeatureRoutes, PATIENT_ROLES} from '../featureRoutes';
 
 export const accessLogRoutes: FeatureRoutes = {
   screens: [
-    {name: 'RecordViewers', roles: PATIENT_ROLES, getComponent: () => RecordViewersScreen},
+    {
+      name: 'RecordViewers',
+      roles: PATIENT_ROLES,
+      getComponent: () => RecordViewersScreen,
+    },
     {name: 'AccessLog', roles: ['admin'], getComponent: () => AccessLogScreen},
-    {name: 'AccessLogFilter', roles: ['admin'], getComponent: () => AccessLogFilterScreen},
-    {name: 'AccessLogPatient', roles: ['admin'], getComponent: () => AccessLogPatientScreen},
+    {
+      name: 'AccessLogFilter',
+      roles: ['admin'],
+      getComponent: () => AccessLogFilterScreen,
+    },
+    {
+      name: 'AccessLogPatient',
+      roles: ['admin'],
+      getComponent: () => AccessLogPatientScreen,
+    },
   ],
 };

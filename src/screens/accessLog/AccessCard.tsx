@@ -11,17 +11,28 @@ interface AccessCardProps {
   lines: string[];
 }
 
-export function AccessCard({actorName, roleLabel, accessedAt, lines}: AccessCardProps): ReactElement {
+export function AccessCard({
+  actorName,
+  roleLabel,
+  accessedAt,
+  lines,
+}: AccessCardProps): ReactElement {
   const {isLargeText} = useLayout();
   const time = useDateFormatter().formatTime(accessedAt);
   return (
-    <Card label={joinLabels(actorName, roleLabel, time, ...lines)} style={styles.card}>
+    <Card
+      label={joinLabels(actorName, roleLabel, time, ...lines)}
+      style={styles.card}>
       {!isLargeText && <Avatar name={actorName} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{actorName}</AppText>
-        <AppText variant="small" color="accentText">{`${roleLabel} · ${time}`}</AppText>
+        <AppText
+          variant="small"
+          color="accentText">{`${roleLabel} · ${time}`}</AppText>
         {lines.map(line => (
-          <AppText key={line} variant="small" color="secondaryText">{line}</AppText>
+          <AppText key={line} variant="small" color="secondaryText">
+            {line}
+          </AppText>
         ))}
       </View>
     </Card>

@@ -20,14 +20,20 @@ function buildFilter(values: AccessLogFilterValues = {}): AccessLogFilter {
   };
 }
 
-export function AccessLogScreen({navigation, route}: ScreenProps<'AccessLog'>): ReactElement {
+export function AccessLogScreen({
+  navigation,
+  route,
+}: ScreenProps<'AccessLog'>): ReactElement {
   const {t} = useTranslation(['accessLog', 'common']);
   const {formatDayHeading, formatLongDate} = useDateFormatter();
   const filter = buildFilter(route.params);
   const filterCount = Object.values(filter).filter(Boolean).length;
   const {query, items} = useAccessLog(filter);
   const exportLog = useExportAccessLog();
-  const clearAction = {label: t('filter.clear'), onPress: () => navigation.replaceParams({})};
+  const clearAction = {
+    label: t('filter.clear'),
+    onPress: () => navigation.replaceParams({}),
+  };
   return (
     <ListScreen
       title={t('title')}
@@ -43,7 +49,11 @@ export function AccessLogScreen({navigation, route}: ScreenProps<'AccessLog'>): 
             variant={filterCount > 0 ? 'primary' : 'outline'}
             icon="filter-variant"
             isCompact
-            label={filterCount > 0 ? t('filter.activeCount', {count: filterCount}) : t('filter.title')}
+            label={
+              filterCount > 0
+                ? t('filter.activeCount', {count: filterCount})
+                : t('filter.title')
+            }
             onPress={() => navigation.navigate('AccessLogFilter', route.params)}
             style={styles.button}
           />
@@ -64,7 +74,9 @@ export function AccessLogScreen({navigation, route}: ScreenProps<'AccessLog'>): 
           roleLabel={t(`common:roles.${entry.actorRole}`)}
           accessedAt={entry.createdAt}
           lines={[
-            t(entry.action, {subjects: t(`subjects.${entry.subject}`).toLowerCase()}),
+            t(entry.action, {
+              subjects: t(`subjects.${entry.subject}`).toLowerCase(),
+            }),
             `${entry.patientName} · ${formatLongDate(entry.patientBirthDate)}`,
           ]}
         />
@@ -73,7 +85,9 @@ export function AccessLogScreen({navigation, route}: ScreenProps<'AccessLog'>): 
         <EmptyState
           icon="text-box-search-outline"
           title={t('empty.title')}
-          message={t(filterCount > 0 ? 'empty.filteredMessage' : 'empty.message')}
+          message={t(
+            filterCount > 0 ? 'empty.filteredMessage' : 'empty.message',
+          )}
           action={filterCount > 0 ? clearAction : undefined}
         />
       }

@@ -9,14 +9,20 @@ import {AccessCard} from './AccessCard';
 
 const ACTIONS = ['opened', 'changed'] as const;
 
-export function RecordViewersScreen({navigation}: ScreenProps<'RecordViewers'>): ReactElement {
+export function RecordViewersScreen({
+  navigation,
+}: ScreenProps<'RecordViewers'>): ReactElement {
   const {t} = useTranslation(['accessLog', 'common']);
   const {formatDayHeading} = useDateFormatter();
   const {query, items} = useAccessDays();
 
   function describeActions(day: AccessDay): string[] {
     return ACTIONS.filter(action => day[action].length > 0).map(action =>
-      t(action, {subjects: day[action].map(subject => t(`subjects.${subject}`).toLowerCase()).join(', ')}),
+      t(action, {
+        subjects: day[action]
+          .map(subject => t(`subjects.${subject}`).toLowerCase())
+          .join(', '),
+      }),
     );
   }
 
@@ -28,16 +34,30 @@ export function RecordViewersScreen({navigation}: ScreenProps<'RecordViewers'>):
       items={items}
       getKey={day => `${day.date}/${day.actorId}/${day.actorRole}`}
       getSectionTitle={day => formatDayHeading(day.date)}
-      header={items.length > 0 && <Notice icon="shield-check-outline" message={t('viewers.intro')} />}
+      header={
+        items.length > 0 && (
+          <Notice icon="shield-check-outline" message={t('viewers.intro')} />
+        )
+      }
       renderItem={day => (
         <AccessCard
           actorName={day.actorName}
-          roleLabel={day.actorRole === 'patient' ? t('proxyRole') : t(`common:roles.${day.actorRole}`)}
+          roleLabel={
+            day.actorRole === 'patient'
+              ? t('proxyRole')
+              : t(`common:roles.${day.actorRole}`)
+          }
           accessedAt={day.lastAccessAt}
           lines={describeActions(day)}
         />
       )}
-      empty={<EmptyState icon="shield-check-outline" title={t('viewers.emptyTitle')} message={t('viewers.emptyMessage')} />}
+      empty={
+        <EmptyState
+          icon="shield-check-outline"
+          title={t('viewers.emptyTitle')}
+          message={t('viewers.emptyMessage')}
+        />
+      }
     />
   );
 }

@@ -8,7 +8,10 @@ import type {ScreenProps} from '../../types/routes';
 import {GrantCard} from './GrantCard';
 import {RevokeAccessDialog} from './RevokeAccessDialog';
 
-export function FamilyAccessScreen({navigation, route}: ScreenProps<'FamilyAccess'>): ReactElement {
+export function FamilyAccessScreen({
+  navigation,
+  route,
+}: ScreenProps<'FamilyAccess'>): ReactElement {
   const {t} = useTranslation('family');
   const {patientId} = route.params;
   const {isStaff, patients} = useAccount();
@@ -16,14 +19,21 @@ export function FamilyAccessScreen({navigation, route}: ScreenProps<'FamilyAcces
   const [grantToRevoke, setGrantToRevoke] = useState<ProxyGrant | null>(null);
   const {patientName, proxies = [], dependants = []} = query.data ?? {};
   const grants = [...proxies, ...dependants];
-  const isSelf = patients.some(patient => patient.id === patientId && patient.isSelf);
+  const isSelf = patients.some(
+    patient => patient.id === patientId && patient.isSelf,
+  );
   const addAction = isStaff
-    ? {label: t('add.title'), onPress: () => navigation.navigate('GrantAccess', {patientId})}
+    ? {
+        label: t('add.title'),
+        onPress: () => navigation.navigate('GrantAccess', {patientId}),
+      }
     : undefined;
 
   function getSectionTitle(grant: ProxyGrant): string {
     const section = grant.patientId === patientId ? 'proxies' : 'dependants';
-    return isSelf ? t(`${section}OfSelf`) : t(section, {name: patientName ?? ''});
+    return isSelf
+      ? t(`${section}OfSelf`)
+      : t(section, {name: patientName ?? ''});
   }
 
   return (
@@ -36,15 +46,29 @@ export function FamilyAccessScreen({navigation, route}: ScreenProps<'FamilyAcces
         items={grants}
         getKey={grant => grant.id}
         getSectionTitle={getSectionTitle}
-        header={grants.length > 0 && <Notice message={isStaff ? t('scope') : `${t('scope')} ${t('askPractice')}`} />}
+        header={
+          grants.length > 0 && (
+            <Notice
+              message={
+                isStaff ? t('scope') : `${t('scope')} ${t('askPractice')}`
+              }
+            />
+          )
+        }
         renderItem={grant => (
           <GrantCard
             grant={grant}
-            name={grant.patientId === patientId ? grant.proxyName : grant.patientName}
+            name={
+              grant.patientId === patientId
+                ? grant.proxyName
+                : grant.patientName
+            }
             onRevoke={() => setGrantToRevoke(grant)}
           />
         )}
-        floatingButton={addAction && {...addAction, icon: 'account-plus-outline'}}
+        floatingButton={
+          addAction && {...addAction, icon: 'account-plus-outline'}
+        }
         empty={
           <EmptyState
             icon="account-heart-outline"
@@ -54,7 +78,12 @@ export function FamilyAccessScreen({navigation, route}: ScreenProps<'FamilyAcces
           />
         }
       />
-      {grantToRevoke && <RevokeAccessDialog grant={grantToRevoke} onClose={() => setGrantToRevoke(null)} />}
+      {grantToRevoke && (
+        <RevokeAccessDialog
+          grant={grantToRevoke}
+          onClose={() => setGrantToRevoke(null)}
+        />
+      )}
     </>
   );
 }

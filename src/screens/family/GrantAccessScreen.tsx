@@ -7,21 +7,37 @@ import {PatientSearchList} from '../patients/PatientSearchList';
 import {GrantForm} from './GrantForm';
 
 /** Without `proxy` it shows the search, which pushes this screen again with the chosen person. */
-export function GrantAccessScreen({navigation, route}: ScreenProps<'GrantAccess'>): ReactElement {
+export function GrantAccessScreen({
+  navigation,
+  route,
+}: ScreenProps<'GrantAccess'>): ReactElement {
   const {t} = useTranslation('family');
   const {patientId, proxy} = route.params;
   const query = useFamilyAccess(patientId);
   return (
-    <Screen title={t('add.title')} subtitle={proxy ? undefined : t('add.choose')} onBack={navigation.goBack}>
+    <Screen
+      title={t('add.title')}
+      subtitle={proxy ? undefined : t('add.choose')}
+      onBack={navigation.goBack}>
       {proxy ? (
         <QueryView query={query}>
-          {access => <GrantForm patientId={patientId} access={access} proxy={proxy} onGranted={() => navigation.popTo('FamilyAccess', {patientId})} />}
+          {access => (
+            <GrantForm
+              patientId={patientId}
+              access={access}
+              proxy={proxy}
+              onGranted={() => navigation.popTo('FamilyAccess', {patientId})}
+            />
+          )}
         </QueryView>
       ) : (
         <PatientSearchList
           autoFocus
           onSelect={({id, givenName, familyName}) =>
-            navigation.push('GrantAccess', {patientId, proxy: {id, name: `${givenName} ${familyName}`}})
+            navigation.push('GrantAccess', {
+              patientId,
+              proxy: {id, name: `${givenName} ${familyName}`},
+            })
           }
         />
       )}

@@ -16,7 +16,11 @@ interface GrantCardProps {
   onRevoke: () => void;
 }
 
-export function GrantCard({grant, name, onRevoke}: GrantCardProps): ReactElement {
+export function GrantCard({
+  grant,
+  name,
+  onRevoke,
+}: GrantCardProps): ReactElement {
   const {t} = useTranslation('family');
   const navigation = useNavigation();
   const {isStaff} = useAccount();
@@ -26,7 +30,9 @@ export function GrantCard({grant, name, onRevoke}: GrantCardProps): ReactElement
   const {expiresAt, patientId, proxyPatientId, proxyName} = grant;
   const hasEnded = expiresAt !== null && new Date(expiresAt) <= now;
   const endLabel = expiresAt
-    ? t(hasEnded ? 'grant.endedOn' : 'grant.endsOn', {date: formatLongDate(expiresAt)})
+    ? t(hasEnded ? 'grant.endedOn' : 'grant.endsOn', {
+        date: formatLongDate(expiresAt),
+      })
     : t('grant.noEndDate');
   return (
     <Card style={styles.card}>
@@ -35,24 +41,43 @@ export function GrantCard({grant, name, onRevoke}: GrantCardProps): ReactElement
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="small" color="secondaryText">
-            {t('grant.grantedBy', {name: grant.grantedByName, date: formatLongDate(grant.createdAt)})}
+            {t('grant.grantedBy', {
+              name: grant.grantedByName,
+              date: formatLongDate(grant.createdAt),
+            })}
           </AppText>
           <View style={styles.pills}>
-            <Pill label={t(`relationships.${grant.relationship}`)} tone="info" />
+            <Pill
+              label={t(`relationships.${grant.relationship}`)}
+              tone="info"
+            />
             <Pill label={endLabel} tone={hasEnded ? 'warning' : 'neutral'} />
-            {grant.hasConsent && <Pill label={t('grant.consentRecorded')} tone="success" />}
+            {grant.hasConsent && (
+              <Pill label={t('grant.consentRecorded')} tone="success" />
+            )}
           </View>
         </View>
       </View>
       {!hasEnded && (
-        <Button label={t('grant.revoke')} accessibilityLabel={t('grant.revokeNamed', {name})} variant="dangerOutline" isCompact onPress={onRevoke} />
+        <Button
+          label={t('grant.revoke')}
+          accessibilityLabel={t('grant.revokeNamed', {name})}
+          variant="dangerOutline"
+          isCompact
+          onPress={onRevoke}
+        />
       )}
       {hasEnded && isStaff && (
         <Button
           label={t('grant.renew')}
           variant="outline"
           isCompact
-          onPress={() => navigation.navigate('GrantAccess', {patientId, proxy: {id: proxyPatientId, name: proxyName}})}
+          onPress={() =>
+            navigation.navigate('GrantAccess', {
+              patientId,
+              proxy: {id: proxyPatientId, name: proxyName},
+            })
+          }
         />
       )}
     </Card>

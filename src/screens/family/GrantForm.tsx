@@ -1,7 +1,15 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FamilyAccess, ProxyGrant} from '../../api/family';
-import {AppText, Button, CheckboxRow, Notice, RadioGroup, ScrollBody, showSuccessToast} from '../../components';
+import {
+  AppText,
+  Button,
+  CheckboxRow,
+  Notice,
+  RadioGroup,
+  ScrollBody,
+  showSuccessToast,
+} from '../../components';
 import {useGrantAccess} from '../../hooks/family';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {FailureNotice} from '../auth/FailureNotice';
@@ -13,18 +21,29 @@ interface GrantFormProps {
   onGranted: () => void;
 }
 
-export function GrantForm({patientId, access: {patientName, terms}, proxy, onGranted}: GrantFormProps): ReactElement {
+export function GrantForm({
+  patientId,
+  access: {patientName, terms},
+  proxy,
+  onGranted,
+}: GrantFormProps): ReactElement {
   const {t} = useTranslation('family');
   const {formatLongDate} = useDateFormatter();
   const {mutate, isPending, error} = useGrantAccess(patientId);
-  const [relationship, setRelationship] = useState<ProxyGrant['relationship']>(terms.allowsParent ? 'parent' : 'carer');
+  const [relationship, setRelationship] = useState<ProxyGrant['relationship']>(
+    terms.allowsParent ? 'parent' : 'carer',
+  );
   const [hasConsent, setHasConsent] = useState(false);
   const isYoungChild = !terms.parentNeedsConsent;
   const needsConsent = relationship === 'carer' || terms.parentNeedsConsent;
 
   function submitGrant(): void {
     mutate(
-      {proxyPatientId: proxy.id, relationship, hasConsent: needsConsent && hasConsent},
+      {
+        proxyPatientId: proxy.id,
+        relationship,
+        hasConsent: needsConsent && hasConsent,
+      },
       {
         onSuccess: () => {
           showSuccessToast(t('add.done', {name: proxy.name}));
@@ -42,7 +61,9 @@ export function GrantForm({patientId, access: {patientName, terms}, proxy, onGra
           <Button
             label={t('add.title')}
             isLoading={isPending}
-            disabledReason={needsConsent && !hasConsent ? t('add.consentMissing') : undefined}
+            disabledReason={
+              needsConsent && !hasConsent ? t('add.consentMissing') : undefined
+            }
             onPress={submitGrant}
           />
         </>
@@ -60,22 +81,32 @@ export function GrantForm({patientId, access: {patientName, terms}, proxy, onGra
             value: 'parent',
             label: t('relationships.parent'),
             description: t('add.parentDescription'),
-            disabledReason: terms.allowsParent ? undefined : t('add.parentUnavailable'),
+            disabledReason: terms.allowsParent
+              ? undefined
+              : t('add.parentUnavailable'),
           },
-          {value: 'carer', label: t('relationships.carer'), description: t('add.carerDescription')},
+          {
+            value: 'carer',
+            label: t('relationships.carer'),
+            description: t('add.carerDescription'),
+          },
         ]}
       />
       <Notice
         icon="calendar-clock-outline"
         message={
           terms.endsOn
-            ? t(isYoungChild ? 'add.endsAt12' : 'add.endsAt16', {date: formatLongDate(terms.endsOn)})
+            ? t(isYoungChild ? 'add.endsAt12' : 'add.endsAt16', {
+                date: formatLongDate(terms.endsOn),
+              })
             : t('add.noEndDate')
         }
       />
       {needsConsent && (
         <CheckboxRow
-          label={t(isYoungChild ? 'add.guardianConsent' : 'add.consent', {name: patientName})}
+          label={t(isYoungChild ? 'add.guardianConsent' : 'add.consent', {
+            name: patientName,
+          })}
           description={t('add.consentDescription')}
           isChecked={hasConsent}
           onChange={setHasConsent}

@@ -12,8 +12,15 @@ export function ProfileBanner(): ReactElement | null {
   }
   const {givenName, familyName, isSelf} = activePatient;
   return isSelf ? (
-    <Banner icon="account-outline" tone="neutral" label={t('profile.actingForSelf', {name: givenName})} />
+    <Banner
+      icon="account-outline"
+      tone="neutral"
+      label={t('profile.actingForSelf', {name: givenName})}
+    />
   ) : (
-    <Banner icon="account-heart-outline" label={t('profile.actingFor', {name: `${givenName} ${familyName}`})} />
+    <Banner
+      icon="account-heart-outline"
+      label={t('profile.actingFor', {name: `${givenName} ${familyName}`})}
+    />
   );
 }

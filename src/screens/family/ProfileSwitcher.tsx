@@ -15,8 +15,16 @@ export function ProfileSwitcher(): ReactElement | null {
   }
   return (
     <>
-      <IconButton label={t('profile.switch')} icon="account-switch-outline" color="onBrand" onPress={() => setIsSheetVisible(true)} />
-      <BottomSheet isVisible={isSheetVisible} title={t('profile.title')} onClose={() => setIsSheetVisible(false)}>
+      <IconButton
+        label={t('profile.switch')}
+        icon="account-switch-outline"
+        color="onBrand"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={t('profile.title')}
+        onClose={() => setIsSheetVisible(false)}>
         <RadioGroup
           label={t('profile.title')}
           isLabelHidden
@@ -24,7 +32,9 @@ export function ProfileSwitcher(): ReactElement | null {
           options={patients.map(patient => ({
             value: patient.id,
             label: `${patient.givenName} ${patient.familyName}`,
-            description: patient.isSelf ? t('profile.self') : t('profile.born', {date: formatLongDate(patient.birthDate)}),
+            description: patient.isSelf
+              ? t('profile.self')
+              : t('profile.born', {date: formatLongDate(patient.birthDate)}),
           }))}
           onChange={patientId => {
             setIsSheetVisible(false);

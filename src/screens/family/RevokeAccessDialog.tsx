@@ -5,7 +5,13 @@ import {ConfirmDialog, showSuccessToast} from '../../components';
 import {useRevokeAccess} from '../../hooks/family';
 import {getFailureMessage} from '../../i18n';
 
-export function RevokeAccessDialog({grant, onClose}: {grant: ProxyGrant; onClose: () => void}): ReactElement {
+export function RevokeAccessDialog({
+  grant,
+  onClose,
+}: {
+  grant: ProxyGrant;
+  onClose: () => void;
+}): ReactElement {
   const {t} = useTranslation('family');
   const {mutate, isPending, error} = useRevokeAccess();
 
@@ -19,7 +25,10 @@ export function RevokeAccessDialog({grant, onClose}: {grant: ProxyGrant; onClose
       isVisible
       icon="account-off-outline"
       title={t('revoke.title')}
-      message={t('revoke.message', {proxy: grant.proxyName, patient: grant.patientName})}
+      message={t('revoke.message', {
+        proxy: grant.proxyName,
+        patient: grant.patientName,
+      })}
       confirmLabel={t('grant.revoke')}
       cancelLabel={t('revoke.keep')}
       isDestructive

@@ -5,6 +5,7 @@ import {BrandMark, ScrollScreen} from '../../components';
 import {useHome} from '../../hooks/home';
 import {readableColumn, spacing} from '../../theme';
 import {EmergencyCallBanner} from '../emergency/EmergencyCallBanner';
+import {ProfileSwitcher} from '../family/ProfileSwitcher';
 import {CounterStrip} from './CounterStrip';
 import {FeatureTiles} from './FeatureTiles';
 import {GreetingPanel} from './GreetingPanel';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
     <ScrollScreen
       title={t('title')}
       leading={<BrandMark size={28} />}
+      actions={<ProfileSwitcher />}
       background="brand"
       banner={<EmergencyCallBanner />}
       onRefresh={query.refetch}

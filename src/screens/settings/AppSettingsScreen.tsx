@@ -6,6 +6,7 @@ import type {ScreenProps} from '../../types/routes';
 import {AccountCard} from './AccountCard';
 import {DisplayGroup} from './DisplayGroup';
 import {NotificationGroup} from './NotificationGroup';
+import {PrivacyGroup} from './PrivacyGroup';
 import {SecurityGroup} from './SecurityGroup';
 import {SignOutGroup} from './SignOutGroup';
 
@@ -23,6 +24,7 @@ export function AppSettingsScreen({
       {!isStaff && <NotificationGroup />}
       <DisplayGroup />
       <SecurityGroup />
+      {!isStaff && <PrivacyGroup />}
       {!isStaff && (
         <MenuGroup title={t('groups.yourPractice')}>
           <MenuRow

@@ -10,8 +10,16 @@ export function PrivacyGroup(): ReactElement {
   const {id: patientId} = useActivePatient();
   return (
     <MenuGroup title={t('privacy')}>
-      <MenuRow icon="account-heart-outline" label={t('family:title')} onPress={() => navigation.navigate('FamilyAccess', {patientId})} />
-      <MenuRow icon="shield-search" label={t('viewers.title')} onPress={() => navigation.navigate('RecordViewers')} />
+      <MenuRow
+        icon="account-heart-outline"
+        label={t('family:title')}
+        onPress={() => navigation.navigate('FamilyAccess', {patientId})}
+      />
+      <MenuRow
+        icon="shield-search"
+        label={t('viewers.title')}
+        onPress={() => navigation.navigate('RecordViewers')}
+      />
     </MenuGroup>
   );
 }
