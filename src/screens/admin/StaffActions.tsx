@@ -1,10 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StaffAccount} from '../../api/staff';
 import {
-  ConfirmDialog,
+  ConfirmedMenuRow,
   type IconName,
-  MenuRow,
   showSuccessToast,
 } from '../../components';
 import {
@@ -12,7 +11,6 @@ import {
   useResetSecondFactor,
   useUpdateStaff,
 } from '../../hooks/staff';
-import {getFailureMessage} from '../../i18n';
 import {IssuedCodeSheet} from '../activationCode/IssuedCodeSheet';
 
 interface ActionProps {
@@ -23,55 +21,25 @@ interface ConfirmedActionProps extends ActionProps {
   action: 'issueCode' | 'resetSecondFactor' | 'deactivate' | 'reactivate';
   icon: IconName;
   isDestructive?: boolean;
-  perform: () => Promise<unknown>;
+  onConfirm: () => Promise<unknown>;
 }
 
-/** A menu row that asks before it calls `perform`, and shows a failure in its dialog. */
 function ConfirmedAction({
   account,
   action,
-  icon,
-  isDestructive,
-  perform,
+  ...rowProps
 }: ConfirmedActionProps): ReactElement {
   const {t} = useTranslation('admin');
-  const [dialog, setDialog] = useState<{
-    isLoading?: boolean;
-    error?: string;
-  } | null>(null);
   const name = account.displayName;
-
-  async function confirmAction(): Promise<void> {
-    setDialog({isLoading: true});
-    try {
-      await perform();
-      setDialog(null);
-    } catch (error) {
-      setDialog({error: getFailureMessage(error)});
-    }
-  }
-
   return (
-    <>
-      <MenuRow
-        icon={icon}
-        label={t(`actions.${action}.label`)}
-        description={t(`actions.${action}.description`)}
-        isDestructive={isDestructive}
-        onPress={() => setDialog({})}
-      />
-      <ConfirmDialog
-        {...dialog}
-        isVisible={dialog !== null}
-        icon={icon}
-        title={t(`actions.${action}.title`, {name})}
-        message={t(`actions.${action}.message`, {name})}
-        confirmLabel={t(`actions.${action}.confirm`)}
-        isDestructive={isDestructive}
-        onConfirm={confirmAction}
-        onCancel={() => setDialog(null)}
-      />
-    </>
+    <ConfirmedMenuRow
+      {...rowProps}
+      label={t(`actions.${action}.label`)}
+      description={t(`actions.${action}.description`)}
+      title={t(`actions.${action}.title`, {name})}
+      message={t(`actions.${action}.message`, {name})}
+      confirmLabel={t(`actions.${action}.confirm`)}
+    />
   );
 }
 
@@ -83,7 +51,7 @@ export function IssueCodeAction({account}: ActionProps): ReactElement {
         account={account}
         action="issueCode"
         icon="key-plus"
-        perform={mutateAsync}
+        onConfirm={mutateAsync}
       />
       <IssuedCodeSheet issuedCode={data} isStaff onClose={reset} />
     </>
@@ -104,7 +72,7 @@ export function ResetSecondFactorAction({account}: ActionProps): ReactElement {
       account={account}
       action="resetSecondFactor"
       icon="shield-refresh-outline"
-      perform={resetFactor}
+      onConfirm={resetFactor}
     />
   );
 }
@@ -128,7 +96,7 @@ export function AccessAction({account}: ActionProps): ReactElement {
       action={action}
       icon={isActive ? 'account-off-outline' : 'account-check-outline'}
       isDestructive={isActive}
-      perform={toggleAccess}
+      onConfirm={toggleAccess}
     />
   );
 }
