@@ -1,3 +1,4 @@
+import type {Page, Route} from '@playwright/test';
 import {expect, restartApp, test} from './support';
 import {
   closeThread,
@@ -12,6 +13,14 @@ import {
   sendText,
   startThread,
 } from './support/chat';
+
+async function scrollUpTo(page: Page, text: string) {
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -400);
+    await expect(findInThread(page, text)).toBeInViewport({timeout: 300});
+  }).toPass({intervals: [50], timeout: 60_000});
+}
 
 test('a reply marks the thread answered and sends a push without medical text', async ({
   openApp,
@@ -135,7 +144,7 @@ test.describe('in an existing thread', () => {
     await expect(findComposer(page)).toHaveValue('One more thing');
   });
 
-  test('a long thread opens at its end, pages upward and follows a sent message', async ({
+  test('a long thread opens at its end, pages upward in place and follows a sent message', async ({
     openApp,
     createApiClient,
   }) => {
@@ -147,13 +156,16 @@ test.describe('in an existing thread', () => {
     await openThread(page, 'Knee');
     await expect(findInThread(page, 'Reading 70')).toBeInViewport();
 
-    await page.getByRole('log').hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, -600);
-      await expect(findInThread(page, 'I have a question.')).toBeInViewport({
-        timeout: 300,
-      });
-    }).toPass({intervals: [50], timeout: 60_000});
+    const olderRequest = new Promise<Route>(resolve =>
+      page.route(/cursor=/, resolve, {times: 1}),
+    );
+    await scrollUpTo(page, 'Reading 41');
+    const olderResponse = page.waitForResponse(/cursor=/);
+    await (await olderRequest).continue();
+    await olderResponse;
+    await expect(findInThread(page, 'Reading 40')).toBeAttached();
+    await expect(findInThread(page, 'Reading 41')).toBeInViewport();
+    await scrollUpTo(page, 'I have a question.');
 
     await sendText(page, 'Reading 71');
     await expect(findInThread(page, 'Reading 71')).toBeInViewport();

@@ -123,7 +123,9 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       await attachFiles(context);
       await sendMessageText(context, 'This is how it looks today.');
-      await expect(context.page.getByRole('alert')).toBeVisible();
+      await expect(
+        findButton(context.page, context.t('chat:message.retry')),
+      ).toBeInViewport();
     },
   },
   {

@@ -100,17 +100,32 @@ export async function pickFiles(
   await (await chooser).setFiles(files);
 }
 
-export async function buildPhoto(page: Page, name = 'Arm.jpg') {
-  const buffer = await page.screenshot({type: 'jpeg'});
-  return {name, mimeType: 'image/jpeg', buffer};
+async function renderHtml(
+  page: Page,
+  html: string,
+  capture: (source: Page) => Promise<Buffer>,
+) {
+  const source = await page.context().newPage();
+  await source.setContent(html);
+  const buffer = await capture(source);
+  await source.close();
+  return buffer;
 }
 
-export async function buildPdf(page: Page, name = 'Letter.pdf') {
-  const source = await page.context().newPage();
-  await source.setContent('<h1>Discharge letter</h1>');
-  const buffer = await source.pdf();
-  await source.close();
-  return {name, mimeType: 'application/pdf', buffer};
+export async function buildPhoto(page: Page): Promise<TestFile> {
+  const buffer = await renderHtml(
+    page,
+    '<body style="height: 100vh; background: radial-gradient(circle, #d9776c, #f2cdb2 25%, #c98f6c)">',
+    source => source.screenshot({type: 'jpeg'}),
+  );
+  return {name: 'Arm.jpg', mimeType: 'image/jpeg', buffer};
+}
+
+export async function buildPdf(page: Page): Promise<TestFile> {
+  const buffer = await renderHtml(page, '<h1>Discharge letter</h1>', source =>
+    source.pdf(),
+  );
+  return {name: 'Letter.pdf', mimeType: 'application/pdf', buffer};
 }
 
 export const OVERSIZED_PDF: TestFile = {

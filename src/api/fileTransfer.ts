@@ -52,7 +52,7 @@ export function createFileTransfer(
         const {status, body} = await files
           .upload({
             ...request,
-            url: api.getUrl(url as never, path),
+            url: api.getUrl(url, path),
             headers,
             fields,
             stallTimeoutMs: REQUEST_TIMEOUT_MS,
@@ -68,7 +68,7 @@ export function createFileTransfer(
         const response = await files
           .download({
             ...request,
-            url: api.getUrl(url as never, path, query),
+            url: api.getUrl(url, path, query),
             method: body === undefined ? 'GET' : 'POST',
             jsonBody: body,
             headers,

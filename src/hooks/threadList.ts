@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {fetchThreads, type Thread, type ThreadPage} from '../api/threads';
+import {useChatServices} from '../context/ChatProvider';
 import type {OutboxEntry} from '../services/outbox/entries';
 import {getThreadListKey} from '../services/ThreadCache';
 import {useHome} from './home';
@@ -72,6 +73,12 @@ export function useThreadList(): {
     [threads, entries, patientId],
   );
   return {query, items};
+}
+
+/** The list's copy of a thread, for use until its messages have loaded. It is not live. */
+export function useListedThread(threadId: string): Thread | undefined {
+  const {threadCache} = useChatServices();
+  return threadCache.findListedThread(useActivePatient().id, threadId);
 }
 
 export function useUnreadMessageCount(): number | undefined {

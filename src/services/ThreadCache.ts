@@ -20,10 +20,17 @@ export function getThreadHistoryKey(
   return ['threads', patientId, 'history', threadId];
 }
 
-function upsertThread(data: ThreadPages, received: Thread): ThreadPages {
-  const current = data.pages
+function findThread(
+  data: ThreadPages | undefined,
+  threadId: string,
+): Thread | undefined {
+  return data?.pages
     .flatMap(page => page.results)
-    .find(({id}) => id === received.id);
+    .find(({id}) => id === threadId);
+}
+
+function upsertThread(data: ThreadPages, received: Thread): ThreadPages {
+  const current = findThread(data, received.id);
   const thread = selectNewerThread(current, received);
   if (thread === current) {
     return data;
@@ -44,6 +51,13 @@ export class ThreadCache {
     private readonly client: QueryClient,
     private readonly isStaff: boolean,
   ) {}
+
+  findListedThread(patientId: string, threadId: string): Thread | undefined {
+    return findThread(
+      this.client.getQueryData(getThreadListKey(patientId)),
+      threadId,
+    );
+  }
 
   applyMessage(patientId: string, message: Message): void {
     this.updateHistory(patientId, message.threadId, history => ({

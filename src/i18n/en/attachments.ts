@@ -1,6 +1,6 @@
 export const attachments = {
   attach: 'Add a photo or file',
-  limits: 'Up to {{count}} photos (JPEG, PNG) or PDFs, each at most {{size}}.',
+  limits: 'Up to {{count}} files, each at most {{size}}: JPEG, PNG or PDF.',
   full: 'You have added {{count}} files. That is the most for one message.',
   sources: {
     camera: 'Take a photo',

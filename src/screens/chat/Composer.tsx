@@ -83,5 +83,11 @@ const styles = StyleSheet.create({
   composer: {gap: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end', marginLeft: -spacing.md},
   inputBox: {flex: 1, marginRight: spacing.sm},
-  input: {alignSelf: 'center', maxHeight: 140},
+  // The margin keeps scrolled text clear of the rounded border.
+  input: {
+    alignSelf: 'center',
+    maxHeight: 124,
+    marginVertical: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

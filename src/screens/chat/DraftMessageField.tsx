@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, type TextInput, View} from 'react-native';
 import {Button, TextField} from '../../components';
 import {useDraft, useDrafts} from '../../hooks/drafts';
 import type {DraftTarget} from '../../services/Drafts';
@@ -13,6 +13,7 @@ interface DraftMessageFieldProps {
   target: DraftTarget;
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** The text and attachments of a thread's first message. */
@@ -20,6 +21,7 @@ export function DraftMessageField({
   target,
   label,
   error,
+  ref,
 }: DraftMessageFieldProps): ReactElement {
   const {t} = useTranslation('attachments');
   const drafts = useDrafts();
@@ -28,6 +30,7 @@ export function DraftMessageField({
   return (
     <View style={styles.field}>
       <TextField
+        ref={ref}
         label={label}
         value={draft.body}
         onChangeText={body => drafts.update(target, {body})}

@@ -31,8 +31,9 @@ import {UnsentRow} from './UnsentRow';
 
 const AT_END_MAX_DISTANCE = 120;
 const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
+  // A row that grows during the animation would leave the list short of its end.
+  animateAutoScrollToBottom: false,
 };
 
 type Item = Message | OutboxEntry;
@@ -144,6 +145,7 @@ export function MessageList({
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={item => ('id' in item ? 'message' : 'entry')}
+        initialScrollIndex={items.length - 1}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={olderPage.load}
         onStartReachedThreshold={1}

@@ -63,6 +63,36 @@ it('adds a prefill beneath an existing draft, once', async () => {
   expect(getComposer().props.value).toBe('My own words\n\nMy answers');
 });
 
+it('reopens a first message whose file is refused, for editing', async () => {
+  const device = createChatDevice();
+  const {picker, files} = device.adapters;
+  const file = {
+    uri: 'file:///a',
+    name: 'Scan.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 9,
+  };
+  picker.pickDocuments.mockResolvedValue({status: 'picked', files: [file]});
+  files.upload.mockResolvedValue({
+    status: 415,
+    body: '{"code": "file_damaged"}',
+  });
+  await renderRoute(device, 'NewThread', PREFILL);
+  pressButton('Add a photo or file');
+  fireEvent.press(await screen.findByRole('button', {name: 'Choose a file'}));
+  await screen.findByRole('button', {name: 'Remove Scan.pdf'});
+  pressButton('Send message');
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Edit'}));
+  await flushUpdates();
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('NewThread');
+  expect(getComposer()).toHaveDisplayValue('My answers');
+  expect(
+    screen.getByRole('button', {name: 'Remove Scan.pdf'}),
+  ).toBeOnTheScreen();
+});
+
 it('deletes the draft after a confirmation', async () => {
   await renderRoute(createChatDevice(), 'NewThread', PREFILL);
 

@@ -1,5 +1,6 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {MAX_SUBJECT_LENGTH} from '../../api/threads';
 import {
   Button,
@@ -38,6 +39,7 @@ export function NewThreadScreen({
   const [isEmptySubmitted, setIsEmptySubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isSent = useRef(false);
+  const messageInput = useRef<TextInput>(null);
   const {subject = '', recipientRole = 'assistant', triageSessionId} = draft;
   const problem = findDraftProblem(draft);
   const isProblemShown = problem && (problem !== 'empty' || isEmptySubmitted);
@@ -48,6 +50,7 @@ export function NewThreadScreen({
     }
     setIsEmptySubmitted(problem === 'empty');
     if (problem) {
+      messageInput.current?.focus();
       return;
     }
     isSent.current = true;
@@ -118,6 +121,7 @@ export function NewThreadScreen({
       />
       {hasEarlierText && <Notice message={t('newThread.draftKept')} />}
       <DraftMessageField
+        ref={messageInput}
         target={target}
         label={t('composer.label')}
         error={isProblemShown ? t(`composer.${problem}`) : undefined}

@@ -10,6 +10,7 @@ import type {ThreadListItem} from '../../hooks/threadList';
 import {useAccount} from '../../hooks/useAccount';
 import {useActivePatient} from '../../hooks/useActivePatient';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {useNow} from '../../hooks/useNow';
 import {hasDraftContent} from '../../services/Drafts';
 import {type CardStatus, ThreadCardView} from './ThreadCardView';
 import {formatPreview, formatThreadTitle} from './threadTexts';
@@ -53,6 +54,8 @@ export const ThreadCard = memo(function ThreadCardRow(
   const {t} = useTranslation('chat');
   const navigation = useNavigation();
   const {formatListTimestamp} = useDateFormatter();
+  // The timestamp is relative to today.
+  useNow();
   const {threadId, thread, lastEntry, time} = item;
   const fields = thread ?? lastEntry?.newThread;
   return (

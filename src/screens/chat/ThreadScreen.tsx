@@ -7,10 +7,12 @@ import {
   useDrafts,
 } from '../../hooks/drafts';
 import {useOutbox} from '../../hooks/outbox';
+import {useListedThread} from '../../hooks/threadList';
 import {type ThreadView, useMarkRead, useThread} from '../../hooks/threads';
 import {useAccount} from '../../hooks/useAccount';
 import {useActivePatient} from '../../hooks/useActivePatient';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
+import {useLayout} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {ClosedFooter} from './ClosedFooter';
 import {Composer} from './Composer';
@@ -39,7 +41,10 @@ function StatusNotice({thread}: Pick<ThreadView, 'thread'>): ReactNode {
   );
 }
 
-function useSubtitle({thread, newThread}: ThreadView): string | undefined {
+function useSubtitle({
+  thread,
+  newThread,
+}: Pick<ThreadView, 'thread' | 'newThread'>): string | undefined {
   const {t} = useTranslation(['chat', 'common']);
   const recipientRole = (thread ?? newThread)?.recipientRole;
   return (
@@ -56,12 +61,15 @@ function PatientThread({
 }: ScreenProps<'Thread'>): ReactElement {
   const {t} = useTranslation('chat');
   const patientId = useActivePatient().id;
+  const {isLargeText} = useLayout();
   const outbox = useOutbox();
   const drafts = useDrafts();
   const view = useThread(threadId);
-  const {thread, newThread, entries, isDiscarded} = view;
+  const listedThread = useListedThread(threadId);
+  const {thread = listedThread, newThread, entries, isDiscarded} = view;
   const isVisible = useIsScreenVisible();
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isEditing, setIsEditing] = useState(false);
 
   useMarkRead(view, isVisible && isAtEnd);
   useAnnouncement(
@@ -69,26 +77,32 @@ function PatientThread({
   );
 
   useEffect(() => {
-    if (isDiscarded) {
-      drafts.merge(
-        getNewThreadDraftTarget(patientId),
-        drafts.take(getThreadDraftTarget(threadId, patientId)),
-      );
+    if (!isDiscarded) {
+      return;
+    }
+    // The thread no longer exists, so what was typed in it moves to the new-message draft.
+    drafts.merge(
+      getNewThreadDraftTarget(patientId),
+      drafts.take(getThreadDraftTarget(threadId, patientId)),
+    );
+    if (isEditing) {
+      navigation.replace('NewThread');
+    } else {
       navigation.goBack();
     }
-  }, [isDiscarded, drafts, threadId, patientId, navigation]);
+  }, [isDiscarded, isEditing, drafts, threadId, patientId, navigation]);
 
   const composer = (thread || entries.length > 0) && (
     <Composer
       target={getThreadDraftTarget(threadId, patientId)}
-      placeholder={t('composer.placeholder')}
+      placeholder={t(isLargeText ? 'composer.label' : 'composer.placeholder')}
       onSend={content => outbox.enqueue({threadId, patientId, ...content})}
     />
   );
   return (
     <Screen
       title={formatThreadTitle(thread ?? newThread, t)}
-      subtitle={useSubtitle(view)}
+      subtitle={useSubtitle({thread, newThread})}
       onBack={navigation.goBack}
       footer={
         thread?.status === 'closed' ? (
@@ -101,6 +115,7 @@ function PatientThread({
         view={view}
         footer={<StatusNotice thread={thread} />}
         onAtEndChange={setIsAtEnd}
+        onEdit={() => setIsEditing(true)}
         onThreadReplaced={newId => navigation.setParams({threadId: newId})}
       />
     </Screen>

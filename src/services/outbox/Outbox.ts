@@ -8,6 +8,7 @@ import type {
 import {createUuid} from '../../utils/createUuid';
 import {type ReadonlyStore, Store} from '../../utils/Store';
 import {UnsentList, type UnsentListOptions} from '../UnsentList';
+import {Delivery} from './Delivery';
 import {
   getQueueHead,
   getQueueId,
@@ -15,8 +16,6 @@ import {
   type OutgoingMessage,
 } from './entries';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 /** A send that ends with one of these is repeated; an upload, at the next connection. */
 const RETRYABLE_CODES: ApiErrorCode[] = [
   'network',
@@ -38,9 +37,9 @@ export interface OutboxOptions extends UnsentListOptions {
 /** Stores each message, then sends it: once, and in order within its thread. */
 export class Outbox {
   readonly entries: UnsentList<OutboxEntry>;
-  /** From 0 to 1, by the `clientId` of each entry that is uploading. */
+  /** From 0 to 1, by the `clientId` of each entry that has started an upload. */
   readonly uploadProgress = new Store<Record<string, number | undefined>>({});
-  /** By queue id: the running delivery, which includes the delay before its retry. */
+  /** At most one for each queue id. */
   private readonly deliveries = new Map<string, Delivery>();
   private isStarted = false;
   private failureCount = 0;
@@ -124,8 +123,8 @@ export class Outbox {
     if (!this.options.isConnected.getState()) {
       return;
     }
-    this.deliveries.forEach(({retryTimer}, queueId) => {
-      if (retryTimer) {
+    this.deliveries.forEach((delivery, queueId) => {
+      if (delivery.isAwaitingRetry()) {
         this.endDelivery(queueId);
       }
     });
@@ -153,33 +152,29 @@ export class Outbox {
   }
 
   private startDelivery(entry: OutboxEntry): void {
-    const controller = new AbortController();
-    const delivery = {clientId: entry.clientId, controller};
+    const delivery = new Delivery(entry.clientId);
     this.deliveries.set(getQueueId(entry), delivery);
     this.deliver(entry, delivery).catch(error => {
-      if (!controller.signal.aborted) {
+      if (!delivery.signal.aborted) {
         this.markFailed(entry, error);
       }
     });
   }
 
   private endDelivery(queueId: string): void {
-    const delivery = this.deliveries.get(queueId);
+    this.deliveries.get(queueId)?.abort();
     this.deliveries.delete(queueId);
-    clearTimeout(delivery?.retryTimer);
-    delivery?.controller.abort();
   }
 
   private async deliver(entry: OutboxEntry, delivery: Delivery): Promise<void> {
-    const {signal} = delivery.controller;
     const {threadId, clientId, body, newThread, isInternal, seenUntil} = entry;
     await this.entries.synchronize();
-    const attachmentIds = await this.uploadFiles(entry, signal);
-    assertNotAborted(signal);
+    const attachmentIds = await this.uploadFiles(entry, delivery);
+    delivery.throwIfAborted();
     const input = {threadId, clientId, body, newThread, isInternal, seenUntil};
     try {
       const sent = await this.options.sendMessage({...input, attachmentIds});
-      assertNotAborted(signal);
+      delivery.throwIfAborted();
       this.failureCount = 0;
       this.options.onDelivered(sent, entry);
       this.updateEntries(item => item.threadId === threadId, {
@@ -187,19 +182,14 @@ export class Outbox {
       });
       this.discard(clientId);
     } catch (error) {
-      if (signal.aborted || !hasErrorCode(error, ...RETRYABLE_CODES)) {
+      delivery.throwIfAborted();
+      if (!hasErrorCode(error, ...RETRYABLE_CODES)) {
         throw error;
       }
-      delivery.retryTimer = setTimeout(
-        () => {
-          this.endDelivery(getQueueId(entry));
-          this.flush();
-        },
-        Math.min(
-          MIN_RETRY_DELAY_MS * 2 ** this.failureCount++,
-          MAX_RETRY_DELAY_MS,
-        ),
-      );
+      delivery.scheduleRetry(this.failureCount++, () => {
+        this.endDelivery(getQueueId(entry));
+        this.flush();
+      });
     }
   }
 
@@ -219,7 +209,7 @@ export class Outbox {
 
   private async uploadFiles(
     {clientId, patientId, files, attachmentIds: uploadedIds}: OutboxEntry,
-    signal: AbortSignal,
+    delivery: Delivery,
   ): Promise<string[]> {
     let attachmentIds = uploadedIds;
     const reportProgress = (fraction: number): void =>
@@ -228,31 +218,18 @@ export class Outbox {
         [clientId]: (attachmentIds.length + fraction) / files.length,
       });
     for (const file of files.slice(uploadedIds.length)) {
-      assertNotAborted(signal);
+      delivery.throwIfAborted();
       reportProgress(0);
       const {id} = await this.options.uploadAttachment({
         file,
         patientId,
-        signal,
+        signal: delivery.signal,
         onProgress: reportProgress,
       });
-      assertNotAborted(signal);
+      delivery.throwIfAborted();
       attachmentIds = [...attachmentIds, id];
       this.updateEntry(clientId, {attachmentIds});
     }
     return attachmentIds;
-  }
-}
-
-interface Delivery {
-  clientId: string;
-  controller: AbortController;
-  retryTimer?: ReturnType<typeof setTimeout>;
-}
-
-// React Native's AbortSignal has no throwIfAborted.
-function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('Delivery was aborted');
   }
 }
