@@ -35,7 +35,7 @@ TEXTS: dict[str, dict[str, str]] = {
         "page": "Pagina {number}",
         "medication": "Medicijnen",
         "allergy": "Allergieën",
-        "episode": "Aandoeningen",
+        "episode": "Klachten",
         "lab": "Uitslagen",
         "letter": "Brieven",
         "empty": "Niets vastgelegd.",

@@ -1,1 +1,184 @@
-export const record = {} as const;
+export const record = {
+  title: 'Record',
+  lastUpdated: 'Last updated {{date}}, {{time}}',
+  lastUpdatedToday: 'Last updated today, {{time}}',
+  isNew: 'New',
+  corrected: 'Corrected on {{date}}',
+  openLetter: 'Open letter',
+  sections: {
+    episode: {
+      tab: 'Episodes',
+      name: 'Episode',
+      emptyTitle: 'No episodes recorded',
+      emptyMessage: 'Illnesses and complaints that your GP shares appear here.',
+      add: 'Add episode',
+      titleLabel: 'Complaint or diagnosis',
+      dateLabel: 'Start date',
+      bodyLabel: 'Explanation',
+    },
+    medication: {
+      tab: 'Medications',
+      name: 'Medication',
+      emptyTitle: 'No medications recorded',
+      emptyMessage:
+        'Do you take a medicine that is missing here? Tell your practice.',
+      add: 'Add medication',
+    },
+    allergy: {
+      tab: 'Allergies',
+      name: 'Allergy',
+      emptyTitle: 'No allergies recorded',
+      emptyMessage:
+        'This does not mean that you have none. If you have an allergy, tell your practice.',
+      add: 'Add allergy',
+      titleLabel: 'Allergic to',
+      dateLabel: 'Date noted',
+      bodyLabel: 'Reaction',
+    },
+    lab: {
+      tab: 'Lab results',
+      name: 'Lab result',
+      emptyTitle: 'No lab results yet',
+      emptyMessage: 'A result appears here once your GP has looked at it.',
+      add: 'Add lab result',
+      titleLabel: 'Test',
+      dateLabel: 'Date of the test',
+      bodyLabel: 'Comment for the patient',
+    },
+    letter: {
+      tab: 'Letters',
+      name: 'Letter',
+      emptyTitle: 'No letters yet',
+      emptyMessage:
+        'Referrals and hospital letters that your GP shares appear here.',
+      add: 'Add letter',
+      titleLabel: 'Subject',
+      dateLabel: 'Date of the letter',
+      bodyLabel: 'Summary',
+    },
+  },
+  medication: {
+    repeatable: 'Repeatable',
+    stopped: 'Stopped',
+    requestRepeat: 'Request a repeat',
+  },
+  lab: {
+    status: {below: 'Below range', within: 'In range', above: 'Above range'},
+    range: 'range {{low}}–{{high}}',
+    rangeFrom: 'range {{low}} or more',
+    rangeTo: 'range up to {{high}}',
+    trend: 'Results over time: {{points}}',
+    trendPoint: '{{value}} on {{date}}',
+    legend: 'Reference range',
+    earlier_one: 'Show {{count}} earlier result',
+    earlier_other: 'Show {{count}} earlier results',
+    earlierTitle: 'Earlier results: {{title}}',
+  },
+  export: {
+    title: 'Download as PDF',
+    message:
+      'The PDF holds this record and the medication list. Your PIN does not protect it, so keep it somewhere safe.',
+    save: 'Save PDF',
+    share: 'Share or print',
+    saved: 'The PDF has been saved.',
+    fileName: 'record-{{date}}.pdf',
+  },
+  staff: {
+    status: {draft: 'Draft', published: 'Published', retracted: 'Retracted'},
+    emptyMessage: 'The patient sees an entry once a GP has published it.',
+    emptyMedications:
+      'A GP keeps this list. The patient requests repeats from it.',
+    draftBy:
+      'Last edited by {{name}} · {{time}}. The patient cannot see this yet.',
+    publishedBy: 'Published by {{name}} · {{time}}',
+    retractedBy: 'Retracted by {{name}} · {{time}}',
+    correct: 'Correct',
+    revisions: 'Earlier versions',
+    moreRevisions: 'Show older versions',
+    missingTitle: 'This is no longer here',
+    missingMessage: 'A colleague may have deleted the draft.',
+  },
+  actions: {
+    publish: {
+      label: 'Publish',
+      title: 'Publish to {{name}}?',
+      message: 'The patient gets a notification and can read this at once.',
+      confirm: 'Publish entry',
+      done: 'Published to the patient.',
+    },
+    discard: {
+      label: 'Delete draft',
+      title: 'Delete this draft?',
+      message: 'The patient has never seen it. This cannot be undone.',
+      confirm: 'Delete draft',
+      done: 'The draft has been deleted.',
+    },
+    retract: {
+      label: 'Retract',
+      title: 'Retract this entry?',
+      message:
+        'It leaves the patient’s record and stays visible to staff. The patient gets no notification and may already have read it.',
+      confirm: 'Retract entry',
+      done: 'The entry has been retracted.',
+    },
+    reason: 'Reason, for staff only',
+  },
+  form: {
+    editTitle: 'Edit draft',
+    correctTitle: 'Correct entry',
+    correctNotice:
+      'The patient gets a notification and sees that this was corrected. Staff can still read the earlier version.',
+    saveDraft: 'Save draft',
+    publishCorrection: 'Publish correction',
+    draftSaved: 'Draft saved. A GP can publish it.',
+    futureDate: 'This date cannot be in the future.',
+    earlierTests: 'Tested before',
+    value: 'Value',
+    valueHint:
+      'Such as 8.4 or 8,4 or <5. Put a result in words in the comment.',
+    unit: 'Unit',
+    referenceLow: 'Range from',
+    referenceHigh: 'Range to',
+    invalidNumber: 'Enter a number, such as 8.4 or 8,4.',
+    reversedRange: 'This must not be below the start of the range.',
+    file: 'PDF',
+    chooseFile: 'Choose PDF',
+    removeFile: 'Remove PDF',
+    fileHint: 'A PDF of up to 10 MB.',
+    uploading: 'Wait until the PDF has been uploaded.',
+  },
+  medicationForm: {
+    editTitle: 'Edit medication',
+    name: 'Name and strength',
+    dose: 'Dose',
+    doseHint: 'In the patient’s words, such as “1 tablet twice a day”.',
+    repeatableDescription: 'The patient can request it again in the app.',
+    isActive: 'In use',
+    isActiveDescription:
+      'Turn off to stop it. It then leaves the patient’s list.',
+    saved: 'Saved. The patient’s list has been updated.',
+  },
+  conflict: {
+    title: '{{name}} changed this while you were editing',
+    message: 'Their version is below. Choose which one to continue with.',
+    keepMine: 'Keep my version',
+    useTheirs: 'Use their version',
+    chooseFirst: 'First choose a version at the top.',
+    closedMessage:
+      'Its status is now “{{status}}”, so your changes cannot be saved.',
+  },
+  drafts: {
+    title: 'Record drafts',
+    description: 'Waiting for a GP to publish',
+    emptyTitle: 'No drafts',
+    emptyMessage:
+      'Entries that a GP has yet to publish appear here, oldest first.',
+  },
+  errors: {
+    record_conflict:
+      'A colleague has just changed this. Read their version, then try again.',
+    record_entry_status: 'This entry has already been published or retracted.',
+    medication_limit_reached:
+      'This patient’s medication list is full. Reuse a stopped medication.',
+  },
+} as const;

@@ -1,4 +1,154 @@
 import type {prescriptions as english} from '../en/prescriptions';
 import type {Translation} from '../translation';
 
-export const prescriptions: Translation<typeof english> = {};
+export const prescriptions: Translation<typeof english> = {
+  title: 'Recepten',
+  tabs: {medicines: 'Mijn medicijnen', requests: 'Aanvragen'},
+  status: {
+    submitted: 'Aangevraagd',
+    approved: 'Goedgekeurd',
+    rejected: 'Afgewezen',
+    ready: 'Ligt klaar',
+    withdrawn: 'Ingetrokken',
+  },
+  requestedOn: 'Aangevraagd op {{date}}',
+  medicines: {
+    notRepeatable: 'Geen herhaalrecept · vraag uw huisarts',
+    note: 'Opmerking',
+    askPractice: 'Vraag stellen over een medicijn',
+    askSubject: 'Vraag over mijn medicijn',
+    pharmacy: 'Ophalen bij {{name}}',
+    submit: 'Aanvragen',
+    submit_one: '{{count}} medicijn aanvragen',
+    submit_other: '{{count}} medicijnen aanvragen',
+    selectFirst: 'Vink aan welke medicijnen u nodig heeft.',
+    noneAvailable: 'U kunt op dit moment geen medicijn aanvragen.',
+    submitted: 'Uw aanvraag is verstuurd. U krijgt bericht van ons.',
+    emptyTitle: 'Geen medicijnen bekend',
+    emptyMessage:
+      'Uw huisarts zet uw medicijnen hier neer. Heeft u er een nodig? Stuur de praktijk een bericht.',
+  },
+  requests: {
+    emptyTitle: 'Nog geen aanvragen',
+    emptyMessage: 'Is een medicijn bijna op? Vraag het hier opnieuw aan.',
+    emptyAction: 'Medicijnen aanvragen',
+    progress: 'Stap {{step}} van {{total}}: {{status}}',
+    nextStep: {
+      submitted: 'Uw huisarts bekijkt dit. U krijgt bericht van ons.',
+      approved: 'U krijgt bericht als u het kunt ophalen.',
+    },
+    readySince: 'Op te halen sinds {{date}}',
+    reasonFrom: 'Reden van {{name}}',
+    changedFrom:
+      'De huisarts heeft dit aangepast. De aanvraag was voor {{name}}, {{dose}}.',
+    note: 'Opmerking: {{note}}',
+    withdraw: 'Aanvraag intrekken',
+    withdrawTitle: 'Deze aanvraag intrekken?',
+    withdrawMessage: 'U kunt deze medicijnen later opnieuw aanvragen.',
+    keep: 'Aanvraag houden',
+    withdrawn: 'Uw aanvraag is ingetrokken.',
+  },
+  queue: {
+    title: 'Herhaalrecepten',
+    filter: 'Fase',
+    hasStaffNote: 'Notitie voor de huisarts',
+    hasPatientNote: 'Opmerking patiënt',
+    placeholderTitle: 'Kies een aanvraag',
+    placeholderMessage: 'Die opent hier, met allergieën en medicatie.',
+    decide: {
+      label: 'Nieuw',
+      emptyTitle: 'Niets te beoordelen',
+      emptyMessage: 'Nieuwe aanvragen komen hier, de oudste eerst.',
+    },
+    prepare: {
+      label: 'Klaarzetten',
+      emptyTitle: 'Niets klaar te zetten',
+      emptyMessage: 'Goedgekeurde medicijnen staan hier tot u ze klaar meldt.',
+    },
+    done: {
+      label: 'Afgerond',
+      emptyTitle: 'Nog niets afgerond',
+      emptyMessage: 'Afgeronde aanvragen blijven hier staan.',
+    },
+  },
+  review: {
+    title: 'Herhaalaanvraag',
+    requestedBy: 'Aangevraagd door {{name}}, namens deze patiënt',
+    pharmacy: 'Apotheek: {{name}}',
+    patientNote: 'Opmerking van de patiënt',
+    allergies: 'Allergieën',
+    noAllergies: 'Geen allergieën vastgelegd',
+    medications: 'Huidige medicatie',
+    noMedications: 'Geen huidige medicatie',
+    openRecord: 'Dossier openen',
+    previous: 'Vorige aanvraag: {{date}} ({{status}})',
+    noPrevious: 'Geen eerdere aanvraag in Nabij',
+    decidedBy: '{{name}}, {{date}}',
+    reason: 'Reden',
+    approve: 'Goedkeuren',
+    approveAll: 'Alle {{count}} goedkeuren',
+    approved: 'Goedgekeurd. Schrijf het recept uit in uw eigen systeem.',
+    reject: 'Afwijzen',
+    markReady: 'Klaar melden',
+    markAllReady: 'Alle {{count}} klaar melden',
+    markedReady: 'De patiënt krijgt bericht dat het klaarligt.',
+    changes: {
+      stopped: 'Dit medicijn is inmiddels gestopt.',
+      changed: 'Dit medicijn is inmiddels gewijzigd in {{name}}, {{dose}}.',
+      notRepeatable: 'Dit medicijn is geen herhaalrecept meer.',
+    },
+    changeTitle: 'Gewijzigd sinds de aanvraag',
+    changeMessage:
+      'U keurt de naam en dosering goed die nu in het dossier staan.',
+    approveAnyway: 'Toch goedkeuren',
+  },
+  rejection: {
+    title: '{{name}} afwijzen?',
+    reason: 'Reden',
+    hint: 'De patiënt leest dit.',
+    required: 'Vertel de patiënt waarom, en wat die nu kan doen.',
+    confirm: 'Afwijzen en patiënt inlichten',
+    commonReasons: 'Veelgebruikte redenen',
+    checkUp: {
+      label: 'Eerst controle',
+      text: 'Maak eerst een afspraak voor controle. Dan kijken we of dit nog bij u past.',
+    },
+    tooEarly: {
+      label: 'Te vroeg',
+      text: 'U zou nog genoeg moeten hebben. Stuur ons een bericht als het bijna op is.',
+    },
+    stopped: {
+      label: 'Gestopt',
+      text: 'Dit medicijn is gestopt. Stuur ons een bericht als u vragen heeft.',
+    },
+  },
+  staffNote: {
+    title: 'Notitie voor de huisarts',
+    add: 'Notitie voor de huisarts',
+    edit: 'Notitie bewerken',
+    from: 'Notitie van {{name}} · alleen praktijk',
+    hint: 'De patiënt ziet dit niet.',
+    save: 'Notitie opslaan',
+    replace: 'Die notitie vervangen',
+    conflict: '{{name}} heeft de notitie gewijzigd terwijl u typte',
+    removed: 'De notitie is verwijderd.',
+  },
+  section: {
+    title: 'Herhaalaanvragen',
+    empty: 'Nog geen herhaalaanvragen.',
+    showMore: 'Meer aanvragen tonen',
+  },
+  errors: {
+    medication_not_repeatable:
+      'Uw huisarts heeft een van deze medicijnen net gewijzigd. Controleer de lijst en probeer het opnieuw.',
+    medication_already_requested:
+      'Een van deze medicijnen is al aangevraagd. Controleer de lijst en probeer het opnieuw.',
+    medication_changed:
+      'Een medicijn is net gewijzigd. Controleer dit voordat u goedkeurt.',
+    repeat_already_decided: 'De huisarts heeft deze aanvraag al beoordeeld.',
+    repeat_withdrawn: 'De patiënt heeft deze aanvraag ingetrokken.',
+    repeat_not_approved: 'U kunt alleen een goedgekeurd medicijn klaar melden.',
+    repeat_note_conflict:
+      'Uw notitie is niet opgeslagen. Lees eerst die van uw collega.',
+  },
+};

@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {RepeatItem, RepeatRequest} from '../../../api/repeats';
+import {AppText, Button, Card, Divider} from '../../../components';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {spacing} from '../../../theme';
+import {CommentBox} from '../../record/CommentBox';
+import {TitleRow} from '../../record/TitleRow';
+import {RepeatStatusPill} from '../RepeatStatusPill';
+import {RequestProgress} from './RequestProgress';
+
+function RequestItem({item}: {item: RepeatItem}): ReactElement {
+  const {t} = useTranslation('prescriptions');
+  const {formatDayMonth} = useDateFormatter();
+  const {name, dose, requestedName, requestedDose} = item;
+  return (
+    <View accessible style={styles.item}>
+      <TitleRow title={name} subtitle={dose}>
+        <RepeatStatusPill status={item.status} />
+      </TitleRow>
+      {(name !== requestedName || dose !== requestedDose) && (
+        <AppText variant="small" color="warningText">
+          {t('requests.changedFrom', {
+            name: requestedName,
+            dose: requestedDose,
+          })}
+        </AppText>
+      )}
+      {item.readyAt && (
+        <AppText variant="small" color="successText">
+          {t('requests.readySince', {date: formatDayMonth(item.readyAt)})}
+        </AppText>
+      )}
+      {item.status === 'rejected' && (
+        <CommentBox
+          author={t('requests.reasonFrom', {name: item.decidedByName})}
+          text={item.reason}
+        />
+      )}
+    </View>
+  );
+}
+
+interface RequestCardProps {
+  request: RepeatRequest;
+  onWithdraw: () => void;
+}
+
+export function RequestCard({
+  request,
+  onWithdraw,
+}: RequestCardProps): ReactElement {
+  const {t} = useTranslation('prescriptions');
+  const {formatDayMonth} = useDateFormatter();
+  const {status} = request;
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="heading">
+        {t('requestedOn', {date: formatDayMonth(request.createdAt)})}
+      </AppText>
+      <RequestProgress status={status} />
+      {(status === 'submitted' || status === 'approved') && (
+        <AppText variant="small" color="secondaryText">
+          {t(`requests.nextStep.${status}`)}
+        </AppText>
+      )}
+      <Divider />
+      {request.items.map(item => (
+        <RequestItem key={item.id} item={item} />
+      ))}
+      {request.note !== '' && (
+        <AppText variant="small" color="secondaryText">
+          {t('requests.note', {note: request.note})}
+        </AppText>
+      )}
+      {request.canWithdraw && (
+        <Button
+          label={t('requests.withdraw')}
+          variant="outline"
+          isCompact
+          onPress={onWithdraw}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  item: {gap: spacing.sm},
+});

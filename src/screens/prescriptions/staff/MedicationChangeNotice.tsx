@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {RepeatReviewItem} from '../../../api/repeats';
+import {joinLabels, Notice} from '../../../components';
+
+interface MedicationChangeNoticeProps {
+  item: RepeatReviewItem;
+  hasTitle?: boolean;
+}
+
+export function MedicationChangeNotice({
+  item,
+  hasTitle,
+}: MedicationChangeNoticeProps): ReactElement | null {
+  const {t} = useTranslation('prescriptions');
+  if (!item.medicationChange) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={hasTitle ? joinLabels(item.name, item.dose) : undefined}
+      message={t(`review.changes.${item.medicationChange}`, {
+        name: item.currentName,
+        dose: item.currentDose,
+      })}
+    />
+  );
+}

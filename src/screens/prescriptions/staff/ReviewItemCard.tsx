@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {RepeatReviewItem} from '../../../api/repeats';
+import {AppText, Button, Card, joinLabels} from '../../../components';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {spacing} from '../../../theme';
+import {CommentBox} from '../../record/CommentBox';
+import {TitleRow} from '../../record/TitleRow';
+import {RepeatStatusPill} from '../RepeatStatusPill';
+import {MedicationChangeNotice} from './MedicationChangeNotice';
+import {RejectButton} from './RejectButton';
+
+interface ReviewItemCardProps {
+  requestId: string;
+  item: RepeatReviewItem;
+  canDecide: boolean;
+  isPending: boolean;
+  onApprove: () => void;
+  onMarkReady: () => void;
+}
+
+export function ReviewItemCard({
+  requestId,
+  item,
+  canDecide,
+  isPending,
+  onApprove,
+  onMarkReady,
+}: ReviewItemCardProps): ReactElement {
+  const {t} = useTranslation('prescriptions');
+  const {formatDateTime, formatDayMonth} = useDateFormatter();
+  const {name, status, previousRequestAt, previousStatus} = item;
+  return (
+    <Card style={styles.card}>
+      <TitleRow title={name} subtitle={item.dose}>
+        <RepeatStatusPill status={status} />
+      </TitleRow>
+      <View accessible>
+        <AppText variant="small" color="secondaryText">
+          {previousRequestAt && previousStatus
+            ? t('review.previous', {
+                date: formatDayMonth(previousRequestAt),
+                status: t(`status.${previousStatus}`).toLowerCase(),
+              })
+            : t('review.noPrevious')}
+        </AppText>
+        {item.decidedAt && (
+          <AppText variant="small" color="secondaryText">
+            {t('review.decidedBy', {
+              name: item.decidedByName,
+              date: formatDateTime(item.decidedAt),
+            })}
+          </AppText>
+        )}
+      </View>
+      {(status === 'submitted' || status === 'approved') && (
+        <MedicationChangeNotice item={item} />
+      )}
+      {status === 'rejected' && (
+        <CommentBox author={t('review.reason')} text={item.reason} />
+      )}
+      {status === 'submitted' && canDecide && (
+        <View style={styles.actions}>
+          <RejectButton
+            requestId={requestId}
+            item={item}
+            style={styles.action}
+          />
+          <Button
+            label={t('review.approve')}
+            accessibilityLabel={joinLabels(t('review.approve'), name)}
+            isCompact
+            isLoading={isPending}
+            onPress={onApprove}
+            style={styles.action}
+          />
+        </View>
+      )}
+      {status === 'approved' && (
+        <Button
+          label={t('review.markReady')}
+          accessibilityLabel={joinLabels(t('review.markReady'), name)}
+          variant="outline"
+          icon="shopping-outline"
+          isCompact
+          isLoading={isPending}
+          onPress={onMarkReady}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {flexGrow: 1},
+});

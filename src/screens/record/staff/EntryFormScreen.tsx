@@ -1,0 +1,170 @@
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {StaffRecord} from '../../../api/record';
+import {
+  Button,
+  type ButtonProps,
+  Card,
+  Notice,
+  ScrollScreen,
+  showSuccessToast,
+} from '../../../components';
+import {useSaveEntry, useStaffRecord} from '../../../hooks/staffRecord';
+import {useAccount} from '../../../hooks/useAccount';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useLetterUpload} from '../../../hooks/useLetterUpload';
+import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
+import {getFailureMessage} from '../../../i18n';
+import type {ScreenProps} from '../../../types/routes';
+import {EntryContentView} from '../EntryContentView';
+import {useLabFormatter} from '../useLabFormatter';
+import {ButtonRow} from './ButtonRow';
+import {ConflictPanel} from './ConflictPanel';
+import {EntryFields} from './EntryFields';
+import {buildEntryFormValues, type EntryFormValues} from './entryFormValues';
+import {LetterFileField} from './LetterFileField';
+import {RecordFallback} from './RecordFallback';
+import {usePatientSubtitle} from './usePatientSubtitle';
+
+function EntryForm({
+  navigation,
+  route,
+  record,
+}: ScreenProps<'RecordEntryForm'> & {record: StaffRecord}): ReactElement {
+  const {t} = useTranslation('record');
+  const {patientId, kind, entryId} = route.params;
+  const isGp = useAccount().role === 'gp';
+  const today = useDateFormatter().formatIsoDate(Date.now());
+  const {formatNumber} = useLabFormatter();
+  const subtitle = usePatientSubtitle(record);
+  const current = record.entries.find(({id}) => id === entryId);
+  // The version that the user has seen, and that a save replaces.
+  const [base, setBase] = useState(current);
+  const form = useForm({
+    defaultValues: buildEntryFormValues(base, today, formatNumber),
+  });
+  const {discardDialog, allowLeave} = useUnsavedChangesGuard(
+    form.formState.isDirty,
+  );
+  const save = useSaveEntry(patientId, kind, base);
+  const upload = useLetterUpload(patientId);
+  const isCorrection = base?.status === 'published';
+  const hasConflict =
+    !save.isPending && !save.isSuccess && current?.version !== base?.version;
+  const isClosed = hasConflict && current?.status !== base?.status;
+
+  function saveEntry(values: EntryFormValues, shouldPublish: boolean): void {
+    const {attachmentFileName: _fileName, ...content} = values;
+    save.mutate(
+      {content, shouldPublish},
+      {
+        onSuccess: () => {
+          showSuccessToast(
+            t(shouldPublish ? 'actions.publish.done' : 'form.draftSaved'),
+          );
+          allowLeave();
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  function keepOwnVersion(): void {
+    setBase(current);
+    save.reset();
+  }
+
+  function adoptCurrentVersion(): void {
+    keepOwnVersion();
+    form.reset(buildEntryFormValues(current, today, formatNumber));
+  }
+
+  function buildSaveButton(label: string, shouldPublish: boolean): ButtonProps {
+    return {
+      label,
+      variant: shouldPublish || !isGp ? 'primary' : 'outline',
+      isLoading:
+        save.isPending && save.variables.shouldPublish === shouldPublish,
+      onPress: form.handleSubmit(values => {
+        if (!save.isPending) {
+          saveEntry(values, shouldPublish);
+        }
+      }),
+    };
+  }
+
+  function renderFooter(): ReactElement {
+    if (isClosed) {
+      const message = current
+        ? t('conflict.closedMessage', {
+            status: t(`staff.status.${current.status}`),
+          })
+        : t('staff.missingMessage');
+      return <Notice tone="danger" message={message} />;
+    }
+    const mainButton = isCorrection
+      ? buildSaveButton(t('form.publishCorrection'), true)
+      : buildSaveButton(t('form.saveDraft'), false);
+    if (hasConflict || upload.isPending) {
+      const reason = t(hasConflict ? 'conflict.chooseFirst' : 'form.uploading');
+      return <Button {...mainButton} disabledReason={reason} />;
+    }
+    return (
+      <>
+        {save.error && (
+          <Notice tone="danger" message={getFailureMessage(save.error)} />
+        )}
+        <ButtonRow
+          buttons={[
+            mainButton,
+            isGp &&
+              !isCorrection &&
+              buildSaveButton(t('actions.publish.label'), true),
+          ]}
+        />
+      </>
+    );
+  }
+
+  const editTitle = t(isCorrection ? 'form.correctTitle' : 'form.editTitle');
+  return (
+    <ScrollScreen
+      title={base ? editTitle : t(`sections.${kind}.add`)}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      footer={renderFooter()}>
+      {hasConflict && !isClosed && current && (
+        <ConflictPanel
+          authorName={current.updatedByName}
+          onKeepMine={keepOwnVersion}
+          onUseTheirs={adoptCurrentVersion}>
+          <Card>
+            <EntryContentView kind={kind} entry={current} />
+          </Card>
+        </ConflictPanel>
+      )}
+      {isCorrection && <Notice message={t('form.correctNotice')} />}
+      <EntryFields
+        kind={kind}
+        form={form}
+        today={today}
+        earlierEntries={base ? [] : record.entries}
+      />
+      {kind === 'letter' && <LetterFileField form={form} upload={upload} />}
+      {discardDialog}
+    </ScrollScreen>
+  );
+}
+
+/** An existing entry is opened from its own screen, so the loaded record holds it. */
+export function EntryFormScreen(
+  props: ScreenProps<'RecordEntryForm'>,
+): ReactElement {
+  const query = useStaffRecord(props.route.params.patientId);
+  return query.data ? (
+    <EntryForm {...props} record={query.data} />
+  ) : (
+    <RecordFallback query={query} />
+  );
+}

@@ -1,0 +1,162 @@
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  RECORD_LIMITS,
+  type StaffMedication,
+  type StaffRecord,
+} from '../../../api/record';
+import {
+  Button,
+  FormTextField,
+  MenuGroup,
+  Notice,
+  ScrollScreen,
+  showSuccessToast,
+  SwitchRow,
+} from '../../../components';
+import {
+  type MedicationInput,
+  useSaveMedication,
+  useStaffRecord,
+} from '../../../hooks/staffRecord';
+import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
+import {getFailureMessage} from '../../../i18n';
+import type {ScreenProps} from '../../../types/routes';
+import {MedicationCard} from '../MedicationCard';
+import {ConflictPanel} from './ConflictPanel';
+import {REQUIRED_TEXT} from './fieldRules';
+import {RecordFallback} from './RecordFallback';
+import {usePatientSubtitle} from './usePatientSubtitle';
+
+function buildFormValues({
+  name = '',
+  dose = '',
+  repeatable = false,
+  isActive = true,
+}: Partial<StaffMedication> = {}): MedicationInput {
+  return {name, dose, repeatable, isActive};
+}
+
+function MedicationForm({
+  navigation,
+  route,
+  record,
+}: ScreenProps<'MedicationForm'> & {record: StaffRecord}): ReactElement {
+  const {t} = useTranslation(['record', 'common']);
+  const {patientId, medicationId} = route.params;
+  const subtitle = usePatientSubtitle(record);
+  const current = record.medications.find(({id}) => id === medicationId);
+  // The version that the user has seen, and that a save replaces.
+  const [base, setBase] = useState(current);
+  const {control, formState, handleSubmit, reset, setValue, watch} = useForm({
+    defaultValues: buildFormValues(base),
+  });
+  const {discardDialog, allowLeave} = useUnsavedChangesGuard(formState.isDirty);
+  const save = useSaveMedication(patientId, base);
+  const hasConflict =
+    !save.isPending && !save.isSuccess && current?.version !== base?.version;
+  const allergies = record.entries
+    .filter(({kind, status}) => kind === 'allergy' && status === 'published')
+    .map(entry => entry.title);
+
+  function saveMedication(input: MedicationInput): void {
+    save.mutate(input, {
+      onSuccess: () => {
+        showSuccessToast(t('medicationForm.saved'));
+        allowLeave();
+        navigation.goBack();
+      },
+    });
+  }
+
+  function keepOwnVersion(): void {
+    setBase(current);
+    save.reset();
+  }
+
+  function adoptCurrentVersion(): void {
+    keepOwnVersion();
+    reset(buildFormValues(current));
+  }
+
+  return (
+    <ScrollScreen
+      title={t(base ? 'medicationForm.editTitle' : 'sections.medication.add')}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {save.error && !hasConflict && (
+            <Notice tone="danger" message={getFailureMessage(save.error)} />
+          )}
+          <Button
+            label={t('common:actions.save')}
+            isLoading={save.isPending}
+            disabledReason={hasConflict ? t('conflict.chooseFirst') : undefined}
+            onPress={handleSubmit(saveMedication)}
+          />
+        </>
+      }>
+      {hasConflict && current && (
+        <ConflictPanel
+          authorName={current.updatedByName}
+          onKeepMine={keepOwnVersion}
+          onUseTheirs={adoptCurrentVersion}>
+          <MedicationCard medication={current} />
+        </ConflictPanel>
+      )}
+      {allergies.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('sections.allergy.tab')}
+          message={allergies.join(', ')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        rules={REQUIRED_TEXT}
+        label={t('medicationForm.name')}
+        autoCorrect={false}
+        maxLength={RECORD_LIMITS.title}
+      />
+      <FormTextField
+        control={control}
+        name="dose"
+        rules={REQUIRED_TEXT}
+        label={t('medicationForm.dose')}
+        hint={t('medicationForm.doseHint')}
+        maxLength={RECORD_LIMITS.dose}
+      />
+      <MenuGroup>
+        <SwitchRow
+          label={t('medication.repeatable')}
+          description={t('medicationForm.repeatableDescription')}
+          value={watch('repeatable')}
+          onChange={value => setValue('repeatable', value, {shouldDirty: true})}
+        />
+        {base && (
+          <SwitchRow
+            label={t('medicationForm.isActive')}
+            description={t('medicationForm.isActiveDescription')}
+            value={watch('isActive')}
+            onChange={value => setValue('isActive', value, {shouldDirty: true})}
+          />
+        )}
+      </MenuGroup>
+      {discardDialog}
+    </ScrollScreen>
+  );
+}
+
+export function MedicationFormScreen(
+  props: ScreenProps<'MedicationForm'>,
+): ReactElement {
+  const query = useStaffRecord(props.route.params.patientId);
+  return query.data ? (
+    <MedicationForm {...props} record={query.data} />
+  ) : (
+    <RecordFallback query={query} />
+  );
+}
