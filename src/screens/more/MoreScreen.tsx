@@ -5,6 +5,7 @@ import {useAccount} from '../../hooks/useAccount';
 import type {ScreenProps} from '../../types/routes';
 import {AdminGroup} from '../admin/AdminGroup';
 import {TemplateMenuGroup} from '../inbox/templates/TemplateMenuGroup';
+import {DraftsMenuGroup} from '../record/staff/DraftsMenuGroup';
 import {AccountCard} from '../settings/AccountCard';
 import {SignOutGroup} from '../settings/SignOutGroup';
 import {TriageMenuGroup} from '../triage/TriageMenuGroup';
@@ -16,6 +17,7 @@ export function MoreScreen({navigation}: ScreenProps<'More'>): ReactElement {
     <ScrollScreen title={t('tabs.More')}>
       <AccountCard />
       <TriageMenuGroup />
+      {role !== 'admin' && <DraftsMenuGroup />}
       {role !== 'admin' && <TemplateMenuGroup />}
       {role === 'admin' && <AdminGroup />}
       <MenuGroup>

@@ -9,12 +9,12 @@ import {
   ListSkeleton,
   QueryView,
   SectionCard,
+  TitleRow,
   Touchable,
 } from '../../components';
 import {usePatientRepeats} from '../../hooks/repeats';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {sizes} from '../../theme';
-import {TitleRow} from '../record/TitleRow';
 import {RepeatStatusPill} from './RepeatStatusPill';
 
 const ROW_COUNT_STEP = 3;

@@ -1,10 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconTile} from '../../components';
+import {IconTile, TitleRow} from '../../components';
 import {spacing, useLayout} from '../../theme';
 import type {RecordSection} from '../../types/routes/record';
 import {SECTION_ICONS} from './RecordTabs';
-import {TitleRow} from './TitleRow';
 
 /** A TitleRow behind the icon of its section. */
 export function IconRow({

@@ -2,11 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RepeatItem, RepeatRequest} from '../../../api/repeats';
-import {AppText, Button, Card, Divider} from '../../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  CommentBox,
+  Divider,
+  TitleRow,
+} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
-import {CommentBox} from '../../record/CommentBox';
-import {TitleRow} from '../../record/TitleRow';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 import {RequestProgress} from './RequestProgress';
 
@@ -32,7 +37,7 @@ function RequestItem({item}: {item: RepeatItem}): ReactElement {
           {t('requests.readySince', {date: formatDayMonth(item.readyAt)})}
         </AppText>
       )}
-      {item.status === 'rejected' && (
+      {item.status === 'rejected' && item.decidedByName && (
         <CommentBox
           author={t('requests.reasonFrom', {name: item.decidedByName})}
           text={item.reason}

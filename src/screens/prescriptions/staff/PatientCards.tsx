@@ -7,14 +7,14 @@ import {
   AppText,
   Button,
   Card,
+  CommentBox,
   joinLabels,
   Notice,
   SectionCard,
+  TitleRow,
 } from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
-import {CommentBox} from '../../record/CommentBox';
-import {TitleRow} from '../../record/TitleRow';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 
 export function RequesterCard({review}: {review: RepeatReview}): ReactElement {

@@ -2,10 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {QueuedRepeat} from '../../../api/repeats';
-import {AppText, Card, IconTile, joinLabels, Pill} from '../../../components';
+import {
+  AppText,
+  Card,
+  IconTile,
+  joinLabels,
+  Pill,
+  TitleRow,
+} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing, useLayout} from '../../../theme';
-import {TitleRow} from '../../record/TitleRow';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 
 interface QueueRowProps {

@@ -2,11 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RepeatReviewItem} from '../../../api/repeats';
-import {AppText, Button, Card, joinLabels} from '../../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  CommentBox,
+  joinLabels,
+  TitleRow,
+} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
-import {CommentBox} from '../../record/CommentBox';
-import {TitleRow} from '../../record/TitleRow';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 import {MedicationChangeNotice} from './MedicationChangeNotice';
 import {RejectButton} from './RejectButton';
@@ -45,7 +50,7 @@ export function ReviewItemCard({
               })
             : t('review.noPrevious')}
         </AppText>
-        {item.decidedAt && (
+        {item.decidedAt && item.decidedByName && (
           <AppText variant="small" color="secondaryText">
             {t('review.decidedBy', {
               name: item.decidedByName,

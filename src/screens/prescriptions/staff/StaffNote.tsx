@@ -9,7 +9,8 @@ import {getFailureMessage} from '../../../i18n';
 /** The note for the GP. Typed text is kept when the sheet is closed. */
 export function StaffNote({review}: {review: RepeatReview}): ReactElement {
   const {t} = useTranslation('prescriptions');
-  const {staffNote, staffNoteByName: name} = review;
+  const {staffNote} = review;
+  const name = review.staffNoteByName ?? '';
   const [isOpen, setIsOpen] = useState(false);
   const update = useUpdateStaffNote(review.id);
   const {control, formState, handleSubmit, reset} = useForm({

@@ -2,14 +2,20 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {RecordEntry} from '../../../api/record';
-import {Button, Card, Icon, joinLabels, Touchable} from '../../../components';
+import {
+  Button,
+  Card,
+  CommentBox,
+  Icon,
+  joinLabels,
+  TitleRow,
+  Touchable,
+} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import type {LabSeries} from '../../../services/labResults';
 import {spacing} from '../../../theme';
-import {CommentBox} from '../CommentBox';
 import {IconRow} from '../IconRow';
 import {LabValue, RangePill} from '../LabValue';
-import {TitleRow} from '../TitleRow';
 import {useLabFormatter} from '../useLabFormatter';
 import {EntryFlags} from './EntryFlags';
 import {TrendChart} from './TrendChart';

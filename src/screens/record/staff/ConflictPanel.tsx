@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Divider, Notice} from '../../../components';
-import {ButtonRow} from './ButtonRow';
+import {ButtonRow, Divider, Notice} from '../../../components';
 
 interface ConflictPanelProps {
   authorName: string;

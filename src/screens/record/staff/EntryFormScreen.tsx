@@ -5,6 +5,7 @@ import type {StaffRecord} from '../../../api/record';
 import {
   Button,
   type ButtonProps,
+  ButtonRow,
   Card,
   Notice,
   ScrollScreen,
@@ -19,10 +20,13 @@ import {getFailureMessage} from '../../../i18n';
 import type {ScreenProps} from '../../../types/routes';
 import {EntryContentView} from '../EntryContentView';
 import {useLabFormatter} from '../useLabFormatter';
-import {ButtonRow} from './ButtonRow';
 import {ConflictPanel} from './ConflictPanel';
 import {EntryFields} from './EntryFields';
-import {buildEntryFormValues, type EntryFormValues} from './entryFormValues';
+import {
+  buildEntryContent,
+  buildEntryFormValues,
+  type EntryFormValues,
+} from './entryFormValues';
 import {LetterFileField} from './LetterFileField';
 import {RecordFallback} from './RecordFallback';
 import {usePatientSubtitle} from './usePatientSubtitle';
@@ -55,9 +59,8 @@ function EntryForm({
   const isClosed = hasConflict && current?.status !== base?.status;
 
   function saveEntry(values: EntryFormValues, shouldPublish: boolean): void {
-    const {attachmentFileName: _fileName, ...content} = values;
     save.mutate(
-      {content, shouldPublish},
+      {content: buildEntryContent(values), shouldPublish},
       {
         onSuccess: () => {
           showSuccessToast(

@@ -1,13 +1,18 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StaffEntry} from '../../../api/record';
-import {Button, Card, Notice, ScrollScreen} from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Notice,
+  ScrollScreen,
+} from '../../../components';
 import {type EntryAction, useStaffRecord} from '../../../hooks/staffRecord';
 import {useAccount} from '../../../hooks/useAccount';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import type {ScreenProps} from '../../../types/routes';
 import {EntryContentView} from '../EntryContentView';
-import {ButtonRow} from './ButtonRow';
 import {EntryActionDialog} from './EntryActionDialog';
 import {RecordFallback} from './RecordFallback';
 import {RevisionList} from './RevisionList';

@@ -18,19 +18,19 @@ export function LetterFileField({
 }: LetterFileFieldProps): ReactElement {
   const {t} = useTranslation(['record', 'common']);
   const openLetter = useOpenLetter();
-  const [attachmentId, attachmentFileName] = useWatch({
-    control,
-    name: ['attachmentId', 'attachmentFileName'],
-  });
+  const file = useWatch({control, name: 'file'});
 
-  function setFile(id: string | null, fileName: string | null): void {
-    setValue('attachmentId', id, {shouldDirty: true});
-    setValue('attachmentFileName', fileName, {shouldDirty: true});
+  function setFile(
+    attachmentId: string | null,
+    attachmentFileName: string | null,
+  ): void {
+    setValue('file', {attachmentId, attachmentFileName}, {shouldDirty: true});
   }
 
   function pickFile(): void {
     upload.mutate(undefined, {
-      onSuccess: file => file && setFile(file.id, file.fileName),
+      onSuccess: uploaded =>
+        uploaded && setFile(uploaded.id, uploaded.fileName),
     });
   }
 
@@ -39,12 +39,12 @@ export function LetterFileField({
       label={t('common:fields.optional', {label: t('form.file')})}
       hint={t('form.fileHint')}
       error={upload.error ? getFailureMessage(upload.error) : undefined}>
-      {attachmentFileName ? (
+      {file.attachmentFileName ? (
         <MenuGroup>
           <MenuRow
             icon="file-pdf-box"
-            label={attachmentFileName}
-            onPress={() => openLetter({attachmentId, attachmentFileName})}
+            label={file.attachmentFileName}
+            onPress={() => openLetter(file)}
           />
           <MenuRow
             icon="trash-can-outline"

@@ -25,14 +25,14 @@ export function RevisionList({entry}: {entry: StaffEntry}): ReactElement {
           items.map(revision => (
             <Card key={revision.id}>
               <EntryContentView kind={entry.kind} entry={revision} />
-              <AppText variant="small" color="secondaryText">
-                {t('staff.publishedBy', {
-                  name: revision.publishedByName,
-                  time:
-                    revision.publishedAt &&
-                    formatDateTime(revision.publishedAt),
-                })}
-              </AppText>
+              {revision.publishedAt && revision.publishedByName && (
+                <AppText variant="small" color="secondaryText">
+                  {t('staff.publishedBy', {
+                    name: revision.publishedByName,
+                    time: formatDateTime(revision.publishedAt),
+                  })}
+                </AppText>
+              )}
             </Card>
           ))
         }

@@ -1,4 +1,5 @@
-import type {EntryContent} from '../../../api/record';
+import type {EntryContent, EntryContentInput} from '../../../api/record';
+import type {LetterFile} from '../useOpenLetter';
 
 export type EntryFormValues = Pick<
   EntryContent,
@@ -9,9 +10,7 @@ export type EntryFormValues = Pick<
   | 'labUnit'
   | 'referenceLow'
   | 'referenceHigh'
-  | 'attachmentId'
-  | 'attachmentFileName'
->;
+> & {file: LetterFile};
 
 export function buildEntryFormValues(
   entry: EntryContent | undefined,
@@ -26,7 +25,16 @@ export function buildEntryFormValues(
     labUnit: entry?.labUnit ?? '',
     referenceLow: formatNumber(entry?.referenceLow ?? ''),
     referenceHigh: formatNumber(entry?.referenceHigh ?? ''),
-    attachmentId: entry?.attachmentId ?? null,
-    attachmentFileName: entry?.attachmentFileName ?? null,
+    file: {
+      attachmentId: entry?.attachmentId ?? null,
+      attachmentFileName: entry?.attachmentFileName ?? null,
+    },
   };
+}
+
+export function buildEntryContent({
+  file,
+  ...values
+}: EntryFormValues): EntryContentInput {
+  return {...values, attachmentId: file.attachmentId};
 }

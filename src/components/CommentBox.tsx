@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components';
-import {type Palette, radii, spacing, useThemedStyles} from '../../theme';
+import {AppText} from './AppText';
+import {type Palette, radii, spacing, useThemedStyles} from '../theme';
 
 interface CommentBoxProps {
   author: string | null;

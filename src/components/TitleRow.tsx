@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components';
-import {spacing, useLayout} from '../../theme';
+import {AppText} from './AppText';
+import {spacing, useLayout} from '../theme';
 
 interface TitleRowProps {
   title: string;

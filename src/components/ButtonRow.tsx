@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, type ButtonProps} from '../../../components';
-import {spacing} from '../../../theme';
+import {Button, type ButtonProps} from './Button';
+import {spacing} from '../theme';
 
 /** Buttons side by side, which wrap when their labels do not fit. */
 export function ButtonRow({

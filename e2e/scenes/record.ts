@@ -1,0 +1,176 @@
+import {
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
+import {
+  expectText,
+  findButton,
+  openCard,
+  openTab,
+  pressButton,
+} from '../support/record';
+
+const RECORD_PATH = /\/record$/;
+const DRAFT_TITLE = 'LDL cholesterol';
+
+function openSection({page, t}: SceneContext, section: string) {
+  return openTab(page, t(`record:sections.${section}.tab`));
+}
+
+function expectData(text: string) {
+  return ({page}: SceneContext) =>
+    expect(page.getByText(text).last()).toBeVisible();
+}
+
+async function findEntry(
+  {createApiClient, practice}: SceneContext,
+  title: string,
+) {
+  const api = await createApiClient('locum');
+  const {results} = await api.get(
+    `/patients/${practice.patientIds.patient}/record-entries`,
+  );
+  return {
+    api,
+    entry: results.find((row: {title: string}) => row.title === title),
+  };
+}
+
+function buildPatientScene(
+  name: string,
+  section: string,
+  navigate: Scene['navigate'],
+  options: Partial<Scene> = {},
+): Scene {
+  return {
+    name,
+    persona: 'patient',
+    async navigate(context) {
+      await findButton(context.page, context.t('home:tiles.record')).click();
+      await openSection(context, section);
+      await navigate(context);
+    },
+    ...options,
+  };
+}
+
+function buildStaffScene(
+  name: string,
+  section: string,
+  navigate: Scene['navigate'],
+): Scene {
+  return {
+    name,
+    persona: 'gp',
+    async navigate(context) {
+      await openTab(context.page, context.t('settings:tabs.Repeats'));
+      await openCard(context.page, 'Anna de Vries');
+      await pressButton(context, 'prescriptions:review.openRecord');
+      await openSection(context, section);
+      await navigate(context);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  buildPatientScene('episodes', 'episode', expectData('Sinus infection')),
+  buildPatientScene('medications', 'medication', expectData('Metformin')),
+  buildPatientScene('allergies-offline', 'allergy', async context => {
+    await expectData('Sulfa')(context);
+    await goOffline(context.page);
+    await expectText(context, 'common:offline');
+  }),
+  buildPatientScene(
+    'allergies-empty',
+    'allergy',
+    context => expectText(context, 'record:sections.allergy.emptyTitle'),
+    {hasHistory: false},
+  ),
+  buildPatientScene('lab', 'lab', context =>
+    expectText(context, 'record:lab.legend'),
+  ),
+  buildPatientScene('lab-earlier', 'lab', async ({page, t}) => {
+    await findButton(page, t('record:lab.earlier', {count: 3})).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  }),
+  buildPatientScene('letters', 'letter', context =>
+    expectText(context, 'record:openLetter'),
+  ),
+  buildPatientScene('export', 'episode', async context => {
+    await pressButton(context, 'record:export.title');
+    await expectText(context, 'record:export.save');
+  }),
+  buildPatientScene(
+    'loading',
+    'episode',
+    ({page}) => expect(page.getByRole('progressbar')).toBeVisible(),
+    {
+      arrange: ({page}) => holdRequests(page, RECORD_PATH),
+    },
+  ),
+  buildPatientScene(
+    'error',
+    'episode',
+    context => expectText(context, 'common:loadFailed'),
+    {
+      arrange: ({page}) => failRequests(page, RECORD_PATH),
+    },
+  ),
+  buildStaffScene('staff-lab', 'lab', expectData(DRAFT_TITLE)),
+  buildStaffScene('staff-publish', 'lab', async context => {
+    await openCard(context.page, DRAFT_TITLE);
+    await findButton(
+      context.page,
+      context.t('record:actions.publish.label'),
+    ).click();
+    await expectText(context, 'record:actions.publish.confirm');
+  }),
+  buildStaffScene('staff-corrected', 'allergy', async context => {
+    const {api, entry} = await findEntry(context, 'Sulfa antibiotics');
+    await api.post(`/record-entries/${entry.id}/correct`, {
+      version: entry.version,
+      content: {...entry, body: 'Blistering rash. Never prescribe again.'},
+    });
+    await openCard(context.page, entry.title);
+    await expectText(context, 'record:staff.revisions');
+    await expectData(entry.body)(context);
+  }),
+  buildStaffScene('staff-lab-form', 'lab', async context => {
+    await pressButton(context, 'record:sections.lab.add');
+    await context.page.getByRole('radio', {name: 'Haemoglobin'}).click();
+    await expectText(context, 'record:form.valueHint');
+  }),
+  buildStaffScene('staff-letter-form', 'letter', async context => {
+    await openCard(context.page, 'Eye clinic');
+    await findButton(context.page, context.t('record:staff.correct')).click();
+    await expectText(context, 'record:form.correctNotice');
+  }),
+  buildStaffScene('staff-conflict', 'lab', async context => {
+    await openCard(context.page, DRAFT_TITLE);
+    await findButton(context.page, context.t('common:actions.edit')).click();
+    await expectText(context, 'record:form.valueHint');
+    const {api, entry} = await findEntry(context, DRAFT_TITLE);
+    await api.put(`/record-entries/${entry.id}`, {
+      version: entry.version,
+      content: {...entry, labValue: '3.2'},
+    });
+    await expectText(context, 'record:conflict.message');
+  }),
+  buildStaffScene('staff-medication-form', 'medication', async context => {
+    await openCard(context.page, 'Metformin');
+    await expectText(context, 'record:medicationForm.doseHint');
+  }),
+  {
+    name: 'staff-drafts',
+    persona: 'gp',
+    async navigate(context) {
+      await openTab(context.page, context.t('settings:tabs.More'));
+      await pressButton(context, 'record:drafts.title');
+      await expectData(DRAFT_TITLE)(context);
+    },
+  },
+];
