@@ -272,3 +272,58 @@ test('a GP marks an appointment completed', async ({
     page.getByRole('button', {name: /Completed, Anna de Vries/}),
   ).toBeVisible();
 });
+
+test('an assistant books for a caller found by birth date, who is notified', async ({
+  openApp,
+  createApiClient,
+  practice,
+}) => {
+  await createSlotIn(await createApiClient('gp'), {
+    staffId: practice.logins.gp.userId,
+    minutes: 120,
+  });
+  const patientPage = await openApp('senior');
+  const page = await openApp('assistant');
+  await openTab(page, 'Schedule');
+
+  await pressButton(page, 'Book for a patient');
+  await page.getByRole('searchbox').fill('2-6-1952');
+  await expect(page.getByRole('button', {name: /^Anna de Vries/})).toBeHidden();
+  await pressButton(page, /^Jan van der Berg/);
+  await page.getByRole('textbox', {name: 'Reason'}).fill('Swollen ankles');
+  await pressButton(page, 'Continue');
+  await chooseFirstSlot(page);
+  await pressButton(page, 'Confirm appointment');
+
+  await expect(page.getByText('Booked by Sanne Bakker')).toBeVisible();
+  await patientPage
+    .getByRole('status')
+    .filter({hasText: /appointment/i})
+    .click();
+  await expect(
+    patientPage.getByRole('group', {name: 'Reason, Swollen ankles'}),
+  ).toBeVisible();
+});
+
+test('an assistant books a patient into a slot of the schedule', async ({
+  openApp,
+  createApiClient,
+  practice,
+}) => {
+  await arrangeNextWeek(await createApiClient('gp'), practice);
+  const page = await openApp('assistant');
+  await openNextWeek(page);
+
+  await pressButton(page, /, Free,/);
+  await pressButton(page, 'Book a patient');
+  await pressButton(page, /^Pieter Smit/);
+  await page.getByRole('textbox', {name: 'Reason'}).fill('Sore shoulder');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Confirm appointment');
+  await expect(page.getByText('The appointment is booked')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(
+    page.getByRole('button', {name: /Booked, Pieter Smit/}),
+  ).toBeVisible();
+});

@@ -156,4 +156,25 @@ export const scenes: Scene[] = [
       await expectText(context, context.t('schedule:appointment.outcome'));
     },
   },
+  {
+    name: 'find-patient',
+    persona: 'assistant',
+    async navigate(context) {
+      await openSchedule(context);
+      await pressButton(context, context.t('schedule:booking.title'));
+      await expect(
+        context.page.getByRole('button', {name: /^Jan van der Berg/}),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'book-for-patient',
+    persona: 'assistant',
+    async navigate(context) {
+      await openSchedule(context);
+      await pressButton(context, context.t('schedule:booking.title'));
+      await pressButton(context, /^Jan van der Berg/);
+      await expectText(context, context.t('schedule:booking.planned'));
+    },
+  },
 ];

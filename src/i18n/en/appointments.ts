@@ -89,6 +89,8 @@ export const appointments = {
     nextWeek: 'Next week',
     noEarlierWeek: 'Earlier weeks have passed.',
     days: 'Day',
+    /** A date-fns pattern. */
+    weekdayPattern: 'EEE',
     freeCount: '{{count}} free',
     full: 'Full',
     passed: 'Past',

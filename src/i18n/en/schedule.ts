@@ -121,7 +121,6 @@ export const schedule = {
     findPatient: 'Find the patient',
     changePatient: 'Choose another patient',
     planned: 'Already planned',
-    newAppointment: 'New appointment',
   },
   appointment: {
     openTriage: 'Triage answers',

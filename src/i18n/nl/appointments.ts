@@ -91,6 +91,7 @@ export const appointments: Translation<typeof english> = {
     nextWeek: 'Volgende week',
     noEarlierWeek: 'Eerdere weken zijn voorbij.',
     days: 'Dag',
+    weekdayPattern: 'EEEEEE',
     freeCount: '{{count}} vrij',
     full: 'Vol',
     passed: 'Voorbij',

@@ -127,7 +127,6 @@ export const schedule: Translation<typeof english> = {
     findPatient: 'Zoek de patiënt',
     changePatient: 'Andere patiënt kiezen',
     planned: 'Al gepland',
-    newAppointment: 'Nieuwe afspraak',
   },
   appointment: {
     openTriage: 'Antwoorden van de triage',

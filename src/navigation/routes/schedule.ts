@@ -2,6 +2,7 @@ import {AddSlotsScreen} from '../../screens/schedule/AddSlotsScreen';
 import {ChangeSlotsScreen} from '../../screens/schedule/ChangeSlotsScreen';
 import {ScheduleScreen} from '../../screens/schedule/ScheduleScreen';
 import {StaffAppointmentScreen} from '../../screens/schedule/StaffAppointmentScreen';
+import {StaffBookingScreen} from '../../screens/schedule/StaffBookingScreen';
 import {
   CLINICAL_ROLES,
   type FeatureRoutes,
@@ -23,6 +24,11 @@ export const scheduleRoutes: FeatureRoutes = {
       name: 'StaffAppointment',
       roles: CLINICAL_ROLES,
       getComponent: () => StaffAppointmentScreen,
+    },
+    {
+      name: 'StaffBooking',
+      roles: CLINICAL_ROLES,
+      getComponent: () => StaffBookingScreen,
     },
   ],
 };

@@ -14,13 +14,13 @@ export function PatternFields({
 }: {
   control: Control<SlotPattern>;
 }): ReactElement {
-  const {t} = useTranslation('schedule');
+  const {t} = useTranslation(['schedule', 'appointments']);
   const {formatIsoDate, formatPattern} = useDateFormatter();
   const weekdayOptions = listWeekDates(
     getWeekStart(formatIsoDate(Date.now())),
   ).map((date, index) => ({
     value: index + 1,
-    label: formatPattern(date, 'EEE'),
+    label: formatPattern(date, t('appointments:calendar.weekdayPattern')),
   }));
   return (
     <>

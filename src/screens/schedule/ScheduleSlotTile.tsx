@@ -38,7 +38,7 @@ export const ScheduleSlotTile = memo(function SlotTile({
 }: ScheduleSlotTileProps): ReactElement {
   const {t} = useTranslation(['schedule', 'appointments']);
   const palette = usePalette();
-  const {formatTime} = useDateFormatter();
+  const {formatTime, formatWeekdayDate} = useDateFormatter();
   const status = getSlotStatus(slot, hasStarted);
   const {text, fill, border} = STATUS_COLORS[status];
   const times = `${formatTime(slot.start)} – ${formatTime(slot.end)}`;
@@ -51,6 +51,7 @@ export const ScheduleSlotTile = memo(function SlotTile({
         statusName,
         patientName,
         t(`appointments:types.${slot.type}`),
+        formatWeekdayDate(slot.start),
       )}
       onPress={() => onPress(slot)}
       style={[

@@ -19,7 +19,7 @@ interface ScheduleSlotsProps {
   onPressSlot: (slot: Slot) => void;
 }
 
-/** One day on a phone, and the whole week on a tablet. */
+/** The whole week where it fits, otherwise one day. */
 export function ScheduleSlots({
   dates,
   selectedDate,
@@ -30,7 +30,8 @@ export function ScheduleSlots({
   onPressSlot,
 }: ScheduleSlotsProps): ReactElement {
   const {t} = useTranslation(['schedule', 'appointments']);
-  const {isWide} = useLayout();
+  const {isWide, isLargeText} = useLayout();
+  const isWeekView = isWide && !isLargeText;
   const daySlots = slotsByDate.get(selectedDate);
 
   function renderSlot(slot: Slot): ReactElement {
@@ -63,12 +64,12 @@ export function ScheduleSlots({
   const empty = (
     <EmptyState
       icon="calendar-blank-outline"
-      title={t(isWide ? 'empty.week' : 'empty.day')}
+      title={t(isWeekView ? 'empty.week' : 'empty.day')}
       message={t('empty.message')}
       action={emptyAction}
     />
   );
-  if (isWide) {
+  if (isWeekView) {
     return slotsByDate.size === 0 ? (
       empty
     ) : (

@@ -48,7 +48,6 @@ export function ChooseSlotScreen({
   );
   const footer = (
     <>
-      {refusal}
       {slot && (
         <AppText
           variant="small"
@@ -74,7 +73,7 @@ export function ChooseSlotScreen({
       subtitle={subtitle}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
-      footer={daySlots.length > 0 ? footer : refusal}>
+      footer={refusal || (daySlots.length > 0 && footer)}>
       {draft.current && (
         <ConsultTypeChips
           value={draft.type}

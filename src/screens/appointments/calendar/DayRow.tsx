@@ -63,7 +63,7 @@ export function DayRow({
               isSelected && styles.selected,
             ]}>
             <AppText variant="caption" color={color}>
-              {formatPattern(date, 'EEE')}
+              {formatPattern(date, t('calendar.weekdayPattern'))}
             </AppText>
             <AppText variant="title" color={color}>
               {formatPattern(date, 'd')}
