@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts import permissions
@@ -60,7 +60,9 @@ def list_clinicians(actor: Actor) -> list[Any]:
     )
     rows = (
         select_staff(actor)
-        .filter(is_clinician | Exists(booked_slots))
+        # PostgreSQL can turn EXISTS into one scan of all slots; LIMIT 1 keeps it on the index.
+        .alias(next_booking_start=Subquery(booked_slots.order_by("start").values("start")[:1]))
+        .filter(is_clinician | Q(next_booking_start__isnull=False))
         .values("id", "role", name=F("display_name"), is_bookable=is_clinician)
     )
     return sorted(
