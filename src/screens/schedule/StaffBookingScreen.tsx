@@ -100,8 +100,8 @@ export function StaffBookingScreen(props: Props): ReactElement {
   if (patientId) {
     return (
       <PatientBooking
-        {...props}
         key={patientId}
+        {...props}
         patientId={patientId}
         subtitle={subtitle}
       />
