@@ -6,7 +6,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {bookAppointmentIn} from '../support/appointments';
+import {bookAppointmentIn, expectText} from '../support/appointments';
 
 const LIST_PATH = /\/appointments$/;
 
@@ -49,8 +49,8 @@ async function selectSlot(context: SceneContext) {
   await page
     .getByRole('button', {name: t('appointments:calendar.nextWeek')})
     .click();
-  await page.getByRole('radio', {name: '09:10'}).click();
-  await expect(page.getByRole('radio', {name: '09:10'})).toBeChecked();
+  await page.getByRole('radio', {name: '09:40'}).click();
+  await expect(page.getByRole('radio', {name: '09:40'})).toBeChecked();
 }
 
 async function openConfirmation(context: SceneContext) {
@@ -61,10 +61,6 @@ async function openConfirmation(context: SceneContext) {
       name: context.t('appointments:confirm.title'),
     }),
   ).toBeVisible();
-}
-
-function expectText({page}: SceneContext, text: string) {
-  return expect(page.getByText(text).last()).toBeVisible();
 }
 
 export const scenes: Scene[] = [

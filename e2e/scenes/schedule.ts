@@ -1,4 +1,5 @@
 import {expect, failRequests, type Scene, type SceneContext} from '../support';
+import {expectText} from '../support/appointments';
 
 async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
@@ -22,6 +23,11 @@ async function openPatternForm(context: SceneContext) {
   await pressButton(context, t('schedule:add.title'));
   await page.getByRole('tab', {name: t('schedule:add.weekly')}).click();
   await expect(page.getByRole('checkbox').first()).toBeChecked();
+}
+
+async function openPatientSearch(context: SceneContext) {
+  await openSchedule(context);
+  await pressButton(context, context.t('schedule:booking.title'));
 }
 
 async function openRangeForm(context: SceneContext) {
@@ -49,10 +55,6 @@ async function reviewRange(context: SceneContext) {
   await pressButton(context, t('schedule:range.review'));
 }
 
-function expectText({page}: SceneContext, text: string) {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
-
 const GP_NAME = 'Dr M. Visser';
 
 export const scenes: Scene[] = [
@@ -61,7 +63,7 @@ export const scenes: Scene[] = [
     persona: 'gp',
     async navigate(context) {
       await openSchedule(context);
-      await expectText(context, 'Anna de Vries');
+      await expectText(context, GP_NAME);
     },
   },
   {
@@ -151,8 +153,9 @@ export const scenes: Scene[] = [
     persona: 'gp',
     viewportHeight: 1100,
     async navigate(context) {
-      await openSchedule(context);
-      await pressButton(context, /Anna de Vries, Video/);
+      await openPatientSearch(context);
+      await pressButton(context, /^Anna de Vries/);
+      await pressButton(context, /Blood pressure results/);
       await expectText(context, context.t('schedule:appointment.outcome'));
     },
   },
@@ -160,8 +163,7 @@ export const scenes: Scene[] = [
     name: 'find-patient',
     persona: 'assistant',
     async navigate(context) {
-      await openSchedule(context);
-      await pressButton(context, context.t('schedule:booking.title'));
+      await openPatientSearch(context);
       await expect(
         context.page.getByRole('button', {name: /^Jan van der Berg/}),
       ).toBeVisible();
@@ -171,8 +173,7 @@ export const scenes: Scene[] = [
     name: 'book-for-patient',
     persona: 'assistant',
     async navigate(context) {
-      await openSchedule(context);
-      await pressButton(context, context.t('schedule:booking.title'));
+      await openPatientSearch(context);
       await pressButton(context, /^Jan van der Berg/);
       await expectText(context, context.t('schedule:booking.planned'));
     },

@@ -1,4 +1,6 @@
+import {expect} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
+import type {SceneContext} from './scenes';
 
 interface SlotOptions {
   staffId: string;
@@ -28,4 +30,9 @@ export async function bookAppointmentIn(
     slotId: slot.id,
     reason,
   });
+}
+
+/** Ignores the same text on the screens beneath the current one. */
+export function expectText({page}: SceneContext, text: string) {
+  return expect(page.getByText(text).last()).toBeVisible();
 }
