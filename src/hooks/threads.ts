@@ -138,6 +138,18 @@ export function useThread(threadId: string): ThreadView {
     // Structural sharing compares by index, so it would copy every message after an older page.
     structuralSharing: false,
   });
+  // These refusals report a change whose event this device may have missed.
+  const isOutdated = threadEntries.some(
+    ({errorCode}) =>
+      errorCode === 'unseen_messages' || errorCode === 'thread_closed',
+  );
+  const {refetch} = query;
+  useEffect(() => {
+    if (isOutdated) {
+      void refetch();
+    }
+  }, [isOutdated, refetch]);
+
   const history = hasDisplayableData(query) ? query.data : undefined;
   const messages = history?.messages ?? NO_MESSAGES;
 

@@ -179,6 +179,25 @@ it('counts a failed message for the sign-out warning until it is deleted', async
   expect(services.unsentMessageCount.getState()).toBe(0);
 });
 
+it('learns from a refusal that the thread has closed', async () => {
+  const {device} = await openThread();
+  device.backend.http.handle('get', '/threads/{threadId}/messages', () => ({
+    thread: buildThread({status: 'closed', updatedAt: buildTime(1)}),
+    results: [REPLY],
+    next: null,
+  }));
+  device.backend.socket.handle('message:send', () => {
+    throw new FakeRefusal(409, 'thread_closed');
+  });
+
+  sendText('Can I swim?');
+
+  expect(
+    await screen.findByText('This conversation is closed'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Can I swim?')).toBeOnTheScreen();
+});
+
 it('shows a reply that arrives during the first request', async () => {
   const device = createChatDevice();
   const {http, socket} = device.backend;
