@@ -30,3 +30,10 @@ class ProxyGrant(PatientOwnedModel):
 
     class Meta:
         indexes = [models.Index(fields=["patient"], name="proxy_grant_patient")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["user", "patient"],
+                condition=models.Q(revoked_at=None),
+                name="proxy_grant_one_unrevoked",
+            )
+        ]
