@@ -8,7 +8,7 @@ import {
   type SceneContext,
 } from '../support';
 import {sendMessage} from '../support/chat';
-import {findInboxRow, openInboxThread} from '../support/inbox';
+import {expandToolbar, findInboxRow, openInboxThread} from '../support/inbox';
 
 const REFERRAL = 'Referral for physiotherapy';
 
@@ -47,6 +47,7 @@ function buildScene(
 function buildThreadScene(name: string, keys: string[], expectedKey: string) {
   return buildScene(name, async context => {
     await openInboxThread(context.page, REFERRAL);
+    await expandToolbar(context.page, context.t('inbox:thread.showActions'));
     for (const key of keys) {
       await findButton(context, key).click();
     }
@@ -92,7 +93,9 @@ export const scenes: Scene[] = [
     await openInboxThread(context.page, REFERRAL);
     await typeMessage(context, 'I have sent the letter again.');
     await findButton(context, 'common:actions.send').click();
-    await expectText(context, 'inbox:tags.unread');
+    await expect(
+      context.page.getByRole('button', {name: /: Henk Oosterhuis$/}),
+    ).toBeVisible();
   }),
   buildScene('thread-conflict', async context => {
     const {page, createApiClient} = context;

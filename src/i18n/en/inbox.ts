@@ -75,6 +75,8 @@ export const inbox = {
     title: 'Conversation',
     summary: 'Patient summary',
     triageAnswers: 'From triage. Show the answers',
+    showActions: 'Status and actions',
+    hideActions: 'Hide status and actions',
     claim: 'Claim',
     takeOver: 'Take over',
     release: 'Release',

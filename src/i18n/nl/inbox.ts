@@ -78,6 +78,8 @@ export const inbox: Translation<typeof english> = {
     title: 'Gesprek',
     summary: 'Patiëntoverzicht',
     triageAnswers: 'Uit triage. Toon de antwoorden',
+    showActions: 'Status en acties',
+    hideActions: 'Status en acties verbergen',
     claim: 'Pak op',
     takeOver: 'Neem over',
     release: 'Geef vrij',

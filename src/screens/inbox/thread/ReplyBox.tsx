@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
-import {Pill, Touchable} from '../../../components';
+import {Pill, Touchable, useBottomInset} from '../../../components';
 import {getThreadDraftTarget} from '../../../hooks/drafts';
 import {useOutbox} from '../../../hooks/outbox';
 import {type Palette, sizes, spacing, useThemedStyles} from '../../../theme';
@@ -29,6 +29,12 @@ export function ReplyBox({
 }: ReplyBoxProps): ReactElement {
   const {t} = useTranslation('inbox');
   const styles = useThemedStyles(buildStyles);
+  const bottomInset = useBottomInset();
+  // Extends the background under the home indicator, which the screen keeps clear.
+  const insetStyle = {
+    marginBottom: -bottomInset,
+    paddingBottom: bottomInset + spacing.sm,
+  };
   const outbox = useOutbox();
   const {id: threadId, patientId} = thread;
   const name = thread.staff.patientGivenName;
@@ -69,7 +75,8 @@ export function ReplyBox({
           onInserted={() => onChangeIsNote(false)}
         />
       </View>
-      <View style={[styles.composer, isNote && styles.noteComposer]}>
+      <View
+        style={[styles.composer, insetStyle, isNote && styles.noteComposer]}>
         <Composer
           key={target.key}
           target={target}
@@ -112,7 +119,7 @@ const buildStyles = (palette: Palette) =>
     },
     composer: {
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
+      paddingTop: spacing.sm,
       backgroundColor: palette.card,
     },
     noteComposer: {backgroundColor: palette.warningFill},

@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {StaffThread} from '../../../api/inbox';
-import {Button} from '../../../components';
+import {Banner, Button} from '../../../components';
 import {useToggleAssignment} from '../../../hooks/inboxActions';
 import {useAccount} from '../../../hooks/useAccount';
-import {type Palette, spacing, useThemedStyles} from '../../../theme';
+import {
+  type Palette,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../../../theme';
 import {ThreadTags, useThreadTags} from '../ThreadTags';
 
 export type ThreadDialog = 'forward' | 'close';
@@ -16,7 +22,7 @@ interface ThreadToolbarProps {
   onOpenDialog: (dialog: ThreadDialog) => void;
 }
 
-export function ThreadToolbar({
+function StatusAndActions({
   thread,
   onOpenDialog,
 }: ThreadToolbarProps): ReactElement {
@@ -66,6 +72,29 @@ export function ThreadToolbar({
         </View>
       )}
     </View>
+  );
+}
+
+/** Leaves room for the messages: it collapses with large text, and hides for a phone's keyboard. */
+export function ThreadToolbar(props: ThreadToolbarProps): ReactElement | null {
+  const {t} = useTranslation('inbox');
+  const {isLargeText, isWide} = useLayout();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isKeyboardVisible && !isWide) {
+    return null;
+  }
+  return (
+    <>
+      {isLargeText && (
+        <Banner
+          icon="dots-horizontal"
+          label={t(isExpanded ? 'thread.hideActions' : 'thread.showActions')}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {(isExpanded || !isLargeText) && <StatusAndActions {...props} />}
+    </>
   );
 }
 

@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useDefaultFilter, useNextThread} from '../../../hooks/inbox';
 import type {ThreadView} from '../../../hooks/threads';
 import type {OutboxEntry} from '../../../services/outbox/entries';
-import {useLayout} from '../../../theme';
 import type {WaitingFilter} from '../../../types/routes/inbox';
 import {MessageList} from '../../chat/MessageList';
 import {type ThreadReference, toStaffThread} from '../staffThread';
@@ -31,8 +29,6 @@ export function ThreadWorkspace({
   onOpen,
 }: ThreadWorkspaceProps): ReactElement {
   const navigation = useNavigation();
-  const {isLargeText, isWide} = useLayout();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const defaultFilter = useDefaultFilter();
   const nextThread = useNextThread(filter ?? defaultFilter, view.threadId);
   const [dialog, setDialog] = useState<ThreadDialog>();
@@ -64,11 +60,6 @@ export function ThreadWorkspace({
     }
   }
 
-  const toolbar = thread && (
-    <ThreadToolbar thread={thread} onOpenDialog={setDialog} />
-  );
-  // With large text, or with a phone's keyboard, a pinned toolbar leaves no room for messages.
-  const isToolbarPinned = !isLargeText && (isWide || !isKeyboardVisible);
   const dialogProps = {
     onCancel: () => setDialog(undefined),
     onDone: finishThread,
@@ -76,10 +67,9 @@ export function ThreadWorkspace({
 
   return (
     <View style={styles.workspace}>
-      {isToolbarPinned && toolbar}
+      {thread && <ThreadToolbar thread={thread} onOpenDialog={setDialog} />}
       <MessageList
         view={view}
-        footer={isLargeText && toolbar}
         onEdit={entry => {
           setIsNote(false);
           setEditedEntry(entry);

@@ -35,7 +35,8 @@ async function openThread() {
     threadId: FIRST.id,
     filter: 'open',
   });
-  await screen.findByLabelText('Message');
+  // Jest's window has large text, which collapses the toolbar.
+  await pressControl('Status and actions');
   return {...context, sendMessage};
 }
 
