@@ -145,6 +145,22 @@ test('a new template is used in a reply with a file, and the patient reads it', 
   await expect(desk.getByText('Reply read')).toBeVisible();
 });
 
+test('staff write to a patient whom they pick from the inbox', async ({
+  openApp,
+}) => {
+  const desk = await openApp('assistant');
+  await findButton(desk, 'Write to a patient').click();
+  await desk.getByRole('searchbox').fill('jan berg');
+  await desk.getByRole('button', {name: /^Jan van der Berg/}).click();
+
+  await sendText(desk, 'Please call us about your tablets.');
+
+  await expect(
+    desk.getByRole('heading', {name: /^Jan van der Berg/}),
+  ).toBeVisible();
+  await expect(desk.getByText('Reply not read yet')).toBeVisible();
+});
+
 test.describe('with history', () => {
   test.use({hasHistory: true});
 

@@ -6,12 +6,12 @@ from django.db.models import Count, Q
 from accounts import permissions
 from accounts.access import filter_accessible
 from accounts.actors import Actor
+from accounts.search.conditions import build_search_conditions
 from chat.models import RecipientRole, Thread, ThreadStatus
 from chat.selectors import NEWEST_FIRST, STAFF_THREAD_ROWS, paginate_threads
 from core.types import Row
 
 LONGEST_WAITING_FIRST = ["waiting_since", "id"]
-MAX_SEARCH_TERM_COUNT = 8
 IS_WAITING = Q(waiting_since__isnull=False)
 
 
@@ -50,15 +50,13 @@ def list_inbox(actor: Actor, inbox_filter: str, cursor: str | None) -> Row:
 
 
 def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
-    """Matches each word against the patient's name and number and the thread's subject."""
+    """Matches each word against the patient's name, number and birth date, and the subject."""
     rows = filter_accessible(STAFF_THREAD_ROWS, actor, permissions.USE_INBOX)
     # Redundant, but it lets PostgreSQL read only this practice's patients for the join.
     rows = rows.filter(patient__practice_id=actor.practice_id)
-    for term in search.split()[:MAX_SEARCH_TERM_COUNT]:
-        rows = rows.filter(
-            Q(patient__given_name__unaccent__icontains=term)
-            | Q(patient__family_name__unaccent__icontains=term)
-            | Q(patient__patient_number=term)
-            | Q(subject__unaccent__icontains=term)
-        )
+    conditions = build_search_conditions(search, "patient__")
+    for term, matches_patient in conditions.items():
+        rows = rows.filter(matches_patient | Q(subject__unaccent__icontains=term))
+    if not conditions:
+        rows = rows.none()
     return paginate_threads(actor, rows, NEWEST_FIRST, cursor)

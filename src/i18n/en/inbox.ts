@@ -44,7 +44,7 @@ export const inbox = {
     search: {
       title: 'No conversations found',
       message:
-        'Try part of the name, the patient number or a word from the subject.',
+        'Try part of the name, the date of birth, the patient number or a word from the subject.',
     },
   },
   placeholder: {
@@ -121,6 +121,7 @@ export const inbox = {
   },
   newThread: {
     title: 'New message',
+    choosePatient: 'Write to a patient',
     recipient: 'To {{name}}',
     unreachable: '{{name}} cannot get messages',
     subject: 'Subject',

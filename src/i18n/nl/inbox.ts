@@ -47,7 +47,7 @@ export const inbox: Translation<typeof english> = {
     search: {
       title: 'Geen gesprekken gevonden',
       message:
-        'Probeer een deel van de naam, het patiëntnummer of een woord uit het onderwerp.',
+        'Probeer een deel van de naam, de geboortedatum, het patiëntnummer of een woord uit het onderwerp.',
     },
   },
   placeholder: {
@@ -124,6 +124,7 @@ export const inbox: Translation<typeof english> = {
   },
   newThread: {
     title: 'Nieuw bericht',
+    choosePatient: 'Patiënt een bericht sturen',
     recipient: 'Aan {{name}}',
     unreachable: '{{name}} kan geen berichten ontvangen',
     subject: 'Onderwerp',

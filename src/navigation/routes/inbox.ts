@@ -4,6 +4,7 @@ import {ArchiveScreen} from '../../screens/inbox/list/ArchiveScreen';
 import {InboxScreen} from '../../screens/inbox/list/InboxScreen';
 import {TemplateFormScreen} from '../../screens/inbox/templates/TemplateFormScreen';
 import {TemplateListScreen} from '../../screens/inbox/templates/TemplateListScreen';
+import {ChooseRecipientScreen} from '../../screens/inbox/thread/ChooseRecipientScreen';
 import {StaffNewThreadScreen} from '../../screens/inbox/thread/StaffNewThreadScreen';
 import {StaffThreadScreen} from '../../screens/inbox/thread/StaffThreadScreen';
 import {ThreadPatientScreen} from '../../screens/inbox/thread/ThreadPatientScreen';
@@ -23,6 +24,7 @@ export const inboxRoutes: FeatureRoutes = {
   screens: [
     {name: 'InboxArchive', roles, getComponent: () => ArchiveScreen},
     {name: 'StaffThread', roles, getComponent: () => StaffThreadScreen},
+    {name: 'ChooseRecipient', roles, getComponent: () => ChooseRecipientScreen},
     {name: 'StaffNewThread', roles, getComponent: () => StaffNewThreadScreen},
     {name: 'ThreadPatient', roles, getComponent: () => ThreadPatientScreen},
     {name: 'ReplyTemplates', roles, getComponent: () => TemplateListScreen},

@@ -5,6 +5,7 @@ export type InboxRouteParams = {
   InboxArchive: {isSearchFocused: boolean};
   /** With `filter`, the screen offers the next thread of that list. */
   StaffThread: {threadId: string; filter?: WaitingFilter};
+  ChooseRecipient: undefined;
   StaffNewThread: {patientId: string; triageSessionId?: string};
   ThreadPatient: {patientId: string};
   ReplyTemplates: undefined;

@@ -38,6 +38,12 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
       actions={
         <>
           <IconButton
+            label={t('newThread.choosePatient')}
+            icon="square-edit-outline"
+            color="onBrand"
+            onPress={() => navigation.navigate('ChooseRecipient')}
+          />
+          <IconButton
             label={t('archive.open')}
             icon="archive-outline"
             color="onBrand"
