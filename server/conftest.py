@@ -8,9 +8,10 @@ from core import events as core_events
 from core.redis import build_redis_key, get_redis
 from notifications.push.interface import get_push_sender, load_sender
 from test.client import ApiClient
+from test.deployment import TIMEOUT_SECONDS
 from test.events import EventRecorder
 from test.factories import PatientFactory, PracticeFactory, UserFactory
-from test.live_server import TIMEOUT_SECONDS, SocketClient, run_server_worker
+from test.live_server import SocketClient, run_server_worker
 
 hypothesis_settings.register_profile(
     "seeded",

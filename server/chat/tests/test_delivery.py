@@ -4,8 +4,8 @@ import pytest
 
 from chat.tests.factories import build_message
 from test.client import ApiClient
+from test.deployment import TIMEOUT_SECONDS, wait_until
 from test.factories import PatientFactory
-from test.live_server import TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

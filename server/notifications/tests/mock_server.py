@@ -8,7 +8,7 @@ from threading import Thread
 
 import uvicorn
 
-from test.live_server import wait_until
+from test.deployment import wait_until
 
 
 @dataclass

@@ -12,8 +12,8 @@ from notifications.services import notify_patient
 from notifications.tasks import deliver_due_notifications
 from notifications.texts import BODIES
 from test.client import ApiClient
+from test.deployment import find_free_port
 from test.factories import PatientFactory, ProxyGrantFactory
-from test.live_server import find_free_port
 
 pytestmark = pytest.mark.usefixtures("push_sender")
 

@@ -5,8 +5,8 @@ from accounts.services.sessions import revoke_session
 from core import rooms
 from core.events import Resource, publish_resource_update
 from test.client import ApiClient
+from test.deployment import wait_until
 from test.factories import PatientFactory, ProxyGrantFactory
-from test.live_server import wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
