@@ -1,0 +1,107 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {buildReview, buildReviewItem} from '../../../../test/recordData';
+import {createTestDevice, renderRoute} from '../../../../test/renderApp';
+
+const REVIEW_PATH = '/repeat-requests/{requestId}';
+const DECISIONS_PATH = '/repeat-requests/{requestId}/decisions';
+
+async function renderReview(role, overrides = {}) {
+  const device = createTestDevice(role);
+  const review = buildReview(overrides);
+  device.backend.http.handle('get', REVIEW_PATH, () => review);
+  device.backend.http.handle('post', DECISIONS_PATH, () => review);
+  await renderRoute(device, 'RepeatReview', {requestId: review.id});
+  await screen.findByText(review.patientName);
+  return device.backend;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+function updateReview(backend, overrides) {
+  backend.http.handle('get', REVIEW_PATH, () => buildReview(overrides));
+  act(() =>
+    backend.socket.emit('resource:update', {
+      resource: 'repeats',
+      patientId: null,
+    }),
+  );
+}
+
+it('shows an assistant the allergies and previous request, and no decision', async () => {
+  await renderReview('assistant', {
+    items: [
+      buildReviewItem({
+        previousRequestAt: '2024-10-01T09:00:00Z',
+        previousStatus: 'ready',
+      }),
+    ],
+    record: {
+      allergies: [{id: 'entry-1', title: 'Penicillin'}],
+      episodes: [],
+      medications: [],
+    },
+  });
+
+  expect(screen.getByText('Penicillin')).toBeVisible();
+  expect(
+    screen.getByText('Previous request: 1 October 2024 (ready)'),
+  ).toBeVisible();
+  expect(screen.queryByRole('button', {name: /Approve|Reject/})).toBeNull();
+});
+
+it('acknowledges only the change that the confirmation showed', async () => {
+  const stoppedItem = buildReviewItem({
+    id: 'item-2',
+    name: 'Oxazepam',
+    medicationChange: 'stopped',
+    medicationVersion: 2,
+  });
+  const backend = await renderReview('gp', {
+    items: [buildReviewItem(), stoppedItem],
+  });
+  await pressButton('Approve all 2');
+  expect(await screen.findByText('Changed since the request')).toBeVisible();
+  const changedItem = buildReviewItem({
+    medicationChange: 'notRepeatable',
+    medicationVersion: 2,
+  });
+  updateReview(backend, {items: [changedItem, stoppedItem]});
+  await screen.findByText(/no longer repeatable/, {
+    includeHiddenElements: true,
+  });
+
+  await pressButton('Approve anyway');
+
+  await screen.findByText(/^Approved\. Issue/);
+  const [{body}] = backend.http.getRequests('post', DECISIONS_PATH);
+  expect(body.decisions.map(decision => decision.acknowledgedVersion)).toEqual([
+    null,
+    2,
+  ]);
+});
+
+it('sends no rejection without a reason', async () => {
+  const backend = await renderReview('gp');
+  await pressButton('Reject, Metformin');
+
+  await pressButton('Reject and tell patient');
+
+  expect(await screen.findByText(/^Tell the patient why/)).toBeVisible();
+  expect(backend.http.getRequests('post', DECISIONS_PATH)).toEqual([]);
+});
+
+it('shows a note that a colleague saved while the user was typing', async () => {
+  const backend = await renderReview('assistant');
+  await pressButton('Add a note for the GP');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Mine');
+
+  updateReview(backend, {staffNote: 'Theirs', staffNoteByName: 'Lotte Jansen'});
+
+  expect(
+    await screen.findByRole('button', {name: 'Replace their note'}),
+  ).toBeVisible();
+  expect(screen.getByText(/^Lotte Jansen changed the note/)).toBeVisible();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Mine');
+});

@@ -1,0 +1,144 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {PATIENT} from '../../../../dev/fakeBackend';
+import {buildEntry} from '../../../../test/recordData';
+import {createTestDevice, renderRoute} from '../../../../test/renderApp';
+
+const ENTRIES_PATH = '/patients/{patientId}/record-entries';
+const DRAFT = buildEntry({
+  status: 'draft',
+  publishedAt: null,
+  publishedByName: null,
+});
+const DRAFT_PARAMS = {
+  patientId: PATIENT.id,
+  entryId: DRAFT.id,
+  kind: 'episode',
+};
+
+function serveEntries({backend}, results) {
+  backend.http.handle('get', ENTRIES_PATH, () => ({
+    results,
+    next: null,
+    medications: [],
+    patientName: 'Anna de Vries',
+    patientBirthDate: '1968-03-14',
+  }));
+}
+
+async function renderAs(role, route, params) {
+  const device = createTestDevice(role);
+  serveEntries(device, [DRAFT]);
+  await renderRoute(device, route, params);
+  return device;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function editAsColleague(device, overrides) {
+  serveEntries(device, [
+    {...DRAFT, version: 2, updatedByName: 'Lotte Jansen', ...overrides},
+  ]);
+  act(() =>
+    device.backend.socket.emit('resource:update', {
+      resource: 'record',
+      patientId: PATIENT.id,
+    }),
+  );
+}
+
+it('offers an assistant editing and no publishing', async () => {
+  await renderAs('assistant', 'RecordEntry', DRAFT_PARAMS);
+
+  expect(await screen.findByRole('button', {name: 'Edit'})).toBeVisible();
+  expect(screen.queryByRole('button', {name: 'Publish'})).toBeNull();
+});
+
+it('publishes the version that was on screen when the dialog opened', async () => {
+  const path = '/record-entries/{entryId}/publish';
+  const device = await renderAs('gp', 'RecordEntry', DRAFT_PARAMS);
+  device.backend.http.refuse('post', path, 409, 'record_conflict');
+  await pressButton('Publish');
+  editAsColleague(device, {title: 'Unseen'});
+  await screen.findByText('Unseen', {includeHiddenElements: true});
+
+  await pressButton('Publish entry');
+
+  expect(
+    await screen.findByText(/A colleague has just changed this/),
+  ).toBeVisible();
+  expect(device.backend.http.getRequests('post', path)[0].body).toEqual({
+    version: 1,
+  });
+});
+
+it('refuses a lab value that is not a number and a reversed range', async () => {
+  const device = await renderAs('gp', 'RecordEntryForm', {
+    patientId: PATIENT.id,
+    kind: 'lab',
+  });
+  await typeText('Test', 'Haemoglobin');
+  await typeText('Value', '1.200,5');
+  await typeText('Range from', '10');
+  await typeText('Range to', '9,5');
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(/^Enter a number/)).toBeVisible();
+  expect(screen.getByText(/must not be below/)).toBeVisible();
+  expect(device.backend.http.getRequests('post', ENTRIES_PATH)).toEqual([]);
+});
+
+it('keeps typed text and replaces a colleague’s edit only after a choice', async () => {
+  const path = '/record-entries/{entryId}';
+  const device = await renderAs('assistant', 'RecordEntryForm', DRAFT_PARAMS);
+  device.backend.http.handle('put', path, () => DRAFT);
+  await typeText('Complaint or diagnosis', 'Mine');
+
+  editAsColleague(device, {title: 'Theirs'});
+  expect(await screen.findByText('Theirs')).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Save draft'})).toBeDisabled();
+  await pressButton('Keep my version');
+  await pressButton('Save draft');
+
+  await waitFor(() =>
+    expect(device.backend.http.getRequests('put', path)).toMatchObject([
+      {body: {version: 2, content: {title: 'Mine'}}},
+    ]),
+  );
+  await screen.findByText(/^Draft saved/);
+});
+
+it('cannot save a draft that a GP has published meanwhile', async () => {
+  const device = await renderAs('assistant', 'RecordEntryForm', DRAFT_PARAMS);
+  await typeText('Complaint or diagnosis', 'Mine');
+
+  editAsColleague(device, {status: 'published'});
+
+  expect(await screen.findByText(/status is now “Published”/)).toBeVisible();
+  expect(screen.queryByRole('button', {name: 'Save draft'})).toBeNull();
+});
+
+it('refuses an oversized letter without uploading it', async () => {
+  const {adapters} = await renderAs('gp', 'RecordEntryForm', {
+    patientId: PATIENT.id,
+    kind: 'letter',
+  });
+  const file = {
+    uri: 'file:///a.pdf',
+    name: 'a.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 12 * 1024 * 1024,
+  };
+  adapters.picker.pickPdf.mockResolvedValue({status: 'picked', files: [file]});
+
+  await pressButton('Choose PDF');
+
+  expect(await screen.findByText(/too large/)).toBeVisible();
+  expect(adapters.files.upload).not.toHaveBeenCalled();
+});
