@@ -337,6 +337,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /calls/waiting:
+    get:
+      operationId: listWaitingPatients
+      tags:
+      - calls
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WaitingPatientPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /health/live:
     get:
       operationId: checkLiveness
@@ -2867,6 +2883,110 @@ components:
       required:
       - reason
       - slotId
+    CallPeer:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isProxy:
+          type: boolean
+        isPresent:
+          type: boolean
+        isMicrophoneOn:
+          type: boolean
+        isCameraOn:
+          type: boolean
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - clientId
+      - isCameraOn
+      - isMicrophoneOn
+      - isPresent
+      - isProxy
+      - joinedAt
+      - name
+    CallRecipient:
+      type: object
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+      required:
+      - recipientId
+    CallRoom:
+      type: object
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        startedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        closesAt:
+          type: string
+          format: date-time
+        peer:
+          oneOf:
+          - $ref: '#/components/schemas/CallPeer'
+          - type: 'null'
+        rtcConfiguration:
+          $ref: '#/components/schemas/RtcConfiguration'
+      required:
+      - closesAt
+      - peer
+      - recipientId
+      - rtcConfiguration
+      - startedAt
+      - version
+    CallSignalRequest:
+      type: object
+      properties:
+        appointmentId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - join
+          - update
+          - start
+          - leave
+          - offer
+          - answer
+          - ice
+          type: string
+        isMicrophoneOn:
+          type: boolean
+        isCameraOn:
+          type: boolean
+        recipientId:
+          type: string
+          format: uuid
+        negotiationId:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        sdp:
+          type: string
+          minLength: 1
+          maxLength: 32000
+        candidate:
+          $ref: '#/components/schemas/IceCandidateRequest'
+      required:
+      - appointmentId
+      - clientId
+      - type
     ClaimThreadRequest:
       type: object
       properties:
@@ -3360,6 +3480,65 @@ components:
       - nextAppointment
       - readyMedicineCount
       - unreadMessageCount
+    IceCandidate:
+      type: object
+      properties:
+        candidate:
+          type: string
+          maxLength: 1000
+        sdpMid:
+          type:
+          - string
+          - 'null'
+          maxLength: 64
+        sdpMLineIndex:
+          type:
+          - integer
+          - 'null'
+          maximum: 255
+          minimum: 0
+      required:
+      - candidate
+      - sdpMLineIndex
+      - sdpMid
+    IceCandidateRequest:
+      type: object
+      properties:
+        candidate:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        sdpMid:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        sdpMLineIndex:
+          type:
+          - integer
+          - 'null'
+          maximum: 255
+          minimum: 0
+      required:
+      - candidate
+      - sdpMLineIndex
+      - sdpMid
+    IceServer:
+      type: object
+      properties:
+        urls:
+          type: array
+          items:
+            type: string
+        username:
+          type: string
+        credential:
+          type: string
+      required:
+      - credential
+      - urls
+      - username
     InboxCounts:
       type: object
       properties:
@@ -4450,6 +4629,38 @@ components:
           maxLength: 2000
       required:
       - refresh
+    RelayedSignal:
+      type: object
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        senderId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - offer
+          - answer
+          - ice
+          type: string
+        negotiationId:
+          type: integer
+        sdp:
+          type:
+          - string
+          - 'null'
+        candidate:
+          oneOf:
+          - $ref: '#/components/schemas/IceCandidate'
+          - type: 'null'
+      required:
+      - candidate
+      - negotiationId
+      - recipientId
+      - sdp
+      - senderId
+      - type
     RepeatDecisionRequest:
       type: object
       properties:
@@ -4919,6 +5130,21 @@ components:
       required:
       - patientId
       - resource
+    RtcConfiguration:
+      type: object
+      properties:
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+        iceTransportPolicy:
+          enum:
+          - all
+          - relay
+          type: string
+      required:
+      - iceServers
+      - iceTransportPolicy
     SavedTriageSession:
       type: object
       properties:
@@ -6116,9 +6342,61 @@ components:
       - notificationsEnabled
       - role
       - username
+    WaitingPatient:
+      type: object
+      properties:
+        appointmentId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        patientName:
+          type: string
+        staffName:
+          type: string
+        participantName:
+          type: string
+        isProxy:
+          type: boolean
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - appointmentId
+      - isProxy
+      - joinedAt
+      - participantName
+      - patientName
+      - staffName
+      - start
+    WaitingPatientPage:
+      type: object
+      properties:
+        next:
+          type:
+          - string
+          - 'null'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitingPatient'
+      required:
+      - next
+      - results
     ClientEvents:
       type: object
       properties:
+        call:signal:
+          type: object
+          properties:
+            request:
+              $ref: '#/components/schemas/CallSignalRequest'
+            response:
+              $ref: '#/components/schemas/CallRoom'
+          required:
+          - request
+          - response
         message:send:
           type: object
           properties:
@@ -6130,18 +6408,28 @@ components:
           - request
           - response
       required:
+      - call:signal
       - message:send
     ServerEvents:
       type: object
       properties:
         resource:update:
           $ref: '#/components/schemas/ResourceUpdate'
+        call:signal:
+          $ref: '#/components/schemas/RelayedSignal'
+        call:room:
+          $ref: '#/components/schemas/CallRoom'
+        call:replaced:
+          $ref: '#/components/schemas/CallRecipient'
         message:new:
           $ref: '#/components/schemas/NewMessageEvent'
         thread:update:
           $ref: '#/components/schemas/Thread'
       required:
       - resource:update
+      - call:signal
+      - call:room
+      - call:replaced
       - message:new
       - thread:update
     ErrorCode:
@@ -6158,6 +6446,13 @@ components:
       - assignee_changed
       - assignee_unavailable
       - attachment_unavailable
+      - call_closed
+      - call_not_open
+      - call_not_started
+      - call_occupied
+      - call_patient_absent
+      - call_replaced
+      - call_unavailable
       - change_window_closed
       - code_replaced
       - consent_required

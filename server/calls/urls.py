@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from calls.views import WaitingPatientsView
+
+urlpatterns = [path("calls/waiting", WaitingPatientsView.as_view())]

@@ -95,6 +95,10 @@ if FCM_CREDENTIALS_FILE:
 if APNS_KEY_FILE:
     PUSH_SENDERS["ios"] = "notifications.push.apns.ApnsSender"
 
+TURN_URLS = env.list("TURN_URLS", default=[])
+TURN_SECRET = env.str("TURN_SECRET") if TURN_URLS else ""
+TURN_RELAY_ONLY = env.bool("TURN_RELAY_ONLY", False)
+
 globals().update(env.email_url("EMAIL_URL", "dummymail://"))
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", "Nabij <no-reply@localhost>")
 EMAIL_TIMEOUT = 10

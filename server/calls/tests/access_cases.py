@@ -1,0 +1,22 @@
+import uuid
+
+from calls.tests.factories import CallDevice, build_signal, create_video_appointment
+from test.access import AccessCase, Call, Scope
+
+
+def build_join_call(clinic):
+    clinician = clinic.assistant if clinic.caller == clinic.assistant else clinic.gp
+    appointment = create_video_appointment(clinic.patient, clinician)
+    return Call(body=build_signal(appointment, str(uuid.uuid4()), "join"))
+
+
+def build_waiting_list_call(clinic):
+    appointment = create_video_appointment(clinic.patient, clinic.gp)
+    CallDevice(clinic.patient.user, appointment).send_signal("join")
+    return Call()
+
+
+ACCESS_CASES = {
+    "call:signal": AccessCase(Scope.PATIENT, "patient assistant gp", build_join_call),
+    "listWaitingPatients": AccessCase(Scope.CALLER, "assistant gp", build_waiting_list_call),
+}
