@@ -9,3 +9,8 @@ class PatientNumberTakenError(ApiError):
 class CodeReplacedError(ApiError):
     status = 409
     code = "code_replaced"
+
+
+class ImportHasProblemsError(ApiError):
+    status = 409
+    code = "import_has_problems"

@@ -1,4 +1,3 @@
-from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +9,7 @@ from accounts.activation_state import build_activation_annotations
 from accounts.actors import Actor
 from accounts.models import AuthSession, Patient
 from accounts.search.conditions import build_search_conditions
-from accounts.search.keys import build_sort_name, get_family_name_stem, split_words
+from accounts.search.keys import build_sort_name, is_likely_same_person
 from core.pagination import paginate_rows
 from core.types import Row
 from records.selectors import get_record_brief
@@ -40,24 +39,13 @@ def search_patients(actor: Actor, search: str, cursor: str | None = None) -> Row
     return page
 
 
-def list_likely_duplicates(
-    actor: Actor, *, given_name: str, family_name: str, birth_date: date
-) -> list[Row]:
-    """Returns the patients who share at least two of the three, closest first."""
-    given_words, family_stem = split_words(given_name), get_family_name_stem(family_name)
-
-    def count_equal_details(row: Row) -> int:
-        return (
-            (split_words(row["given_name"]) == given_words)
-            + (get_family_name_stem(row["family_name"]) == family_stem)
-            + (row["birth_date"] == birth_date)
-        )
-
+def list_likely_duplicates(actor: Actor, details: Row) -> list[Row]:
+    sort_name = build_sort_name(details["given_name"], details["family_name"])
     candidates = filter_patients(actor).filter(
-        Q(birth_date=birth_date) | Q(sort_name=build_sort_name(given_name, family_name))
+        Q(birth_date=details["birth_date"]) | Q(sort_name=sort_name)
     )
-    rows = [row for row in select_list_items(candidates) if count_equal_details(row) >= 2]
-    rows.sort(key=lambda row: (-count_equal_details(row), abs(row["birth_date"] - birth_date)))
+    rows = [row for row in select_list_items(candidates) if is_likely_same_person(row, details)]
+    rows.sort(key=lambda row: abs(row["birth_date"] - details["birth_date"]))
     return rows[:MAX_DUPLICATE_COUNT]
 
 

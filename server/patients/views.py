@@ -39,7 +39,7 @@ class PatientDuplicatesView(ActorView):
     )
     def post(self, request: Request) -> Response:
         identity = validate_input(serializers.PatientIdentitySerializer, request.data)
-        return Response({"results": selectors.list_likely_duplicates(self.actor, **identity)})
+        return Response({"results": selectors.list_likely_duplicates(self.actor, identity)})
 
 
 class PatientView(ActorView):

@@ -8,13 +8,13 @@ from accounts.search.dates import (
     COMPACT_DATE_PATTERNS,
     DATE_PATTERNS,
     DAY_MONTH_PATTERNS,
+    MONTH_COUNT,
     read_month,
 )
 from accounts.search.keys import MAX_PREFIX_LENGTH, build_birth_key, build_number_key, split_words
 
 MAX_TERM_COUNT = 8
-MONTH_COUNT = 12
-ABBREVIATIONS = {"vd": ["v", "d"]}
+ABBREVIATIONS = {"vd": ["van", "de"], "vd.": ["van", "de"]}
 
 
 def list_birth_keys(match: re.Match[str]) -> list[str]:
@@ -40,8 +40,7 @@ def list_digit_keys(term: str) -> list[str]:
 
 
 def list_name_keys(term: str) -> list[str]:
-    words = [part for word in split_words(term) for part in ABBREVIATIONS.get(word, [word])]
-    return [word[:MAX_PREFIX_LENGTH] for word in words]
+    return [word[:MAX_PREFIX_LENGTH] for word in split_words(term)]
 
 
 def build_search_conditions(search: str, patient_path: str = "") -> dict[str, Q]:
@@ -65,6 +64,8 @@ def build_search_conditions(search: str, patient_path: str = "") -> dict[str, Q]
         if not name_keys:
             continue
         conditions[term] = Q(**{has_all_keys: name_keys})
+        if term in ABBREVIATIONS:
+            conditions[term] |= Q(**{has_all_keys: ABBREVIATIONS[term]})
         if re.search("[0-9]", term):
             conditions[term] |= Q(**{has_any_key: list_digit_keys(term)})
     return conditions

@@ -16,6 +16,7 @@ MONTH_NAMES = [
     "november nov",
     "december dec",
 ]
+MONTH_COUNT = len(MONTH_NAMES)
 MONTH_NUMBERS = {
     name: number for number, names in enumerate(MONTH_NAMES, start=1) for name in names.split()
 }

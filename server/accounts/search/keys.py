@@ -11,6 +11,10 @@ from itertools import dropwhile
 
 from anyascii import anyascii
 
+from core.types import Row
+
+Identity = tuple[str, str, date]
+
 MAX_PREFIX_LENGTH = 16
 MAX_SORT_NAME_LENGTH = 200
 # Dutch lists sort "van der Berg" under B.
@@ -64,3 +68,15 @@ def get_family_name_stem(family_name: str) -> str:
 def build_sort_name(given_name: str, family_name: str) -> str:
     sort_name = f"{get_family_name_stem(family_name)}  {' '.join(split_words(given_name))}"
     return sort_name[:MAX_SORT_NAME_LENGTH]
+
+
+def build_identity(details: Row) -> Identity:
+    """Equal for spellings that differ only in case, accents or a family name's prefix."""
+    given_name = " ".join(split_words(details["given_name"]))
+    return given_name, get_family_name_stem(details["family_name"]), details["birth_date"]
+
+
+def is_likely_same_person(first: Row, second: Row) -> bool:
+    """At least two of given name, family name and birth date are equal."""
+    pairs = zip(build_identity(first), build_identity(second), strict=True)
+    return sum(a == b for a, b in pairs) >= 2

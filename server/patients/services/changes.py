@@ -12,6 +12,7 @@ from accounts.actors import Actor
 from accounts.models import Patient, User
 from core.events import Resource, publish_resource_update
 from core.rooms import get_patient_room, get_staff_room
+from family.services import realign_grants
 from patients.errors import PatientNumberTakenError
 
 
@@ -32,12 +33,13 @@ def publish_patient_change(actor: Actor, patient_id: UUID | None = None) -> None
 
 
 def propagate_details(patients: Sequence[Patient]) -> None:
-    """Copies the saved names to the users, and has the patients' apps reload their accounts."""
+    """Updates what depends on the saved details: users' names, grants and the patients' apps."""
     full_name = Patient.objects.filter(user_id=OuterRef("id")).values(
         name=Concat("given_name", Value(" "), "family_name")
     )
     users = User.objects.filter(id__in=[patient.user_id for patient in patients])
     users.update(display_name=Subquery(full_name))
-    if patients:
-        rooms = [get_patient_room(patient.id) for patient in patients]
-        publish_resource_update(Resource.ACCOUNT, rooms)
+    realign_grants([patient.id for patient in patients])
+    publish_resource_update(
+        Resource.ACCOUNT, [get_patient_room(patient.id) for patient in patients]
+    )

@@ -1,3 +1,5 @@
+from accounts.services.activation_codes import issue_patient_codes
+from patients.tests.files import build_upload
 from test.access import AccessCase, Call, Scope
 
 STAFF = "assistant gp admin"
@@ -18,7 +20,23 @@ def build_identity_call(clinic):
     )
 
 
+def build_letter_call(clinic):
+    issued_code = issue_patient_codes([clinic.patient.id])[clinic.patient.id]
+    return build_patient_call(clinic, {"code": issued_code["code"]})
+
+
+def build_import_call(clinic):
+    return Call(body={"file": build_upload()}, format="multipart")
+
+
 ACCESS_CASES = {
+    "previewPatientImport": AccessCase(Scope.CALLER, "admin", build_import_call),
+    "importPatients": AccessCase(Scope.CALLER, "admin", build_import_call),
+    "listLetterRecipients": AccessCase(Scope.CALLER, STAFF),
+    "issueActivationLetters": AccessCase(
+        Scope.PATIENT, STAFF, lambda clinic: Call(body={"patientIds": [clinic.patient.id]})
+    ),
+    "printActivationLetter": AccessCase(Scope.PATIENT, STAFF, build_letter_call),
     "searchPatients": AccessCase(Scope.CALLER, STAFF),
     "createPatient": AccessCase(Scope.CALLER, STAFF, build_identity_call),
     "findDuplicatePatients": AccessCase(Scope.CALLER, STAFF, build_identity_call),

@@ -62,6 +62,7 @@ def test_search_requires_every_term(jan, assistant_api, search):
     ("given_name", "family_name", "search"),
     [
         ("Noor", "Çelik", "celik"),
+        ("Jan", "vd Berg", "vd berg"),
         ("Noor", "Celik", "ÇELİK"),
         ("Elif", "Yıldız", "yildiz"),
         ("Łukasz", "Großmann", "lukasz grossmann"),

@@ -132,6 +132,40 @@ export const patients = {
       done: 'Patient reactivated',
     },
   },
+  letters: {
+    title: 'Activation letters',
+    printOne: 'Print letter',
+    fileName: 'activation-letters.pdf',
+    singleFileName: 'activation-letter.pdf',
+    groupLabel: 'Who gets a letter',
+    groups: {
+      notInvited: 'No code yet',
+      lapsed: 'Expired or locked',
+      pending: 'Not activated yet',
+    },
+    hints: {
+      notInvited:
+        'Each letter holds a code that is valid for 14 days. Children under 12 are not listed.',
+      lapsed: 'Each letter holds a new code that is valid for 14 days.',
+      pending:
+        'These patients have a valid code. It stops working when you create a new letter.',
+    },
+    selectAll: 'Select everyone ({{totalCount}})',
+    selectRun: 'Select the first {{size}} of {{totalCount}}',
+    create_one: 'Create {{count}} letter',
+    create_other: 'Create {{count}} letters',
+    emptyTitle: 'Nobody to write to',
+    emptyMessage: 'Choose another group, or change your search.',
+    ready_one: '{{count}} letter is ready',
+    ready_other: '{{count}} letters are ready',
+    readyMessage:
+      'Print or save the PDF now: we cannot show these codes again. Keep it away from others.',
+    print: 'Print or share',
+    save: 'Save PDF',
+    saved: 'PDF saved',
+    exportFailed: 'That did not work. Try again, or use the other button.',
+    more: 'Create more letters',
+  },
   errors: {
     patient_number_taken: 'Another patient already has this patient number.',
     code_replaced: 'This code is no longer valid. Issue a new one.',

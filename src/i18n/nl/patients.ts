@@ -139,6 +139,41 @@ export const patients: Translation<typeof english> = {
       done: 'Patiënt weer geactiveerd',
     },
   },
+  letters: {
+    title: 'Activatiebrieven',
+    printOne: 'Brief printen',
+    fileName: 'activatiebrieven.pdf',
+    singleFileName: 'activatiebrief.pdf',
+    groupLabel: 'Wie krijgt een brief',
+    groups: {
+      notInvited: 'Nog geen code',
+      lapsed: 'Verlopen of geblokkeerd',
+      pending: 'Nog niet geactiveerd',
+    },
+    hints: {
+      notInvited:
+        'In elke brief staat een code die 14 dagen geldig is. Kinderen onder de 12 staan niet in de lijst.',
+      lapsed: 'In elke brief staat een nieuwe code die 14 dagen geldig is.',
+      pending:
+        'Deze patiënten hebben een geldige code. Die vervalt als u een nieuwe brief maakt.',
+    },
+    selectAll: 'Iedereen kiezen ({{totalCount}})',
+    selectRun: 'De eerste {{size}} van {{totalCount}} kiezen',
+    create_one: '{{count}} brief maken',
+    create_other: '{{count}} brieven maken',
+    emptyTitle: 'Niemand om aan te schrijven',
+    emptyMessage: 'Kies een andere groep of pas uw zoekopdracht aan.',
+    ready_one: '{{count}} brief staat klaar',
+    ready_other: '{{count}} brieven staan klaar',
+    readyMessage:
+      'Print of bewaar de pdf nu: we kunnen deze codes niet opnieuw tonen. Laat anderen de pdf niet zien.',
+    print: 'Printen of delen',
+    save: 'Pdf opslaan',
+    saved: 'Pdf opgeslagen',
+    exportFailed:
+      'Dat is niet gelukt. Probeer het opnieuw of gebruik de andere knop.',
+    more: 'Meer brieven maken',
+  },
   errors: {
     patient_number_taken: 'Een andere patiënt heeft dit patiëntnummer al.',
     code_replaced: 'Deze code is niet meer geldig. Maak een nieuwe.',

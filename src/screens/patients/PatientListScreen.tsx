@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen, SplitView} from '../../components';
+import {EmptyState, IconButton, Screen, SplitView} from '../../components';
+import {useAccount} from '../../hooks/useAccount';
 import {useLayout} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {PatientPane} from './page/PatientPane';
@@ -9,11 +10,15 @@ import {PatientSearchList} from './PatientSearchList';
 export function PatientListScreen({
   navigation,
 }: ScreenProps<'Patients'>): ReactElement {
-  const {t} = useTranslation('patients');
+  const {t} = useTranslation(['patients', 'patientImport']);
+  const {role} = useAccount();
   const {isWide} = useLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} actions={<>
+{role === 'admin' && <IconButton label={t('patientImport:title')} icon="file-upload-outline" color="onBrand" onPress={() => navigation.navigate('PatientImport')} />}
+<IconButton label={t('letters.title')} icon="printer-outline" color="onBrand" onPress={() => navigation.navigate('ActivationLetters')} />
+</>}>
       <SplitView
         list={
           <PatientSearchList

@@ -1,1 +1,1 @@
-export type PatientImportRouteParams = Record<never, never>;
+export type PatientImportRouteParams = {PatientImport: undefined};

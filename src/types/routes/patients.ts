@@ -3,4 +3,5 @@ export type PatientsRouteParams = {
   PatientDetail: {patientId: string};
   AddPatient: undefined;
   EditPatient: {patientId: string};
+  ActivationLetters: undefined;
 };

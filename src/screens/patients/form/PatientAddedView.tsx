@@ -10,6 +10,7 @@ import {
   ScrollScreen,
 } from '../../../components';
 import {IssuedCodeCard} from '../../activationCode/IssuedCodeCard';
+import {PrintLetterButton} from '../letters/PrintLetterButton';
 import {formatPatientName} from '../patientTexts';
 
 interface PatientAddedViewProps {
@@ -34,7 +35,7 @@ export function PatientAddedView({
           title={t('add.done', {name: formatPatientName(patient)})}
         />
         {issuedCode ? (
-          <IssuedCodeCard issuedCode={issuedCode} />
+          <><IssuedCodeCard issuedCode={issuedCode} /><PrintLetterButton patientId={id} code={issuedCode.code} /></>
         ) : (
           <AppText>{t('add.notInvited')}</AppText>
         )}

@@ -12,6 +12,7 @@ import {
   useUpdatePatient,
 } from '../../../hooks/patients';
 import {IssuedCodeSheet} from '../../activationCode/IssuedCodeSheet';
+import {PrintLetterButton} from '../letters/PrintLetterButton';
 import {formatPatientName} from '../patientTexts';
 
 interface ActionProps {
@@ -70,7 +71,7 @@ export function IssueCodeAction({patient}: ActionProps): ReactElement {
         action={CODE_ACTIONS[patient.activationState]}
         onConfirm={mutateAsync}
       />
-      <IssuedCodeSheet issuedCode={data} onClose={reset} />
+      <IssuedCodeSheet issuedCode={data} onClose={reset}>{data && <PrintLetterButton patientId={patient.id} code={data.code} />}</IssuedCodeSheet>
     </>
   );
 }

@@ -1,0 +1,53 @@
+from io import BytesIO
+from uuid import UUID
+
+from django.http import FileResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.views import ActorView
+from core.serializers import validate_input
+from patients.letters import serializers
+from patients.letters.selectors import list_recipients
+from patients.letters.services import issue_letters, print_letter
+
+PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
+
+
+def build_pdf_response(content: bytes) -> FileResponse:
+    return FileResponse(BytesIO(content), as_attachment=True, filename="activation.pdf")
+
+
+class RecipientListView(ActorView):
+    @extend_schema(
+        operation_id="listLetterRecipients",
+        parameters=[serializers.RecipientQuerySerializer],
+        responses=serializers.LetterRecipientsSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = validate_input(serializers.RecipientQuerySerializer, request.query_params)
+        return Response(list_recipients(self.actor, **query))
+
+
+class LetterRunView(ActorView):
+    @extend_schema(
+        operation_id="issueActivationLetters",
+        request=serializers.LetterSelectionSerializer,
+        responses=PDF_RESPONSES,
+    )
+    def post(self, request: Request) -> FileResponse:
+        selection = validate_input(serializers.LetterSelectionSerializer, request.data)
+        return build_pdf_response(issue_letters(self.actor, **selection))
+
+
+class PatientLetterView(ActorView):
+    @extend_schema(
+        operation_id="printActivationLetter",
+        request=serializers.LetterCodeSerializer,
+        responses=PDF_RESPONSES,
+    )
+    def post(self, request: Request, patient_id: UUID) -> FileResponse:
+        data = validate_input(serializers.LetterCodeSerializer, request.data)
+        return build_pdf_response(print_letter(self.actor, patient_id, **data))

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  ScrollScreen,
+  showFailureToast,
+  showSuccessToast,
+} from '../../../components';
+import {useAdapters} from '../../../hooks/useAdapters';
+import type {LocalFile} from '../../../types/adapters';
+
+interface LettersReadyViewProps {
+  file: LocalFile;
+  letterCount: number;
+  onContinue: () => void;
+}
+
+export function LettersReadyView({
+  file,
+  letterCount,
+  onContinue,
+}: LettersReadyViewProps): ReactElement {
+  const {t} = useTranslation('patients');
+  const navigation = useNavigation();
+  const {files} = useAdapters();
+
+  async function saveFile(): Promise<void> {
+    if ((await files.save(file)) === 'saved') {
+      showSuccessToast(t('letters.saved'));
+    }
+  }
+
+  function showFailure(): void {
+    showFailureToast(t('letters.exportFailed'));
+  }
+
+  return (
+    <ScrollScreen title={t('letters.title')} onBack={navigation.goBack}>
+      <EmptyState
+        icon="email-check-outline"
+        tone="success"
+        title={t('letters.ready', {count: letterCount})}
+        message={t('letters.readyMessage')}
+      />
+      <Button
+        icon="printer-outline"
+        label={t('letters.print')}
+        onPress={() => files.share(file).catch(showFailure)}
+      />
+      <Button
+        variant="outline"
+        icon="download-outline"
+        label={t('letters.save')}
+        onPress={() => saveFile().catch(showFailure)}
+      />
+      <Button variant="text" label={t('letters.more')} onPress={onContinue} />
+    </ScrollScreen>
+  );
+}
