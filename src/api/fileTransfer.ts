@@ -11,6 +11,7 @@ interface TransferOptions {
 interface UploadOptions
   extends TransferOptions, Pick<UploadRequest, 'file' | 'onProgress'> {
   fields?: UploadRequest['fields'];
+  stallTimeoutMs?: number;
 }
 
 interface DownloadOptions extends TransferOptions {
@@ -51,11 +52,11 @@ export function createFileTransfer(
       api.authorize(async headers => {
         const {status, body} = await files
           .upload({
+            stallTimeoutMs: REQUEST_TIMEOUT_MS,
             ...request,
             url: api.getUrl(url, path),
             headers,
             fields,
-            stallTimeoutMs: REQUEST_TIMEOUT_MS,
           })
           .catch(throwNetworkError);
         if (status >= 300) {

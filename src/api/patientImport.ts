@@ -16,6 +16,8 @@ export interface ImportUpload {
 }
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+/** No bytes move while the server saves the rows. */
+const IMPORT_TIMEOUT_MS = 60_000;
 
 export function previewImport(
   transfer: FileTransfer,
@@ -33,6 +35,7 @@ export function importPatients(
 ): Promise<ImportCounts> {
   return transfer.upload('/patient-imports', {
     file,
+    stallTimeoutMs: IMPORT_TIMEOUT_MS,
     fields: dateOrder && {dateOrder},
   });
 }

@@ -39,6 +39,12 @@ class SearchKeysField(ArrayField):
     def pre_save(self, patient: Any, add: bool) -> list[str]:
         return build_search_keys(patient.full_name, patient.birth_date, patient.patient_number)
 
+    def get_db_prep_save(self, value: Any, connection: Any) -> Any:
+        """Adapting the keys one by one is slow in an import. No key holds a character to escape."""
+        if isinstance(value, list) and value:
+            return '{"' + '","'.join(value) + '"}'
+        return super().get_db_prep_save(value, connection)
+
 
 class Patient(UuidModel):
     practice = models.ForeignKey(Practice, models.PROTECT, related_name="patients", db_index=False)

@@ -8,6 +8,7 @@ from accounts.models import Practice
 from core.types import Row
 from dev.demo.chat import seed_chat
 from dev.demo.family import seed_access_log, seed_parent_grant
+from dev.demo.patients import seed_patients
 from dev.demo.practice import DemoPractice, create_demo_practice, read_demo_password
 from dev.demo.prescriptions import seed_prescriptions
 from dev.demo.profiles import DE_LINDE, HAVENZICHT
@@ -23,6 +24,7 @@ HISTORY_SEEDERS: list[Callable[[DemoPractice], None]] = [
     seed_chat,
     seed_records,
     seed_prescriptions,
+    seed_patients,
 ]
 
 

@@ -10,6 +10,7 @@ from accounts.access import log_access, require_permission
 from accounts.actors import Actor
 from accounts.models import Patient, Practice
 from accounts.models.patient import DERIVED_FIELDS
+from accounts.search.keys import build_sort_name
 from core.json import to_camel_case
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.types import Row
@@ -24,7 +25,7 @@ from patients.services.changes import propagate_details, publish_patient_change,
 IMPORT_RATE_LIMIT = RateLimit("patient_import", max_count=60, window_seconds=10 * 60)
 MAX_PREVIEW_ROW_COUNT = 500
 MAX_QUOTED_LENGTH = 60
-BATCH_SIZE = 1000
+BATCH_SIZE = 200
 DATE_ORDER_PROBLEMS = {RowProblemKind.AMBIGUOUS_DATE_ORDER, RowProblemKind.REVERSED_DATE}
 
 
@@ -111,6 +112,8 @@ def save_matches(actor: Actor, matches: list[MatchedRow]) -> None:
         ]
 
     added, changed = build_patients(Outcome.ADDED), build_patients(Outcome.CHANGED)
+    # Rows that are stored in list order make a search read fewer pages.
+    added.sort(key=lambda patient: build_sort_name(patient.given_name, patient.family_name))
     # An upsert, because bulk_update() builds one CASE branch for each row.
     with refuse_taken_number():
         Patient.objects.bulk_create(

@@ -80,8 +80,8 @@ def test_any_dialect_round_trips(
     writer.writerow(["Patients"])
     writer.writerow([header[index] for index in column_order])
     for person in people:
-        *cells, birth_date = person.values()
-        cells.append(birth_date.strftime(date_format))
+        cells = [person["patient_number"], person["given_name"], person["family_name"]]
+        cells.append(person["birth_date"].strftime(date_format))
         writer.writerows([[cells[index] for index in column_order], []])
 
     assert [row.details for row in read_rows(output.getvalue().encode(encoding))] == people

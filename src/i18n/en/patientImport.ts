@@ -11,7 +11,10 @@ export const patientImport = {
     message:
       'Export your patient list from your own system and choose the file here. You see what changes before anything is saved.',
     fileTitle: 'The file',
-    format: {label: 'Format', value: 'CSV UTF-8, with Dutch or English headers'},
+    format: {
+      label: 'Format',
+      value: 'CSV UTF-8, with Dutch or English headers',
+    },
     required: {
       label: 'Required columns',
       value: 'Patient number, first name, last name, date of birth',

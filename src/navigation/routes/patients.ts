@@ -11,6 +11,10 @@ export const patientsRoutes: FeatureRoutes = {
     {name: 'PatientDetail', roles, getComponent: () => PatientDetailScreen},
     {name: 'AddPatient', roles, getComponent: () => AddPatientScreen},
     {name: 'EditPatient', roles, getComponent: () => EditPatientScreen},
-    {name: 'ActivationLetters', roles, getComponent: () => ActivationLettersScreen},
+    {
+      name: 'ActivationLetters',
+      roles,
+      getComponent: () => ActivationLettersScreen,
+    },
   ],
 };

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IssuedCode} from '../../api/activation';
 import {BottomSheet, Button} from '../../components';
@@ -9,12 +9,15 @@ interface IssuedCodeSheetProps {
   issuedCode: IssuedCode | null | undefined;
   isStaff?: boolean;
   onClose: () => void;
+  /** Further actions, shown above Done. */
+  children?: ReactNode;
 }
 
 export function IssuedCodeSheet({
   issuedCode,
   isStaff,
   onClose,
+  children,
 }: IssuedCodeSheetProps): ReactElement | null {
   const {t} = useTranslation(['auth', 'common']);
   if (!issuedCode) {
@@ -25,7 +28,12 @@ export function IssuedCodeSheet({
       isVisible
       title={t('issuedCode.title')}
       onClose={onClose}
-      footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
+      footer={
+        <>
+          {children}
+          <Button label={t('common:actions.done')} onPress={onClose} />
+        </>
+      }>
       <IssuedCodeCard issuedCode={issuedCode} isStaff={isStaff} />
     </BottomSheet>
   );

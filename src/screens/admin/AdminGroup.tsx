@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {MenuGroup, MenuRow} from '../../components';
 
 export function AdminGroup(): ReactElement {
-  const {t} = useTranslation(['admin', 'accessLog']);
+  const {t} = useTranslation(['admin', 'accessLog', 'patientImport']);
   const navigation = useNavigation();
   return (
     <MenuGroup title={t('title')}>
@@ -19,6 +19,12 @@ export function AdminGroup(): ReactElement {
         label={t('practice.title')}
         description={t('practice.description')}
         onPress={() => navigation.navigate('EditPractice')}
+      />
+      <MenuRow
+        icon="file-upload-outline"
+        label={t('patientImport:title')}
+        description={t('patientImport:description')}
+        onPress={() => navigation.navigate('PatientImport')}
       />
       <MenuRow
         icon="shield-search"

@@ -24,7 +24,7 @@ function FileProblem({problem}: {problem: ImportFileProblem}): ReactElement {
       tone="danger"
       title={t(`fileProblems.${kind}.title`)}
       message={t(`fileProblems.${kind}.message`, {
-        line,
+        line: String(line),
         columns: columns.map(column => t(`columns.${column}`)).join(', '),
         maxRowCount: maxRowCount.toLocaleString(language),
       })}

@@ -1,10 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  ScrollScreen,
-} from '../../components';
+import {Button, EmptyState, ScrollScreen} from '../../components';
 import {useImportPatients} from '../../hooks/patientImport';
 import type {ScreenProps} from '../../types/routes';
 import {ImportInstructions} from './ImportInstructions';

@@ -15,10 +15,26 @@ export function PatientListScreen({
   const {isWide} = useLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   return (
-    <Screen title={t('title')} actions={<>
-{role === 'admin' && <IconButton label={t('patientImport:title')} icon="file-upload-outline" color="onBrand" onPress={() => navigation.navigate('PatientImport')} />}
-<IconButton label={t('letters.title')} icon="printer-outline" color="onBrand" onPress={() => navigation.navigate('ActivationLetters')} />
-</>}>
+    <Screen
+      title={t('title')}
+      actions={
+        <>
+          {role === 'admin' && (
+            <IconButton
+              label={t('patientImport:title')}
+              icon="file-upload-outline"
+              color="onBrand"
+              onPress={() => navigation.navigate('PatientImport')}
+            />
+          )}
+          <IconButton
+            label={t('letters.title')}
+            icon="printer-outline"
+            color="onBrand"
+            onPress={() => navigation.navigate('ActivationLetters')}
+          />
+        </>
+      }>
       <SplitView
         list={
           <PatientSearchList

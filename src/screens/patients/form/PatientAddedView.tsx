@@ -35,7 +35,10 @@ export function PatientAddedView({
           title={t('add.done', {name: formatPatientName(patient)})}
         />
         {issuedCode ? (
-          <><IssuedCodeCard issuedCode={issuedCode} /><PrintLetterButton patientId={id} code={issuedCode.code} /></>
+          <>
+            <IssuedCodeCard issuedCode={issuedCode} />
+            <PrintLetterButton patientId={id} code={issuedCode.code} />
+          </>
         ) : (
           <AppText>{t('add.notInvited')}</AppText>
         )}

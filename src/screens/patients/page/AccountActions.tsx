@@ -71,7 +71,9 @@ export function IssueCodeAction({patient}: ActionProps): ReactElement {
         action={CODE_ACTIONS[patient.activationState]}
         onConfirm={mutateAsync}
       />
-      <IssuedCodeSheet issuedCode={data} onClose={reset}>{data && <PrintLetterButton patientId={patient.id} code={data.code} />}</IssuedCodeSheet>
+      <IssuedCodeSheet issuedCode={data} onClose={reset}>
+        {data && <PrintLetterButton patientId={patient.id} code={data.code} />}
+      </IssuedCodeSheet>
     </>
   );
 }

@@ -2,11 +2,12 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../api/summary';
 import {Card, ChoiceChips} from '../../../components';
+import {PatientRepeatsSection} from '../../prescriptions/PatientRepeatsSection';
 import {PatientAppointmentsSection} from '../../schedule/PatientAppointmentsSection';
 import {ClinicalSummary} from '../../summary/ClinicalSummary';
 import {PatientThreadsSection} from './PatientThreadsSection';
 
-const SECTIONS = ['summary', 'threads', 'appointments'] as const;
+const SECTIONS = ['summary', 'threads', 'appointments', 'repeats'] as const;
 
 /** Only the chosen section is mounted, so each loads when it is first opened. */
 export function CareSections({summary}: {summary: Summary}): ReactElement {
@@ -34,6 +35,7 @@ export function CareSections({summary}: {summary: Summary}): ReactElement {
       {section === 'appointments' && (
         <PatientAppointmentsSection patientId={patientId} />
       )}
+      {section === 'repeats' && <PatientRepeatsSection patientId={patientId} />}
     </>
   );
 }
