@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from accounts.models import Patient
 from audit.models import AccessLogEntry
+from patients.importing.services import BATCH_SIZE
 from patients.tests.files import HEADER, NOOR, build_content, build_upload
 from test.concurrency import run_concurrently
 from test.factories import PatientFactory, ProxyGrantFactory
@@ -153,13 +154,13 @@ def test_each_added_or_changed_patient_is_logged(admin_api, noor):
     assert AccessLogEntry.objects.get().patient.given_name == "Jan"
 
 
-def test_query_count_does_not_depend_on_the_row_count(admin_api):
+def test_one_batch_of_rows_needs_constant_queries(admin_api):
     def count_queries(numbers):
         with CaptureQueriesContext(connection) as queries:
             import_rows(admin_api, *(f"{number};Smit{number};Jan;2-6-1952" for number in numbers))
         return len(queries)
 
-    assert count_queries(range(1, 3)) == count_queries(range(3, 300))
+    assert count_queries(range(1, 3)) == count_queries(range(3, BATCH_SIZE))
 
 
 @pytest.mark.django_db(transaction=True)
