@@ -155,6 +155,62 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /activation-letters:
+    post:
+      operationId: issueActivationLetters
+      tags:
+      - activation-letters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LetterSelectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /activation-letters/recipients:
+    get:
+      operationId: listLetterRecipients
+      parameters:
+      - in: query
+        name: group
+        schema:
+          enum:
+          - notInvited
+          - lapsed
+          - pending
+          type: string
+          default: notInvited
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - activation-letters
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LetterRecipients'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /appointments/{appointmentId}:
     get:
       operationId: getAppointment
@@ -636,6 +692,50 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /patient-imports:
+    post:
+      operationId: importPatients
+      tags:
+      - patient-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patient-imports/preview:
+    post:
+      operationId: previewPatientImport
+      tags:
+      - patient-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /patients:
     get:
       operationId: searchPatients
@@ -785,6 +885,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/IssuedCode'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/activation-letter:
+    post:
+      operationId: printActivationLetter
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LetterCodeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3539,6 +3669,192 @@ components:
       - credential
       - urls
       - username
+    ImportChange:
+      type: object
+      properties:
+        field:
+          enum:
+          - patientNumber
+          - givenName
+          - familyNamePrefix
+          - familyName
+          - birthDate
+          - email
+          - pharmacyName
+          type: string
+        oldValue:
+          type: string
+        newValue:
+          type: string
+      required:
+      - field
+      - newValue
+      - oldValue
+    ImportCounts:
+      type: object
+      properties:
+        added:
+          type: integer
+        changed:
+          type: integer
+        unchanged:
+          type: integer
+        problem:
+          type: integer
+      required:
+      - added
+      - changed
+      - problem
+      - unchanged
+    ImportFileProblem:
+      type: object
+      properties:
+        kind:
+          enum:
+          - encoding
+          - brokenQuotes
+          - missingColumns
+          - repeatedColumn
+          - noRows
+          - tooManyRows
+          type: string
+        line:
+          type:
+          - integer
+          - 'null'
+        columns:
+          type: array
+          items:
+            enum:
+            - patientNumber
+            - givenName
+            - familyNamePrefix
+            - familyName
+            - birthDate
+            - email
+            - pharmacyName
+            type: string
+        maxRowCount:
+          type: integer
+      required:
+      - columns
+      - kind
+      - line
+      - maxRowCount
+    ImportPreview:
+      type: object
+      properties:
+        fileProblem:
+          oneOf:
+          - $ref: '#/components/schemas/ImportFileProblem'
+          - type: 'null'
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          description: 'The first 500: problems, then changes'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        needsDateOrder:
+          type: boolean
+      required:
+      - counts
+      - fileProblem
+      - ignoredColumns
+      - needsDateOrder
+      - rows
+    ImportRow:
+      type: object
+      properties:
+        line:
+          type: integer
+        outcome:
+          enum:
+          - problem
+          - changed
+          - added
+          - unchanged
+          type: string
+        name:
+          type: string
+        birthDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        patientNumber:
+          type: string
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowProblem'
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChange'
+      required:
+      - birthDate
+      - changes
+      - line
+      - name
+      - outcome
+      - patientNumber
+      - problems
+    ImportRowProblem:
+      type: object
+      properties:
+        kind:
+          enum:
+          - extraCells
+          - missing
+          - invalid
+          - garbled
+          - dateOutOfRange
+          - ambiguousDateOrder
+          - ambiguousCentury
+          - reversedDate
+          - repeatedNumber
+          - otherPerson
+          - otherNumber
+          - ambiguousPatient
+          type: string
+        field:
+          enum:
+          - patientNumber
+          - givenName
+          - familyNamePrefix
+          - familyName
+          - birthDate
+          - email
+          - pharmacyName
+          - null
+          type:
+          - string
+          - 'null'
+        value:
+          type: string
+          description: The cell's text, or what the row conflicts with
+      required:
+      - field
+      - kind
+      - value
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dateOrder:
+          enum:
+          - dayFirst
+          - monthFirst
+          type: string
+      required:
+      - file
     InboxCounts:
       type: object
       properties:
@@ -3599,6 +3915,40 @@ components:
       - displayName
       - expiresAt
       - username
+    LetterCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z0-9]{4}(-[A-Z0-9]{4}){2}$
+      required:
+      - code
+    LetterRecipients:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientListItem'
+          description: At most one print run
+        totalCount:
+          type: integer
+      required:
+      - results
+      - totalCount
+    LetterSelectionRequest:
+      type: object
+      properties:
+        patientIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - patientIds
     LoginRequest:
       type: object
       properties:
@@ -6460,6 +6810,7 @@ components:
       - file_damaged
       - forbidden
       - image_too_large
+      - import_has_problems
       - incorrect_password
       - invalid_credentials
       - invalid_input

@@ -20,9 +20,11 @@ BY_NAME = ["sort_name", "id"]
 MAX_DUPLICATE_COUNT = 5
 
 
-def select_list_items(patients: QuerySet[Patient], *extra_fields: str) -> QuerySet[Patient, Any]:
+def select_list_items(patients: QuerySet[Patient], *extra_fields: str) -> QuerySet[Any, Any]:
     state = build_activation_annotations("user__")["activation_state"]
-    return patients.values(*LIST_FIELDS, *extra_fields, activation_state=state)
+    return patients.annotate(activation_state=state).values(
+        *LIST_FIELDS, *extra_fields, "activation_state"
+    )
 
 
 def filter_patients(actor: Actor, search: str = "") -> QuerySet[Patient]:

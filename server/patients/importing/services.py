@@ -35,7 +35,7 @@ def read_upload(actor: Actor, file: UploadedFile) -> Table:
     return read_table(file.read())
 
 
-def select_patients(actor: Actor) -> QuerySet[Patient, Any]:
+def select_patients(actor: Actor) -> QuerySet[Any, Any]:
     patients = Patient.objects.filter(practice_id=actor.practice_id)
     return patients.values("id", "user_id", *DETAIL_FIELDS)
 

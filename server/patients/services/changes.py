@@ -37,7 +37,7 @@ def propagate_details(patients: Sequence[Patient]) -> None:
     full_name = Patient.objects.filter(user_id=OuterRef("id")).values(
         name=Concat("given_name", Value(" "), "family_name")
     )
-    users = User.objects.filter(id__in=[patient.user_id for patient in patients])
+    users = User.objects.filter(id__in=[patient.user_id for patient in patients if patient.user_id])
     users.update(display_name=Subquery(full_name))
     realign_grants([patient.id for patient in patients])
     publish_resource_update(
