@@ -7,6 +7,7 @@ import type {
   PickResult,
   StoredFile,
 } from '../src/types/adapters';
+import {createFakeVideo} from './fakeVideo';
 
 export function createMemoryStorage() {
   const items = new Map<string, string>();
@@ -91,6 +92,7 @@ export function createFakeAdapters() {
       display: createAsyncMock(),
       clear: createAsyncMock(),
     },
+    video: createFakeVideo(),
     PdfView: FakePdfView,
   } satisfies Adapters;
 }

@@ -6,6 +6,7 @@ import {PdfView} from './PdfView';
 import {permissions} from './permissions';
 import {picker} from './picker';
 import {createStorage} from './storage';
+import {video} from './video';
 
 /** Browser implementations of the device adapters. Each tab acts as a separate device. */
 export function createPreviewAdapters(serverUrl: string): Adapters {
@@ -18,6 +19,7 @@ export function createPreviewAdapters(serverUrl: string): Adapters {
     picker,
     files: createFiles(),
     notifications: createNotifications(serverUrl),
+    video,
     PdfView,
   };
 }

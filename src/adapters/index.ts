@@ -7,6 +7,7 @@ import {PdfView} from './PdfView';
 import {permissions} from './permissions';
 import {picker} from './picker';
 import {secureStorage} from './secureStorage';
+import {createVideo} from './video';
 
 export function createNativeAdapters(
   serverUrl: string,
@@ -24,6 +25,7 @@ export function createNativeAdapters(
     picker,
     files,
     notifications,
+    video: createVideo(),
     PdfView,
   };
 }

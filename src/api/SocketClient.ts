@@ -90,6 +90,13 @@ export class SocketClient {
     this.isConnected.setState(false);
   }
 
+  /** Closes a connection that has stopped answering; a new one follows as after any close. */
+  reconnect(): void {
+    if (this.socket?.connected) {
+      this.socket.disconnect();
+    }
+  }
+
   subscribe<Event extends keyof ServerEvents>(
     event: Event,
     listener: (payload: ServerEvents[Event]) => void,

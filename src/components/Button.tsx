@@ -38,6 +38,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isCompact?: boolean;
+  isPill?: boolean;
   isLoading?: boolean;
   /** Disables the button and is shown beneath it. */
   disabledReason?: string;
@@ -52,6 +53,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isPill = false,
   isLoading = false,
   disabledReason,
   accessibilityLabel = label,
@@ -72,6 +74,7 @@ export function Button({
         style={[
           styles.button,
           isCompact && styles.compact,
+          isPill && styles.pill,
           colors.fill && {backgroundColor: palette[colors.fill]},
           colors.border && [
             styles.outlined,
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   compact: {minHeight: sizes.touchTarget},
+  pill: {borderRadius: radii.pill},
   outlined: {borderWidth: 1},
   label: {flexShrink: 1},
 });

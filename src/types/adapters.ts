@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {VideoAdapter} from './video';
 
 export type Unsubscribe = () => void;
 
@@ -192,5 +193,6 @@ export interface Adapters {
   picker: PickerAdapter;
   files: FilesAdapter;
   notifications: NotificationsAdapter;
+  video: VideoAdapter;
   PdfView: ComponentType<PdfViewProps>;
 }

@@ -1,3 +1,17 @@
-import type {FeatureRoutes} from '../featureRoutes';
+import {VideoCallScreen} from '../../screens/video/VideoCallScreen';
+import {
+  CLINICAL_ROLES,
+  type FeatureRoutes,
+  PATIENT_ROLES,
+} from '../featureRoutes';
 
-export const videoRoutes: FeatureRoutes = {};
+export const videoRoutes: FeatureRoutes = {
+  screens: [
+    {
+      name: 'VideoCall',
+      roles: [...PATIENT_ROLES, ...CLINICAL_ROLES],
+      getComponent: () => VideoCallScreen,
+      options: {gestureEnabled: false},
+    },
+  ],
+};
