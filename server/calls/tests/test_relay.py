@@ -5,7 +5,8 @@ import pytest
 from calls.serializers import MAX_SDP_LENGTH
 from calls.tests.factories import CANDIDATE, SDP, CallDevice, build_signal, start_call
 from test.client import ApiClient
-from test.live_server import run_server_worker, wait_until
+from test.deployment import wait_until
+from test.live_server import run_server_worker
 
 
 def test_offer_is_refused_before_the_clinician_starts(gp_device, patient_device, events):
