@@ -11,10 +11,10 @@ export function getNotificationAction({
       return CommonActions.navigate('Thread', {threadId: targetId});
     case 'appointmentChanged':
     case 'appointmentReminder':
-    case 'videoReminder':
       return CommonActions.navigate('AppointmentDetail', {
         appointmentId: targetId,
       });
+    case 'videoReminder':
     case 'callReady':
       return CommonActions.navigate('VideoCall', {appointmentId: targetId});
     case 'repeatUpdated':
