@@ -3,6 +3,17 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Video calls need loopback addresses as ICE candidates.
+  'WebRtcHideLocalIpsWithMdns',
+  // Each context would otherwise start renderers for browser UI that headless mode never shows.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   // The browser reaches nothing but loopback.
   '--disable-background-networking',
@@ -12,7 +23,7 @@ export const CHROMIUM_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
 ];
 
 export function findChromium() {
