@@ -5087,11 +5087,14 @@ components:
           - string
           - 'null'
           format: date-time
+        isAwaitingCollection:
+          type: boolean
       required:
       - decidedAt
       - decidedByName
       - dose
       - id
+      - isAwaitingCollection
       - medicationId
       - name
       - readyAt
@@ -5302,6 +5305,8 @@ components:
           - string
           - 'null'
           format: date-time
+        isAwaitingCollection:
+          type: boolean
         previousRequestAt:
           type:
           - string
@@ -5340,6 +5345,7 @@ components:
       - decidedByName
       - dose
       - id
+      - isAwaitingCollection
       - medicationChange
       - medicationId
       - medicationVersion

@@ -68,6 +68,7 @@ export function buildReviewItem(
     decidedAt: null,
     decidedByName: null,
     readyAt: null,
+    isAwaitingCollection: false,
     previousRequestAt: null,
     previousStatus: null,
     medicationChange: null,

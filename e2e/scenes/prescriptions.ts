@@ -138,7 +138,7 @@ export const scenes: Scene[] = [
     'review',
     async context => {
       await openCard(context.page, 'Jan van der Berg');
-      await expectText(context, 'prescriptions:review.patientNote');
+      await expectText(context, 'prescriptions:review.allergies');
     },
     {viewportHeight: 1250},
   ),

@@ -38,6 +38,12 @@ def build_awaiting_preparation_filter(now: datetime) -> Q:
     return Q(status=RepeatStatus.APPROVED, decided_at__gte=now - APPROVAL_OPEN_PERIOD)
 
 
+def build_awaiting_collection_filter(now: datetime) -> Q:
+    return Q(
+        status=RepeatStatus.READY, ready_at__gte=now - COLLECTION_PERIOD, medication__is_active=True
+    )
+
+
 def build_open_filter(now: datetime) -> Q:
     """Matches the items that prevent a new request for their medication."""
     return Q(status=RepeatStatus.SUBMITTED) | build_awaiting_preparation_filter(now)

@@ -23,6 +23,7 @@ class RepeatItemSerializer(serializers.Serializer):
     decided_at = serializers.DateTimeField(allow_null=True)
     decided_by_name = serializers.CharField(allow_null=True)
     ready_at = serializers.DateTimeField(allow_null=True)
+    is_awaiting_collection = serializers.BooleanField()
 
 
 class RepeatRequestSerializer(serializers.Serializer):

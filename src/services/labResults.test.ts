@@ -29,6 +29,15 @@ describe('groupLabSeries', () => {
     ]);
   });
 
+  it('lists the tests of one day that are out of range first', () => {
+    const entries = [
+      buildEntry({title: 'A', rangeStatus: 'within'}),
+      buildEntry({title: 'B', rangeStatus: 'above'}),
+    ];
+
+    expect(groupLabSeries(entries)[0].latest.title).toBe('B');
+  });
+
   it('separates values in different units', () => {
     const entries = ['mmol/mol', '%'].map(labUnit => buildEntry({labUnit}));
 

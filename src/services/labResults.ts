@@ -24,7 +24,14 @@ export function parseLabNumber(text: string): number | null {
     : null;
 }
 
-/** Groups `entries` (newest first) by test. Values in different units are never one series. */
+function isOutOfRange({rangeStatus}: EntryContent): boolean {
+  return rangeStatus === 'above' || rangeStatus === 'below';
+}
+
+/**
+ * Groups `entries` (newest first) by test. Values in different units are never one series.
+ * Among the tests of one day, those out of range come first.
+ */
 export function groupLabSeries<Entry extends EntryContent>(
   entries: readonly Entry[],
 ): LabSeries<Entry>[] {
@@ -40,7 +47,12 @@ export function groupLabSeries<Entry extends EntryContent>(
       seriesByKey.set(key, {key, latest: entry, earlier: []});
     }
   }
-  return [...seriesByKey.values()];
+  return [...seriesByKey.values()].sort(
+    ({latest: first}, {latest: second}) =>
+      Date.parse(second.date) - Date.parse(first.date) ||
+      Number(isOutOfRange(second)) - Number(isOutOfRange(first)) ||
+      first.title.localeCompare(second.title),
+  );
 }
 
 /** When all values lie on one side of the range, the far bound is left out of the scale. */

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models.functions import Lower
 from django.utils import timezone
 
 from accounts import permissions
@@ -12,8 +13,8 @@ from accounts.access import authorize_patient
 from accounts.actors import Actor
 from core.pagination import paginate_rows
 from core.types import Row
-from prescriptions.models import RepeatRequest, RepeatRequestItem, RepeatStatus
-from prescriptions.rules import COLLECTION_PERIOD, build_open_filter, can_withdraw
+from prescriptions.models import RepeatRequest, RepeatRequestItem
+from prescriptions.rules import build_awaiting_collection_filter, build_open_filter, can_withdraw
 from records.selectors import MEDICATION_FIELDS, filter_active_medications
 
 REQUEST_FIELDS = ("id", "patient_id", "note", "status", "created_at", "updated_at")
@@ -40,7 +41,10 @@ def add_items(requests: list[Row]) -> list[Row]:
     items_by_request: dict[UUID, list[Row]] = defaultdict(list)
     items = RepeatRequestItem.objects.filter(request_id__in=[row["id"] for row in requests])
     rows: QuerySet[RepeatRequestItem, Any] = items.order_by("requested_name", "id").values(
-        *ITEM_FIELDS, "request_id", decided_by_name=F("decided_by__display_name")
+        *ITEM_FIELDS,
+        "request_id",
+        decided_by_name=F("decided_by__display_name"),
+        is_awaiting_collection=build_awaiting_collection_filter(timezone.now()),
     )
     for item in rows:
         items_by_request[item.pop("request_id")].append(item)
@@ -60,15 +64,19 @@ def get_request_row(request_id: UUID) -> Row:
 
 
 def list_patient_repeats(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
-    """Returns a page of requests, newest first, and the active medications."""
+    """Returns a page of requests, newest first, and the medications, requestable ones first."""
     authorize_patient(actor, permissions.READ_REPEATS, patient_id)
     requests = select_request_rows().filter(patient_id=patient_id)
     page = paginate_rows(requests, ["-created_at", "-id"], cursor)
     open_items = RepeatRequestItem.objects.filter(
         build_open_filter(timezone.now()), medication_id=OuterRef("id"), blocks_medication=True
     )
-    medications = filter_active_medications(patient_id).values(
-        *MEDICATION_FIELDS, open_request_at=Subquery(open_items.values("request__created_at"))
+    medications = (
+        filter_active_medications(patient_id)
+        .values(
+            *MEDICATION_FIELDS, open_request_at=Subquery(open_items.values("request__created_at"))
+        )
+        .order_by("-repeatable", F("open_request_at").asc(nulls_first=True), Lower("name"), "id")
     )
     return page | {"results": add_items(page["results"]), "medications": list(medications)}
 
@@ -79,9 +87,6 @@ def count_ready_medications(patient_id: UUID) -> int:
     The caller has checked access.
     """
     items = RepeatRequestItem.objects.filter(
-        patient_id=patient_id,
-        status=RepeatStatus.READY,
-        ready_at__gte=timezone.now() - COLLECTION_PERIOD,
-        medication__is_active=True,
+        build_awaiting_collection_filter(timezone.now()), patient_id=patient_id
     )
     return items.values("medication_id").distinct().count()

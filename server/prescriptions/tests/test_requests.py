@@ -113,7 +113,7 @@ def test_partly_decided_request_cannot_be_withdrawn(patient, patient_api, gp_api
     assert post_withdrawal(patient_api, item).json()["code"] == "repeat_already_decided"
 
 
-def test_ready_count_holds_recent_active_medications_once(patient):
+def test_ready_count_holds_recent_active_medications_once(patient, patient_api):
     def create_ready_item(age_days, **fields):
         ready_at = timezone.now() - timedelta(days=age_days)
         return RepeatItemFactory(patient=patient, status="ready", ready_at=ready_at, **fields)
@@ -123,6 +123,8 @@ def test_ready_count_holds_recent_active_medications_once(patient):
     create_ready_item(1, medication__is_active=False)
 
     assert count_ready_medications(patient.id) == 1
+    items = [request["items"][0] for request in get_repeats(patient_api, patient)["results"]]
+    assert [item["isAwaitingCollection"] for item in items] == [False, False, True, True]
 
 
 def test_list_query_count_is_constant(patient, patient_api, django_assert_num_queries):

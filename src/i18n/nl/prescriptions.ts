@@ -3,12 +3,12 @@ import type {Translation} from '../translation';
 
 export const prescriptions: Translation<typeof english> = {
   title: 'Recepten',
-  tabs: {medicines: 'Mijn medicijnen', requests: 'Aanvragen'},
+  tabs: {medicines: 'Mijn medicijnen', requests: 'Mijn aanvragen'},
   status: {
     submitted: 'Aangevraagd',
     approved: 'Goedgekeurd',
     rejected: 'Afgewezen',
-    ready: 'Ligt klaar',
+    ready: 'Klaar',
     withdrawn: 'Ingetrokken',
   },
   requestedOn: 'Aangevraagd op {{date}}',
@@ -38,6 +38,7 @@ export const prescriptions: Translation<typeof english> = {
       approved: 'U krijgt bericht als u het kunt ophalen.',
     },
     readySince: 'Op te halen sinds {{date}}',
+    preparedOn: 'Klaargezet op {{date}}',
     reasonFrom: 'Reden van {{name}}',
     changedFrom:
       'De huisarts heeft dit aangepast. De aanvraag was voor {{name}}, {{dose}}.',
@@ -74,8 +75,8 @@ export const prescriptions: Translation<typeof english> = {
   review: {
     title: 'Herhaalaanvraag',
     requestedBy: 'Aangevraagd door {{name}}, namens deze patiënt',
-    pharmacy: 'Apotheek: {{name}}',
-    patientNote: 'Opmerking van de patiënt',
+    noteFrom: 'Opmerking van {{name}}',
+    requestedAs: 'Aangevraagd: {{name}}, {{dose}}',
     allergies: 'Allergieën',
     noAllergies: 'Geen allergieën vastgelegd',
     medications: 'Huidige medicatie',
@@ -83,7 +84,7 @@ export const prescriptions: Translation<typeof english> = {
     openRecord: 'Dossier openen',
     previous: 'Vorige aanvraag: {{date}} ({{status}})',
     noPrevious: 'Geen eerdere aanvraag in Nabij',
-    decidedBy: '{{name}}, {{date}}',
+    decidedBy: 'Beoordeeld door {{name}} · {{date}}',
     reason: 'Reden',
     approve: 'Goedkeuren',
     approveAll: 'Alle {{count}} goedkeuren',

@@ -8,8 +8,10 @@ import {
   Card,
   CommentBox,
   Divider,
+  Notice,
   TitleRow,
 } from '../../../components';
+import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
 import {RepeatStatusPill} from '../RepeatStatusPill';
@@ -18,7 +20,7 @@ import {RequestProgress} from './RequestProgress';
 function RequestItem({item}: {item: RepeatItem}): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {formatDayMonth} = useDateFormatter();
-  const {name, dose, requestedName, requestedDose} = item;
+  const {name, dose, requestedName, requestedDose, isAwaitingCollection} = item;
   return (
     <View accessible style={styles.item}>
       <TitleRow title={name} subtitle={dose}>
@@ -33,8 +35,15 @@ function RequestItem({item}: {item: RepeatItem}): ReactElement {
         </AppText>
       )}
       {item.readyAt && (
-        <AppText variant="small" color="successText">
-          {t('requests.readySince', {date: formatDayMonth(item.readyAt)})}
+        <AppText
+          variant="small"
+          color={isAwaitingCollection ? 'successText' : 'secondaryText'}>
+          {t(
+            isAwaitingCollection
+              ? 'requests.readySince'
+              : 'requests.preparedOn',
+            {date: formatDayMonth(item.readyAt)},
+          )}
         </AppText>
       )}
       {item.status === 'rejected' && item.decidedByName && (
@@ -58,6 +67,7 @@ export function RequestCard({
 }: RequestCardProps): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {formatDayMonth} = useDateFormatter();
+  const {pharmacyName} = useActivePatient();
   const {status} = request;
   return (
     <Card style={styles.card}>
@@ -74,6 +84,14 @@ export function RequestCard({
       {request.items.map(item => (
         <RequestItem key={item.id} item={item} />
       ))}
+      {pharmacyName !== '' &&
+        request.items.some(item => item.isAwaitingCollection) && (
+          <Notice
+            tone="success"
+            icon="map-marker-outline"
+            message={t('medicines.pharmacy', {name: pharmacyName})}
+          />
+        )}
       {request.note !== '' && (
         <AppText variant="small" color="secondaryText">
           {t('requests.note', {note: request.note})}

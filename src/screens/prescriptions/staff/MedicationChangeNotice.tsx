@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RepeatReviewItem} from '../../../api/repeats';
-import {joinLabels, Notice} from '../../../components';
+import {Notice} from '../../../components';
 
 interface MedicationChangeNoticeProps {
   item: RepeatReviewItem;
@@ -19,7 +19,11 @@ export function MedicationChangeNotice({
   return (
     <Notice
       tone="warning"
-      title={hasTitle ? joinLabels(item.name, item.dose) : undefined}
+      title={
+        hasTitle
+          ? t('review.requestedAs', {name: item.name, dose: item.dose})
+          : undefined
+      }
       message={t(`review.changes.${item.medicationChange}`, {
         name: item.currentName,
         dose: item.currentDose,

@@ -20,12 +20,14 @@ import {RepeatStatusPill} from '../RepeatStatusPill';
 export function RequesterCard({review}: {review: RepeatReview}): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {formatBirthDate, formatDayMonth} = useDateFormatter();
-  const allergies = joinLabels(...review.record.allergies.map(a => a.title));
+  const allergies = joinLabels(
+    ...review.record.allergies.map(allergy => allergy.title),
+  );
   const details = [
     t('requestedOn', {date: formatDayMonth(review.createdAt)}),
     review.isFromProxy &&
       t('review.requestedBy', {name: review.requestedByName}),
-    review.pharmacyName && t('review.pharmacy', {name: review.pharmacyName}),
+    review.pharmacyName && t('medicines.pharmacy', {name: review.pharmacyName}),
   ];
   return (
     <Card style={styles.card}>
@@ -48,7 +50,10 @@ export function RequesterCard({review}: {review: RepeatReview}): ReactElement {
         <Notice tone="neutral" message={t('review.noAllergies')} />
       )}
       {review.note !== '' && (
-        <CommentBox author={t('review.patientNote')} text={review.note} />
+        <CommentBox
+          author={t('review.noteFrom', {name: review.requestedByName})}
+          text={review.note}
+        />
       )}
     </Card>
   );

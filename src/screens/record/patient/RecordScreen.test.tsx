@@ -26,59 +26,66 @@ function createDevice(...pages) {
   return device;
 }
 
-it('lists the entries of every page, newest first', async () => {
-  const device = createDevice(
-    [buildEntry({title: 'Episode A', date: '2020-01-01'})],
-    [buildEntry({id: 'entry-2', title: 'Episode B'})],
-  );
+describe('RecordScreen', () => {
+  // The tab navigator and the list update from timers, which must not outlive a test.
+  afterEach(() => screen.unmount());
 
-  await renderRoute(device, 'Record');
+  it('lists the entries of every page, newest first', async () => {
+    const device = createDevice(
+      [buildEntry({title: 'Episode A', date: '2020-01-01'})],
+      [buildEntry({id: 'entry-2', title: 'Episode B'})],
+    );
 
-  const titles = await screen.findAllByText(/^Episode [AB]$/);
-  expect(titles.map(title => title.props.children)).toEqual([
-    'Episode B',
-    'Episode A',
-  ]);
-  expect(screen.getByText('Last updated 6 January 2025, 09:44')).toBeVisible();
-});
+    await renderRoute(device, 'Record');
 
-it('does not claim that a patient without recorded allergies has none', async () => {
-  await renderRoute(createDevice([]), 'Record');
+    const titles = await screen.findAllByText(/^Episode [AB]$/);
+    expect(titles.map(title => title.props.children)).toEqual([
+      'Episode B',
+      'Episode A',
+    ]);
+    expect(
+      screen.getByText('Last updated 6 January 2025, 09:44'),
+    ).toBeVisible();
+  });
 
-  fireEvent.press(await screen.findByRole('tab', {name: 'Allergies'}));
+  it('does not claim that a patient without recorded allergies has none', async () => {
+    await renderRoute(createDevice([]), 'Record');
 
-  expect(
-    await screen.findByText(/does not mean that you have none/),
-  ).toBeVisible();
-});
+    fireEvent.press(await screen.findByRole('tab', {name: 'Allergies'}));
 
-it('opens the announced lab result with its range, comment and trend', async () => {
-  const device = createDevice([
-    buildEntry({...HBA1C, id: 'old', labValue: '58', date: '2024-07-01'}),
-    buildEntry({
-      ...HBA1C,
-      id: 'new',
-      labValue: '49',
-      body: 'Moving the right way.',
-    }),
-  ]);
+    expect(
+      await screen.findByText(/does not mean that you have none/),
+    ).toBeVisible();
+  });
 
-  await renderRoute(device, 'Record', {entryId: 'new'});
+  it('opens the announced lab result with its range, comment and trend', async () => {
+    const device = createDevice([
+      buildEntry({...HBA1C, id: 'old', labValue: '58', date: '2024-07-01'}),
+      buildEntry({
+        ...HBA1C,
+        id: 'new',
+        labValue: '49',
+        body: 'Moving the right way.',
+      }),
+    ]);
 
-  expect(await screen.findByText('mmol/mol · range 20–42')).toBeVisible();
-  expect(screen.getByText('Above range')).toBeVisible();
-  expect(screen.getByText('Moving the right way.')).toBeVisible();
-  expect(
-    screen.getByLabelText(/58 on 1 July 2024, 49 on 6 January 2025/),
-  ).toBeVisible();
-});
+    await renderRoute(device, 'Record', {entryId: 'new'});
 
-it('shows an error and no empty list when nothing is stored and the request fails', async () => {
-  const device = createTestDevice();
-  device.backend.http.refuse('get', RECORD_PATH, 429, 'rate_limited');
+    expect(await screen.findByText('mmol/mol · range 20–42')).toBeVisible();
+    expect(screen.getByText('Above range')).toBeVisible();
+    expect(screen.getByText('Moving the right way.')).toBeVisible();
+    expect(
+      screen.getByLabelText(/58 on 1 July 2024, 49 on 6 January 2025/),
+    ).toBeVisible();
+  });
 
-  await renderRoute(device, 'Record');
+  it('shows an error and no empty list when nothing is stored and the request fails', async () => {
+    const device = createTestDevice();
+    device.backend.http.refuse('get', RECORD_PATH, 429, 'rate_limited');
 
-  expect(await screen.findByText('We could not load this')).toBeVisible();
-  expect(screen.queryByText('No episodes recorded')).toBeNull();
+    await renderRoute(device, 'Record');
+
+    expect(await screen.findByText('We could not load this')).toBeVisible();
+    expect(screen.queryByText('No episodes recorded')).toBeNull();
+  });
 });

@@ -117,7 +117,7 @@ export function TrendChart({
               color="secondaryText"
               align="center"
               maxScale={LABEL_MAX_SCALE}>
-              {formatPattern(date, 'd MMM\nyyyy')}
+              {`${formatPattern(date, 'd MMM')}\n${formatPattern(date, 'yyyy')}`}
             </AppText>
           </View>
         ))}
