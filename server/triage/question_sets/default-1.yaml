@@ -707,11 +707,21 @@ flows:
   - id: pregnancy
     en: Pregnancy or after birth
     nl: Zwangerschap of na de bevalling
-    minimum_outcome: chat
+    minimum_outcome: selfcare
     questions:
       - pregnancy_danger
       - pregnancy_urgent
       - pregnancy_routine
+    advice:
+      - en: Eat small meals often, take sips through the day and rest when you can. For heartburn, eat nothing just before bed.
+        nl: Eet vaak kleine porties, neem de hele dag slokjes en rust als het kan. Eet bij maagzuur niets vlak voor het slapen.
+      - en: Ask your midwife or the pharmacy before you take any medicine.
+        nl: Overleg met uw verloskundige of de apotheek voordat u een medicijn neemt.
+    contact_if:
+      - en: Drinks do not stay down, you hardly pee, or you lose weight.
+        nl: Drinken blijft niet binnen, u plast bijna niet, of u valt af.
+      - en: You get belly pain, bleeding, fever or a headache, or the baby moves less. Call your midwife at once.
+        nl: U krijgt buikpijn, bloedverlies, koorts of hoofdpijn, of de baby beweegt minder. Bel meteen uw verloskundige.
 
   - id: vaginal
     en: Periods or vaginal symptoms
@@ -839,6 +849,16 @@ questions:
       - id: very_ill
         en: Very ill, with clammy, grey or blotchy skin, very fast breathing, or collapsing
         nl: Erg ziek, met een klamme, grauwe of gemarmerde huid, heel snel ademen, of in elkaar zakken
+      - id: fever_and_weak
+        en: Fever, and too drowsy, weak or dizzy to stay standing
+        nl: Koorts, en te suf, zwak of duizelig om te blijven staan
+        from_age: 5y
+      - id: chemotherapy_fever
+        en: Fever during chemotherapy
+        nl: Koorts tijdens chemotherapie
+        note:
+          en: If the hospital gave you an emergency number for fever, you can call that now instead.
+          nl: Heeft het ziekenhuis u een spoednummer voor koorts gegeven? Dan kunt u nu ook dat nummer bellen.
       - id: neck_or_spots
         en: Fever with a neck too stiff to bend, or ill with purple spots that stay when pressed with a glass
         nl: Koorts met een nek die te stijf is om te buigen, of ziek met paarse vlekjes die blijven als u er een glas op drukt
@@ -860,8 +880,8 @@ questions:
         from_age: 1m
         under_age: 3m
       - id: accident
-        en: A serious accident, such as a crash, a fall from a height or a heavy electric shock
-        nl: Een ernstig ongeluk, zoals een botsing, een val van hoogte of een zware stroomstoot
+        en: A serious accident just now, such as a crash at speed, a fall from a height or a heavy electric shock
+        nl: Zojuist een ernstig ongeluk, zoals een harde botsing, een val van hoogte of een zware stroomstoot
       - id: poisoning
         en: An overdose, breathed in fumes, or swallowed poison, a battery or magnets
         nl: Een overdosis, rook of gas ingeademd, of gif, een batterij of magneetjes ingeslikt
@@ -969,14 +989,24 @@ questions:
         nl: Bloedneus
         group: head
         go_to: nosebleed
+      - id: nose
+        en: Blocked or runny nose, or pain in the face
+        nl: Verstopte neus, loopneus of pijn in het gezicht
+        group: head
+        go_to: cold
       - id: mouth
         en: Mouth, lips, teeth or jaw
         nl: Mond, lippen, tanden of kaak
         group: head
         go_to: mouth
+      - id: throat
+        en: Throat or voice
+        nl: Keel of stem
+        group: head
+        go_to: sore_throat
       - id: nerves
-        en: Numbness, weakness, shaking or memory
-        nl: Doof gevoel, minder kracht, trillen of geheugen
+        en: Numbness, weakness, shaking, fits or memory
+        nl: Doof gevoel, minder kracht, trillen, aanvallen of geheugen
         group: head
         go_to: nerves
       - id: chest_pain
@@ -991,9 +1021,14 @@ questions:
         from_age: 2y
         group: chest
         go_to: palpitations
+      - id: chest_breathlessness
+        en: Out of breath
+        nl: Buiten adem
+        group: chest
+        go_to: breathlessness
       - id: abdominal_pain
-        en: Belly pain, pain in the side or heartburn
-        nl: Buikpijn, pijn in de zij of brandend maagzuur
+        en: Belly pain, bloating, pain in the side or heartburn
+        nl: Buikpijn, opgeblazen gevoel, pijn in de zij of brandend maagzuur
         group: belly
         go_to: abdominal_pain
       - id: vomiting
@@ -1007,27 +1042,27 @@ questions:
         group: belly
         go_to: bowel
       - id: urinary
-        en: Pain or trouble when peeing
-        nl: Pijn of moeite bij het plassen
+        en: Pain or trouble when peeing, peeing often, or blood in the pee
+        nl: Pijn of moeite bij het plassen, vaak plassen, of bloed in de plas
         from_age: 12y
         under_age: 65y
         group: belly
         go_to: urinary
       - id: urinary_child
-        en: Pain or trouble when peeing
-        nl: Pijn of moeite bij het plassen
+        en: Pain or trouble when peeing, peeing often, or blood in the pee
+        nl: Pijn of moeite bij het plassen, vaak plassen, of bloed in de plas
         under_age: 12y
         group: belly
         go_to: urinary_risk_age
       - id: urinary_older
-        en: Pain or trouble when peeing
-        nl: Pijn of moeite bij het plassen
+        en: Pain or trouble when peeing, peeing often, or blood in the pee
+        nl: Pijn of moeite bij het plassen, vaak plassen, of bloed in de plas
         from_age: 65y
         group: belly
         go_to: urinary_risk_age
       - id: rash
-        en: Rash, itch, red skin, mole, hair or nails
-        nl: Uitslag, jeuk, rode huid, moedervlek, haar of nagels
+        en: Rash, itch, bruises, skin colour, mole, hair or nails
+        nl: Uitslag, jeuk, blauwe plekken, huidskleur, moedervlek, haar of nagels
         group: skin
         go_to: rash
       - id: sting
@@ -1035,9 +1070,14 @@ questions:
         nl: Insectenbeet, tekenbeet of allergische reactie
         group: skin
         go_to: sting
+      - id: hay_fever
+        en: Sneezing or itchy eyes from pollen, dust or pets
+        nl: Niezen of jeukende ogen door pollen, stof of huisdieren
+        group: skin
+        go_to: cold
       - id: lump
-        en: Lump, swelling or change in a breast
-        nl: Bult, zwelling of verandering in een borst
+        en: Lump or swelling, or pain or a change in a breast
+        nl: Bult of zwelling, of pijn of een verandering in een borst
         group: skin
         go_to: lump
       - id: wound
@@ -1076,6 +1116,11 @@ questions:
         nl: Pijnlijk of dik gewricht, arm of been, zonder ongeluk
         group: muscles
         go_to: joint_pain
+      - id: limb_weakness
+        en: Weak, numb or tingling arm or leg
+        nl: Slappe, dove of tintelende arm of been
+        group: muscles
+        go_to: nerves
       - id: mood
         en: Low mood, anxiety, stress or thoughts of suicide
         nl: Somber, angstig, stress of gedachten aan zelfmoord
@@ -1083,8 +1128,8 @@ questions:
         group: mind
         go_to: mood
       - id: tiredness
-        en: Tired, weak or sleeping badly
-        nl: Moe, slap of slecht slapen
+        en: Tired, weak, losing weight or sleeping badly
+        nl: Moe, slap, afvallen of slecht slapen
         group: mind
         go_to: tiredness
       - id: pregnancy
@@ -1151,8 +1196,8 @@ questions:
         from_age: 3m
         under_age: 6m
       - id: breathing
-        en: Breathing faster or with more effort than usual
-        nl: Ademt sneller of met meer moeite dan normaal
+        en: Breathing clearly faster or with more effort than usual
+        nl: Ademt duidelijk sneller of met meer moeite dan normaal
       - id: fluids
         en: Drinks less than half the usual amount, or no pee for 12 hours (8 for a young baby)
         nl: Drinkt minder dan de helft van normaal, of 12 uur niet geplast (8 uur bij een jonge baby)
@@ -1160,15 +1205,15 @@ questions:
         en: Cannot be comforted, or is unusually drowsy
         nl: Is niet te troosten, of is ongewoon suf
       - id: long_fever
-        en: Fever for 5 days or more
-        nl: Al 5 dagen of langer koorts
+        en: Fever for 5 days or more, or fever that came back after a day without it
+        nl: Al 5 dagen of langer koorts, of koorts die terugkwam na een dag zonder
         from_age: 3m
       - id: worsening
         en: Getting worse quickly, or ill in a way you do not recognise
         nl: Wordt snel zieker, of is anders ziek dan u gewend bent
       - id: vulnerable
-        en: Has a weak immune system, diabetes, or a serious heart, lung or kidney condition
-        nl: Heeft een lage weerstand, diabetes, of een ernstige hart-, long- of nierziekte
+        en: Feverish or ill, and has a weak immune system, diabetes, or a serious heart, lung or kidney condition
+        nl: Koortsig of ziek, en heeft een lage weerstand, diabetes, of een ernstige hart-, long- of nierziekte
 
   - id: infection_risk
     en: Is there a reason to be extra careful?
@@ -1177,29 +1222,30 @@ questions:
     from_age: 12y
     options:
       - id: high_risk
-        en: Very ill with fever or shaking chills, during chemotherapy or after a trip to the tropics
-        nl: Erg ziek met koorts of koude rillingen, tijdens chemotherapie of na een reis naar de tropen
+        en: Very ill with fever or shaking chills, after a trip to the tropics or without a spleen
+        nl: Erg ziek met koorts of koude rillingen, na een reis naar de tropen of zonder milt
         outcome: emergency
       - id: immunity
-        en: Chemotherapy, no spleen, or an illness or medicine that weakens the immune system
-        nl: Chemotherapie, geen milt, of een ziekte of medicijn dat de afweer verzwakt
+        en: Having chemotherapy, or fever or feeling ill with a weak immune system or no spleen
+        nl: Chemotherapie, of koorts of ziek voelen bij een lage weerstand of zonder milt
       - id: older
         en: Fever, or flu with shivering and aching all over
         nl: Koorts, of griep met rillingen en overal spierpijn
         from_age: 65y
       - id: chronic_illness
-        en: Fever or flu, with diabetes or a heart, lung or kidney condition
-        nl: Koorts of griep, bij diabetes of een hart-, long- of nierziekte
+        en: Fever or flu, with diabetes or a heart, kidney or lung condition other than mild asthma
+        nl: Koorts of griep, bij diabetes of een hart-, nier- of longziekte (geen lichte astma)
       - id: pregnancy
         en: Fever or flu while pregnant or within 6 weeks of giving birth
         nl: Koorts of griep tijdens de zwangerschap of binnen 6 weken na de bevalling
         under_age: 55y
       - id: surgery
-        en: Fever within a month of an operation or hospital stay
-        nl: Koorts binnen een maand na een operatie of ziekenhuisopname
-      - id: travel
-        en: Fever after a trip to the tropics
-        nl: Koorts na een reis naar de tropen
+        en: Fever within a month of an operation or hospital stay, or after a trip to the tropics
+        nl: Koorts binnen een maand na een operatie of ziekenhuisopname, of na een reis naar de tropen
+      - id: immunity_without_fever
+        en: No fever, but an illness or medicine weakens the immune system
+        nl: Geen koorts, maar een ziekte of medicijn verzwakt de afweer
+        outcome: chat
 
   - id: cough_danger
     en: Does the cough come with any of these?
@@ -1207,16 +1253,16 @@ questions:
     checklist_outcome: emergency
     options:
       - id: breathless_at_rest
-        en: Very short of breath or breathing very fast, even when sitting still
-        nl: Erg benauwd of heel snel ademen, ook in rust
+        en: Even when sitting still, very short of breath, more and more breathless, or breathing very fast
+        nl: Ook in rust erg benauwd, steeds benauwder, of heel snel ademen
         from_age: 12y
       - id: breathless_child
         en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
         nl: Te benauwd om te praten, spelen of drinken, of de ribben trekken bij elke ademhaling diep in
         under_age: 12y
       - id: sudden_chest_pain
-        en: Sudden chest pain with shortness of breath
-        nl: Plotselinge pijn op de borst met benauwdheid
+        en: Short of breath, with sudden chest pain or one painful, swollen leg
+        nl: Benauwd, met plotselinge pijn op de borst of één pijnlijk, dik been
         from_age: 12y
       - id: much_blood
         en: Coughing up more than a few streaks of blood
@@ -1237,8 +1283,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: breathless
-        en: Wheezing, or more short of breath than usual
-        nl: Piepen, of kortademiger dan normaal
+        en: Wheezing or shortness of breath that is new or worse this week
+        nl: Piepen of kortademigheid die deze week nieuw of erger is
       - id: blood
         en: Streaks of blood in the phlegm
         nl: Streepjes bloed in het slijm
@@ -1260,6 +1306,10 @@ questions:
       - id: fits
         en: Coughing fits that end in whooping or vomiting
         nl: Hoestbuien die eindigen met gieren of overgeven
+      - id: barking
+        en: A barking cough, with a harsh sound on breathing in when upset
+        nl: Een blafhoest, met een gierend geluid bij het inademen tijdens huilen
+        under_age: 12y
 
   - id: cough_duration
     en: How long has the cough lasted?
@@ -1269,8 +1319,8 @@ questions:
       nl: Tel vanaf de eerste dag, ook als het toen meeviel.
     options:
       - id: recurrent
-        en: It keeps coming back, or comes with weight loss or night sweats
-        nl: Het komt steeds terug, of gaat samen met afvallen of nachtzweten
+        en: It keeps coming back, or comes with wheezing, breathlessness, weight loss or night sweats
+        nl: Het komt steeds terug, of gaat samen met piepen, kortademigheid, afvallen of nachtzweten
         outcome: book
       - id: long
         en: More than three weeks
@@ -1291,8 +1341,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: breathless_at_rest
-        en: Very short of breath or breathing very fast, even when sitting still
-        nl: Erg benauwd of heel snel ademen, ook in rust
+        en: Even when sitting still, very short of breath, more and more breathless, or breathing very fast
+        nl: Ook in rust erg benauwd, steeds benauwder, of heel snel ademen
         from_age: 12y
       - id: breathless_child
         en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
@@ -1361,8 +1411,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: drooling
-        en: Drooling because even saliva cannot be swallowed
-        nl: Kwijlen omdat zelfs speeksel doorslikken niet lukt
+        en: Drooling because even saliva cannot be swallowed, or the mouth hardly opens at all
+        nl: Kwijlen omdat zelfs speeksel doorslikken niet lukt, of de mond gaat bijna niet meer open
       - id: breathing
         en: Trouble breathing, or a harsh, high sound on breathing in
         nl: Moeite met ademen, of een gierend geluid bij het inademen
@@ -1391,8 +1441,8 @@ questions:
         en: A new rash on the body
         nl: Nieuwe uitslag op het lichaam
       - id: medicine
-        en: Uses thiamazole, carbimazole, clozapine or methotrexate
-        nl: Gebruikt thiamazol, carbimazol, clozapine of methotrexaat
+        en: Has a weak immune system, or uses thiamazole, carbimazole, clozapine or methotrexate
+        nl: Heeft een lage weerstand, of gebruikt thiamazol, carbimazol, clozapine of methotrexaat
         from_age: 12y
 
   - id: sore_throat_routine
@@ -1401,11 +1451,11 @@ questions:
     checklist_outcome: book
     options:
       - id: tonsils
-        en: Fever with white patches on the tonsils or tender neck glands, and no cough
-        nl: Koorts met witte plekken op de amandelen of pijnlijke halsklieren, zonder hoesten
+        en: Fever of 38.5 °C or more with white patches on the tonsils or tender neck glands, and no cough
+        nl: Koorts van 38,5 °C of meer met witte plekken op de amandelen of pijnlijke halsklieren, zonder hoesten
       - id: long
-        en: No better after a week, or it keeps coming back
-        nl: Na een week niet beter, of het komt steeds terug
+        en: Fever for more than 3 days, no better after a week, or it keeps coming back
+        nl: Langer dan 3 dagen koorts, na een week niet beter, of het komt steeds terug
       - id: hoarse
         en: Hoarseness or a lump in the neck for more than 3 weeks
         nl: Langer dan 3 weken hees of een bult in de hals
@@ -1419,20 +1469,23 @@ questions:
     checklist_outcome: emergency
     options:
       - id: breathing
-        en: Very short of breath or breathing very fast, even at rest
-        nl: Erg benauwd of heel snel ademen, ook in rust
-      - id: drowsy
-        en: Muddled, very drowsy, or too weak or faint to stand
-        nl: In de war, erg suf, of te zwak of duizelig om te staan
+        en: Even when sitting still, very short of breath, more and more breathless, or breathing very fast
+        nl: Ook in rust erg benauwd, steeds benauwder, of heel snel ademen
+      - id: no_urine
+        en: Very ill, with a racing heart and no pee all day
+        nl: Erg ziek, met een heel snelle hartslag en de hele dag niet geplast
       - id: headache
-        en: A severe headache with a stiff neck, or light hurts the eyes
-        nl: Hevige hoofdpijn met een stijve nek, of licht doet pijn aan de ogen
+        en: A severe headache, together with a stiff neck or pain from light
+        nl: Hevige hoofdpijn, samen met een stijve nek of pijn door licht
       - id: rash
         en: Very ill, with a fast-spreading rash or dark spots
         nl: Erg ziek, met snel uitbreidende uitslag of donkere vlekjes
       - id: belly
-        en: Severe, constant belly pain
-        nl: Hevige, aanhoudende buikpijn
+        en: Constant belly pain that is severe, or is growing low on the right
+        nl: Aanhoudende buikpijn die hevig is, of rechtsonder toeneemt
+      - id: skin_or_joint
+        en: One joint too painful to move or stand on, or extremely painful skin that is turning dark
+        nl: Eén gewricht dat te pijnlijk is om te bewegen of op te staan, of extreem pijnlijke huid die donker wordt
       - id: heat
         en: Overheated by hot weather, exercise or drugs, and not cooling down
         nl: Oververhit door warm weer, inspanning of drugs, en niet afkoelen
@@ -1494,15 +1547,18 @@ questions:
         en: Very ill, with a fast-spreading rash or dark spots
         nl: Erg ziek, met snel uitbreidende uitslag of donkere vlekjes
       - id: headache
-        en: A severe headache with a stiff neck, or light hurts the eyes
-        nl: Hevige hoofdpijn met een stijve nek, of licht doet pijn aan de ogen
+        en: A severe headache, together with a stiff neck or pain from light
+        nl: Hevige hoofdpijn, samen met een stijve nek of pijn door licht
         from_age: 2y
       - id: belly
-        en: Green vomit, or severe, constant belly pain
-        nl: Groen braaksel, of hevige, aanhoudende buikpijn
+        en: Green vomit, or constant belly pain that is severe or is growing low on the right
+        nl: Groen braaksel, of aanhoudende buikpijn die hevig is of rechtsonder toeneemt
+      - id: joint
+        en: One joint is too painful to move or stand on
+        nl: Eén gewricht is te pijnlijk om te bewegen of op te staan
       - id: high_risk
-        en: Very ill or shaking, during chemotherapy or after a trip to the tropics
-        nl: Erg ziek of rillerig, tijdens chemotherapie of na een reis naar de tropen
+        en: Very ill or shaking, after a trip to the tropics or without a spleen
+        nl: Erg ziek of rillerig, na een reis naar de tropen of zonder milt
 
   - id: child_fever_urgent
     en: And any of these?
@@ -1510,8 +1566,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: limb
-        en: A swollen joint, or will not use an arm or leg
-        nl: Een dik gewricht, of wil een arm of been niet gebruiken
+        en: A swollen joint, a limp, or uses an arm or leg less
+        nl: Een dik gewricht, loopt mank, of gebruikt een arm of been minder
       - id: urinary
         en: Pain when peeing, smelly pee, or pain in the side
         nl: Pijn bij het plassen, stinkende plas, of pijn in de zij
@@ -1521,9 +1577,6 @@ questions:
       - id: rash
         en: A rough red rash, a bright red tongue, or a hot, painful patch of skin
         nl: Ruwe rode uitslag, een felrode tong, of een warme, pijnlijke huidplek
-      - id: returned
-        en: The fever came back after a day or more without it
-        nl: De koorts kwam terug na een dag of langer zonder
       - id: travel
         en: Recently in the tropics, or recently had an operation
         nl: Kort geleden in de tropen geweest of geopereerd
@@ -1534,8 +1587,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: at_rest
-        en: Very short of breath or breathing very fast, even when sitting still
-        nl: Erg benauwd of heel snel ademen, ook in rust
+        en: Even when sitting still, very short of breath, more and more breathless, or breathing very fast
+        nl: Ook in rust erg benauwd, steeds benauwder, of heel snel ademen
         from_age: 12y
       - id: breathless_child
         en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
@@ -1644,8 +1697,8 @@ questions:
         en: Vomiting or sight problems that are not part of a familiar attack
         nl: Overgeven of slecht zien dat niet bij een bekende aanval hoort
       - id: pressure
-        en: Worse every day, wakes you at night, or is set off by coughing or effort
-        nl: Elke dag erger, maakt u 's nachts wakker, of komt door hoesten of inspanning
+        en: A new headache that is worse every day, wakes you at night, or is set off by coughing or effort
+        nl: Nieuwe hoofdpijn die elke dag erger is, u 's nachts wakker maakt, of door hoesten of inspanning komt
       - id: severe
         en: Severe for more than 3 days, or with high fever
         nl: Langer dan 3 dagen hevig, of met hoge koorts
@@ -1667,8 +1720,8 @@ questions:
         en: It comes back every week, or has lasted more than a week
         nl: Het komt elke week terug, of duurt al langer dan een week
       - id: attacks
-        en: Attacks that stop normal activities, and no treatment that works
-        nl: Aanvallen waardoor gewone bezigheden niet lukken, zonder behandeling die werkt
+        en: Attacks that stop normal activities, and no treatment that works well
+        nl: Aanvallen waardoor gewone bezigheden niet lukken, zonder behandeling die goed werkt
       - id: painkillers
         en: Painkillers do not help, or are needed on most days
         nl: Pijnstillers helpen niet, of zijn bijna elke dag nodig
@@ -1685,20 +1738,26 @@ questions:
         en: Suddenly unable to stand or walk without falling
         nl: Plotseling niet kunnen staan of lopen zonder te vallen
       - id: heart
-        en: Chest pain, shortness of breath, or a very fast or slow heartbeat
-        nl: Pijn op de borst, benauwdheid, of een heel snelle of trage hartslag
+        en: Chest pain, shortness of breath at rest, or a very fast or slow heartbeat
+        nl: Pijn op de borst, benauwdheid in rust, of een heel snelle of trage hartslag
       - id: exertion
-        en: Fainted during exercise, while lying down, or with no warning at all
-        nl: Flauwgevallen tijdens inspanning, liggend, of zonder enige waarschuwing
+        en: Fainted during exercise, while lying down, with no warning at all, or with a heart condition
+        nl: Flauwgevallen tijdens inspanning, liggend, zonder enige waarschuwing, of bij een hartziekte
       - id: blood_loss
-        en: Black stool, heavy blood loss, or bad pain in the belly or back
-        nl: Zwarte ontlasting, veel bloedverlies, of erge pijn in de buik of rug
+        en: Black stool, heavy blood loss, bad belly or back pain, or belly pain with a late period
+        nl: Zwarte ontlasting, veel bloedverlies, erge buik- of rugpijn, of buikpijn en over tijd
       - id: fit
         en: A first fit with jerking, or not fully back to normal after passing out
         nl: Een eerste aanval met schokken, of niet helemaal bijgekomen na het wegraken
       - id: allergy
         en: It began just after a sting, food or medicine, with a rash or swelling
         nl: Het begon vlak na een steek, eten of een medicijn, met uitslag of zwelling
+      - id: fumes
+        en: Others at home have it too, and there is a gas heater, boiler or stove
+        nl: Anderen in huis hebben het ook, en er is een geiser, cv-ketel of kachel
+        note:
+          en: Go outside now, with everyone in the house.
+          nl: Ga nu met iedereen in huis naar buiten.
 
   - id: dizziness_urgent
     en: And any of these?
@@ -1719,8 +1778,8 @@ questions:
         en: Fainted more than once this week, or got hurt
         nl: Deze week meer dan eens flauwgevallen, of gewond geraakt
       - id: condition
-        en: Has a heart condition, uses insulin, or may be pregnant
-        nl: Heeft een hartziekte, gebruikt insuline, of is misschien zwanger
+        en: Fainted, or new dizziness that has not passed, with a heart condition, insulin use or a possible pregnancy
+        nl: Flauwgevallen, of nieuwe duizeligheid die niet overgaat, bij een hartziekte, insulinegebruik of mogelijke zwangerschap
       - id: fever
         en: Fever, earache, or a recent knock to the head
         nl: Koorts, oorpijn, of kort geleden een klap op het hoofd
@@ -1744,8 +1803,8 @@ questions:
         nl: Het kind is flauwgevallen
         under_age: 12y
       - id: medicine
-        en: It began with a new medicine or dose
-        nl: Het begon bij een nieuw medicijn of een andere dosis
+        en: It began with a new medicine or dose, or there is a heart condition or diabetes
+        nl: Het begon bij een nieuw medicijn of een andere dosis, of er is een hartziekte of diabetes
 
   - id: eye_danger
     en: Does any of this fit the eye?
@@ -1768,8 +1827,8 @@ questions:
         en: Something pierced the eye or hit it at high speed
         nl: Iets heeft het oog doorboord of met grote snelheid geraakt
       - id: severe_pain
-        en: A very painful red eye, with nausea or rings around lights
-        nl: Een heel pijnlijk rood oog, met misselijkheid of kringen rond lampen
+        en: A very painful red eye, with nausea, rings around lights or much worse sight
+        nl: Een heel pijnlijk rood oog, met misselijkheid, kringen rond lampen of veel slechter zien
       - id: bulging
         en: Fever with a swollen eye that bulges or hurts to move
         nl: Koorts met een dik oog dat uitpuilt of pijn doet bij bewegen
@@ -1812,6 +1871,9 @@ questions:
       - id: long
         en: Red or sticky for more than a week
         nl: Langer dan een week rood of plakkerig
+      - id: dry
+        en: Dry, gritty or watering for weeks, and drops do not help
+        nl: Al weken droog, zanderig of tranend, en druppels helpen niet
       - id: gradual
         en: Sight has slowly got worse over weeks or months
         nl: Het zicht is in weken of maanden langzaam slechter geworden
@@ -1847,11 +1909,11 @@ questions:
         en: Redness or swelling behind the ear, or the ear sticks out
         nl: Roodheid of zwelling achter het oor, of het oor staat af
       - id: ill
-        en: High fever, or pain that painkillers do not ease
-        nl: Hoge koorts, of pijn waarbij pijnstillers niet helpen
+        en: Fever of 39 °C or more, or bad pain that painkillers do not ease
+        nl: Koorts van 39 °C of meer, of erge pijn waarbij pijnstillers niet helpen
       - id: long
-        en: Earache for more than 3 days
-        nl: Langer dan 3 dagen oorpijn
+        en: Earache for more than 3 days, with fever or getting worse
+        nl: Langer dan 3 dagen oorpijn, met koorts of steeds erger
       - id: discharge
         en: Pus or blood from the ear, or something is stuck in it
         nl: Pus of bloed uit het oor, of er zit iets in vast
@@ -1878,8 +1940,8 @@ questions:
         from_age: 1y
         under_age: 2y
       - id: hearing
-        en: Slowly worsening hearing, or an ear that stays blocked
-        nl: Langzaam slechter horen, of een oor dat dicht blijft zitten
+        en: Slowly worsening hearing, or an ear that has been blocked for over a week
+        nl: Langzaam slechter horen, of een oor dat al meer dan een week dicht zit
       - id: canal
         en: An itchy, sore or moist ear canal, for example after swimming
         nl: Een jeukende, pijnlijke of vochtige gehoorgang, bijvoorbeeld na zwemmen
@@ -1887,8 +1949,8 @@ questions:
         en: Ringing that does not go away
         nl: Oorsuizen dat niet overgaat
       - id: recurrent
-        en: Earache that keeps coming back
-        nl: Oorpijn die steeds terugkomt
+        en: Earache for more than 3 days, or that keeps coming back
+        nl: Oorpijn die langer dan 3 dagen duurt of steeds terugkomt
 
   - id: nosebleed_danger
     en: Does any of this fit the nosebleed?
@@ -1967,8 +2029,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: swollen_face
-        en: A swollen cheek or jaw with fever
-        nl: Een dikke wang of kaak met koorts
+        en: A swollen cheek or jaw, with fever or getting bigger
+        nl: Een dikke wang of kaak, met koorts of steeds dikker
       - id: fluids
         en: Hardly able to drink or open the mouth
         nl: Bijna niet kunnen drinken of de mond openen
@@ -1998,6 +2060,13 @@ questions:
       - id: face_pain
         en: Pain in the jaw or face that keeps coming back
         nl: Pijn in de kaak of het gezicht die steeds terugkomt
+      - id: toothache
+        en: Toothache for more than 2 days
+        nl: Langer dan 2 dagen kiespijn
+        outcome: chat
+        note:
+          en: Call your dentist about toothache. Message the practice if you have no dentist.
+          nl: Bel bij kiespijn uw tandarts. Stuur de praktijk een bericht als u geen tandarts heeft.
 
   - id: nerves_danger
     en: Does any of this fit?
@@ -2010,6 +2079,9 @@ questions:
       - id: balance
         en: Sudden loss of balance, sight or memory
         nl: Plotseling verlies van evenwicht, zicht of geheugen
+      - id: head_injury
+        en: More and more muddled, sleepy or unsteady since a knock to the head
+        nl: Steeds warriger, slaperiger of wankeler sinds een klap op het hoofd
       - id: both_legs
         en: Both legs getting weak or numb within hours or days
         nl: Beide benen worden binnen uren of dagen slap of doof
@@ -2054,21 +2126,21 @@ questions:
         en: Pressure, tightness or a new pain like indigestion that comes at rest or lasted over 15 minutes
         nl: Druk, beklemming of nieuwe pijn als van de maag, die in rust komt of langer dan 15 minuten duurde
       - id: spreading
-        en: It spreads to an arm, the jaw, the neck or the back
-        nl: Het trekt naar een arm, de kaak, de hals of de rug
+        en: It spreads to an arm, the jaw, the neck or the back, now or earlier today
+        nl: Het trekt naar een arm, de kaak, de hals of de rug, nu of eerder vandaag
       - id: sweating
         en: With sweating, nausea or feeling faint
         nl: Met zweten, misselijkheid of bijna flauwvallen
       - id: breathless
-        en: With shortness of breath, or coughing up blood
-        nl: Met benauwdheid, of bloed ophoesten
+        en: With shortness of breath that is sudden or there at rest, or coughing up blood
+        nl: Met benauwdheid die plotseling kwam of er ook in rust is, of bloed ophoesten
       - id: clot_risk
         en: Sudden, with a swollen leg or soon after an operation, birth or long journey
         nl: Plotseling, met een dik been of kort na een operatie, bevalling of lange reis
         from_age: 12y
       - id: known_heart
-        en: Known heart pain that is worse than usual, or the spray does not help
-        nl: Bekende hartpijn die erger is dan normaal, of de spray helpt niet
+        en: Known heart pain that is worse, comes with less and less effort, or that the spray does not help
+        nl: Bekende hartpijn die erger is, bij steeds minder inspanning komt, of waarbij de spray niet helpt
         from_age: 12y
       - id: drugs
         en: It began after cocaine or other drugs
@@ -2084,8 +2156,8 @@ questions:
         en: It comes with walking or effort and eases with rest
         nl: Het komt bij lopen of inspanning en zakt in rust
       - id: breathing
-        en: Sharp when breathing in, or worse when lying down, and new
-        nl: Stekend bij inademen, of erger bij liggen, en nieuw
+        en: New, and sharp when breathing in, worse when lying down, or with breathlessness
+        nl: Nieuw, en stekend bij inademen, erger bij liggen, of met kortademigheid
       - id: fever
         en: With fever, palpitations or blisters on the skin
         nl: Met koorts, hartkloppingen of blaasjes op de huid
@@ -2100,19 +2172,19 @@ questions:
         nl: Het begon in de afgelopen 2 dagen, en is geen plek die pijn doet als u erop drukt
 
   - id: palpitations_danger
-    en: Is it happening now, with any of these?
-    nl: Is het nu bezig, met een van deze dingen?
+    en: Does it come with any of these?
+    nl: Gaat het samen met een van deze dingen?
     checklist_outcome: emergency
     options:
       - id: chest_pain
-        en: Pain or pressure in the chest
-        nl: Pijn of druk op de borst
+        en: Pain or pressure in the chest right now
+        nl: Op dit moment pijn of druk op de borst
       - id: breathless
-        en: Shortness of breath at rest
-        nl: Benauwdheid in rust
+        en: Short of breath at rest right now
+        nl: Op dit moment benauwd in rust
       - id: faint
-        en: Fainting or nearly fainting
-        nl: Flauwvallen of bijna flauwvallen
+        en: Nearly fainting right now, or passed out in the past day
+        nl: Op dit moment bijna flauwvallen, of de afgelopen dag weggeraakt
       - id: very_fast
         en: More than 150 beats a minute at rest, and not slowing
         nl: Meer dan 150 slagen per minuut in rust, en het zakt niet
@@ -2128,8 +2200,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: ongoing
-        en: The heartbeat is still fast, very slow or irregular at rest
-        nl: De hartslag is in rust nog steeds snel, heel traag of onregelmatig
+        en: It began in the past days, and the heartbeat is still fast, very slow or irregular at rest
+        nl: Het begon de afgelopen dagen, en de hartslag is in rust nog steeds snel, heel traag of onregelmatig
       - id: earlier_signs
         en: An earlier spell came with chest pain, breathlessness or faintness
         nl: Een eerdere aanval ging samen met pijn op de borst, benauwdheid of flauwvallen
@@ -2167,16 +2239,20 @@ questions:
     checklist_outcome: emergency
     options:
       - id: severe
-        en: Severe pain that does not let up, or a hard belly that hurts too much to touch
-        nl: Hevige pijn die niet afneemt, of een harde buik die te pijnlijk is om aan te raken
+        en: Severe pain that does not let up or comes with fever, or a hard belly that hurts too much to touch
+        nl: Hevige pijn die niet afneemt of samengaat met koorts, of een harde buik die te pijnlijk is om aan te raken
       - id: lower_right
-        en: Pain low on the right that keeps getting worse, with fever, nausea or pain at every step
-        nl: Pijn rechtsonder die steeds erger wordt, met koorts, misselijkheid of pijn bij elke stap
+        en: Pain that moved to the lower right or is growing there, with fever, nausea or pain at every step
+        nl: Pijn die naar rechtsonder is gezakt of daar toeneemt, met koorts, misselijkheid of pijn bij elke stap
         from_age: 2y
       - id: heart
-        en: With chest pain, shortness of breath or a cold sweat
-        nl: Met pijn op de borst, benauwdheid of klam zweet
+        en: With pressure on the chest, pain in the arm or jaw, shortness of breath or a cold sweat
+        nl: Met druk op de borst, pijn in de arm of kaak, benauwdheid of klam zweet
         from_age: 30y
+      - id: breastbone
+        en: Burning or heavy pain behind the breastbone, unlike any heartburn before, that does not ease
+        nl: Brandende of zware pijn achter het borstbeen, anders dan eerder maagzuur, die niet zakt
+        from_age: 40y
       - id: back
         en: Sudden, and going through to the back, or with feeling faint
         nl: Plotseling, en doortrekkend naar de rug, of met bijna flauwvallen
@@ -2215,8 +2291,8 @@ questions:
         en: A painful, full bladder and unable to pee
         nl: Een pijnlijke, volle blaas en niet kunnen plassen
       - id: diabetes
-        en: Vomiting with diabetes and high sugar, or with great thirst and deep, fast breathing
-        nl: Overgeven bij diabetes met hoge suiker, of met veel dorst en diep, snel ademen
+        en: Vomiting with high blood sugar, with great thirst and deep, fast breathing, or with Addison's disease
+        nl: Overgeven met een hoge bloedsuiker, met veel dorst en diep, snel ademen, of bij de ziekte van Addison
       - id: jaundice
         en: Yellow skin or eyes, with fever or drowsiness
         nl: Gele huid of ogen, met koorts of sufheid
@@ -2227,29 +2303,31 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: worsening
-        en: Getting worse by the hour, constant in one spot, or in strong waves
-        nl: Wordt met het uur erger, zit steeds op één plek, of komt in hevige golven
+        en: New pain that gets worse by the hour, stays in one spot for hours, or comes in very strong waves
+        nl: Nieuwe pijn die met het uur erger wordt, urenlang op één plek zit, of in zeer hevige golven komt
       - id: fever
-        en: Fever, or vomiting again and again
-        nl: Koorts, of steeds opnieuw overgeven
+        en: Fever or repeated vomiting, without diarrhoea
+        nl: Koorts of steeds opnieuw overgeven, zonder diarree
       - id: blood
-        en: Blood in the stool or pee, or pain when peeing
-        nl: Bloed bij de ontlasting of plas, of pijn bij het plassen
-      - id: jaundice
-        en: Yellow skin or eyes
-        nl: Gele huid of ogen
+        en: Blood in the stool or pee this week, pain when peeing, or yellow skin or eyes
+        nl: Deze week bloed bij de ontlasting of plas, pijn bij het plassen, of gele huid of ogen
       - id: pregnancy
-        en: Pregnant or might be
-        nl: Zwanger of misschien zwanger
+        en: Pregnant or might be, and it is more than heartburn
+        nl: Zwanger of misschien zwanger, en het is meer dan maagzuur
         from_age: 12y
         under_age: 55y
       - id: older
-        en: The pain is new in the past few days
-        nl: De pijn is nieuw sinds een paar dagen
+        en: The pain is new in the past few days, and has not passed
+        nl: De pijn is nieuw sinds een paar dagen, en is niet overgegaan
         from_age: 70y
       - id: risk
         en: A recent operation or blow to the belly, or a weak immune system
         nl: Kort geleden een operatie of klap in de buik, of een lage weerstand
+      - id: diarrhoea
+        en: It comes with diarrhoea
+        nl: Het gaat samen met diarree
+        outcome: selfcare
+        go_to: vomiting
 
   - id: abdominal_routine
     en: Does any of this apply?
@@ -2260,8 +2338,8 @@ questions:
         en: Pain, bloating or heartburn for more than 2 weeks, or it keeps coming back
         nl: Langer dan 2 weken pijn, een opgeblazen gevoel of maagzuur, of het komt steeds terug
       - id: weight
-        en: Losing weight, quickly full, or food sticks when swallowing
-        nl: Afvallen, snel vol zitten, of eten blijft hangen bij het slikken
+        en: Losing weight, quickly full, food that sticks, or blood in the stool before this week
+        nl: Afvallen, snel vol zitten, eten dat blijft hangen, of vóór deze week bloed bij de ontlasting
       - id: bowel_habit
         en: Stool has been different for weeks
         nl: De ontlasting is al weken anders
@@ -2279,8 +2357,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: belly
-        en: Severe, constant belly pain, not just cramps
-        nl: Hevige, aanhoudende buikpijn, niet alleen krampen
+        en: Constant belly pain, not just cramps, that is severe or is growing low on the right
+        nl: Aanhoudende buikpijn, niet alleen krampen, die hevig is of rechtsonder toeneemt
       - id: head
         en: A sudden severe headache, a stiff neck, or a recent knock to the head
         nl: Plotselinge hevige hoofdpijn, een stijve nek, of kort geleden een klap op het hoofd
@@ -2311,8 +2389,8 @@ questions:
         en: Blood in the diarrhoea
         nl: Bloed bij de diarree
       - id: long
-        en: Vomiting for more than 2 days, or watery diarrhoea every day for over a week
-        nl: Langer dan 2 dagen overgeven, of al meer dan een week elke dag waterdunne diarree
+        en: Vomiting several times a day for more than 2 days, or watery diarrhoea every day for over a week
+        nl: Langer dan 2 dagen meerdere keren per dag overgeven, of al meer dan een week elke dag waterdunne diarree
       - id: fever
         en: Fever of 39 °C or more, or any fever after a trip to the tropics
         nl: Koorts van 39 °C of meer, of koorts na een reis naar de tropen
@@ -2325,8 +2403,8 @@ questions:
         nl: Meerdere keren per dag overgeven of waterdunne diarree
         from_age: 70y
       - id: medicine
-        en: Uses water tablets, lithium or medicine for diabetes, the heart or the immune system
-        nl: Gebruikt plaspillen, lithium of medicijnen voor diabetes, het hart of de afweer
+        en: Several times today, while using water tablets, lithium or medicine for diabetes, the heart or the immune system
+        nl: Vandaag meerdere keren, bij gebruik van plaspillen, lithium of medicijnen voor diabetes, het hart of de afweer
         from_age: 12y
       - id: pregnancy
         en: Pregnant, with fever, belly pain or weight loss
@@ -2340,8 +2418,8 @@ questions:
     checklist_outcome: book
     options:
       - id: recurrent
-        en: It has come and gone for weeks
-        nl: Het komt en gaat al weken
+        en: It has lasted over a week or keeps coming back (nausea in early pregnancy does not count)
+        nl: Het duurt langer dan een week of komt steeds terug (misselijkheid vroeg in de zwangerschap telt niet mee)
       - id: weight
         en: Losing weight without trying, or not growing well
         nl: Afvallen zonder het te willen, of niet goed groeien
@@ -2407,14 +2485,17 @@ questions:
         en: Fever, and muddled, drowsy, breathing fast or too weak to stand
         nl: Koorts, en in de war, suf, snel ademen of te zwak om te staan
       - id: side_pain
-        en: Unbearable pain in the side or back
-        nl: Ondraaglijke pijn in de zij of rug
+        en: Pain in the side or back that is unbearable, or comes in severe waves with fever
+        nl: Pijn in de zij of rug die ondraaglijk is, of in hevige golven komt met koorts
       - id: numb
         en: Back pain with numbness between the legs, or weak legs
         nl: Rugpijn met een doof gevoel tussen de benen, of slappe benen
       - id: testicle
         en: Sudden, severe pain in a testicle
         nl: Plotselinge, hevige pijn in een zaadbal
+      - id: thirst
+        en: Great thirst and peeing a lot, with vomiting, drowsiness or deep, fast breathing
+        nl: Veel dorst en veel plassen, met overgeven, sufheid of diep, snel ademen
 
   - id: urinary_urgent
     en: And any of these?
@@ -2431,8 +2512,8 @@ questions:
         en: Blood in the pee
         nl: Bloed in de plas
       - id: thirst
-        en: Peeing a lot, with great thirst or weight loss
-        nl: Veel plassen, met veel dorst of afvallen
+        en: Very thirsty and peeing a lot, new in the past days or weeks, or with weight loss
+        nl: Erg veel dorst en veel plassen, sinds enkele dagen of weken, of met afvallen
       - id: treatment
         en: Getting worse quickly, or no better after 2 days of antibiotics
         nl: Wordt snel erger, of niet beter na 2 dagen antibiotica
@@ -2446,8 +2527,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: male
-        en: A man or boy with new pain or burning when peeing
-        nl: Een man of jongen met nieuwe pijn of branderigheid bij het plassen
+        en: A man or boy with new pain or burning when peeing, and no discharge from the penis
+        nl: Een man of jongen met nieuwe pijn of branderigheid bij het plassen, zonder afscheiding uit de penis
       - id: pregnancy
         en: Pregnant or might be
         nl: Zwanger of misschien zwanger
@@ -2524,14 +2605,14 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: hot_skin
-        en: A hot, painful red area that is growing, a red streak, or a painful boil
-        nl: Een warme, pijnlijke rode plek die groeit, een rode streep, of een pijnlijke steenpuist
+        en: A hot, painful red area that is growing, a red streak, or a large, painful boil
+        nl: Een warme, pijnlijke rode plek die groeit, een rode streep, of een grote, pijnlijke steenpuist
       - id: blisters
-        en: Painful blisters on one side of the body or face, or spreading over eczema
-        nl: Pijnlijke blaasjes aan één kant van het lichaam of gezicht, of uitbreidend over eczeem
+        en: A band or patch of painful blisters on one side (not a cold sore), or blisters spreading over eczema
+        nl: Een strook of plek met pijnlijke blaasjes aan één kant (geen koortslip), of blaasjes die zich over eczeem uitbreiden
       - id: fever
-        en: Feeling really ill, with high fever
-        nl: Echt ziek, met hoge koorts
+        en: Really ill with high fever, or a rough red rash with fever and a sore throat
+        nl: Echt ziek met hoge koorts, of ruwe rode uitslag met koorts en keelpijn
       - id: medicine
         en: It began after a new medicine
         nl: Het begon na een nieuw medicijn
@@ -2562,8 +2643,8 @@ questions:
         nl: Een groeiende rode ring of vlek na een tekenbeet
         outcome: book
       - id: crusts
-        en: Sores with yellow crusts, or a bad itch that others at home have too
-        nl: Wondjes met gele korstjes, of erge jeuk die huisgenoten ook hebben
+        en: Sores with yellow crusts, an inflamed nail edge, or a bad itch that others at home have too
+        nl: Wondjes met gele korstjes, een ontstoken nagelrand, of erge jeuk die huisgenoten ook hebben
         outcome: book
       - id: troublesome
         en: It has gone on for weeks, and is widespread or disturbs sleep or daily life
@@ -2580,8 +2661,8 @@ questions:
         under_age: 12y
         outcome: selfcare
       - id: mild
-        en: A mild rash, itch, dry skin, pimples, a wart or lice, and otherwise well
-        nl: Lichte uitslag, jeuk, droge huid, puistjes, een wrat of luizen, en verder fit
+        en: Something mild, such as a rash, itch, dry or flaky skin, pimples, a cold sore, a wart or lice
+        nl: Iets lichts, zoals uitslag, jeuk, droge of schilferende huid, puistjes, een koortslip, een wrat of luizen
         outcome: selfcare
 
   - id: sting_danger
@@ -2858,11 +2939,11 @@ questions:
         en: A finger or toe is crooked or will not straighten
         nl: Een vinger of teen staat scheef of kan niet strekken
       - id: swelling
-        en: A joint swelled up a lot straight away, or is locked
-        nl: Een gewricht werd meteen erg dik, of zit op slot
+        en: A knee, elbow or wrist swelled up a lot straight away, or a joint is locked
+        nl: Een knie, elleboog of pols werd meteen erg dik, of een gewricht zit op slot
       - id: worsening
-        en: Pain or swelling keeps increasing, or there is fever
-        nl: De pijn of zwelling blijft toenemen, of er is koorts
+        en: Pain or swelling is still increasing after 2 days, or there is fever
+        nl: De pijn of zwelling neemt na 2 dagen nog toe, of er is koorts
       - id: blood_thinners
         en: A large, growing bruise while on blood thinners
         nl: Een grote, groeiende bloeduitstorting bij bloedverdunners
@@ -2954,8 +3035,8 @@ questions:
         en: Clear fluid from nose or ear, blood from an ear, bruising behind it, or a dent
         nl: Helder vocht uit neus of oor, bloed uit een oor, een blauwe plek erachter, of een deuk
       - id: force
-        en: Hit at speed, fell more than 1 metre or 5 stairs, or has severe neck pain
-        nl: Met vaart geraakt, meer dan 1 meter of 5 treden gevallen, of hevige nekpijn
+        en: A road accident or heavy blow, a fall of more than 1 metre or 5 stairs, or severe neck pain
+        nl: Een verkeersongeluk of zware klap, een val van meer dan 1 meter of 5 treden, of hevige nekpijn
         note:
           en: Keep the head and neck as still as possible.
           nl: Houd het hoofd en de nek zo stil mogelijk.
@@ -3018,8 +3099,11 @@ questions:
         en: Newly unable to pee, or to hold pee or stool
         nl: Ineens niet kunnen plassen, of plas of ontlasting niet kunnen ophouden
       - id: both_legs
-        en: Weakness, numbness or tingling in both legs or both arms
-        nl: Krachtverlies, doof gevoel of tintelingen in beide benen of beide armen
+        en: New weakness, numbness or tingling in both legs or both arms
+        nl: Nieuw krachtverlies, doof gevoel of tintelingen in beide benen of beide armen
+      - id: weakness_with_illness
+        en: A leg is getting weak, with fever or in someone who has had cancer
+        nl: Een been wordt slap, met koorts of bij iemand die kanker heeft gehad
       - id: chest
         en: Chest pain, shortness of breath, a cold sweat or feeling faint
         nl: Pijn op de borst, benauwdheid, klam zweet of bijna flauwvallen
@@ -3027,8 +3111,8 @@ questions:
         en: Sudden, unbearable pain in the back or side, the same in every position
         nl: Plotselinge, ondraaglijke pijn in de rug of zij, in elke houding even erg
       - id: accident
-        en: It began with a crash, a dive or a fall from a height
-        nl: Het begon met een botsing, een duik of een val van hoogte
+        en: It began in the past days with a crash at speed, a dive or a fall from a height
+        nl: Het begon de afgelopen dagen met een harde botsing, een duik of een val van hoogte
       - id: spasms
         en: Spasms of the whole back or neck, with a jaw that will not open
         nl: Krampen in de hele rug of nek, met een kaak die niet opengaat
@@ -3048,8 +3132,8 @@ questions:
         en: Loss of strength in one leg, foot or arm
         nl: Krachtverlies in één been, voet of arm
       - id: severe
-        en: Getting worse quickly, or unbearable despite painkillers
-        nl: Wordt snel erger, of is ondraaglijk ondanks pijnstillers
+        en: Getting worse quickly, unbearable despite painkillers, or new after a road accident
+        nl: Wordt snel erger, is ondraaglijk ondanks pijnstillers, of is nieuw na een aanrijding
       - id: history
         en: New pain in someone who has had cancer or has a weak immune system
         nl: Nieuwe pijn bij iemand die kanker heeft gehad of een lage weerstand heeft
@@ -3075,8 +3159,8 @@ questions:
         en: Pain or tingling that runs down below the knee or elbow
         nl: Pijn of tintelingen die doortrekken tot onder de knie of elleboog
       - id: night
-        en: Worse at night or at rest, or with weight loss
-        nl: Erger 's nachts of in rust, of met afvallen
+        en: Worse at night or at rest for more than a week, or with weight loss
+        nl: Al meer dan een week erger 's nachts of in rust, of met afvallen
       - id: child
         en: The child has had it for more than a few days
         nl: Het kind heeft het langer dan een paar dagen
@@ -3088,18 +3172,21 @@ questions:
     checklist_outcome: emergency
     options:
       - id: leg_and_breath
-        en: A painful or swollen leg, with sudden shortness of breath or chest pain
-        nl: Een pijnlijk of dik been, met plotselinge benauwdheid of pijn op de borst
+        en: One painful or swollen leg, with new shortness of breath or chest pain
+        nl: Eén pijnlijk of dik been, met nieuwe benauwdheid of pijn op de borst
       - id: cold_limb
         en: An arm or leg is suddenly painful, cold, and white or blue
         nl: Een arm of been is plotseling pijnlijk, koud, en wit of blauw
+      - id: nerve_signs
+        en: Both legs getting weak or numb within hours or days, or numb between the legs
+        nl: Beide benen worden binnen uren of dagen slap of doof, of doof tussen de benen
       - id: heart
         en: Arm or shoulder pain with sweating, nausea or a tight chest
         nl: Pijn in de arm of schouder met zweten, misselijkheid of druk op de borst
         from_age: 30y
       - id: joint_fever
-        en: A hot, swollen joint that can hardly be moved, with fever
-        nl: Een warm, dik gewricht dat bijna niet te bewegen is, met koorts
+        en: Fever, with one joint that is too painful to move or stand on
+        nl: Koorts, met één gewricht dat te pijnlijk is om te bewegen of op te staan
       - id: spreading
         en: Extreme pain with tight swelling or darkening skin, worse by the hour
         nl: Extreme pijn met strakke zwelling of donker wordende huid, met het uur erger
@@ -3110,8 +3197,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: calf
-        en: One calf or leg is swollen, warm or painful, without a strain to explain it
-        nl: Eén kuit of been is dik, warm of pijnlijk, zonder overbelasting als verklaring
+        en: One calf or leg has become swollen or warm, or one calf newly hurts at rest without a strain
+        nl: Eén kuit of been is dik of warm geworden, of één kuit doet sinds kort pijn in rust zonder overbelasting
       - id: hot_joint
         en: A joint is red and hot, or suddenly swollen and very painful
         nl: Een gewricht is rood en warm, of plotseling dik en heel pijnlijk
@@ -3149,8 +3236,8 @@ questions:
         en: Tingling, numbness or less strength
         nl: Tintelingen, een doof gevoel of minder kracht
       - id: daily_life
-        en: It disturbs sleep, walking or work
-        nl: Het verstoort slapen, lopen of werken
+        en: It has disturbed sleep, walking or work for more than a week
+        nl: Het verstoort al meer dan een week slapen, lopen of werken
 
   - id: suicide_risk
     en: Are there thoughts of suicide or self-harm?
@@ -3182,6 +3269,11 @@ questions:
       - id: danger
         en: Someone is in danger right now because of this
         nl: Er is hierdoor op dit moment iemand in gevaar
+        outcome: emergency
+      - id: severe_withdrawal
+        en: Confused, seeing things or a fit after stopping alcohol or drugs
+        nl: In de war, dingen zien of een aanval na stoppen met alcohol of drugs
+        from_age: 12y
         outcome: emergency
       - id: reality
         en: Hearing or seeing things that others do not, or extreme suspicion
@@ -3257,8 +3349,8 @@ questions:
         from_age: 10y
         shows_crisis_line: true
       - id: thirst
-        en: Very thirsty and peeing a lot
-        nl: Erg veel dorst en veel plassen
+        en: Very thirsty and peeing a lot, new in the past days or weeks, or with weight loss
+        nl: Erg veel dorst en veel plassen, sinds enkele dagen of weken, of met afvallen
       - id: colour
         en: Yellow skin or eyes, or unexplained bruises
         nl: Gele huid of ogen, of onverklaarde blauwe plekken
@@ -3274,8 +3366,8 @@ questions:
     nl: Wat past het best?
     options:
       - id: other_signs
-        en: Also weight change, swollen glands, night sweats, heavy periods or pauses in breathing at night
-        nl: Ook gewichtsverandering, dikke klieren, nachtzweten, hevige menstruaties of adempauzes 's nachts
+        en: Also weight change, thirst, swollen glands, night sweats, heavy periods or pauses in breathing at night
+        nl: Ook gewichtsverandering, dorst, dikke klieren, nachtzweten, hevige menstruaties of adempauzes 's nachts
         outcome: book
       - id: low_mood
         en: Mostly because of low mood, worry or stress
@@ -3283,8 +3375,8 @@ questions:
         from_age: 4y
         go_to: mood
       - id: long
-        en: It has lasted more than 4 weeks, or gets in the way of daily life
-        nl: Het duurt langer dan 4 weken, of staat het dagelijks leven in de weg
+        en: It has lasted more than 4 weeks, or has got in the way of daily life for 2 weeks
+        nl: Het duurt langer dan 4 weken, of staat het dagelijks leven al 2 weken in de weg
         outcome: book
       - id: unexplained
         en: It has lasted weeks with no clear reason
@@ -3318,6 +3410,9 @@ questions:
       - id: breathless
         en: Sudden shortness of breath or chest pain
         nl: Plotselinge benauwdheid of pijn op de borst
+      - id: fever
+        en: High fever with shaking chills, faintness or a racing heart
+        nl: Hoge koorts met koude rillingen, bijna flauwvallen of een heel snelle hartslag
       - id: after_birth
         en: After the birth, out of touch with reality, or about to harm yourself or the baby
         nl: Na de bevalling het contact met de werkelijkheid kwijt, of op het punt uzelf of de baby iets aan te doen
@@ -3348,8 +3443,8 @@ questions:
         en: Fever, pain when peeing, smelly discharge or a red, painful breast
         nl: Koorts, pijn bij het plassen, stinkende afscheiding of een rode, pijnlijke borst
       - id: vomiting
-        en: Cannot keep drinks down
-        nl: Drinken niet binnenhouden
+        en: Cannot keep drinks down, hardly peeing, or losing weight from vomiting
+        nl: Drinken niet binnenhouden, bijna niet plassen, of afvallen door overgeven
       - id: leg
         en: One painful, swollen leg
         nl: Eén pijnlijk, dik been
@@ -3371,9 +3466,13 @@ questions:
         nl: Een klacht waar iemand naar moet kijken
         outcome: book
       - id: question
-        en: A question, for example about nausea, medicines or finding a midwife
-        nl: Een vraag, bijvoorbeeld over misselijkheid, medicijnen of een verloskundige vinden
+        en: A question, for example about medicines or finding a midwife
+        nl: Een vraag, bijvoorbeeld over medicijnen of een verloskundige vinden
         outcome: chat
+      - id: mild
+        en: Mild nausea in the first months, or mild heartburn, and eating and drinking are fine
+        nl: Lichte misselijkheid in de eerste maanden, of licht maagzuur, en eten en drinken lukken goed
+        outcome: selfcare
 
   - id: vaginal_danger
     en: Is there any of this?
@@ -3463,8 +3562,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: testicle
-        en: Sudden, severe pain in a testicle
-        nl: Plotselinge, hevige pijn in een zaadbal
+        en: Pain in a testicle that is sudden and severe, or comes with nausea or belly pain
+        nl: Pijn in een zaadbal die plotseling en hevig is, of samengaat met misselijkheid of buikpijn
       - id: erection
         en: A painful erection for more than 2 hours, or a serious injury
         nl: Een pijnlijke erectie van meer dan 2 uur, of een ernstige verwonding
@@ -3490,8 +3589,8 @@ questions:
         en: Fever
         nl: Koorts
       - id: blood
-        en: Blood in the pee, or peeing is difficult
-        nl: Bloed in de plas, of plassen gaat moeilijk
+        en: Blood in the pee, or peeing has suddenly become difficult
+        nl: Bloed in de plas, of plassen gaat ineens moeilijk
       - id: sores
         en: Very painful blisters or swelling
         nl: Heel pijnlijke blaasjes of zwelling
@@ -3502,8 +3601,8 @@ questions:
     checklist_outcome: callPractice
     options:
       - id: severe_pain
-        en: Sudden, severe pain in the lower belly or a testicle
-        nl: Plotselinge, hevige pijn in de onderbuik of een zaadbal
+        en: Sudden, severe pain in the lower belly or a testicle, or one-sided belly pain with a late period
+        nl: Plotselinge, hevige pijn in de onderbuik of een zaadbal, of eenzijdige buikpijn en over tijd
         outcome: emergency
       - id: pill_breathless
         en: Sudden shortness of breath or chest pain while on the pill
@@ -3666,8 +3765,8 @@ questions:
         en: Sugar that stays above 15 mmol/l, or diabetes with fever or a foot sore
         nl: Suiker die boven 15 mmol/l blijft, of diabetes met koorts of een voetwond
       - id: thirst
-        en: Very thirsty, peeing a lot and losing weight
-        nl: Erg veel dorst, veel plassen en afvallen
+        en: Very thirsty and peeing a lot, new in the past days or weeks, or with weight loss
+        nl: Erg veel dorst en veel plassen, sinds enkele dagen of weken, of met afvallen
       - id: pressure
         en: Blood pressure above 180/120 on a second reading
         nl: Bloeddruk boven 180/120, ook bij een tweede meting

@@ -8,7 +8,7 @@ import pytest
 from triage.rules.definition import START_FLOW_ID, UNPUBLISHED_FLOW_ID, UNSURE_OPTION_ID
 from triage.rules.files import load_latest_question_set
 from triage.rules.outcomes import URGENT_OUTCOMES, Outcome, get_urgency
-from triage.rules.paths import enumerate_paths_at_every_age
+from triage.rules.paths import enumerate_paths_at_every_age, list_boundary_ages
 
 RED_FLAG_QUESTION_IDS = ["red_flags_vital", "red_flags_other"]
 
@@ -71,6 +71,17 @@ def test_median_path_has_at_most_6_questions_at_every_age(paths, includes_unsure
 
 def test_longest_path_has_at_most_10_questions(paths):
     assert max(len(path.steps) for path in paths) <= 10
+
+
+def test_question_has_at_most_8_authored_options_at_every_age(question_set):
+    option_counts = {
+        (question.id, age_months): sum(o.includes_age(age_months) for o in question.options)
+        for question in question_set.questions
+        if question.id != "complaint"
+        for age_months in list_boundary_ages(question_set)
+    }
+
+    assert [key for key, option_count in option_counts.items() if option_count > 8] == []
 
 
 def test_unsure_is_as_urgent_as_any_answer_below_emergency(question_set):
