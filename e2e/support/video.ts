@@ -12,10 +12,11 @@ export const getButton = (page: Page, name: string | RegExp) =>
 export async function bookVideoConsult(
   {practice, createApiClient}: Pick<Fixtures, 'practice' | 'createApiClient'>,
   minutes = 8,
+  patientId = practice.patientIds.patient,
 ) {
   return bookAppointmentIn(await createApiClient('gp'), {
     staffId: practice.logins.gp.userId,
-    patientId: practice.patientIds.patient,
+    patientId,
     minutes,
     type: 'video',
     reason: 'Blood pressure results',
@@ -34,7 +35,7 @@ export async function openWaitingAppointment(
 ) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
   await expect(page.getByText(t('video:waitingList.title'))).toBeVisible();
-  await getButton(page, /^Anna de Vries/)
+  await getButton(page, /^(Anna de Vries|Elif Çelik)/)
     .first()
     .click();
 }

@@ -8,7 +8,7 @@ export const video = {
     opensOn: 'The waiting room opens on {{date}} at {{time}}',
     isOpen: 'The waiting room is open',
     consultWith: 'Consult with {{name}} at {{time}}',
-    countdown: 'until it opens',
+    countdown: 'minutes to go',
     join: 'Join',
     notYet: 'This button switches on by itself.',
     tipsTitle: 'Before you join',
@@ -85,6 +85,7 @@ export const video = {
     confirm: 'Leave',
     cancel: 'Stay',
   },
+  callPracticeHint: 'Need help? Call the practice.',
   rejoin: 'Join again',
   ended: {
     leftWaitingRoom: {

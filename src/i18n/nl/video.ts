@@ -11,7 +11,7 @@ export const video: Translation<typeof english> = {
     opensOn: 'De wachtkamer opent op {{date}} om {{time}}',
     isOpen: 'De wachtkamer is open',
     consultWith: 'Consult met {{name}} om {{time}}',
-    countdown: 'tot de opening',
+    countdown: 'minuten te gaan',
     join: 'Deelnemen',
     notYet: 'Deze knop gaat vanzelf aan.',
     tipsTitle: 'Voordat u begint',
@@ -89,6 +89,7 @@ export const video: Translation<typeof english> = {
     confirm: 'Verlaten',
     cancel: 'Blijven',
   },
+  callPracticeHint: 'Hulp nodig? Bel de praktijk.',
   rejoin: 'Opnieuw deelnemen',
   ended: {
     leftWaitingRoom: {

@@ -49,6 +49,7 @@ it.each([
   ['a cancelled consult', {state: 'cancelled'}, 'patient'],
   ['a visit in person', {type: 'inPerson'}, 'patient'],
   ["an assistant on a colleague's slot", {}, 'assistant'],
+  ["a GP on a colleague's slot", {staffId: 'user-locum'}, 'gp'],
 ])('is absent for %s', async (_name, fields, role) => {
   await renderButton(5, fields, role);
   expect(screen.queryByRole('button')).toBeNull();

@@ -27,7 +27,7 @@ export function VideoButton({
   const {formatIsoDate, formatTime, formatWeekdayDate} = useDateFormatter();
   const {id, state, staffId, videoOpensAt, videoClosesAt} = appointment;
   const now = useServerNow([videoOpensAt, videoClosesAt]);
-  const mayJoin = user.role !== 'assistant' || user.id === staffId;
+  const mayJoin = !isStaff || user.id === staffId;
   if (
     !mayJoin ||
     state !== 'booked' ||

@@ -19,6 +19,7 @@ import {getWeekStart, listVisibleDates} from '../../utils/calendarDates';
 import {CalendarSkeleton} from '../appointments/calendar/SlotGrid';
 import {useSlotsByDate} from '../appointments/calendar/useSlotsByDate';
 import {WeekNavigator} from '../appointments/calendar/WeekNavigator';
+import {WaitingPatientList} from '../video/WaitingPatients';
 import {ClinicianPicker} from './ClinicianPicker';
 import {ScheduleSlots} from './ScheduleSlots';
 import {SlotSheet} from './SlotSheet';
@@ -104,6 +105,7 @@ export function ScheduleScreen({
           />
         )
       }>
+      <WaitingPatientList />
       {schedule && clinician && (
         <ClinicianPicker
           clinicians={schedule.clinicians}

@@ -12,6 +12,7 @@ import {useAppointment} from '../../hooks/appointments';
 import type {ScreenProps} from '../../types/routes';
 import {AppointmentSummary} from '../appointments/AppointmentSummary';
 import {ChangeActions} from '../appointments/ChangeActions';
+import {WaitingPatientNotice} from '../video/WaitingPatients';
 import {OutcomeCard} from './OutcomeCard';
 import {PatientIdentityCard} from './PatientIdentityCard';
 
@@ -55,6 +56,7 @@ export function StaffAppointmentScreen({
                   }),
               }}
             />
+            <WaitingPatientNotice appointmentId={appointment.id} />
             <AppointmentSummary appointment={appointment} />
             {appointment.triageSessionId && (
               <TriageLink sessionId={appointment.triageSessionId} />

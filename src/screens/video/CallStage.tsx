@@ -62,6 +62,7 @@ export function CallStage({
       )}
       {!hasRemoteVideo && <CallBackdrop />}
       {local && !peer && <SelfView local={local} />}
+      <View style={[styles.statusBarScrim, {height: top}]} />
       <ScrollView contentContainerStyle={styles.overlay}>
         <StatusCard appointment={appointment} state={state} />
         <View style={styles.spacer} />
@@ -94,6 +95,13 @@ export function CallStage({
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     stage: {flex: 1, backgroundColor: palette.callPage},
+    statusBarScrim: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      backgroundColor: palette.scrim,
+    },
     overlay: {
       ...readableColumn,
       flexGrow: 1,

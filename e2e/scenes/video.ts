@@ -1,0 +1,179 @@
+import {expect, goOffline, type Scene, type SceneContext} from '../support';
+import {
+  bookVideoConsult,
+  cutMedia,
+  getButton,
+  joinAsClinician,
+  joinAsPatient,
+  openWaitingAppointment,
+  recordMedia,
+  startCall,
+} from '../support/video';
+
+function expectText({page}: SceneContext, text: string) {
+  return expect(page.getByText(text)).toBeVisible();
+}
+
+/** Delivers a video reminder through the push stand-in and taps it. */
+async function openFromReminder(
+  {page, practice}: SceneContext,
+  appointmentId: string,
+) {
+  const data = {
+    kind: 'videoReminder',
+    patientId: practice.patientIds.patient,
+    targetId: appointmentId,
+  };
+  await page.route(
+    /\/dev\/push\//,
+    route =>
+      route.fulfill({json: {results: [{title: 'Nabij', body: 'Video', data}]}}),
+    {times: 1},
+  );
+  await page.getByRole('status').filter({hasText: 'Nabij'}).click();
+}
+
+async function enterWaitingRoom({page, t}: SceneContext) {
+  await joinAsPatient(page, t);
+  await expect(page.getByRole('meter')).toBeVisible();
+}
+
+async function enterCallAsPatient(context: SceneContext) {
+  await enterWaitingRoom(context);
+  const gp = await context.openApp('gp');
+  await startCall(gp);
+  await expect(context.page.getByRole('timer')).toBeVisible();
+  return gp;
+}
+
+async function addWaitingPatient({openApp}: SceneContext) {
+  await joinAsPatient(await openApp('patient'));
+}
+
+async function enterCallAsClinician(context: SceneContext) {
+  await addWaitingPatient(context);
+  await startCall(context.page, context.t);
+}
+
+const scenesWithoutConsult: Scene[] = [
+  {
+    name: 'before-opening',
+    persona: 'patient',
+    async navigate(context) {
+      await openFromReminder(context, (await bookVideoConsult(context, 30)).id);
+      await expectText(context, context.t('video:lobby.countdown'));
+    },
+  },
+  {
+    name: 'cancelled',
+    persona: 'patient',
+    async navigate(context) {
+      const {id} = await bookVideoConsult(context);
+      const api = await context.createApiClient('gp');
+      await api.post(`/appointments/${id}/cancel`);
+      await openFromReminder(context, id);
+      await expectText(context, context.t('video:unavailable.cancelled.title'));
+    },
+  },
+];
+
+const scenesWithConsult: Scene[] = [
+  {name: 'waiting-room', persona: 'patient', navigate: enterWaitingRoom},
+  {
+    name: 'waiting-room-camera-off',
+    persona: 'patient',
+    async navigate(context) {
+      const {page, t} = context;
+      await enterWaitingRoom(context);
+      await getButton(page, t('video:controls.cameraOff')).click();
+      await expect(getButton(page, t('video:controls.cameraOn'))).toBeVisible();
+    },
+  },
+  {
+    name: 'permission-denied',
+    persona: 'patient',
+    async navigate(context) {
+      const {page, t} = context;
+      await page.evaluate(() =>
+        sessionStorage.setItem('permission:camera', 'denied'),
+      );
+      await joinAsPatient(page, t);
+      await expectText(context, t('video:ended.permissionDenied.title'));
+    },
+  },
+  {
+    name: 'call',
+    persona: 'patient',
+    async navigate(context) {
+      await getButton(await enterCallAsPatient(context), 'Mute').click();
+      const name = context.practice.logins.gp.displayName;
+      await expectText(
+        context,
+        context.t('video:indicators.peerMuted', {name}),
+      );
+    },
+  },
+  {
+    name: 'reconnecting',
+    persona: 'patient',
+    async navigate(context) {
+      await enterCallAsPatient(context);
+      await goOffline(context.page);
+      await cutMedia(context.page);
+      await expectText(context, context.t('video:status.reconnecting'));
+    },
+  },
+  {
+    name: 'staff-waiting-list',
+    persona: 'gp',
+    async navigate(context) {
+      const {page, t} = context;
+      await addWaitingPatient(context);
+      await page.getByRole('tab', {name: t('schedule:title')}).click();
+      await expectText(context, t('video:waitingList.title'));
+    },
+  },
+  {
+    name: 'staff-appointment',
+    persona: 'gp',
+    async navigate(context) {
+      const {page, t} = context;
+      await addWaitingPatient(context);
+      await openWaitingAppointment(page, t);
+      await expect(
+        getButton(page, t('appointments:video.start')),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'staff-waiting-room',
+    persona: 'gp',
+    async navigate(context) {
+      const {page, t} = context;
+      await addWaitingPatient(context);
+      await joinAsClinician(page, t);
+      await expect(getButton(page, t('video:start'))).toBeEnabled();
+    },
+  },
+  {name: 'staff-call', persona: 'gp', navigate: enterCallAsClinician},
+  {
+    name: 'staff-ended',
+    persona: 'gp',
+    async navigate(context) {
+      const {page, t} = context;
+      await enterCallAsClinician(context);
+      await getButton(page, t('video:controls.hangUp')).click();
+      await expectText(context, t('video:ended.hungUp.title'));
+    },
+  },
+];
+
+async function arrangeConsult(context: SceneContext) {
+  await recordMedia(context.page);
+  await bookVideoConsult(context);
+}
+
+export const scenes: Scene[] = [
+  ...scenesWithoutConsult,
+  ...scenesWithConsult.map(scene => ({...scene, arrange: arrangeConsult})),
+].map(scene => ({...scene, hasHistory: false}));
