@@ -10,15 +10,19 @@ from django.core.wsgi import get_wsgi_application
 django_application = get_wsgi_application()
 
 # These modules import models, so they load after Django's set-up.
-from core.request_body import BufferedBodyMiddleware  # noqa: E402
+from accounts.token_sessions import find_session_id  # noqa: E402
+from core.http_limits import HttpLimitMiddleware  # noqa: E402
+from realtime.frame_limits import FrameLimitMiddleware  # noqa: E402
 from realtime.server import RealtimeServer  # noqa: E402
 
 http_application = WSGIMiddleware(cast(Any, django_application), workers=settings.HTTP_THREAD_COUNT)
 realtime_server = RealtimeServer()
 
-application = socketio.ASGIApp(
-    realtime_server.socket_server,
-    BufferedBodyMiddleware(http_application),
-    on_startup=realtime_server.start,
-    on_shutdown=realtime_server.stop,
+application = FrameLimitMiddleware(
+    socketio.ASGIApp(
+        realtime_server.socket_server,
+        HttpLimitMiddleware(http_application, find_session_id),
+        on_startup=realtime_server.start,
+        on_shutdown=realtime_server.stop,
+    )
 )

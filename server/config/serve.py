@@ -14,8 +14,11 @@ if __name__ == "__main__":
         "config.asgi:application",
         host=os.environ.get("HOST", "127.0.0.1"),
         port=int(os.environ.get("PORT", "8000")),
+        http="core.http_protocol:HeaderTimeoutProtocol",
         # The access log would contain query strings, such as searches for a patient's name.
         access_log=False,
+        # uvicorn's records then reach the handler in settings.LOGGING.
+        log_config=None,
         log_level="warning",
         server_header=False,
         timeout_graceful_shutdown=5,

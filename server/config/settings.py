@@ -6,6 +6,7 @@ from pathlib import Path
 import environ
 
 from config.schedule import BEAT_SCHEDULE
+from core.database import ReplyTimeoutConnection
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -56,10 +57,25 @@ SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
 
 HTTP_THREAD_COUNT = 4
 SOCKET_THREAD_COUNT = 4
+THREAD_WAIT_TIMEOUT_SECONDS = env.int("THREAD_WAIT_TIMEOUT_SECONDS", 3)
+QUERY_TIMEOUT_SECONDS = env.int("QUERY_TIMEOUT_SECONDS", 4)
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=3,
-    pool={"min_size": 1, "max_size": HTTP_THREAD_COUNT + SOCKET_THREAD_COUNT, "timeout": 3},
+    # The second option releases the row locks of a worker that the network has cut off.
+    options=(
+        f"-c statement_timeout={QUERY_TIMEOUT_SECONDS}s -c idle_in_transaction_session_timeout=60s"
+    ),
+    # Affects only cursors with server-side binding.
+    prepare_threshold=0,
+    pool={
+        "connection_class": ReplyTimeoutConnection,
+        "min_size": 1,
+        "max_size": HTTP_THREAD_COUNT + SOCKET_THREAD_COUNT,
+        "timeout": 3,
+        # Without this limit, the pool's exponential backoff outlasts an outage by minutes.
+        "reconnect_timeout": 1,
+    },
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -76,6 +92,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = BEAT_SCHEDULE
 
 MEDIA_ROOT = env.str("MEDIA_ROOT")
@@ -138,8 +155,8 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"line": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "line"}},
+    "formatters": {"redacting": {"class": "core.log_format.RedactingFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": [], "level": "ERROR"}},
 }

@@ -1,20 +1,19 @@
 """Publishes socket events to every server worker, through Redis, after the transaction commits.
 
-An event that is published while Redis is unavailable is lost. Clients recover by refetching.
+An event that is published while Redis is unavailable is lost. When Redis is back, the sockets in
+its rooms are disconnected, which makes the apps reconnect and refetch.
 """
 
-import logging
 from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import models, transaction
-from redis import RedisError
 
 from core.json import encode_json
-from core.redis import build_redis_key, get_redis
+from core.redis import build_redis_key, redis_breaker
 from core.types import Row
 
-logger = logging.getLogger(__name__)
+rooms_with_lost_events: set[str] = set()
 
 
 class Resource(models.TextChoices):
@@ -38,10 +37,15 @@ def get_event_channel() -> str:
 
 
 def send_to_workers(message: Row) -> None:
-    try:
-        get_redis().publish(get_event_channel(), encode_json(message))
-    except RedisError as error:
-        logger.warning("Event was not published: %s", error)
+    channel, data = get_event_channel(), encode_json(message)
+    if redis_breaker.run_command(lambda redis: redis.publish(channel, data)) is None:
+        rooms_with_lost_events.update(message["rooms"])
+
+
+def disconnect_rooms_with_lost_events() -> None:
+    if rooms := list(rooms_with_lost_events):
+        rooms_with_lost_events.difference_update(rooms)
+        send_to_workers({"event": None, "rooms": rooms})
 
 
 def publish_event(event: str, payload: Row, rooms: Sequence[str]) -> None:

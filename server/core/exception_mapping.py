@@ -4,9 +4,11 @@ import logging
 
 from django.core.exceptions import SuspiciousOperation
 from django.db import InterfaceError, OperationalError, connection
+from psycopg.errors import DeadlockDetected, QueryCanceled
 from rest_framework import exceptions
 
 from core import errors
+from core.log_format import describe_exception
 
 logger = logging.getLogger(__name__)
 
@@ -16,6 +18,8 @@ FRAMEWORK_ERRORS: dict[type[Exception], type[errors.ApiError]] = {
     exceptions.UnsupportedMediaType: errors.UnsupportedMediaTypeError,
     SuspiciousOperation: errors.InvalidInputError,
 }
+# These leave the connection usable.
+STATEMENT_ERRORS = (DeadlockDetected, QueryCanceled)
 
 
 def to_api_error(exception: Exception) -> errors.ApiError:
@@ -25,9 +29,11 @@ def to_api_error(exception: Exception) -> errors.ApiError:
         if isinstance(exception, framework_error):
             return api_error(str(exception))
     if isinstance(exception, OperationalError | InterfaceError):
-        logger.error("PostgreSQL is unavailable: %s", exception)
-        # After a restart of PostgreSQL every pooled connection is broken; replace them together.
-        connection.pool.drain()  # type: ignore[attr-defined]
+        cause = exception.__cause__ or exception
+        logger.error("PostgreSQL is unavailable: %s", describe_exception(cause))
+        if not isinstance(cause, STATEMENT_ERRORS):
+            # After a restart or a network failure every pooled connection is broken.
+            connection.pool.drain()  # type: ignore[attr-defined]
         return errors.ServiceUnavailableError("PostgreSQL is unavailable")
     logger.error("Unhandled exception", exc_info=exception)
     return errors.ServerError("unhandled exception")

@@ -1,6 +1,22 @@
-"""Size and time limits for request bodies and socket payloads."""
+"""Size, time and rate limits for requests and sockets. Counts apply to one server worker."""
 
 MAX_JSON_BYTES = 128 * 1024
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_MULTIPART_BYTES = MAX_FILE_BYTES + MAX_JSON_BYTES
+
+HEADER_TIMEOUT_SECONDS = 10
 BODY_IDLE_TIMEOUT_SECONDS = 15
+BODY_TOTAL_TIMEOUT_SECONDS = 10 * 60
+
+# A caller is a session, or a source address if the request has no valid token.
+CALLS_PER_SECOND = 50
+CALL_BURST_COUNT = 300
+MAX_PENDING_CALLS_PER_CALLER = 100
+MAX_THREADS_PER_CALLER = 2
+MAX_UPLOADS_PER_CALLER = 6
+MAX_UPLOAD_COUNT = 100
+
+MAX_SOCKETS_PER_SESSION = 8
+FRAMES_PER_SECOND = 100
+FRAME_BURST_COUNT = 1000
+HANDSHAKE_TIMEOUT_SECONDS = 20

@@ -1,13 +1,10 @@
-import logging
 import time
 from dataclasses import dataclass
 
-from redis import RedisError
+from redis import Redis
 
 from core.errors import RateLimitedError
-from core.redis import build_redis_key, get_redis
-
-logger = logging.getLogger(__name__)
+from core.redis import build_redis_key, redis_breaker
 
 
 @dataclass(frozen=True)
@@ -24,14 +21,14 @@ def enforce_rate_limit(limit: RateLimit, subject: object) -> None:
     """
     window_index = int(time.time()) // limit.window_seconds
     key = build_redis_key(f"rate:{limit.name}:{subject}:{window_index}")
-    pipeline = get_redis().pipeline()
-    pipeline.incr(key)
-    pipeline.expire(key, limit.window_seconds)
-    try:
-        call_count, _ = pipeline.execute()
-    except RedisError as error:
-        logger.warning("Rate limit %s is not enforced: %s", limit.name, error)
-        return
+
+    def increment_count(redis: Redis) -> int:
+        pipeline = redis.pipeline()
+        pipeline.incr(key)
+        pipeline.expire(key, limit.window_seconds)
+        return int(pipeline.execute()[0])
+
+    call_count = redis_breaker.run_command(increment_count) or 0
     if call_count > limit.max_count:
         raise RateLimitedError(
             f"{limit.name} exceeds max_count={limit.max_count} "

@@ -7,6 +7,9 @@ os.environ.setdefault("SECRET_KEY", "development-only-key-0123456789-abcdefghijk
 os.environ.setdefault("ALLOWED_HOSTS", "localhost,127.0.0.1,10.0.2.2")
 os.environ.setdefault("DATABASE_URL", "postgres://localhost:5432/nabij")
 os.environ.setdefault("REDIS_URL", "redis://localhost:6379/0")
+# A development machine can be busy with a bundler and several browsers.
+os.environ.setdefault("THREAD_WAIT_TIMEOUT_SECONDS", "60")
+os.environ.setdefault("QUERY_TIMEOUT_SECONDS", "60")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("MEDIA_ROOT", str(Path(__file__).resolve().parent.parent / "var" / "media"))
 

@@ -6,12 +6,16 @@ from uuid import UUID
 import orjson
 
 from accounts.actors import load_actor
-from core.errors import NotFoundError
+from core.errors import ApiError, NotFoundError
 from core.exception_mapping import to_api_error
-from core.json import encode_json
+from core.json import camelize_keys, encode_json
 from core.serializers import validate_input
 from core.socket_registry import get_client_events
 from core.types import Row
+
+
+def build_refusal(error: ApiError) -> Row:
+    return {"ok": False, "error": camelize_keys(error.to_body())}
 
 
 def dispatch_event(name: object, payload: Any, session_id: UUID, socket_id: str) -> Row:
@@ -22,7 +26,6 @@ def dispatch_event(name: object, payload: Any, session_id: UUID, socket_id: str)
             raise NotFoundError("event name matches no handler")
         actor = load_actor(session_id)
         data = event.handler(actor, validate_input(event.request, payload), socket_id)
-        acknowledgement = encode_json({"ok": True, "data": data})
+        return dict(orjson.loads(encode_json({"ok": True, "data": data})))
     except Exception as exception:
-        acknowledgement = encode_json({"ok": False, "error": to_api_error(exception).to_body()})
-    return dict(orjson.loads(acknowledgement))
+        return build_refusal(to_api_error(exception))

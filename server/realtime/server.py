@@ -3,25 +3,35 @@
 import asyncio
 import logging
 import time
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from typing import Any
+from uuid import UUID
 
 import socketio
-from django.db import Error as DatabaseError
+from django.conf import settings
 
 from accounts.actors import Actor, authenticate_token, load_actors
 from accounts.permissions import CLINICAL_STAFF
-from core import rooms
+from accounts.token_sessions import find_session_id
+from core import limits, rooms
+from core.admission import CallRateLimiter, ThreadScheduler
+from core.errors import ApiError, NotAuthenticatedError, NotFoundError
+from core.events import disconnect_rooms_with_lost_events, rooms_with_lost_events
 from core.exception_mapping import to_api_error
-from core.limits import MAX_JSON_BYTES
 from core.types import Row
-from realtime.dispatch import dispatch_event
+from realtime.dispatch import build_refusal, dispatch_event
+from realtime.frame_limits import get_frame_guard
 from realtime.subscriber import run_subscriber
 from realtime.threads import run_in_thread
 
 logger = logging.getLogger(__name__)
+library_logger = logging.getLogger("socketio")
+# Its warnings describe the mistakes of clients.
+library_logger.setLevel(logging.ERROR)
 
 REVALIDATION_INTERVAL_SECONDS = 15
+LOST_EVENT_CHECK_INTERVAL_SECONDS = 1
+RESERVED_EVENT_ERROR = NotFoundError("event name is reserved")
 
 
 def list_rooms(actor: Actor) -> list[str]:
@@ -34,18 +44,19 @@ def list_rooms(actor: Actor) -> list[str]:
     return names
 
 
-def authenticate_handshake(auth: object) -> Actor:
-    try:
-        return authenticate_token(auth.get("token") if isinstance(auth, dict) else None)
-    except Exception as exception:
-        error = to_api_error(exception)
-        raise socketio.exceptions.ConnectionRefusedError(error.code, error.to_body()) from exception
+async def recover_lost_events_periodically() -> None:
+    while True:
+        await asyncio.sleep(LOST_EVENT_CHECK_INTERVAL_SECONDS)
+        if rooms_with_lost_events:
+            await asyncio.to_thread(disconnect_rooms_with_lost_events)
 
 
 class RealtimeServer:
     def __init__(self) -> None:
         self.actors_by_socket_id: dict[str, Actor] = {}
         self.background_tasks: list[asyncio.Task[None]] = []
+        self.rate_limiter = CallRateLimiter()
+        self.scheduler = ThreadScheduler(settings.SOCKET_THREAD_COUNT)
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
             transports=["websocket"],
@@ -53,7 +64,10 @@ class RealtimeServer:
             async_handlers=False,
             # The handshake carries a token and no cookie, so Origin proves nothing.
             cors_allowed_origins=[],
-            max_http_buffer_size=MAX_JSON_BYTES,
+            max_http_buffer_size=limits.MAX_JSON_BYTES,
+            # The default loggers have handlers of their own, which print exception messages.
+            logger=library_logger,
+            engineio_logger=library_logger,
         )
         self.socket_server.on("connect", self.handle_connect)
         self.socket_server.on("disconnect", self.handle_disconnect)
@@ -63,6 +77,7 @@ class RealtimeServer:
         self.background_tasks = [
             asyncio.create_task(run_subscriber(self.disconnect_all, self.deliver_message)),
             asyncio.create_task(self.revalidate_periodically()),
+            asyncio.create_task(recover_lost_events_periodically()),
         ]
 
     async def stop(self) -> None:
@@ -70,18 +85,58 @@ class RealtimeServer:
             task.cancel()
         await asyncio.gather(*self.background_tasks, return_exceptions=True)
 
-    async def handle_connect(self, socket_id: str, environ: Row, auth: object = None) -> None:
-        actor = await run_in_thread(authenticate_handshake, auth)
+    async def run_for_session(self, session_id: UUID, function: Callable, *args: Any) -> Any:
+        self.rate_limiter.count_call(session_id)
+        async with self.scheduler.reserve_thread(session_id):
+            return await run_in_thread(function, *args)
+
+    async def authenticate_handshake(self, auth: object) -> Actor:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            session_id = find_session_id(token) if isinstance(token, str) else None
+            if session_id is None:
+                raise NotAuthenticatedError("token is missing, invalid or expired")
+            actor: Actor = await self.run_for_session(session_id, authenticate_token, token)
+        except Exception as exception:
+            error = to_api_error(exception)
+            raise socketio.exceptions.ConnectionRefusedError(error.code, error.to_body()) from None
+        return actor
+
+    async def handle_connect(self, socket_id: str, *args: Any) -> Row | None:
+        # python-socketio also calls this for a client's event that is named "connect".
+        if socket_id in self.actors_by_socket_id:
+            return build_refusal(RESERVED_EVENT_ERROR)
+        environ, auth = args
+        actor = await self.authenticate_handshake(auth)
+        await self.disconnect_surplus_sockets(actor.session_id)
         self.actors_by_socket_id[socket_id] = actor
+        get_frame_guard(environ).mark_authenticated()
         for room in list_rooms(actor):
             await self.socket_server.enter_room(socket_id, room)
+        return None
 
-    async def handle_disconnect(self, socket_id: str, reason: str) -> None:
-        self.actors_by_socket_id.pop(socket_id, None)
+    async def disconnect_surplus_sockets(self, session_id: UUID) -> None:
+        """Makes room for one more. The oldest go, because a phone leaves dead sockets behind."""
+        room = rooms.get_session_room(session_id)
+        socket_ids = [sid for sid, _ in self.socket_server.manager.get_participants("/", room)]
+        await self.disconnect_sockets(socket_ids[: 1 - limits.MAX_SOCKETS_PER_SESSION])
 
-    async def handle_event(self, name: str, socket_id: str, payload: Any = None, *_: Any) -> Row:
+    async def handle_disconnect(self, socket_id: str, *_: Any) -> Row | None:
+        # A client's event that is named "disconnect" must not exempt it from revalidation.
+        if self.socket_server.manager.is_connected(socket_id, "/"):
+            return build_refusal(RESERVED_EVENT_ERROR)
+        if self.actors_by_socket_id.pop(socket_id, None):
+            get_frame_guard(self.socket_server.get_environ(socket_id)).mark_anonymous()
+        return None
+
+    async def handle_event(self, name: str, socket_id: str, payload: Any = None, *_: Any) -> Any:
         session_id = self.actors_by_socket_id[socket_id].session_id
-        return await run_in_thread(dispatch_event, name, payload, session_id, socket_id)
+        try:
+            return await self.run_for_session(
+                session_id, dispatch_event, name, payload, session_id, socket_id
+            )
+        except ApiError as error:
+            return build_refusal(error)
 
     async def deliver_message(self, message: Row) -> None:
         room_names = message["rooms"]
@@ -120,5 +175,5 @@ class RealtimeServer:
             await asyncio.sleep(-time.time() % REVALIDATION_INTERVAL_SECONDS)
             try:
                 await self.revalidate_sockets()
-            except DatabaseError as error:
-                logger.warning("Sockets were not revalidated: %s", error)
+            except Exception as exception:
+                logger.warning("Sockets were not revalidated: %s", to_api_error(exception).code)

@@ -15,14 +15,16 @@ from core.types import Row
 logger = logging.getLogger(__name__)
 
 RESUBSCRIBE_DELAY_SECONDS = 1
-PING_INTERVAL_SECONDS = 10
+PING_INTERVAL_SECONDS = 5
 
 
 async def receive_messages(
     on_subscribed: Callable[[], Awaitable[None]], on_message: Callable[[Row], Awaitable[None]]
 ) -> None:
     client = Redis.from_url(
-        settings.REDIS_URL, socket_connect_timeout=settings.REDIS_TIMEOUT_SECONDS
+        settings.REDIS_URL,
+        socket_connect_timeout=settings.REDIS_TIMEOUT_SECONDS,
+        socket_timeout=PING_INTERVAL_SECONDS,
     )
     async with client, client.pubsub() as subscription:
         await subscription.subscribe(get_event_channel())

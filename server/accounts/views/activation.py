@@ -8,8 +8,8 @@ from accounts.serializers.activation import (
     PendingAccountSerializer,
 )
 from accounts.services.activation import check_activation, complete_activation
-from accounts.views.source_address import get_source_address
 from core.serializers import validate_input
+from core.source_address import get_source_address
 from core.views import PublicView
 
 

@@ -16,9 +16,9 @@ from accounts.serializers.sessions import (
 from accounts.services.sessions import refresh_session, revoke_session, sign_out_device
 from accounts.services.sign_in import sign_in, start_enrolment
 from accounts.views.base import ActorView
-from accounts.views.source_address import get_source_address
 from core.pagination import PageQuerySerializer
 from core.serializers import validate_input
+from core.source_address import get_source_address
 from core.views import PublicView
 
 

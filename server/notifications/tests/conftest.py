@@ -4,12 +4,12 @@ import pytest
 from django.utils import timezone
 
 from notifications.push.interface import PushMessage
-from notifications.tests.mock_server import run_mock_server
+from test.mock_server import run_mock_server
 
 
 @pytest.fixture
 def mock_server():
-    with run_mock_server() as server:
+    with run_mock_server(http="zttp", http2=True) as server:
         yield server
 
 

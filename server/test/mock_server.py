@@ -42,9 +42,9 @@ class MockServer:
 
 
 @contextmanager
-def run_mock_server():
+def run_mock_server(**uvicorn_options):
     mock = MockServer()
-    config = uvicorn.Config(mock, http="zttp", http2=True, lifespan="off", log_config=None)
+    config = uvicorn.Config(mock, **uvicorn_options, lifespan="off", log_config=None)
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         mock.url = f"http://127.0.0.1:{listener.getsockname()[1]}"

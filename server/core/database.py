@@ -1,0 +1,31 @@
+"""Bounds the wait for PostgreSQL. The settings import this module."""
+
+from typing import Any, TypeVar
+
+import psycopg
+from django.conf import settings
+from psycopg.abc import PQGen
+from psycopg.pq import TransactionStatus
+
+ResultT = TypeVar("ResultT")
+
+# Lets PostgreSQL's own statement_timeout report first, which leaves the connection usable.
+REPLY_MARGIN_SECONDS = 1
+
+
+class ReplyTimeoutConnection(psycopg.Connection[Any]):
+    """Gives up on a server that has stopped replying.
+
+    TCP keepalives do not detect a frozen server or proxy, whose kernel still acknowledges packets.
+    """
+
+    def wait(self, gen: PQGen[ResultT], *args: Any, **kwargs: Any) -> ResultT:
+        if settings.QUERY_TIMEOUT_SECONDS:
+            kwargs.setdefault("timeout", settings.QUERY_TIMEOUT_SECONDS + REPLY_MARGIN_SECONDS)
+        try:
+            return super().wait(gen, *args, **kwargs)
+        except psycopg.OperationalError:
+            if self.info.transaction_status == TransactionStatus.ACTIVE:
+                # The reply is still outstanding, so the connection cannot be used again.
+                self.close()
+            raise
