@@ -2,7 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PatientProfile} from '../../../api/patients';
-import {Button, FactRow, MenuGroup, SectionCard} from '../../../components';
+import {
+  Button,
+  FactRow,
+  MenuGroup,
+  MenuRow,
+  SectionCard,
+} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {formatDigitsForSpeech} from '../../../utils/formatText';
 import {AccessAction, IssueCodeAction, SignOutAction} from './AccountActions';
@@ -82,6 +88,8 @@ function AppAccessSection({patient}: SectionProps): ReactElement {
 }
 
 export function AccountSections({patient}: SectionProps): ReactElement {
+  const {t} = useTranslation('family');
+  const navigation = useNavigation();
   return (
     <>
       <AppAccessSection patient={patient} />
@@ -89,6 +97,13 @@ export function AccountSections({patient}: SectionProps): ReactElement {
         <MenuGroup>
           <IssueCodeAction patient={patient} />
           {patient.deviceCount > 0 && <SignOutAction patient={patient} />}
+          <MenuRow
+            icon="account-heart-outline"
+            label={t('title')}
+            onPress={() =>
+              navigation.navigate('FamilyAccess', {patientId: patient.id})
+            }
+          />
         </MenuGroup>
       )}
       <DetailsSection patient={patient} />
