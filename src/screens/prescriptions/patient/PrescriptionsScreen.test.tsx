@@ -27,92 +27,104 @@ async function pressSubmit() {
   );
 }
 
-it('shows why a medicine cannot be requested', async () => {
-  const device = createTestDevice();
-  serveRepeats(device, [
-    buildMedication({openRequestAt: REQUESTED_AT}),
-    buildMedication({id: 'medication-2', repeatable: false}),
-  ]);
+describe('PrescriptionsScreen', () => {
+  // The list updates from a timer, which must not outlive a test.
+  afterEach(() => screen.unmount());
 
-  await renderRoute(device, 'Prescriptions');
+  it('shows why a medicine cannot be requested', async () => {
+    const device = createTestDevice();
+    serveRepeats(device, [
+      buildMedication({openRequestAt: REQUESTED_AT}),
+      buildMedication({id: 'medication-2', repeatable: false}),
+    ]);
 
-  expect(
-    await screen.findByRole('checkbox', {name: /Requested on 8 January/}),
-  ).toBeDisabled();
-  expect(screen.getByRole('checkbox', {name: /Not repeatable/})).toBeDisabled();
-  expect(screen.getByRole('button', {name: 'Submit'})).toBeDisabled();
-});
+    await renderRoute(device, 'Prescriptions');
 
-it('keeps the input after a failure and retries with the same clientId', async () => {
-  const {backend} = await renderWithSelection();
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Holiday');
-  backend.http.refuse('post', PATH, 503, 'service_unavailable');
-  await pressSubmit();
-  await screen.findByText(/not available right now/);
-
-  backend.http.handle('post', PATH, () => buildReview());
-  await pressSubmit();
-
-  await screen.findByRole('tab', {name: 'Requests', selected: true});
-  const [first, retry] = backend.http.getRequests('post', PATH);
-  expect(first.body).toMatchObject({
-    medicationIds: ['medication-1'],
-    note: 'Holiday',
+    expect(
+      await screen.findByRole('checkbox', {name: /Requested on 8 January/}),
+    ).toBeDisabled();
+    expect(
+      screen.getByRole('checkbox', {name: /Not repeatable/}),
+    ).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Submit'})).toBeDisabled();
   });
-  expect(retry.body).toEqual(first.body);
-});
 
-it('unticks a medicine that another device requested first', async () => {
-  const device = await renderWithSelection();
-  device.backend.http.refuse('post', PATH, 409, 'medication_already_requested');
-  serveRepeats(device, [buildMedication({openRequestAt: REQUESTED_AT})]);
+  it('keeps the input after a failure and retries with the same clientId', async () => {
+    const {backend} = await renderWithSelection();
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Holiday');
+    backend.http.refuse('post', PATH, 503, 'service_unavailable');
+    await pressSubmit();
+    await screen.findByText(/not available right now/);
 
-  await pressSubmit();
+    backend.http.handle('post', PATH, () => buildReview());
+    await pressSubmit();
 
-  expect(await screen.findByText(/has already been requested/)).toBeVisible();
-  expect(screen.getByRole('checkbox', {name: /Metformin/})).not.toBeChecked();
-});
+    await screen.findByRole('tab', {name: 'Requests', selected: true});
+    const [first, retry] = backend.http.getRequests('post', PATH);
+    expect(first.body).toMatchObject({
+      medicationIds: ['medication-1'],
+      note: 'Holiday',
+    });
+    expect(retry.body).toEqual(first.body);
+  });
 
-it('needs a connection to submit', async () => {
-  const device = await renderWithSelection();
+  it('unticks a medicine that another device requested first', async () => {
+    const device = await renderWithSelection();
+    device.backend.http.refuse(
+      'post',
+      PATH,
+      409,
+      'medication_already_requested',
+    );
+    serveRepeats(device, [buildMedication({openRequestAt: REQUESTED_AT})]);
 
-  act(() => device.setOnline(false));
+    await pressSubmit();
 
-  expect(
-    await screen.findByText('This needs an internet connection.'),
-  ).toBeVisible();
-  expect(
-    screen.getByRole('button', {name: 'Submit 1 medicine'}),
-  ).toBeDisabled();
-});
+    expect(await screen.findByText(/has already been requested/)).toBeVisible();
+    expect(screen.getByRole('checkbox', {name: /Metformin/})).not.toBeChecked();
+  });
 
-it('shows progress, a rejection reason and a changed dose', async () => {
-  const device = createTestDevice();
-  const items = [
-    buildReviewItem({
-      status: 'approved',
-      dose: '2 tablets',
-      requestedDose: '1 tablet',
-    }),
-    buildReviewItem({
-      id: 'item-2',
-      status: 'rejected',
-      reason: 'Too early',
-      decidedByName: 'Dr Visser',
-    }),
-  ];
-  serveRepeats(
-    device,
-    [],
-    [buildReview({status: 'approved', canWithdraw: false, items})],
-  );
+  it('needs a connection to submit', async () => {
+    const device = await renderWithSelection();
 
-  await renderRoute(device, 'Prescriptions', {tab: 'requests'});
+    act(() => device.setOnline(false));
 
-  expect(await screen.findByLabelText('Step 2 of 3: Approved')).toBeVisible();
-  expect(screen.getByText('Too early')).toBeVisible();
-  expect(
-    screen.getByText(/The request was for Metformin, 1 tablet/),
-  ).toBeVisible();
-  expect(screen.queryByRole('button', {name: 'Withdraw request'})).toBeNull();
+    expect(
+      await screen.findByText('This needs an internet connection.'),
+    ).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: 'Submit 1 medicine'}),
+    ).toBeDisabled();
+  });
+
+  it('shows progress, a rejection reason and a changed dose', async () => {
+    const device = createTestDevice();
+    const items = [
+      buildReviewItem({
+        status: 'approved',
+        dose: '2 tablets',
+        requestedDose: '1 tablet',
+      }),
+      buildReviewItem({
+        id: 'item-2',
+        status: 'rejected',
+        reason: 'Too early',
+        decidedByName: 'Dr Visser',
+      }),
+    ];
+    serveRepeats(
+      device,
+      [],
+      [buildReview({status: 'approved', canWithdraw: false, items})],
+    );
+
+    await renderRoute(device, 'Prescriptions', {tab: 'requests'});
+
+    expect(await screen.findByLabelText('Step 2 of 3: Approved')).toBeVisible();
+    expect(screen.getByText('Too early')).toBeVisible();
+    expect(
+      screen.getByText(/The request was for Metformin, 1 tablet/),
+    ).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'Withdraw request'})).toBeNull();
+  });
 });
