@@ -11,7 +11,6 @@ import type {LiveCallState} from '../../services/call/callState';
 import {
   type Palette,
   radii,
-  readableColumn,
   spacing,
   useLayout,
   useThemedStyles,
@@ -64,7 +63,9 @@ export function CallStage({
       {local && !peer && <SelfView local={local} />}
       <View style={[styles.statusBarScrim, {height: top}]} />
       <ScrollView contentContainerStyle={styles.overlay}>
-        <StatusCard appointment={appointment} state={state} />
+        <View style={styles.status}>
+          <StatusCard appointment={appointment} state={state} />
+        </View>
         <View style={styles.spacer} />
         {local && peer && (
           <View style={[styles.selfTile, isWide && styles.wideSelfTile]}>
@@ -103,11 +104,11 @@ const buildStyles = (palette: Palette) =>
       backgroundColor: palette.scrim,
     },
     overlay: {
-      ...readableColumn,
       flexGrow: 1,
       gap: spacing.md,
       padding: spacing.lg,
     },
+    status: {maxWidth: 420, gap: spacing.md},
     spacer: {flexGrow: 1},
     selfTile: {
       width: 96,

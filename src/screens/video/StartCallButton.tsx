@@ -34,6 +34,9 @@ export function StartCallButton({
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     panel: {
+      width: '100%',
+      maxWidth: 420,
+      alignSelf: 'center',
       padding: spacing.sm,
       borderRadius: radii.xl + spacing.sm,
       backgroundColor: palette.callPanel,
