@@ -2,15 +2,20 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import F, OuterRef
+from django.db.models import F, OuterRef, QuerySet
+from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from accounts.models import AuthSession, ProxyGrant, Role
 from core.errors import NotAuthenticatedError
+from core.prepared import prepare_query
+from core.types import Row
 
 SESSION_CLAIM = "sid"
 
@@ -32,43 +37,46 @@ class Actor:
         return self.role != Role.PATIENT
 
 
+def select_live_sessions(now: datetime) -> QuerySet[AuthSession, Any]:
+    grants = ProxyGrant.objects.filter_live(now).filter(user_id=OuterRef("user_id"))
+    return AuthSession.objects.filter_live(now).values(
+        "user_id",
+        session_id=F("id"),
+        practice_id=F("user__practice_id"),
+        timezone=F("user__practice__timezone"),
+        role=F("user__role"),
+        display_name=F("user__display_name"),
+        own_patient_id=F("user__patient__id"),
+        proxy_patient_ids=ArraySubquery(grants.values("patient_id")),
+    )
+
+
+@prepare_query
+def fetch_session(session_id: UUID, now: datetime) -> QuerySet[AuthSession, Any]:
+    return select_live_sessions(now).filter(id=session_id)
+
+
+@prepare_query
+def fetch_sessions(session_ids: list[UUID], now: datetime) -> QuerySet[AuthSession, Any]:
+    return select_live_sessions(now).filter(id__in=session_ids)
+
+
+def build_actor(row: Row) -> Actor:
+    patient_ids = {row["own_patient_id"], *row.pop("proxy_patient_ids")} - {None}
+    return Actor(**row, patient_ids=frozenset(patient_ids))
+
+
 def load_actors(session_ids: Collection[UUID]) -> dict[UUID, Actor]:
     """Returns the actors of the sessions that are live, by session id."""
-    grants = ProxyGrant.objects.filter_live().filter(user_id=OuterRef("user_id"))
-    rows = (
-        AuthSession.objects.filter_live()
-        .filter(id__in=session_ids)
-        .values(
-            "user_id",
-            session_id=F("id"),
-            practice_id=F("user__practice_id"),
-            timezone=F("user__practice__timezone"),
-            role=F("user__role"),
-            display_name=F("user__display_name"),
-            own_patient_id=F("user__patient__id"),
-            proxy_patient_ids=ArraySubquery(grants.values("patient_id")),
-        )
-    )
-    return {
-        row["session_id"]: Actor(
-            session_id=row["session_id"],
-            user_id=row["user_id"],
-            practice_id=row["practice_id"],
-            timezone=row["timezone"],
-            role=row["role"],
-            display_name=row["display_name"],
-            own_patient_id=row["own_patient_id"],
-            patient_ids=frozenset({row["own_patient_id"], *row["proxy_patient_ids"]} - {None}),
-        )
-        for row in rows
-    }
+    rows = fetch_sessions(list(session_ids), timezone.now())
+    return {row["session_id"]: build_actor(row) for row in rows}
 
 
 def load_actor(session_id: UUID) -> Actor:
-    actor = load_actors([session_id]).get(session_id)
-    if actor is None:
+    rows = fetch_session(session_id, timezone.now())
+    if not rows:
         raise NotAuthenticatedError("session is expired or revoked")
-    return actor
+    return build_actor(rows[0])
 
 
 def verify_token(token_class: type[Token], encoded_token: object) -> Token:

@@ -1,14 +1,19 @@
 """The staff's lists of threads across patients."""
 
+from typing import Any
+from uuid import UUID
+
 from django.db import models
-from django.db.models import Count, Q
+from django.db.models import Count, Q, QuerySet
 
 from accounts import permissions
-from accounts.access import filter_accessible
+from accounts.access import filter_accessible, require_permission
 from accounts.actors import Actor
 from accounts.search.conditions import build_search_conditions
 from chat.models import RecipientRole, Thread, ThreadStatus
-from chat.selectors import NEWEST_FIRST, STAFF_THREAD_ROWS, paginate_threads
+from chat.selectors import NEWEST_FIRST, STAFF_THREAD_ROWS, build_thread_page
+from core.pagination import paginate_rows, prepare_pages
+from core.prepared import prepare_query, select_totals
 from core.types import Row
 
 LONGEST_WAITING_FIRST = ["waiting_since", "id"]
@@ -23,30 +28,48 @@ class InboxFilter(models.TextChoices):
     CLOSED = "closed"
 
 
-def build_waiting_conditions(actor: Actor) -> dict[str, Q]:
+def build_waiting_conditions(user_id: UUID) -> dict[str, Q]:
     return {
         InboxFilter.OPEN.value: IS_WAITING,
-        InboxFilter.MINE.value: IS_WAITING & Q(assignee_id=actor.user_id),
+        InboxFilter.MINE.value: IS_WAITING & Q(assignee_id=user_id),
         InboxFilter.GP.value: IS_WAITING & Q(recipient_role=RecipientRole.GP),
     }
 
 
+@prepare_query
+def fetch_waiting_counts(practice_id: UUID, user_id: UUID) -> QuerySet[Thread, Any]:
+    threads = Thread.objects.filter(IS_WAITING, practice_id=practice_id)
+    conditions = build_waiting_conditions(user_id)
+    return select_totals(threads, **{name: Count("id", filter=q) for name, q in conditions.items()})
+
+
 def count_waiting_threads(actor: Actor) -> Row:
-    threads = filter_accessible(Thread.objects.filter(IS_WAITING), actor, permissions.USE_INBOX)
-    conditions = build_waiting_conditions(actor)
-    return threads.aggregate(**{name: Count("id", filter=q) for name, q in conditions.items()})
+    require_permission(actor, permissions.USE_INBOX)
+    return fetch_waiting_counts(actor.practice_id, actor.user_id)[0]
+
+
+@prepare_pages(LONGEST_WAITING_FIRST)
+def fetch_waiting_page(
+    practice_id: UUID, user_id: UUID, inbox_filter: InboxFilter
+) -> QuerySet[Thread, Any]:
+    condition = build_waiting_conditions(user_id)[inbox_filter]
+    return STAFF_THREAD_ROWS.filter(condition, practice_id=practice_id)
+
+
+@prepare_pages(NEWEST_FIRST)
+def fetch_status_page(practice_id: UUID, status: ThreadStatus) -> QuerySet[Thread, Any]:
+    return STAFF_THREAD_ROWS.filter(practice_id=practice_id, status=status, waiting_since=None)
 
 
 def list_inbox(actor: Actor, inbox_filter: str, cursor: str | None) -> Row:
-    rows = filter_accessible(STAFF_THREAD_ROWS, actor, permissions.USE_INBOX)
-    waiting_condition = build_waiting_conditions(actor).get(inbox_filter)
-    if waiting_condition:
-        rows, ordering = rows.filter(waiting_condition), LONGEST_WAITING_FIRST
+    require_permission(actor, permissions.USE_INBOX)
+    if inbox_filter in (InboxFilter.ANSWERED, InboxFilter.CLOSED):
+        page = fetch_status_page(cursor, actor.practice_id, ThreadStatus(inbox_filter))
     else:
-        rows = rows.filter(status=ThreadStatus(inbox_filter), waiting_since=None)
-        ordering = NEWEST_FIRST
-    page = paginate_threads(actor, rows, ordering, cursor)
-    return {**page, "counts": count_waiting_threads(actor)}
+        page = fetch_waiting_page(
+            cursor, actor.practice_id, actor.user_id, InboxFilter(inbox_filter)
+        )
+    return {**build_thread_page(actor, page), "counts": count_waiting_threads(actor)}
 
 
 def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
@@ -59,4 +82,4 @@ def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
         rows = rows.filter(matches_patient | Q(subject__unaccent__icontains=term))
     if not conditions:
         rows = rows.none()
-    return paginate_threads(actor, rows, NEWEST_FIRST, cursor)
+    return build_thread_page(actor, paginate_rows(rows, NEWEST_FIRST, cursor))

@@ -1,20 +1,24 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery, Sum
+from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from accounts import permissions
-from accounts.access import authorize_patient, get_accessible, require_permission
+from accounts.access import (
+    authorize_patient,
+    prepare_accessible,
+    require_permission,
+)
 from accounts.actors import Actor
 from accounts.models import Patient, ProxyGrant, User
 from chat.models import Message, ReplyTemplate, Thread
 from chat.payloads import MESSAGE_FIELDS, STAFF_FIELDS, THREAD_FIELDS, build_thread_payload
-from core.pagination import paginate_rows
+from core.pagination import prepare_pages
+from core.prepared import prepare_query
 from core.types import Row
 
 NEWEST_FIRST = ["-last_message_at", "-id"]
 
-# Built once: a query that clones these does not resolve the columns again.
 PATIENT_THREAD_ROWS: QuerySet[Thread, Any] = Thread.objects.values(*THREAD_FIELDS)
 STAFF_THREAD_ROWS: QuerySet[Thread, Any] = Thread.objects.values(
     *THREAD_FIELDS,
@@ -30,41 +34,51 @@ STAFF_THREAD_ROWS: QuerySet[Thread, Any] = Thread.objects.values(
 STAFF_MESSAGE_ROWS: QuerySet[Message, Any] = Message.objects.values(*MESSAGE_FIELDS)
 PATIENT_MESSAGE_ROWS = STAFF_MESSAGE_ROWS.filter(is_internal=False)
 
+get_patient_thread = prepare_accessible(PATIENT_THREAD_ROWS)
+get_staff_thread = prepare_accessible(STAFF_THREAD_ROWS)
 
-def get_thread_rows(actor: Actor) -> QuerySet[Thread, Any]:
-    return STAFF_THREAD_ROWS if actor.is_staff else PATIENT_THREAD_ROWS
 
-
-def paginate_threads(
-    actor: Actor, rows: QuerySet[Thread, Any], ordering: list[str], cursor: str | None
-) -> Row:
-    page = paginate_rows(rows, ordering, cursor)
+def build_thread_page(actor: Actor, page: Row) -> Row:
     return {**page, "results": [build_thread_payload(actor, row) for row in page["results"]]}
+
+
+@prepare_pages(NEWEST_FIRST)
+def fetch_thread_page(patient_id: UUID, is_staff: bool) -> QuerySet[Thread, Any]:
+    rows = STAFF_THREAD_ROWS if is_staff else PATIENT_THREAD_ROWS
+    return rows.filter(patient_id=patient_id)
 
 
 def list_threads(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
     authorize_patient(actor, permissions.READ_THREADS, patient_id)
-    rows = get_thread_rows(actor).filter(patient_id=patient_id)
-    return paginate_threads(actor, rows, NEWEST_FIRST, cursor)
+    return build_thread_page(actor, fetch_thread_page(cursor, patient_id, actor.is_staff))
 
 
 def get_thread(actor: Actor, thread_id: UUID) -> Row:
-    thread = get_accessible(get_thread_rows(actor), actor, permissions.READ_THREADS, thread_id)
-    return build_thread_payload(actor, thread)
+    get_row = get_staff_thread if actor.is_staff else get_patient_thread
+    return build_thread_payload(actor, get_row(actor, permissions.READ_THREADS, thread_id))
+
+
+@prepare_pages(["-created_at"])
+def fetch_message_page(thread_id: UUID, is_staff: bool) -> QuerySet[Message, Any]:
+    rows = STAFF_MESSAGE_ROWS if is_staff else PATIENT_MESSAGE_ROWS
+    return rows.filter(thread_id=thread_id)
 
 
 def list_messages(actor: Actor, thread_id: UUID, cursor: str | None = None) -> Row:
     """Returns the thread and one page of its messages, newest first."""
     thread = get_thread(actor, thread_id)
-    rows = STAFF_MESSAGE_ROWS if actor.is_staff else PATIENT_MESSAGE_ROWS
-    page = paginate_rows(rows.filter(thread_id=thread_id), ["-created_at"], cursor)
-    return {**page, "thread": thread}
+    return {**fetch_message_page(cursor, thread_id, actor.is_staff), "thread": thread}
+
+
+@prepare_query
+def fetch_unread_counts(patient_id: UUID) -> QuerySet[Thread, Any]:
+    threads = Thread.objects.filter(patient_id=patient_id, unread_for_patient__gt=0)
+    return threads.values("unread_for_patient")
 
 
 def count_unread_messages(patient_id: UUID) -> int:
     """The caller authorizes access to `patient_id`."""
-    threads = Thread.objects.filter(patient_id=patient_id)
-    return int(threads.aggregate(total=Sum("unread_for_patient", default=0))["total"])
+    return sum(row["unread_for_patient"] for row in fetch_unread_counts(patient_id))
 
 
 def describe_recipient(patient_id: UUID) -> Row:
@@ -85,7 +99,12 @@ def get_recipient(actor: Actor, patient_id: UUID) -> Row:
     return describe_recipient(patient_id)
 
 
+@prepare_query
+def fetch_templates(practice_id: UUID) -> QuerySet[ReplyTemplate, Any]:
+    templates = ReplyTemplate.objects.filter(practice_id=practice_id)
+    return templates.order_by("title", "id").values("id", "title", "body")
+
+
 def list_templates(actor: Actor) -> Row:
     require_permission(actor, permissions.USE_INBOX)
-    templates = ReplyTemplate.objects.filter(practice_id=actor.practice_id)
-    return {"results": list(templates.order_by("title", "id").values("id", "title", "body"))}
+    return {"results": fetch_templates(actor.practice_id)}

@@ -11,6 +11,8 @@ from rest_framework.exceptions import ParseError
 from rest_framework.parsers import BaseParser
 from rest_framework.renderers import BaseRenderer
 
+CONTAINER_TYPES = (dict, list)
+
 
 @lru_cache(maxsize=2048)
 def to_camel_case(name: str) -> str:
@@ -23,7 +25,11 @@ def to_snake_case(name: str) -> str:
 
 def camelize_keys(value: Any) -> Any:
     if isinstance(value, dict):
-        return {to_camel_case(key): camelize_keys(item) for key, item in value.items()}
+        # Most items are scalars, for which the recursive call would cost more than the rest.
+        return {
+            to_camel_case(key): camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item
+            for key, item in value.items()
+        }
     if isinstance(value, list):
         return [camelize_keys(item) for item in value]
     return value

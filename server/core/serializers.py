@@ -2,6 +2,7 @@
 return plain rows, and the test client checks each response against that schema."""
 
 from collections.abc import Mapping
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -26,10 +27,18 @@ def collect_error_codes(detail: Any) -> list[str]:
     return [code for child in children for code in collect_error_codes(child)]
 
 
+@cache
+def get_shared_serializer(serializer_class: type[InputSerializer]) -> InputSerializer:
+    """Each instance deep-copies its fields. `run_validation` keeps no state, so one is enough."""
+    return serializer_class()
+
+
 def validate_input(serializer_class: type[InputSerializer], data: Any) -> Row:
     """Returns the validated fields of a request body, query string or socket payload."""
-    serializer = serializer_class(data={} if data is None else data)
-    if not serializer.is_valid():
-        fields = {name: collect_error_codes(detail) for name, detail in serializer.errors.items()}
-        raise InvalidInputError(f"invalid fields: {fields}", fields)
-    return dict(serializer.validated_data)
+    serializer = get_shared_serializer(serializer_class)
+    try:
+        return dict(serializer.run_validation({} if data is None else data))
+    except serializers.ValidationError as error:
+        details = serializers.as_serializer_error(error)
+        fields = {name: collect_error_codes(detail) for name, detail in details.items()}
+        raise InvalidInputError(f"invalid fields: {fields}", fields) from None

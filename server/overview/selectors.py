@@ -5,7 +5,7 @@ from uuid import UUID
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
-from accounts.models import Patient
+from accounts.selectors import get_patient_identity
 from chat.selectors import count_unread_messages
 from core.types import Row
 from prescriptions.selectors.requests import count_ready_medications
@@ -24,9 +24,8 @@ def get_home(actor: Actor, patient_id: UUID) -> Row:
 
 def get_patient_summary(actor: Actor, patient_id: UUID) -> Row:
     authorize_patient(actor, permissions.READ_RECORD_AS_STAFF, patient_id)
-    patients = Patient.objects.values("id", "given_name", "family_name", "birth_date")
     return {
-        **patients.get(id=patient_id),
+        **get_patient_identity(patient_id),
         **get_record_brief(patient_id),
         "next_appointment": find_next_appointment(patient_id),
     }

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.db import models
 from django.utils import timezone
 
@@ -6,8 +8,8 @@ from accounts.models.user import User
 
 
 class ProxyGrantQuerySet(models.QuerySet["ProxyGrant"]):
-    def filter_live(self) -> "ProxyGrantQuerySet":
-        is_unexpired = models.Q(expires_at=None) | models.Q(expires_at__gt=timezone.now())
+    def filter_live(self, now: datetime | None = None) -> "ProxyGrantQuerySet":
+        is_unexpired = models.Q(expires_at=None) | models.Q(expires_at__gt=now or timezone.now())
         return self.filter(is_unexpired, revoked_at=None, patient__is_active=True)
 
 

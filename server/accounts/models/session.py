@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.db import models
 from django.utils import timezone
 
@@ -11,10 +13,10 @@ class PushPlatform(models.TextChoices):
 
 
 class AuthSessionQuerySet(models.QuerySet["AuthSession"]):
-    def filter_live(self) -> "AuthSessionQuerySet":
+    def filter_live(self, now: datetime | None = None) -> "AuthSessionQuerySet":
         return self.filter(
             revoked_at=None,
-            expires_at__gt=timezone.now(),
+            expires_at__gt=now or timezone.now(),
             user__is_active=True,
             user__practice__connected=True,
         )

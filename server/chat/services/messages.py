@@ -1,9 +1,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from accounts import permissions
 from accounts.access import authorize_patient
@@ -24,6 +26,7 @@ from chat.services.threads import (
 )
 from core.errors import NotFoundError
 from core.events import publish_event
+from core.prepared import insert_instance, prepare_query
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.rooms import get_clinical_room, get_patient_room
 from core.types import Row
@@ -104,10 +107,15 @@ def build_status_changes(actor: Actor, thread: Row, sent_at: datetime) -> Row:
     return changes | {"waiting_since": None, "forwarded_by_id": None}
 
 
+@prepare_query
+def fetch_stored_message(
+    thread_id: UUID, client_id: str, sender_id: UUID
+) -> QuerySet[Message, Any]:
+    return STAFF_MESSAGE_ROWS.filter(thread_id=thread_id, client_id=client_id, sender_id=sender_id)
+
+
 def find_stored_message(actor: Actor, outgoing: OutgoingMessage) -> Row | None:
-    matches = STAFF_MESSAGE_ROWS.filter(
-        thread_id=outgoing.thread_id, client_id=outgoing.client_id, sender_id=actor.user_id
-    )
+    matches = fetch_stored_message(outgoing.thread_id, outgoing.client_id, actor.user_id)
     return next(iter(matches), None)
 
 
@@ -132,7 +140,7 @@ def store_message(actor: Actor, thread: Row, outgoing: OutgoingMessage) -> Row:
         ),
         "created_at": get_change_time(thread),
     }
-    Message.objects.create(**message)
+    insert_instance(Message(**message))
     rooms = [get_clinical_room(actor.practice_id)]
     if not outgoing.is_internal:
         rooms.append(get_patient_room(patient_id))

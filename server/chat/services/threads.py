@@ -7,15 +7,15 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts import permissions
-from accounts.access import get_accessible
+from accounts.access import prepare_accessible
 from accounts.actors import Actor
 from accounts.models import Role
-from accounts.permissions import PatientPermission
 from chat.errors import ThreadClosedError, UnseenMessagesError
 from chat.models import Message, Thread, ThreadStatus
 from chat.payloads import THREAD_FIELDS, build_patient_payload, build_staff_payload
 from chat.selectors import STAFF_THREAD_ROWS
 from core.events import publish_event
+from core.prepared import update_row
 from core.rooms import get_clinical_room, get_patient_room
 from core.types import Row
 
@@ -23,9 +23,7 @@ ANSWERED_LIFETIME = timedelta(days=14)
 LOCKED_THREAD_ROWS = STAFF_THREAD_ROWS.select_for_update(of=["self"], no_key=True)
 CLOSING_CHANGES = {"status": ThreadStatus.CLOSED, "waiting_since": None, "forwarded_by_id": None}
 
-
-def lock_thread(actor: Actor, permission: PatientPermission, thread_id: UUID) -> Row:
-    return dict(get_accessible(LOCKED_THREAD_ROWS, actor, permission, thread_id))
+lock_thread = prepare_accessible(LOCKED_THREAD_ROWS)
 
 
 def get_current_time() -> datetime:
@@ -49,7 +47,7 @@ def update_thread(thread: Row, changes: Row, change_time: datetime | None = None
     if is_visible_to_patient:
         changes["updated_at"] = change_time
     columns = {name: value for name, value in changes.items() if name != "assignee_name"}
-    Thread.objects.filter(id=thread["id"]).update(**columns)
+    update_row(Thread, thread["id"], columns)
 
     thread = thread | changes
     clinical_room = get_clinical_room(thread["practice_id"])

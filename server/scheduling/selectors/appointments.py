@@ -9,10 +9,11 @@ from django.db.models.functions import Concat
 from django.utils import timezone
 
 from accounts import permissions
-from accounts.access import authorize_patient, get_accessible
+from accounts.access import authorize_patient, prepare_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
-from core.pagination import paginate_rows
+from core.pagination import prepare_pages
+from core.prepared import prepare_query
 from core.types import Row
 from scheduling.deadlines import VIDEO_CLOSES_AFTER_START, get_deadlines
 from scheduling.models import Appointment, AppointmentState, CancellingParty, ConsultType
@@ -32,6 +33,8 @@ APPOINTMENT_FIELDS = (
     "cancelled_by",
     "triage_session_id",
 )
+IS_BOOKED = Q(state=AppointmentState.BOOKED)
+FULL_NAME = Concat("given_name", Value(" "), "family_name")
 PATIENT_NAME = Concat("patient__given_name", Value(" "), "patient__family_name")
 
 
@@ -60,57 +63,70 @@ def build_not_over_filter(now: datetime) -> Q:
     return Q(end__gt=now) | Q(type=ConsultType.VIDEO, start__gt=now - VIDEO_CLOSES_AFTER_START)
 
 
+get_accessible_appointment = prepare_accessible(select_appointment_rows())
+
+
 def get_appointment_row(appointment_id: UUID) -> Row:
     """The caller has checked access."""
     return add_deadlines(select_appointment_rows().get(id=appointment_id))
 
 
+@prepare_query
+def fetch_next_appointment(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
+    rows = select_appointment_rows().filter(IS_BOOKED, build_not_over_filter(now))
+    return rows.filter(patient_id=patient_id).order_by("start")[:1]
+
+
 def find_next_appointment(patient_id: UUID) -> Row | None:
     """Returns the first booked appointment that is not over. The caller has checked access."""
-    row = (
-        select_appointment_rows()
-        .filter(
-            build_not_over_filter(timezone.now()),
-            patient_id=patient_id,
-            state=AppointmentState.BOOKED,
-        )
-        .order_by("start")
-        .first()
-    )
-    return add_deadlines(row) if row else None
+    rows = fetch_next_appointment(patient_id, timezone.now())
+    return add_deadlines(rows[0]) if rows else None
 
 
 def get_appointment(actor: Actor, appointment_id: UUID) -> Row:
-    rows = select_appointment_rows()
-    row = get_accessible(rows, actor, permissions.READ_APPOINTMENTS, appointment_id)
+    row = get_accessible_appointment(actor, permissions.READ_APPOINTMENTS, appointment_id)
     return add_deadlines(row)
+
+
+def build_upcoming_filter(now: datetime) -> Q:
+    """A cancellation by the practice stays `upcoming` until its time, so that it is noticed."""
+    is_cancelled_by_practice = Q(cancelled_by=CancellingParty.PRACTICE, start__gt=now)
+    return (IS_BOOKED & build_not_over_filter(now)) | is_cancelled_by_practice
+
+
+@prepare_pages(["start", "id"])
+def fetch_upcoming_page(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
+    return select_appointment_rows().filter(build_upcoming_filter(now), patient_id=patient_id)
+
+
+@prepare_pages(["-start", "-id"])
+def fetch_past_page(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
+    return select_appointment_rows().filter(~build_upcoming_filter(now), patient_id=patient_id)
+
+
+@prepare_query
+def fetch_patient_with_future_ids(patient_id: UUID, now: datetime) -> QuerySet[Patient, Any]:
+    future_appointments = Appointment.objects.filter(
+        IS_BOOKED, patient_id=patient_id, start__gt=now
+    )
+    return Patient.objects.filter(id=patient_id).values(
+        "birth_date", name=FULL_NAME, future_ids=ArraySubquery(future_appointments.values("id"))
+    )
 
 
 def list_appointments(
     actor: Actor, patient_id: UUID, period: str, cursor: str | None = None
 ) -> Row:
-    """A cancellation by the practice stays `upcoming` until its time, so that it is noticed."""
     authorize_patient(actor, permissions.READ_APPOINTMENTS, patient_id)
     now = timezone.now()
-    is_booked = Q(state=AppointmentState.BOOKED)
-    is_cancelled_by_practice = Q(cancelled_by=CancellingParty.PRACTICE, start__gt=now)
-    is_upcoming = (is_booked & build_not_over_filter(now)) | is_cancelled_by_practice
-    rows = select_appointment_rows().filter(patient_id=patient_id)
-    if period == AppointmentPeriod.UPCOMING:
-        page = paginate_rows(rows.filter(is_upcoming), ["start", "id"], cursor)
-    else:
-        page = paginate_rows(rows.exclude(is_upcoming), ["-start", "-id"], cursor)
-    future_appointments = Appointment.objects.filter(
-        is_booked, patient_id=patient_id, start__gt=now
-    )
-    patient = Patient.objects.annotate(
-        future_ids=ArraySubquery(future_appointments.values("id"))
-    ).get(id=patient_id)
+    fetch_page = fetch_upcoming_page if period == AppointmentPeriod.UPCOMING else fetch_past_page
+    page = fetch_page(cursor, patient_id, now)
+    [patient] = fetch_patient_with_future_ids(patient_id, now)
     return {
         "results": [add_deadlines(row) for row in page["results"]],
         "next": page["next"],
-        "patient_name": patient.full_name,
-        "patient_birth_date": patient.birth_date,
-        "is_limit_reached": len(patient.future_ids) >= MAX_FUTURE_APPOINTMENT_COUNT,
+        "patient_name": patient["name"],
+        "patient_birth_date": patient["birth_date"],
+        "is_limit_reached": len(patient["future_ids"]) >= MAX_FUTURE_APPOINTMENT_COUNT,
         "max_future_count": MAX_FUTURE_APPOINTMENT_COUNT,
     }

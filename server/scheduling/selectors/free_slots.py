@@ -1,12 +1,15 @@
-from datetime import date
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import F, Q
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
+from core.prepared import prepare_query
 from core.types import Row
 from scheduling.deadlines import get_change_deadline
 from scheduling.models import Slot, SlotState
@@ -15,29 +18,51 @@ from scheduling.periods import get_local_date, get_week_period, get_week_start
 HAS_ACTIVE_CLINICIAN = Q(staff__is_active=True, staff__role__in=permissions.CLINICAL_STAFF)
 
 
+def select_bookable_slots(practice_id: UUID, consult_type: str, now: datetime) -> QuerySet[Slot]:
+    return Slot.objects.filter(
+        HAS_ACTIVE_CLINICIAN,
+        practice_id=practice_id,
+        type=consult_type,
+        state=SlotState.FREE,
+        start__gt=now,
+    )
+
+
+@prepare_query
+def fetch_first_slot(
+    practice_id: UUID, consult_type: str, now: datetime, earliest: datetime
+) -> QuerySet[Slot, Any]:
+    slots = select_bookable_slots(practice_id, consult_type, now).filter(start__gte=earliest)
+    return slots.order_by("start").values("start")[:1]
+
+
+@prepare_query
+def fetch_free_slots(
+    practice_id: UUID, consult_type: str, now: datetime, start: datetime, end: datetime
+) -> QuerySet[Slot, Any]:
+    return (
+        select_bookable_slots(practice_id, consult_type, now)
+        .filter(start__gte=start, start__lt=end)
+        .values("id", "start", "duration_min", "type", staff_name=F("staff__display_name"))
+        .order_by("start", "staff_name")
+    )
+
+
 def list_free_slots(actor: Actor, consult_type: str, day: date | None) -> Row:
     """Returns the free slots in the week of `day`, by default the first week that has one."""
     require_permission(actor, permissions.READ_FREE_SLOTS)
     now = timezone.now()
     zone = ZoneInfo(actor.timezone)
-    bookable_slots = Slot.objects.filter(
-        HAS_ACTIVE_CLINICIAN,
-        practice_id=actor.practice_id,
-        type=consult_type,
-        state=SlotState.FREE,
-        start__gt=now,
-    )
-    starts = bookable_slots.order_by("start").values_list("start", flat=True)
-    week_start = get_week_start(day or get_local_date(starts.first() or now, zone))
+
+    def find_free_date(earliest: datetime) -> date | None:
+        slots = fetch_first_slot(actor.practice_id, consult_type, now, earliest)
+        return get_local_date(slots[0]["start"], zone) if slots else None
+
+    week_start = get_week_start(day or find_free_date(now) or get_local_date(now, zone))
     week = get_week_period(week_start, zone)
-    rows = (
-        bookable_slots.filter(start__gte=week.start, start__lt=week.end)
-        .values("id", "start", "duration_min", "type", staff_name=F("staff__display_name"))
-        .order_by("start", "staff_name")
-    )
-    next_start = starts.filter(start__gte=week.end).first()
+    rows = fetch_free_slots(actor.practice_id, consult_type, now, week.start, week.end)
     return {
         "week_start": week_start,
         "slots": [{**row, "change_deadline": get_change_deadline(row["start"])} for row in rows],
-        "next_free_date": get_local_date(next_start, zone) if next_start else None,
+        "next_free_date": find_free_date(week.end),
     }

@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.utils import timezone
 
 from accounts import permissions
@@ -17,6 +17,7 @@ from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
 from core.errors import NotFoundError
+from core.prepared import insert_instance, prepare_query, update_row
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.types import Row
 from notifications.models import NotificationKind
@@ -32,6 +33,8 @@ from scheduling.models import Appointment, AppointmentState, CancellingParty, Sl
 from scheduling.periods import Period
 from scheduling.selectors.appointments import (
     APPOINTMENT_FIELDS,
+    FULL_NAME,
+    IS_BOOKED,
     MAX_FUTURE_APPOINTMENT_COUNT,
     add_deadlines,
     get_appointment_row,
@@ -42,10 +45,11 @@ BOOKING_RATE_LIMIT = RateLimit("booking", max_count=60, window_seconds=60)
 COPIED_SLOT_FIELDS = ("staff_id", "start", "end", "duration_min", "type")
 
 
-def lock_patient(patient_id: UUID) -> Patient:
+@prepare_query
+def lock_patient(patient_id: UUID) -> QuerySet[Patient, Any]:
     """Serializes one patient's bookings, so that the limit and the overlap check hold."""
-    patients = Patient.objects.only("given_name", "family_name", "birth_date", "is_active")
-    return patients.select_for_update(no_key=True).get(id=patient_id)
+    patients = Patient.objects.filter(id=patient_id).select_for_update(no_key=True)
+    return patients.values("birth_date", "is_active", name=FULL_NAME)
 
 
 def lock_appointment(
@@ -64,29 +68,31 @@ def lock_appointment(
     return appointment
 
 
-def list_held_appointments(patient_id: UUID, now: datetime) -> list[Any]:
-    appointments = Appointment.objects.filter(
-        patient_id=patient_id, state=AppointmentState.BOOKED, end__gt=now
+@prepare_query
+def fetch_held_appointments(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
+    appointments = Appointment.objects.filter(IS_BOOKED, patient_id=patient_id, end__gt=now)
+    return appointments.values("id", "slot_id", "start", "end")
+
+
+@prepare_query
+def lock_slot(slot_id: UUID, practice_id: UUID) -> QuerySet[Slot, Any]:
+    slots = Slot.objects.filter(id=slot_id, practice_id=practice_id)
+    return slots.select_for_update(of=["self"], no_key=True).values(
+        *COPIED_SLOT_FIELDS,
+        "state",
+        staff_name=F("staff__display_name"),
+        has_clinician=HAS_ACTIVE_CLINICIAN,
     )
-    return list(appointments.values("id", "slot_id", "start", "end"))
 
 
 def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: datetime) -> Row:
-    """Marks the slot booked and returns it. A refusal relies on the caller's rollback."""
-    slots = Slot.objects.filter(id=slot_id, practice_id=actor.practice_id)
-    is_claimed = slots.filter(state=SlotState.FREE).update(state=SlotState.BOOKED) == 1
-    try:
-        slot = slots.values(
-            *COPIED_SLOT_FIELDS,
-            "state",
-            staff_name=F("staff__display_name"),
-            has_clinician=HAS_ACTIVE_CLINICIAN,
-        ).get()
-    except Slot.DoesNotExist as error:
-        raise NotFoundError(f"Slot id={slot_id} does not exist") from error
+    """Marks the slot booked and returns it."""
+    slot = next(iter(lock_slot(slot_id, actor.practice_id)), None)
+    if slot is None:
+        raise NotFoundError(f"Slot id={slot_id} does not exist")
     if slot["state"] == SlotState.BLOCKED or slot["start"] <= now or not slot["has_clinician"]:
         raise errors.SlotUnavailableError(f"slot_id={slot_id} is not bookable")
-    if not is_claimed:
+    if slot["state"] == SlotState.BOOKED:
         raise errors.SlotTakenError(f"slot_id={slot_id} is already booked")
     period = Period(slot["start"], slot["end"])
     for held in held_appointments:
@@ -94,7 +100,8 @@ def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: d
             raise errors.AppointmentOverlapError(
                 f"slot_id={slot_id} overlaps appointment_id={held['id']}"
             )
-    return dict(slot)
+    update_row(Slot, slot_id, {"state": SlotState.BOOKED})
+    return slot
 
 
 def build_slot_fields(slot_id: UUID, slot: Row, now: datetime) -> Row:
@@ -139,11 +146,11 @@ def book_appointment(
     """Idempotent: if the patient already holds `slot_id`, returns that appointment."""
     authorize_patient(actor, permissions.BOOK_APPOINTMENTS, patient_id)
     enforce_rate_limit(BOOKING_RATE_LIMIT, actor.user_id)
-    patient = lock_patient(patient_id)
-    if not patient.is_active:
+    [patient] = lock_patient(patient_id)
+    if not patient["is_active"]:
         raise errors.InactivePatientBookingError(f"patient_id={patient_id} is deactivated")
     now = timezone.now()
-    held_appointments = list_held_appointments(patient_id, now)
+    held_appointments = fetch_held_appointments(patient_id, now)
     for held in held_appointments:
         if held["slot_id"] == slot_id:
             return get_appointment_row(held["id"])
@@ -153,7 +160,7 @@ def book_appointment(
             f"future_count={future_count} has reached {MAX_FUTURE_APPOINTMENT_COUNT=}"
         )
     slot = claim_slot(actor, slot_id, held_appointments, now)
-    appointment = Appointment.objects.create(
+    appointment = Appointment(
         practice_id=actor.practice_id,
         patient_id=patient_id,
         reason=reason,
@@ -161,13 +168,14 @@ def book_appointment(
         booked_by_id=actor.user_id,
         **build_slot_fields(slot_id, slot, now),
     )
+    insert_instance(appointment)
     announce_change(actor, appointment)
     return add_deadlines(
         {
             **{name: getattr(appointment, name) for name in APPOINTMENT_FIELDS},
             "staff_name": slot["staff_name"],
-            "patient_name": patient.full_name,
-            "patient_birth_date": patient.birth_date,
+            "patient_name": patient["name"],
+            "patient_birth_date": patient["birth_date"],
             "booked_by_name": actor.display_name,
         }
     )
@@ -181,7 +189,7 @@ def reschedule_appointment(actor: Actor, appointment_id: UUID, slot_id: UUID) ->
     if appointment.state != AppointmentState.BOOKED or appointment.slot_id != slot_id:
         now = timezone.now()
         require_changeable(actor, appointment, now)
-        held_appointments = list_held_appointments(appointment.patient_id, now)
+        held_appointments = fetch_held_appointments(appointment.patient_id, now)
         other_appointments = [held for held in held_appointments if held["id"] != appointment_id]
         slot = claim_slot(actor, slot_id, other_appointments, now)
         Slot.objects.filter(appointments=appointment).update(state=SlotState.FREE)

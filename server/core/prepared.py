@@ -1,0 +1,141 @@
+"""ORM queries that are compiled once and then run as prepared statements.
+
+Building and planning a short query costs several times as much as running it. Use this module on
+the paths that most requests take, and plain querysets elsewhere.
+"""
+
+import inspect
+from collections.abc import Callable, Sequence
+from datetime import date, datetime
+from enum import Enum
+from functools import cache, wraps
+from typing import Any, ParamSpec
+from uuid import UUID
+
+import psycopg
+from django.db import DEFAULT_DB_ALIAS, connections, models
+from psycopg.rows import dict_row
+
+from core.types import Row
+
+Arguments = ParamSpec("Arguments")
+
+# By annotation: the field that types the expression, and the SQL that stands for the value.
+PARAMETER_TYPES: dict[object, tuple[type[models.Field], str]] = {
+    UUID: (models.UUIDField, "%s"),
+    str: (models.TextField, "%s"),
+    datetime: (models.DateTimeField, "%s"),
+    list[UUID]: (models.UUIDField, "(SELECT unnest(%s::uuid[]))"),
+}
+
+
+class Parameter(models.Expression):
+    """Stands for an argument while the query is built."""
+
+    def __init__(self, name: str, annotation: object) -> None:
+        field_class, self.template = PARAMETER_TYPES[annotation]
+        super().__init__(output_field=field_class())
+        self.name = name
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, Any]:
+        return self.template, [self]
+
+
+def render_value(value: object) -> str:
+    """Constants become literals, so that a generic plan can use a partial index."""
+    if isinstance(value, Parameter):
+        return f"%({value.name})s"
+    if isinstance(value, date | UUID):
+        raise TypeError(f"value={value!r} would be reused by every call; pass it as an argument")
+    return psycopg.sql.quote(value).replace("%", "%%")
+
+
+def compile_queryset(rows: models.QuerySet[Any, Any]) -> str:
+    sql, values = rows.query.sql_with_params()
+    return sql.replace("%%", "%%%%") % tuple(map(render_value, values))
+
+
+def execute_statement(sql: str, values: Row | Sequence[object]) -> list[Row]:
+    connection = connections[DEFAULT_DB_ALIAS]
+    connection.ensure_connection()
+    with connection.wrap_database_errors:
+        # Django's own cursors bind values on the client, which rules out preparation.
+        cursor = psycopg.Cursor(connection.connection, row_factory=dict_row)
+        cursor.format = psycopg.pq.Format.BINARY
+        wrap = connection.make_debug_cursor if connection.queries_logged else connection.make_cursor
+        wrap(cursor).execute(sql, values)  # type: ignore[arg-type]
+        return [] if cursor.rownumber is None else cursor.fetchall()
+
+
+def prepare_query(
+    select_rows: Callable[Arguments, models.QuerySet[Any, Any]],
+) -> Callable[Arguments, list[Row]]:
+    """Turns a function that returns a `values()` queryset into one that returns its rows.
+
+    An argument that is annotated with a key of PARAMETER_TYPES is bound on each call, and
+    `select_rows` receives an expression for it. `select_rows` runs once for each combination of
+    the other arguments, which are booleans or enums, so it must not read the clock.
+    """
+    annotations = {
+        name: parameter.annotation
+        for name, parameter in inspect.signature(select_rows).parameters.items()
+    }
+    parameters = {}
+    variant_names = []
+    for name, annotation in annotations.items():
+        if annotation in PARAMETER_TYPES:
+            parameters[name] = Parameter(name, annotation)
+        elif issubclass(annotation, bool | Enum):
+            variant_names.append(name)
+        else:
+            raise TypeError(f"{name}: {annotation} is neither in PARAMETER_TYPES, bool nor an enum")
+
+    @cache
+    def compile_variant(*variant: object) -> str:
+        arguments = parameters | dict(zip(variant_names, variant, strict=True))
+        return compile_queryset(select_rows(**arguments))  # type: ignore[arg-type,call-arg]
+
+    @wraps(select_rows)
+    def fetch_rows(*args: Arguments.args, **kwargs: Arguments.kwargs) -> list[Row]:
+        values = dict(zip(annotations, args, strict=False), **kwargs)
+        return execute_statement(compile_variant(*[values[name] for name in variant_names]), values)
+
+    return fetch_rows
+
+
+def select_totals(rows: models.QuerySet[Any], **aggregates: Any) -> models.QuerySet[Any, Any]:
+    """Like `rows.aggregate(...)`, but as a queryset with exactly one row."""
+    # Django leaves a constant out of GROUP BY.
+    return rows.values(group=models.Value(1)).annotate(**aggregates).values(*aggregates)
+
+
+@cache
+def compile_insert(model: type[models.Model]) -> tuple[str, list[Any]]:
+    fields = [field for field in model._meta.concrete_fields if field is not model._meta.auto_field]
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    placeholders = ", ".join(["%s"] * len(fields))
+    return f'INSERT INTO "{model._meta.db_table}" ({columns}) VALUES ({placeholders})', fields
+
+
+def insert_instance(instance: models.Model) -> None:
+    """Like `bulk_create([instance])`, except that an auto-incremented id is not read back."""
+    connection = connections[DEFAULT_DB_ALIAS]
+    sql, fields = compile_insert(type(instance))
+    values = [
+        field.get_db_prep_save(field.pre_save(instance, True), connection) for field in fields
+    ]
+    execute_statement(sql, values)
+
+
+def update_row(model: type[models.Model], row_id: UUID, changes: Row) -> None:
+    """Like `filter(id=row_id).update(**changes)`, for values that are not expressions."""
+    connection = connections[DEFAULT_DB_ALIAS]
+    fields: list[Any] = [model._meta.get_field(name) for name in changes]
+    assignments = ", ".join(f'"{field.column}" = %s' for field in fields)
+    values = [
+        field.get_db_prep_save(value, connection)
+        for field, value in zip(fields, changes.values(), strict=True)
+    ]
+    execute_statement(
+        f'UPDATE "{model._meta.db_table}" SET {assignments} WHERE "id" = %s', [*values, row_id]
+    )
