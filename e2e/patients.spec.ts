@@ -30,7 +30,7 @@ test('an assistant adds a patient whose code then activates', async ({
   const {practiceCode} = practice;
   await submitActivation(phone, {practiceCode, birthDate: '1951-04-09', code});
 
-  await expect(phone.getByText(/z\.vanloon/)).toBeVisible();
+  await expect(getField(phone, 'Your username')).toHaveValue(/^z\.vanloon/);
 });
 
 test('adding a registered patient again leads to their page', async ({

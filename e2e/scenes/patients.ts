@@ -59,6 +59,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'page',
+    viewportHeight: 1200,
     persona: 'gp',
     async navigate(context) {
       await openPatient(context.page, ANNA, context.t);
@@ -67,11 +68,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'page-conversations',
+    viewportHeight: 1200,
     persona: 'assistant',
     async navigate({page, t}) {
       await openPatient(page, ANNA, t);
       const name = t('patients:page.sections.threads');
-      await page.getByRole('radio', {name}).click();
+      await pressButton(page, name);
       await expect(page.getByRole('heading', {name})).toBeVisible();
       await expect(page.getByRole('progressbar')).toBeHidden();
     },

@@ -58,10 +58,9 @@ export const patients = {
     tabsLabel: 'Show',
     tabs: {care: 'Care', account: 'Account'},
     sections: {
-      summary: 'Summary',
       threads: 'Conversations',
       appointments: 'Appointments',
-      repeats: 'Repeats',
+      repeats: 'Repeat requests',
     },
     deactivatedNotice:
       'This patient cannot use Nabij and gets no messages. The record is kept.',

@@ -64,10 +64,9 @@ export const patients: Translation<typeof english> = {
     tabsLabel: 'Tonen',
     tabs: {care: 'Zorg', account: 'Account'},
     sections: {
-      summary: 'Overzicht',
       threads: 'Gesprekken',
       appointments: 'Afspraken',
-      repeats: 'Recepten',
+      repeats: 'Herhaalrecepten',
     },
     deactivatedNotice:
       'Deze patiënt kan Nabij niet gebruiken en krijgt geen berichten. Het dossier blijft bewaard.',

@@ -1,41 +1,64 @@
-import {type ReactElement, useState} from 'react';
+import {type ComponentType, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Summary} from '../../../api/summary';
-import {Card, ChoiceChips} from '../../../components';
+import {Card, type IconName, MenuGroup, MenuRow} from '../../../components';
 import {PatientRepeatsSection} from '../../prescriptions/PatientRepeatsSection';
 import {PatientAppointmentsSection} from '../../schedule/PatientAppointmentsSection';
 import {ClinicalSummary} from '../../summary/ClinicalSummary';
 import {PatientThreadsSection} from './PatientThreadsSection';
 
-const SECTIONS = ['summary', 'threads', 'appointments', 'repeats'] as const;
+interface LazySectionProps {
+  name: 'threads' | 'appointments' | 'repeats';
+  icon: IconName;
+  Section: ComponentType<{patientId: string}>;
+  patientId: string;
+}
 
-/** Only the chosen section is mounted, so each loads when it is first opened. */
-export function CareSections({summary}: {summary: Summary}): ReactElement {
+/** A row that turns into `Section` when pressed, so that the page opens with one request. */
+function LazySection({
+  name,
+  icon,
+  Section,
+  patientId,
+}: LazySectionProps): ReactElement {
   const {t} = useTranslation('patients');
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('summary');
-  const patientId = summary.id;
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? (
+    <Section patientId={patientId} />
+  ) : (
+    <MenuGroup>
+      <MenuRow
+        icon={icon}
+        label={t(`page.sections.${name}`)}
+        onPress={() => setIsOpen(true)}
+      />
+    </MenuGroup>
+  );
+}
+
+const SECTIONS: Omit<LazySectionProps, 'patientId'>[] = [
+  {
+    name: 'threads',
+    icon: 'message-text-outline',
+    Section: PatientThreadsSection,
+  },
+  {
+    name: 'appointments',
+    icon: 'calendar-month-outline',
+    Section: PatientAppointmentsSection,
+  },
+  {name: 'repeats', icon: 'pill', Section: PatientRepeatsSection},
+];
+
+export function CareSections({summary}: {summary: Summary}): ReactElement {
   return (
     <>
-      <ChoiceChips
-        isLabelHidden
-        label={t('page.tabs.care')}
-        options={SECTIONS.map(value => ({
-          value,
-          label: t(`page.sections.${value}`),
-        }))}
-        value={section}
-        onChange={setSection}
-      />
-      {section === 'summary' && (
-        <Card>
-          <ClinicalSummary summary={summary} />
-        </Card>
-      )}
-      {section === 'threads' && <PatientThreadsSection patientId={patientId} />}
-      {section === 'appointments' && (
-        <PatientAppointmentsSection patientId={patientId} />
-      )}
-      {section === 'repeats' && <PatientRepeatsSection patientId={patientId} />}
+      <Card>
+        <ClinicalSummary summary={summary} />
+      </Card>
+      {SECTIONS.map(section => (
+        <LazySection key={section.name} {...section} patientId={summary.id} />
+      ))}
     </>
   );
 }

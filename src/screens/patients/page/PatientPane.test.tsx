@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {findHeading, pressButton} from '../../../../test/forms';
 import {
   buildProfile,
@@ -32,7 +32,7 @@ it('shows a GP the summary and loads conversations on demand', async () => {
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
   expect(http.getRequests('get', THREADS_PATH)).toEqual([]);
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Conversations'}));
+  await pressButton('Conversations');
 
   expect(await screen.findByText('No conversations yet.')).toBeOnTheScreen();
 });
