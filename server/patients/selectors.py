@@ -22,9 +22,10 @@ MAX_DUPLICATE_COUNT = 5
 
 def select_list_items(patients: QuerySet[Patient], *extra_fields: str) -> QuerySet[Any, Any]:
     state = build_activation_annotations("user__")["activation_state"]
-    return patients.annotate(activation_state=state).values(
+    rows: QuerySet[Any, Any] = patients.annotate(activation_state=state).values(
         *LIST_FIELDS, *extra_fields, "activation_state"
     )
+    return rows
 
 
 def filter_patients(actor: Actor, search: str = "") -> QuerySet[Patient]:

@@ -37,7 +37,8 @@ def read_upload(actor: Actor, file: UploadedFile) -> Table:
 
 def select_patients(actor: Actor) -> QuerySet[Any, Any]:
     patients = Patient.objects.filter(practice_id=actor.practice_id)
-    return patients.values("id", "user_id", *DETAIL_FIELDS)
+    rows: QuerySet[Any, Any] = patients.values("id", "user_id", *DETAIL_FIELDS)
+    return rows
 
 
 def count_outcomes(matches: list[MatchedRow]) -> Row:
