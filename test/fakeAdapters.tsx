@@ -87,6 +87,7 @@ export function createFakeAdapters() {
     },
     notifications: {
       subscribeToToken: createSubscribe(),
+      deleteToken: createAsyncMock(),
       subscribeToMessages: createSubscribe(),
       subscribeToTaps: createSubscribe(),
       display: createAsyncMock(),

@@ -51,10 +51,14 @@ export function createNotifications(serverUrl: string): NotificationsAdapter {
 
   return {
     subscribeToToken(listener) {
-      // Polling outlives the subscription, because a phone keeps receiving after sign-out too.
+      // Polling outlives the subscription, because a phone keeps receiving until its token is deleted.
       pollTimer ??= window.setInterval(pollMessages, POLL_INTERVAL_MS);
       const timer = setTimeout(() => listener({token, platform: 'android'}));
       return () => clearTimeout(timer);
+    },
+    async deleteToken() {
+      clearInterval(pollTimer);
+      pollTimer = undefined;
     },
     subscribeToMessages(listener) {
       messageListeners.add(listener);

@@ -8,13 +8,16 @@ import {useApi} from './useApi';
 import {useLockStatus} from './useLockStatus';
 import {useNotificationPermission} from './useNotificationPermission';
 
-/** Prompts once per launch, after the PIN. The system shows nothing after a final answer. */
-function usePermissionPrompt(): void {
+/**
+ * Prompts once per launch, after the PIN, and returns whether the prompt has been answered.
+ * The system shows nothing after a final answer.
+ */
+function usePermissionPrompt(): boolean {
   const {permissions} = useAdapters();
   const queryClient = useQueryClient();
   const {user} = useAccount();
   const isUnlocked = useLockStatus() === 'unlocked';
-  useQuery({
+  const {isSuccess} = useQuery({
     queryKey: ['notificationPrompt'],
     async queryFn() {
       const status = await permissions.request('notifications');
@@ -24,6 +27,7 @@ function usePermissionPrompt(): void {
     enabled: isUnlocked && user.notificationsEnabled,
     staleTime: 'static',
   });
+  return isSuccess;
 }
 
 /**
@@ -35,11 +39,15 @@ export function usePushRegistration(): void {
   const {notifications} = useAdapters();
   const {isDenied} = useNotificationPermission();
   const [pushToken, setPushToken] = useState<PushToken | null>(null);
+  const isPromptAnswered = usePermissionPrompt();
 
-  usePermissionPrompt();
+  // On iOS an earlier subscription would show the prompt itself, over the PIN screen.
   useEffect(
-    () => notifications.subscribeToToken(setPushToken),
-    [notifications],
+    () =>
+      isPromptAnswered
+        ? notifications.subscribeToToken(setPushToken)
+        : undefined,
+    [notifications, isPromptAnswered],
   );
 
   // As a query, a failed registration is repeated at each resync until it succeeds.

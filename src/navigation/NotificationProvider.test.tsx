@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {CHILD, PATIENT} from '../../dev/fakeBackend';
 import {
   createTestDevice,
@@ -30,11 +30,12 @@ async function callListener(subscribe, value) {
   await flushUpdates();
 }
 
-const issueToken = (device, token) =>
-  callListener(device.adapters.notifications.subscribeToToken, {
-    token,
-    platform: 'ios',
-  });
+async function issueToken(device, token) {
+  const {subscribeToToken} = device.adapters.notifications;
+  await waitFor(() => expect(subscribeToToken).toHaveBeenCalled());
+  await callListener(subscribeToToken, {token, platform: 'ios'});
+}
+
 const tapNotification = (device, data) =>
   callListener(device.adapters.notifications.subscribeToTaps, data);
 const receiveMessage = (device, data) =>
@@ -54,6 +55,16 @@ describe('push token', () => {
 
     const requests = device.backend.http.getRequests('put', TOKEN_PATH);
     expect(requests.map(({body}) => body.token)).toEqual(['first', 'second']);
+  });
+
+  it('is not requested before the PIN is entered', async () => {
+    const device = createDevice();
+    await device.launchSignedIn();
+    await renderApp(device);
+
+    expect(
+      device.adapters.notifications.subscribeToToken,
+    ).not.toHaveBeenCalled();
   });
 
   it('is removed when the permission is denied', async () => {

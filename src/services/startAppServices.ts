@@ -22,6 +22,14 @@ export function startAppServices(services: AppServices): () => void {
     }
   }
 
+  // After an offline sign-out the server still has the push token. A deletion that fails is
+  // repeated at the next change of the connection and at the next launch.
+  function deleteUnusedPushToken(): void {
+    if (auth.state.getState().status === 'signedOut') {
+      adapters.notifications.deleteToken().catch(() => undefined);
+    }
+  }
+
   // `inactive` (iOS) covers system prompts and the app switcher, and is not the background.
   function handleAppState(status: AppStateStatus): void {
     if (status === 'background') {
@@ -45,6 +53,8 @@ export function startAppServices(services: AppServices): () => void {
   const unsubscribeFunctions = [
     auth.state.subscribe(updateSocket),
     isOnline.subscribe(updateSocket),
+    auth.state.subscribe(deleteUnusedPushToken),
+    isOnline.subscribe(deleteUnusedPushToken),
     adapters.connectivity.subscribe(hasNetwork => {
       isOnline.setState(hasNetwork);
       onlineManager.setOnline(hasNetwork);

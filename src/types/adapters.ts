@@ -79,7 +79,7 @@ export type PickResult =
 export interface PickerAdapter {
   takePhoto(): Promise<PickResult>;
   pickPhotos(maxFileCount: number): Promise<PickResult>;
-  /** JPEG, PNG and PDF files from the system's file browser. */
+  /** JPEG, PNG, HEIC and PDF files from the system's file browser. */
   pickDocuments(): Promise<PickResult>;
   pickPdf(): Promise<PickResult>;
   pickCsv(): Promise<PickResult>;
@@ -165,6 +165,11 @@ export interface NotificationsAdapter {
    * Request the notifications permission first: iOS otherwise prompts for it here.
    */
   subscribeToToken(listener: (token: PushToken) => void): Unsubscribe;
+  /**
+   * Invalidates this device's token, if it has one. The next `subscribeToToken` registers again.
+   * Rejects on Android without a network.
+   */
+  deleteToken(): Promise<void>;
   /** Messages that arrive in the foreground. They are shown only when passed to `display`. */
   subscribeToMessages(listener: (message: PushMessage) => void): Unsubscribe;
   /** A tap without a subscriber, such as the one that started the app, goes to the next subscriber. */

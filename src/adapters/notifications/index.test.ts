@@ -1,4 +1,5 @@
 import notifee, {EventType} from '@notifee/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {createNotifications} from '.';
 import {openPushChannel} from './pushChannel';
 
@@ -10,10 +11,15 @@ jest.mock('./pushChannel', () => ({openPushChannel: jest.fn()}));
 const DATA = {kind: 'message', patientId: 'p1', targetId: 't1'};
 const listener = jest.fn();
 
-function createAdapter(requestToken = async () => {}) {
-  jest
-    .mocked(openPushChannel)
-    .mockReturnValue({requestToken, replayInitialTap: async () => {}});
+function createAdapter(
+  requestToken = async () => {},
+  deleteToken = async () => {},
+) {
+  jest.mocked(openPushChannel).mockReturnValue({
+    requestToken,
+    deleteToken,
+    replayInitialTap: async () => {},
+  });
   const adapter = createNotifications();
   return {adapter, handlers: jest.mocked(openPushChannel).mock.calls[0][0]};
 }
@@ -81,9 +87,25 @@ it('logs a failed token request', async () => {
   const error = new Error('SERVICE_NOT_AVAILABLE');
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   createAdapter(() => Promise.reject(error)).adapter.subscribeToToken(listener);
-  await Promise.resolve();
 
-  expect(warn).toHaveBeenCalledWith(error);
+  await waitFor(() => expect(warn).toHaveBeenCalledWith(error));
+});
+
+it('requests a token only after a running deletion has finished', async () => {
+  let finishDeletion;
+  const requestToken = jest.fn(async () => {});
+  const {adapter} = createAdapter(
+    requestToken,
+    () => new Promise(resolve => (finishDeletion = resolve)),
+  );
+  adapter.deleteToken();
+  adapter.subscribeToToken(listener);
+  await waitFor(() => expect(finishDeletion).toBeDefined());
+  expect(requestToken).not.toHaveBeenCalled();
+
+  finishDeletion();
+
+  await waitFor(() => expect(requestToken).toHaveBeenCalled());
 });
 
 it('displays in the messages channel, with string values only', async () => {

@@ -6,6 +6,7 @@ import type {
   PushToken,
 } from '../../types/adapters';
 import {createBufferedEvent} from '../../utils/bufferedEvent';
+import {TaskQueue} from '../../utils/TaskQueue';
 import {parsePayload, serializePayload} from './payload';
 import {openPushChannel} from './pushChannel';
 import type {PushPayload} from './types';
@@ -32,6 +33,8 @@ export function createNotifications(): NotificationsAdapter {
   const tokenListeners = new Set<(token: PushToken) => void>();
   const messageListeners = new Set<(message: PushMessage) => void>();
   const tapEvent = createBufferedEvent<NotificationData>();
+  // A request that overtook a deletion would report the token that is being deleted.
+  const tokenCommands = new TaskQueue();
 
   function handleTap(payload: PushPayload): void {
     const data = parsePayload(payload);
@@ -64,9 +67,10 @@ export function createNotifications(): NotificationsAdapter {
     subscribeToToken(listener) {
       tokenListeners.add(listener);
       // This fails without a network or Google Play services. The next subscription retries.
-      channel.requestToken().catch(console.warn);
+      tokenCommands.run(channel.requestToken).catch(console.warn);
       return () => void tokenListeners.delete(listener);
     },
+    deleteToken: () => tokenCommands.run(channel.deleteToken),
     subscribeToMessages(listener) {
       messageListeners.add(listener);
       return () => void messageListeners.delete(listener);

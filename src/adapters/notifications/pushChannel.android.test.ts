@@ -6,6 +6,7 @@ jest.mock('@react-native-firebase/app', () => ({
   getApps: jest.fn(() => [{name: '[DEFAULT]'}]),
 }));
 jest.mock('@react-native-firebase/messaging', () => ({
+  deleteToken: jest.fn(),
   getMessaging: jest.fn(),
   getToken: jest.fn(async () => 'first'),
   getInitialNotification: jest.fn(async () => null),
@@ -35,6 +36,16 @@ it('reports the token and its renewal', async () => {
     {token: 'first', platform: 'android'},
     {token: 'second', platform: 'android'},
   ]);
+});
+
+it('rejects when Firebase cannot delete the token', async () => {
+  messaging.deleteToken.mockRejectedValueOnce(
+    new Error('SERVICE_NOT_AVAILABLE'),
+  );
+
+  await expect(openPushChannel(handlers).deleteToken()).rejects.toThrow(
+    'SERVICE_NOT_AVAILABLE',
+  );
 });
 
 it('reports a message that has no notification fields', () => {

@@ -1,5 +1,6 @@
 import {getApps} from '@react-native-firebase/app';
 import {
+  deleteToken,
   getInitialNotification,
   getMessaging,
   getToken,
@@ -16,7 +17,11 @@ const ignoreCall = (): Promise<void> => Promise.resolve();
 /** Firebase Cloud Messaging. A build without google-services.json has no Firebase app and no push. */
 export function openPushChannel(handlers: PushChannelHandlers): PushChannel {
   if (getApps().length === 0) {
-    return {requestToken: ignoreCall, replayInitialTap: ignoreCall};
+    return {
+      requestToken: ignoreCall,
+      deleteToken: ignoreCall,
+      replayInitialTap: ignoreCall,
+    };
   }
   const messaging = getMessaging();
   let lastTappedMessageId: string | undefined;
@@ -47,6 +52,7 @@ export function openPushChannel(handlers: PushChannelHandlers): PushChannel {
 
   return {
     requestToken: async () => reportToken(await getToken(messaging)),
+    deleteToken: () => deleteToken(messaging),
     replayInitialTap: async () =>
       reportTap(await getInitialNotification(messaging)),
   };

@@ -4,6 +4,7 @@ const nativeModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   requestPermissions: jest.fn(),
+  abandonPermissions: jest.fn(),
 };
 const handlers = {onToken: jest.fn(), onMessage: jest.fn(), onTap: jest.fn()};
 
@@ -23,6 +24,12 @@ it('reports the token after registering', async () => {
     token: 'a1b2',
     platform: 'ios',
   });
+});
+
+it('unregisters from APNs to delete the token', async () => {
+  await channel.deleteToken();
+
+  expect(nativeModule.abandonPermissions).toHaveBeenCalled();
 });
 
 it('logs a failed registration', () => {

@@ -28,6 +28,7 @@ export function openPushChannel({
       // This is the library's only call that registers with APNs.
       await PushNotificationIOS.requestPermissions();
     },
+    deleteToken: async () => PushNotificationIOS.abandonPermissions(),
     replayInitialTap: () => Promise.resolve(),
   };
 }

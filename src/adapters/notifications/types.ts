@@ -15,6 +15,7 @@ export interface PushChannelHandlers {
 export interface PushChannel {
   /** Passes the current token to `onToken`. */
   requestToken(): Promise<void>;
+  deleteToken(): Promise<void>;
   /** Passes the tap that started the app to `onTap`, if that has not happened yet. */
   replayInitialTap(): Promise<void>;
 }
