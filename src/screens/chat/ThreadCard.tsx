@@ -12,6 +12,7 @@ import {useActivePatient} from '../../hooks/useActivePatient';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {hasDraftContent} from '../../services/Drafts';
+import {arePropsDeepEqual} from '../../utils/arePropsDeepEqual';
 import {type CardStatus, ThreadCardView} from './ThreadCardView';
 import {formatPreview, formatThreadTitle} from './threadTexts';
 
@@ -69,7 +70,7 @@ export const ThreadCard = memo(function ThreadCardRow(
       onPress={() => navigation.navigate('Thread', {threadId})}
     />
   );
-});
+}, arePropsDeepEqual);
 
 /** Leads back to a new message that was started and not sent. */
 export function NewThreadDraftCard(): ReactElement {

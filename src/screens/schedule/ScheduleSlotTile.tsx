@@ -5,6 +5,7 @@ import type {Slot} from '../../api/slots';
 import {AppText, Icon, joinLabels, Touchable} from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {type ColorName, radii, sizes, spacing, usePalette} from '../../theme';
+import {arePropsDeepEqual} from '../../utils/arePropsDeepEqual';
 
 const STATUS_COLORS = {
   free: {text: 'accentText', fill: 'card', border: 'primary'},
@@ -78,7 +79,7 @@ export const ScheduleSlotTile = memo(function SlotTile({
       )}
     </Touchable>
   );
-});
+}, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
   tile: {

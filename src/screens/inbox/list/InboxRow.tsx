@@ -6,6 +6,7 @@ import {AppText, Card, joinLabels} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useNow} from '../../../hooks/useNow';
 import {spacing, useLayout} from '../../../theme';
+import {arePropsDeepEqual} from '../../../utils/arePropsDeepEqual';
 import {getPatientName} from '../staffThread';
 import {ThreadTags, useThreadTags} from '../ThreadTags';
 
@@ -87,7 +88,7 @@ function InboxCard({thread, isSelected, onOpen}: InboxRowProps): ReactElement {
   );
 }
 
-export const InboxRow = memo(InboxCard);
+export const InboxRow = memo(InboxCard, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingVertical: spacing.md},
