@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {createConnectivity} from './connectivity';
 
 const SERVER_URL = 'https://nabij.example';
@@ -44,4 +45,14 @@ it('reports only changes', () => {
       {isConnected: false},
     ),
   ).toEqual([true, false]);
+});
+
+it('probes again when the app returns to the foreground', () => {
+  collectStates();
+  const [, handleAppState] = jest.mocked(AppState.addEventListener).mock
+    .calls[0];
+  handleAppState('background');
+  handleAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

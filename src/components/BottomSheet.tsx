@@ -1,11 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing, useLayout} from '../theme';
 import {Divider} from './Divider';
 import {FocusedHeading} from './FocusedHeading';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
+import {OverlayScrollView} from './OverlayScrollView';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -47,11 +48,9 @@ export function BottomSheet({
           onPress={onClose}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+      <OverlayScrollView contentStyle={styles.content}>
         {children}
-      </ScrollView>
+      </OverlayScrollView>
       {footer ? (
         <>
           <Divider />

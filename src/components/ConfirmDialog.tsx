@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing, useLayout} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -9,6 +9,7 @@ import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Notice} from './Notice';
 import {Overlay} from './Overlay';
+import {OverlayScrollView} from './OverlayScrollView';
 import type {PressHandler} from './Touchable';
 
 interface ConfirmDialogProps {
@@ -48,9 +49,7 @@ export function ConfirmDialog({
   }
   return (
     <Overlay label={title} placement="center" onDismiss={onCancel}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+      <OverlayScrollView contentStyle={styles.content}>
         {icon && !isLargeText && (
           <View style={styles.icon}>
             <IconTile
@@ -84,7 +83,7 @@ export function ConfirmDialog({
             onPress={onCancel}
           />
         </View>
-      </ScrollView>
+      </OverlayScrollView>
     </Overlay>
   );
 }

@@ -22,7 +22,7 @@ export type StackRoute = LazyRoute & {
   /** No `presentation`: a native modal would cover the PIN lock. */
   options?: Pick<
     NativeStackNavigationOptions,
-    'animation' | 'gestureEnabled' | 'orientation'
+    'animation' | 'fullScreenGestureEnabled' | 'gestureEnabled' | 'orientation'
   >;
 };
 

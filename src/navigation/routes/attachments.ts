@@ -12,6 +12,8 @@ export const attachmentsRoutes: FeatureRoutes = {
       name: 'AttachmentViewer',
       roles: [...PATIENT_ROLES, ...CLINICAL_ROLES],
       getComponent: () => AttachmentViewerScreen,
+      // From iOS 26 a swipe anywhere goes back, which would compete with panning a zoomed photo.
+      options: {fullScreenGestureEnabled: false},
     },
   ],
   Provider: DownloadCleanup,

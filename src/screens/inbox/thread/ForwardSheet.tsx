@@ -15,9 +15,34 @@ import {useForwardThread} from '../../../hooks/inboxActions';
 import {useColleagues} from '../../../hooks/staff';
 import {useAccount} from '../../../hooks/useAccount';
 import {getFailureMessage} from '../../../i18n';
+import type {DraftTarget} from '../../../services/Drafts';
 import {createUuid} from '../../../utils/createUuid';
 
 const ROLES = ['gp', 'assistant'] as const;
+
+interface NoteFieldProps {
+  target: DraftTarget;
+  onChange: () => void;
+}
+
+/** Reads the draft inside the sheet: a value from above its portal would arrive late and move the cursor. */
+function NoteField({target, onChange}: NoteFieldProps): ReactElement {
+  const {t} = useTranslation(['inbox', 'common']);
+  const drafts = useDrafts();
+  return (
+    <TextField
+      label={t('common:fields.optional', {label: t('reply.modes.note')})}
+      hint={t('forward.noteHint')}
+      multiline
+      maxLength={MAX_BODY_LENGTH}
+      value={useDraft(target).body}
+      onChangeText={body => {
+        drafts.update(target, {body});
+        onChange();
+      }}
+    />
+  );
+}
 
 interface ForwardSheetProps {
   thread: StaffThread;
@@ -36,7 +61,6 @@ export function ForwardSheet({
   const forwarding = useForwardThread(thread.id);
   const drafts = useDrafts();
   const noteTarget = {key: `forward/${thread.id}`, patientId: thread.patientId};
-  const note = useDraft(noteTarget).body;
   // A role, or a colleague's id.
   const [recipient, setRecipient] = useState(
     user.role === 'gp' ? 'assistant' : 'gp',
@@ -49,7 +73,7 @@ export function ForwardSheet({
     forwarding.mutate(
       {
         clientId,
-        note,
+        note: drafts.get(noteTarget).body,
         ...(recipientRole ? {recipientRole} : {assigneeId: recipient}),
       },
       {
@@ -117,16 +141,9 @@ export function ForwardSheet({
           }}
         />
       )}
-      <TextField
-        label={t('common:fields.optional', {label: t('reply.modes.note')})}
-        hint={t('forward.noteHint')}
-        multiline
-        maxLength={MAX_BODY_LENGTH}
-        value={note}
-        onChangeText={body => {
-          drafts.update(noteTarget, {body});
-          setClientId(createUuid());
-        }}
+      <NoteField
+        target={noteTarget}
+        onChange={() => setClientId(createUuid())}
       />
     </BottomSheet>
   );

@@ -30,6 +30,7 @@ function StatusAndActions({
   const styles = useThemedStyles(buildStyles);
   const navigation = useNavigation();
   const {user} = useAccount();
+  const {isWide} = useLayout();
   const tags = useThreadTags(thread);
   const assignment = useToggleAssignment();
   const {assigneeId} = thread.staff;
@@ -38,7 +39,8 @@ function StatusAndActions({
   const buttonProps = {
     variant: 'outline',
     isCompact: true,
-    style: styles.button,
+    // Yoga gives a row with growing children the full width, so it could not share a line.
+    style: !isWide && styles.button,
   } as const;
 
   return (
@@ -111,7 +113,7 @@ const buildStyles = (palette: Palette) =>
       borderBottomColor: palette.divider,
       backgroundColor: palette.card,
     },
-    // Takes the spare width when both fit on one line; on their own line the buttons fill it.
+    // Takes the spare width when both fit on one line.
     status: {flexGrow: 100, maxWidth: '100%'},
     buttons: {
       flexGrow: 1,
