@@ -1,5 +1,6 @@
 import {fileContents} from '../../../test/fakeBlobUtil';
 import {fakeDocumentPicker} from '../../../test/fakeDocumentPicker';
+import ImageConverter from '../specs/NativeImageConverter';
 import {pickDocuments} from './documents';
 
 jest.mock(
@@ -10,9 +11,17 @@ jest.mock(
   '@react-native-documents/picker',
   () => require('../../../test/fakeDocumentPicker').fakeDocumentPicker,
 );
+jest.mock('../specs/NativeImageConverter', () => ({convertToJpeg: jest.fn()}));
 const {pick, keepLocalCopy} = fakeDocumentPicker;
 
+const HEIC_DOCUMENT = {
+  uri: 'content://1',
+  name: 'Knie.HEIC',
+  type: 'image/heic',
+};
+
 beforeEach(() => {
+  fileContents.clear();
   fileContents.set('/cache/copy/document', 'bytes');
   pick.mockResolvedValue([
     {
@@ -51,6 +60,27 @@ it('supplies a missing name, type and size', async () => {
   expect(files).toMatchObject([
     {name: 'document', mimeType: 'application/octet-stream', sizeBytes: 5},
   ]);
+});
+
+it('replaces a HEIC file with a JPEG', async () => {
+  pick.mockResolvedValue([HEIC_DOCUMENT]);
+  ImageConverter.convertToJpeg.mockImplementation(async (_, targetPath) =>
+    fileContents.set(targetPath, 'jpeg bytes'),
+  );
+  const {files} = await pickDocuments();
+
+  expect(files).toMatchObject([
+    {name: 'Knie.jpg', mimeType: 'image/jpeg', sizeBytes: 10},
+  ]);
+  expect([...fileContents.values()]).toEqual(['jpeg bytes']);
+});
+
+it('returns a HEIC file that the system cannot decode unchanged', async () => {
+  pick.mockResolvedValue([HEIC_DOCUMENT]);
+  ImageConverter.convertToJpeg.mockRejectedValue({code: 'conversion_failed'});
+  const {files} = await pickDocuments();
+
+  expect(files).toMatchObject([{name: 'Knie.HEIC', mimeType: 'image/heic'}]);
 });
 
 it('reports a cancellation', async () => {

@@ -13,6 +13,7 @@ import {
   removeParentDirectory,
 } from '../files/fileSystem';
 import {resolveCancellationToNull} from './cancellation';
+import {convertHeicToJpeg, HEIC_MIME_TYPES} from './heic';
 
 const DEFAULT_FILE_NAME = 'document';
 
@@ -31,7 +32,7 @@ async function importDocument({
   }
   const file = await importFile(copy.localUri, name ?? DEFAULT_FILE_NAME, type);
   await removeParentDirectory(convertUriToPath(copy.localUri));
-  return file;
+  return convertHeicToJpeg(file);
 }
 
 async function pickFiles(
@@ -47,11 +48,10 @@ async function pickFiles(
 }
 
 export function pickDocuments(): Promise<PickResult> {
-  // `types.images` would include HEIC, which this picker does not convert.
   const imageTypes =
     Platform.OS === 'ios'
-      ? ['public.jpeg', 'public.png']
-      : ['image/jpeg', 'image/png'];
+      ? ['public.jpeg', 'public.png', 'public.heic', 'public.heif']
+      : ['image/jpeg', 'image/png', ...HEIC_MIME_TYPES];
   return pickFiles({
     type: [...imageTypes, types.pdf],
     allowMultiSelection: true,

@@ -8,20 +8,18 @@ import {
 import type {LocalFile, PickResult} from '../../types/adapters';
 import {importFile} from '../files/fileSystem';
 import {permissions} from '../permissions';
-
-const MAX_DIMENSION_PX = 3072;
+import {JPEG_FORMAT, JPEG_QUALITY, MAX_DIMENSION_PX} from './photoFormat';
 
 /** A quality below 1 makes both platforms re-encode the photo, which converts HEIC to JPEG. */
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   assetRepresentationMode: 'compatible',
-  quality: 0.8,
+  quality: JPEG_QUALITY,
   maxWidth: MAX_DIMENSION_PX,
   maxHeight: MAX_DIMENSION_PX,
 };
 
 const PNG_FORMAT = {extension: 'png', mimeType: 'image/png'};
-const JPEG_FORMAT = {extension: 'jpg', mimeType: 'image/jpeg'};
 
 async function importPhoto(
   {uri, type}: Asset,

@@ -23,6 +23,7 @@ jest.mock('react-native-webrtc', () => ({
   RTCPeerConnection: jest.fn(),
   RTCView: require('react-native').View,
 }));
+jest.mock('../headset', () => ({requestHeadsetPermission: jest.fn()}));
 
 const CAMERA = {facingMode: 'user', width: 1280, height: 720, frameRate: 30};
 const NOTICE = {title: 'Video consult', body: 'Tap to return'};

@@ -1,5 +1,6 @@
 import {mediaDevices, RTCPeerConnection} from 'react-native-webrtc';
 import type {VideoAdapter} from '../../types/video';
+import {requestHeadsetPermission} from '../headset';
 import {enterCallMode, registerCallService} from './callMode';
 import {VideoView} from './VideoView';
 
@@ -7,6 +8,7 @@ export function createVideo(): VideoAdapter {
   registerCallService();
   return {
     async startCapture(camera) {
+      await requestHeadsetPermission();
       // getUserMedia and the RTCPeerConnection constructor modify their arguments.
       const stream = await mediaDevices.getUserMedia({
         audio: true,
