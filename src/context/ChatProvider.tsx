@@ -13,6 +13,7 @@ import {sendMessage} from '../api/threads';
 import type {AppServices} from '../services/appServices';
 import {Drafts} from '../services/Drafts';
 import {Outbox} from '../services/outbox/Outbox';
+import {refreshQueries} from '../services/refreshQueries';
 import {ThreadCache} from '../services/ThreadCache';
 import {AccountContext} from './AccountProvider';
 import {useServices} from './ServicesProvider';
@@ -61,8 +62,8 @@ function useChatEvents({threadCache}: ChatServices): void {
     () =>
       socket.subscribe('thread:update', thread => {
         threadCache.applyThread(thread);
-        void queryClient.invalidateQueries({queryKey: ['home']});
-        void queryClient.invalidateQueries({
+        void refreshQueries(queryClient, {queryKey: ['home']});
+        void refreshQueries(queryClient, {
           queryKey: ['summary', thread.patientId],
         });
       }),

@@ -1,5 +1,6 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {refreshQueries} from '../services/refreshQueries';
 import type {ReadonlyStore} from '../utils/Store';
 import {useServices} from './ServicesProvider';
 
@@ -34,7 +35,7 @@ export function useQuerySync(): void {
         if (resource === 'practice') {
           resources.push('account');
         }
-        void queryClient.invalidateQueries({
+        void refreshQueries(queryClient, {
           predicate: ({queryKey}) =>
             resources.some(name => name === queryKey[0]),
         });
@@ -45,7 +46,7 @@ export function useQuerySync(): void {
   useEffect(() => {
     const resync = (): void => {
       if (isOnline.getState() && isForeground.getState()) {
-        void queryClient.invalidateQueries();
+        void refreshQueries(queryClient);
       }
     };
     const timer = setInterval(() => {

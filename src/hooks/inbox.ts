@@ -17,6 +17,7 @@ import {
   type StaffThreadPage,
 } from '../api/inbox';
 import type {WaitingFilter} from '../types/routes/inbox';
+import {refreshQueries} from '../services/refreshQueries';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {useOutboxEntries} from './outbox';
 import {useSocketEvent} from './realtime';
@@ -73,11 +74,10 @@ export function useInboxSync(): void {
   const queryClient = useQueryClient();
   const refetchLists = useMemo(
     () =>
-      coalesceCalls(async () => {
-        // An invalidation alone does not restart a first fetch that began before the change.
-        await queryClient.cancelQueries({queryKey: INBOX_KEY});
-        await queryClient.invalidateQueries({queryKey: INBOX_KEY});
-      }, REFETCH_PAUSE_MS),
+      coalesceCalls(
+        () => refreshQueries(queryClient, {queryKey: INBOX_KEY}),
+        REFETCH_PAUSE_MS,
+      ),
     [queryClient],
   );
   useSocketEvent('thread:update', thread => {

@@ -5,6 +5,7 @@ import {
   selectNewerThread,
   type ThreadHistory,
 } from './threadHistory';
+import {refreshQueries} from './refreshQueries';
 
 type ThreadPages = InfiniteData<ThreadPage>;
 
@@ -114,9 +115,7 @@ export class ThreadCache {
   /** A response that is under way can predate the event. */
   private restartFetch(queryKey: QueryKey): void {
     if (this.client.isFetching({queryKey}) > 0) {
-      void this.client
-        .cancelQueries({queryKey})
-        .then(() => this.client.invalidateQueries({queryKey}));
+      void refreshQueries(this.client, {queryKey});
     }
   }
 }
