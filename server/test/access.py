@@ -3,6 +3,9 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from importlib import import_module
+
+from django.conf import settings
 
 from accounts.models import Role
 from test.factories import PatientFactory, PracticeFactory, UserFactory
@@ -48,3 +51,11 @@ class AccessCase:
 
     def allows_role(self, role):
         return role in self.roles.split()
+
+
+def load_access_cases():
+    return {
+        name: case
+        for path in sorted(settings.BASE_DIR.glob("*/tests/access_cases.py"))
+        for name, case in import_module(f"{path.parts[-3]}.tests.access_cases").ACCESS_CASES.items()
+    }

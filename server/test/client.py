@@ -48,8 +48,10 @@ class ApiClient(APIClient):
 
     def emit(self, name, payload):
         """Handles a socket event without a socket, and returns its acknowledgement."""
+        return self.emit_decoded(name, orjson.loads(orjson.dumps(payload)))
+
+    def emit_decoded(self, name, wire_payload):
         session_id = self.auth_session.id if self.auth_session else uuid.uuid4()
-        wire_payload = orjson.loads(orjson.dumps(payload))
         acknowledgement = call_and_commit(
             lambda: dispatch_event(name, wire_payload, session_id, self.socket_id)
         )

@@ -1,28 +1,22 @@
 """Walks every REST operation and socket event as each kind of caller."""
 
 from datetime import timedelta
-from importlib import import_module
 from urllib.parse import urlencode
 
 import pytest
-from django.conf import settings
 from django.utils import timezone
 
 from accounts.models import Role
 from audit.models import AccessLogEntry
 from core.socket_registry import get_client_events
-from test.access import Clinic, Scope
+from test.access import Clinic, Scope, load_access_cases
 from test.client import ApiClient
 from test.contract import get_schema, list_operations
 from test.factories import PatientFactory, ProxyGrantFactory
 
 pytestmark = pytest.mark.django_db
 
-CASES = {
-    name: case
-    for path in sorted(settings.BASE_DIR.glob("*/tests/access_cases.py"))
-    for name, case in import_module(f"{path.parts[-3]}.tests.access_cases").ACCESS_CASES.items()
-}
+CASES = load_access_cases()
 PROTECTED = [name for name, case in CASES.items() if case.scope != Scope.PUBLIC]
 ALLOWED = [(name, role) for name in PROTECTED for role in Role if CASES[name].allows_role(role)]
 DENIED = [(name, role) for name in PROTECTED for role in Role if not CASES[name].allows_role(role)]

@@ -1,4 +1,5 @@
-from accounts.services.sessions import start_session
+from accounts.services.activation_codes import issue_code
+from accounts.services.sessions import issue_tokens, start_session
 from accounts.tests.factories import NEW_PASSWORD, PASSWORD, assign_password
 from test.access import AccessCase, Call, Scope
 
@@ -15,12 +16,30 @@ def build_device_call(clinic):
     return Call(path={"sessionId": start_session(owner).id})
 
 
+def build_activation_call(clinic):
+    body = {
+        "practiceCode": clinic.practice.agb_code,
+        "birthDate": clinic.patient.birth_date,
+        "code": issue_code(clinic.patient.user)["code"],
+        "password": PASSWORD,
+    }
+    return Call(body=body)
+
+
+def build_sign_in_call(clinic):
+    return Call(body={"username": assign_password(clinic.gp).username, "password": PASSWORD})
+
+
+def build_refresh_call(clinic):
+    return Call(body={"refresh": issue_tokens(start_session(clinic.gp))["refresh"]})
+
+
 ACCESS_CASES = {
-    "activate": AccessCase(Scope.PUBLIC),
-    "completeActivation": AccessCase(Scope.PUBLIC),
-    "login": AccessCase(Scope.PUBLIC),
-    "startEnrolment": AccessCase(Scope.PUBLIC),
-    "refresh": AccessCase(Scope.PUBLIC),
+    "activate": AccessCase(Scope.PUBLIC, build_call=build_activation_call),
+    "completeActivation": AccessCase(Scope.PUBLIC, build_call=build_activation_call),
+    "login": AccessCase(Scope.PUBLIC, build_call=build_sign_in_call),
+    "startEnrolment": AccessCase(Scope.PUBLIC, build_call=build_sign_in_call),
+    "refresh": AccessCase(Scope.PUBLIC, build_call=build_refresh_call),
     "logout": AccessCase(Scope.CALLER, EVERYONE),
     "getAccount": AccessCase(Scope.CALLER, EVERYONE),
     "updatePreferences": AccessCase(
