@@ -89,6 +89,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": 5,
+    # How soon a worker abandons a connection that has gone silent.
+    "health_check_interval": 5,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True

@@ -5,6 +5,7 @@ import logging
 from django.core.exceptions import SuspiciousOperation
 from django.db import InterfaceError, OperationalError, connection
 from psycopg.errors import DeadlockDetected, QueryCanceled
+from psycopg_pool import PoolTimeout
 from rest_framework import exceptions
 
 from core import errors
@@ -18,8 +19,8 @@ FRAMEWORK_ERRORS: dict[type[Exception], type[errors.ApiError]] = {
     exceptions.UnsupportedMediaType: errors.UnsupportedMediaTypeError,
     SuspiciousOperation: errors.InvalidInputError,
 }
-# These leave the connection usable.
-STATEMENT_ERRORS = (DeadlockDetected, QueryCanceled)
+# These do not mean that an open connection is broken.
+ERRORS_WITHOUT_DISCONNECT = (DeadlockDetected, PoolTimeout, QueryCanceled)
 
 
 def to_api_error(exception: Exception) -> errors.ApiError:
@@ -31,7 +32,7 @@ def to_api_error(exception: Exception) -> errors.ApiError:
     if isinstance(exception, OperationalError | InterfaceError):
         cause = exception.__cause__ or exception
         logger.error("PostgreSQL is unavailable: %s", describe_exception(cause))
-        if not isinstance(cause, STATEMENT_ERRORS):
+        if not isinstance(cause, ERRORS_WITHOUT_DISCONNECT):
             # After a restart or a network failure every pooled connection is broken.
             connection.pool.drain()  # type: ignore[attr-defined]
         return errors.ServiceUnavailableError("PostgreSQL is unavailable")

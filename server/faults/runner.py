@@ -1,5 +1,6 @@
 """Injects each fault under load, and waits for the recovery before the next."""
 
+import statistics
 import time
 from collections import Counter
 from collections.abc import Callable
@@ -73,11 +74,12 @@ def run_fault(fault: Fault, cluster: Cluster, workload: Workload) -> None:
     client_seconds = write_seconds + wait_for_clients(workload, fault.can_interrupt_commit)
     push_seconds = client_seconds + wait_for_pushes(cluster, workload)
     attempts = workload.attempts[first_attempt_index:]
-    unavailable_count = sum(attempt.outcome == "service_unavailable" for attempt in attempts)
+    refusal_times = [a.duration_seconds for a in attempts if a.outcome == "service_unavailable"]
+    median_refusal_seconds = statistics.median(refusal_times or [0])
     slowest_seconds = max(attempt.duration_seconds for attempt in attempts)
     print(
-        f"{fault.name:<26}{len(attempts):>6}{unavailable_count:>6}{slowest_seconds:>9.1f}"
-        f"{write_seconds:>8.1f}{client_seconds:>9.1f}{push_seconds:>8.1f}",
+        f"{fault.name:<26}{len(attempts):>6}{len(refusal_times):>6}{median_refusal_seconds:>12.1f}"
+        f"{slowest_seconds:>9.1f}{write_seconds:>8.1f}{client_seconds:>9.1f}{push_seconds:>8.1f}",
         flush=True,
     )
 
@@ -85,8 +87,8 @@ def run_fault(fault: Fault, cluster: Cluster, workload: Workload) -> None:
 def run_faults(cluster: Cluster, name_filter: str, log_path: Path) -> list[str]:
     """Runs the faults whose name contains `name_filter`, and returns the problems."""
     workload = Workload([server.url for server in cluster.servers])
-    print("Seconds: the slowest response, and from the restoration to each stage of recovery.")
-    print(f"{'fault':<26} calls  503s  slowest  writes  clients  pushes")
+    print("Times are seconds. The last three columns run from the restoration.")
+    print(f"{'fault':<26} calls  503s  median 503  slowest  writes  clients  pushes")
     with workload.run_clients():
         wait_for_writes(cluster, workload)
         wait_for_pushes(cluster, workload)

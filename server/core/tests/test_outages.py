@@ -1,6 +1,7 @@
 """faults/ tests the same outages with real processes."""
 
 import orjson
+import psycopg
 import pytest
 from django.db import OperationalError, connection
 from redis import ConnectionError as RedisConnectionError
@@ -9,6 +10,7 @@ from core import database, events
 from core.database import ReplyTimeoutConnection
 from core.exception_mapping import to_api_error
 from core.redis import get_redis, redis_breaker
+from test.deployment import find_free_port
 
 
 @pytest.fixture
@@ -61,3 +63,14 @@ def test_connection_without_a_reply_is_closed_and_reported_as_503(db, settings, 
 
     settings.QUERY_TIMEOUT_SECONDS = 0
     assert to_api_error(raised.value).status == 503
+
+
+def test_pool_timeout_is_short_only_while_connection_attempts_fail(db):
+    parameters = connection.get_connection_params()
+
+    with pytest.raises(psycopg.OperationalError):
+        ReplyTimeoutConnection.connect(host="127.0.0.1", port=find_free_port())
+    assert connection.pool.timeout == database.OUTAGE_POOL_TIMEOUT_SECONDS
+
+    ReplyTimeoutConnection.connect(**parameters).close()
+    assert connection.pool.timeout == connection.settings_dict["OPTIONS"]["pool"]["timeout"]
