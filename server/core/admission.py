@@ -81,10 +81,14 @@ class ConcurrencyLimiter:
 class ThreadScheduler:
     """Queues calls for a pool of `thread_count` threads.
 
-    A caller's surplus calls wait in the caller's own queue, so they delay nobody else.
+    A caller gets at most half of the threads. Its other calls wait in a queue of its own.
     """
 
-    def __init__(self, thread_count: int) -> None:
+    def __init__(
+        self, thread_count: int, timeout_seconds: float = settings.THREAD_WAIT_TIMEOUT_SECONDS
+    ) -> None:
+        self.timeout_seconds = timeout_seconds
+        self.caller_thread_count = thread_count // 2
         self.pool_semaphore = asyncio.Semaphore(thread_count)
         self.caller_semaphores: WeakValueDictionary[Hashable, asyncio.Semaphore] = (
             WeakValueDictionary()
@@ -93,16 +97,15 @@ class ThreadScheduler:
     @asynccontextmanager
     async def reserve_thread(self, caller: Hashable) -> AsyncIterator[None]:
         caller_semaphore = self.caller_semaphores.setdefault(
-            caller, asyncio.Semaphore(limits.MAX_THREADS_PER_CALLER)
+            caller, asyncio.Semaphore(self.caller_thread_count)
         )
-        timeout_seconds = settings.THREAD_WAIT_TIMEOUT_SECONDS
         async with AsyncExitStack() as reservations:
             try:
-                async with asyncio.timeout(timeout_seconds):
+                async with asyncio.timeout(self.timeout_seconds):
                     await reservations.enter_async_context(caller_semaphore)
                     await reservations.enter_async_context(self.pool_semaphore)
             except TimeoutError as error:
                 raise ServiceUnavailableError(
-                    f"no thread was free within THREAD_WAIT_TIMEOUT_SECONDS={timeout_seconds}"
+                    f"no thread was free within timeout_seconds={self.timeout_seconds}"
                 ) from error
             yield

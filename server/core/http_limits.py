@@ -38,6 +38,9 @@ class HttpLimitMiddleware:
             "uploads", limits.MAX_UPLOADS_PER_CALLER, limits.MAX_UPLOAD_COUNT
         )
         self.scheduler = ThreadScheduler(settings.HTTP_THREAD_COUNT)
+        self.upload_scheduler = ThreadScheduler(
+            limits.UPLOAD_THREAD_COUNT, limits.UPLOAD_WAIT_TIMEOUT_SECONDS
+        )
 
     async def __call__(self, scope: Row, receive: Any, send: Any) -> None:
         if scope["type"] != "http":
@@ -72,7 +75,8 @@ class HttpLimitMiddleware:
                 content_length = (b"content-length", b"%d" % request_body.tell())
                 scope["headers"] = [*scope["headers"], content_length]
             response = ResponseBuffer(response_body)
-            await self.run_application(scope, caller, request_body, response)
+            async with self.upload_scheduler.reserve_thread(caller) if is_upload else nullcontext():
+                await self.run_application(scope, caller, request_body, response)
             await response.send_response(send)
 
     async def run_application(

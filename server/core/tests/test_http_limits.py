@@ -140,10 +140,17 @@ def test_one_caller_cannot_occupy_every_thread(gateway):
     assert gateway.send_request(build_authorization("b"))["status"] == 200
 
 
+def test_uploads_cannot_occupy_every_thread(gateway):
+    for index in range(20):
+        gateway.start_requests(1, UPLOAD | build_authorization(index), path="/blocking")
+
+    assert gateway.send_request(build_authorization("a"))["status"] == 200
+
+
 def test_wait_for_a_thread_is_bounded_except_for_the_liveness_probe(gateway, settings):
     for index in range(settings.HTTP_THREAD_COUNT):
         gateway.start_requests(1, build_authorization(index), path="/blocking")
-    settings.THREAD_WAIT_TIMEOUT_SECONDS = 0
+    gateway.middleware.scheduler.timeout_seconds = 0
 
     assert gateway.send_request({})["status"] == 503
     assert gateway.send_request({}, path="/health/live")["status"] == 200
