@@ -38,6 +38,21 @@ def find_operation(name):
     )
 
 
+def get_input_schemas(name):
+    """Returns the schema of the query string, and the schemas of the body."""
+    _, _, operation = find_operation(name)
+    parameters = operation.get("parameters", [])
+    query_fields = {p["name"]: p["schema"] for p in parameters if p["in"] == "query"}
+    contents = operation.get("requestBody", {}).get("content", {}).values()
+    return {"type": "object", "properties": query_fields}, [c["schema"] for c in contents]
+
+
+def list_operations_with_input():
+    """test_access.py covers the others, whose only input is an id in the path."""
+    schemas = {name: get_input_schemas(name) for name in CASES}
+    return [name for name, (query, bodies) in schemas.items() if query["properties"] or bodies]
+
+
 def convert_to_wire_format(value):
     return json.loads(json.dumps(value, default=str))
 
@@ -51,7 +66,7 @@ class FuzzTarget:
         call = CASES[name].build_call(clinic)
         self.name = name
         self.client = ApiClient(clinic.caller)
-        self.method, path, self.operation = find_operation(name)
+        self.method, path, _ = find_operation(name)
         self.path = path.format(**call.path)
         self.query = convert_to_wire_format(call.query)
         fields = call.body or {}

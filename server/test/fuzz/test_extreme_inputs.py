@@ -4,7 +4,13 @@ import pytest
 
 from accounts.models import Role
 from patients.tests.files import HEADER, build_upload
-from test.fuzz.target import CASES, FuzzTarget, create_targets, get_schema_with_events
+from test.fuzz.target import (
+    FuzzTarget,
+    create_targets,
+    get_input_schemas,
+    get_schema_with_events,
+    list_operations_with_input,
+)
 
 UNKNOWN_ID = "00000000-0000-4000-8000-000000000000"
 # NUL, a lone surrogate, text without letters, and text that grows when it is normalized.
@@ -52,17 +58,10 @@ def list_extreme_values(schema, valid):
 
 
 @pytest.mark.django_db
-@pytest.mark.parametrize("name", CASES)
+@pytest.mark.parametrize("name", list_operations_with_input())
 def test_extreme_value_gets_an_answer_that_matches_the_schema(name):
     targets = create_targets(name)
-    operation = targets[0].operation
-    query_fields = {
-        p["name"]: p["schema"] for p in operation.get("parameters", []) if p["in"] == "query"
-    }
-    query_schema = {"type": "object", "properties": query_fields}
-    body_schemas = [
-        c["schema"] for c in operation.get("requestBody", {}).get("content", {}).values()
-    ]
+    query_schema, body_schemas = get_input_schemas(name)
 
     # The first and the last role differ the most: a patient, if allowed, and staff.
     for target in dict.fromkeys([targets[0], targets[-1]]):

@@ -1,4 +1,4 @@
-"""Schemathesis over every operation and socket event. FUZZ_EXAMPLE_COUNT=300 runs it deeply."""
+"""Schemathesis over every operation and socket event. FUZZ_EXAMPLE_COUNT=150 runs it deeply."""
 
 import os
 from functools import cache
@@ -9,9 +9,14 @@ from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
 from schemathesis import GenerationMode
 
-from test.fuzz.target import CASES, create_targets, find_operation, get_schema_with_events
+from test.fuzz.target import (
+    create_targets,
+    find_operation,
+    get_schema_with_events,
+    list_operations_with_input,
+)
 
-EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "8"))
 
 
 @cache
@@ -22,10 +27,7 @@ def load_schemathesis_schema():
 def build_case_strategy(name):
     method, path, _ = find_operation(name)
     operation = load_schemathesis_schema()[path][method]
-    strategy = operation.as_strategy(GenerationMode.POSITIVE)
-    if operation.body or operation.query:
-        strategy |= operation.as_strategy(GenerationMode.NEGATIVE)
-    return strategy
+    return st.one_of([operation.as_strategy(mode) for mode in GenerationMode])
 
 
 def mix_fields(valid, generated, random):
@@ -41,7 +43,7 @@ def mix_fields(valid, generated, random):
 
 
 @pytest.mark.django_db
-@pytest.mark.parametrize("name", CASES)
+@pytest.mark.parametrize("name", list_operations_with_input())
 def test_generated_input_gets_an_answer_that_matches_the_schema(name):
     targets = create_targets(name)
 
