@@ -4,7 +4,7 @@ import random
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
-from threading import Event
+from queue import Empty, Queue
 from typing import Any
 
 import httpx
@@ -105,21 +105,23 @@ class Device:
 
     def attempt_connection(self) -> tuple[str, Any]:
         socket = socketio.Client(reconnection=False, handle_sigint=False)
-        errors: list[Any] = []
-        has_answer = Event()
+        # None for a success, otherwise the error.
+        answers: Queue[Any] = Queue()
         socket.on("message:new", lambda payload: self.message_ids.add(payload["message"]["id"]))
-        socket.on("connect", has_answer.set)
-        socket.on("connect_error", lambda error: (errors.append(error), has_answer.set()))
+        socket.on("connect", lambda: answers.put(None))
+        socket.on("connect_error", answers.put)
         try:
             auth = {"token": self.tokens["access"]}
             socket.connect(random.choice(self.urls), auth=auth, transports="websocket", wait=False)
+            error = answers.get(timeout=CALL_TIMEOUT_SECONDS)
         except socketio.exceptions.ConnectionError:
             return "network", None
-        if has_answer.wait(CALL_TIMEOUT_SECONDS) and not errors:
+        except Empty:
+            return "timeout" if socket.eio.state == "connected" else "network", None
+        if error is None:
             return "ok", socket
-        was_open = socket.connected
         socket.disconnect()
-        return errors[0]["message"] if errors else "timeout" if was_open else "network", None
+        return error["message"], None
 
     def ensure_connection(self) -> None:
         if not self.socket.connected:
