@@ -269,6 +269,8 @@ flows:
         nl: Wrijf niet, was vaak uw handen en gebruik geen lenzen of make-up.
       - en: For itchy eyes from pollen, the pharmacy has allergy drops.
         nl: Voor jeukende ogen door pollen heeft de apotheek oogdruppels.
+      - en: A painless patch of blood in the white of the eye fades by itself in about 2 weeks.
+        nl: Een pijnloze bloedvlek in het oogwit trekt in ongeveer 2 weken vanzelf weg.
     contact_if:
       - en: The eye starts to hurt, light bothers it, or sight gets worse.
         nl: Het oog gaat pijn doen, verdraagt geen licht, of ziet slechter.
@@ -423,6 +425,7 @@ flows:
     minimum_outcome: selfcare
     questions:
       - digestive_danger
+      - bowel_danger
       - bowel_urgent
       - bowel_routine
     advice:
@@ -822,6 +825,10 @@ questions:
         note:
           en: Note the time when it started. Do not eat or drink anything.
           nl: Onthoud hoe laat het begon. Eet en drink niets.
+      - id: sight_or_balance
+        en: Suddenly blind in one or both eyes, suddenly seeing double, or suddenly unable to walk without falling
+        nl: Plotseling blind aan één of beide ogen, plotseling dubbelzien, of plotseling niet kunnen lopen zonder te vallen
+        from_age: 5y
       - id: consciousness
         en: Unconscious, hard to wake, suddenly confused, having a fit, or a first fit today
         nl: Bewusteloos, moeilijk te wekken, plotseling verward, of een aanval met schokken (nu, of vandaag de eerste)
@@ -840,6 +847,10 @@ questions:
         note:
           en: If there is a wound, press on it firmly with a clean cloth.
           nl: Is er een wond? Druk er stevig op met een schone doek.
+      - id: extreme_pain
+        en: Extreme pain anywhere, unlike any before, that gets worse by the hour even when lying still
+        nl: Extreme pijn, waar dan ook, die anders is dan ooit en ook bij stilliggen met het uur erger wordt
+        from_age: 5y
 
   - id: red_flags_other
     en: And any of these?
@@ -850,21 +861,21 @@ questions:
         en: Very ill, with clammy, grey or blotchy skin, very fast breathing, or collapsing
         nl: Erg ziek, met een klamme, grauwe of gemarmerde huid, heel snel ademen, of in elkaar zakken
       - id: fever_and_weak
-        en: Fever, and too drowsy, weak or dizzy to stay standing
-        nl: Koorts, en te suf, zwak of duizelig om te blijven staan
+        en: Fever, and so drowsy, weak or dizzy that standing is impossible
+        nl: Koorts, en zo suf, zwak of duizelig dat staan niet lukt
         from_age: 5y
-      - id: chemotherapy_fever
-        en: Fever during chemotherapy
-        nl: Koorts tijdens chemotherapie
+      - id: high_risk_fever
+        en: Fever during chemotherapy or without a working spleen, or high fever or shaking chills after a trip to the tropics
+        nl: Koorts tijdens chemotherapie of zonder werkende milt, of hoge koorts of koude rillingen na een tropenreis
         note:
           en: If the hospital gave you an emergency number for fever, you can call that now instead.
           nl: Heeft het ziekenhuis u een spoednummer voor koorts gegeven? Dan kunt u nu ook dat nummer bellen.
       - id: neck_or_spots
-        en: Fever with a neck too stiff to bend, or ill with purple spots that stay when pressed with a glass
-        nl: Koorts met een nek die te stijf is om te buigen, of ziek met paarse vlekjes die blijven als u er een glas op drukt
+        en: Fever with a neck too stiff or painful to bend forward, or ill with purple spots that stay when pressed with a glass
+        nl: Koorts met een nek die te stijf of pijnlijk is om voorover te buigen, of ziek met paarse vlekjes die blijven als u er een glas op drukt
       - id: sudden_pain
-        en: Sudden, unbearable pain in the head, chest or belly
-        nl: Plotselinge, ondraaglijke pijn in het hoofd, de borst of de buik
+        en: Sudden, unbearable pain in the head, chest, belly or a testicle
+        nl: Plotselinge, ondraaglijke pijn in het hoofd, de borst, de buik of een zaadbal
         from_age: 2y
       - id: floppy_child
         en: Limp or floppy, a weak or shrill cry, or a bulging soft spot on the head
@@ -1222,8 +1233,8 @@ questions:
     from_age: 12y
     options:
       - id: high_risk
-        en: Very ill with fever or shaking chills, after a trip to the tropics or without a spleen
-        nl: Erg ziek met koorts of koude rillingen, na een reis naar de tropen of zonder milt
+        en: High fever with shaking chills or faintness, while pregnant, after a recent birth or operation, or with a weak immune system
+        nl: Hoge koorts met koude rillingen of bijna flauwvallen, in de zwangerschap, kort na een bevalling of operatie, of bij een lage weerstand
         outcome: emergency
       - id: immunity
         en: Having chemotherapy, or fever or feeling ill with a weak immune system or no spleen
@@ -1289,8 +1300,8 @@ questions:
         en: Streaks of blood in the phlegm
         nl: Streepjes bloed in het slijm
       - id: chest_pain
-        en: Sharp pain in the chest or side when breathing in
-        nl: Stekende pijn in de borst of zij bij het inademen
+        en: Sharp pain in the chest or side when breathing in, not just muscles that are sore from coughing
+        nl: Scherpe pijn in de borst of zij bij het inademen, niet alleen spierpijn van het hoesten
         from_age: 2y
       - id: fever
         en: Fever for more than 3 days, or fever that came back
@@ -1348,6 +1359,9 @@ questions:
         en: Too breathless to talk, play or drink, or the ribs pull in hard with each breath
         nl: Te benauwd om te praten, spelen of drinken, of de ribben trekken bij elke ademhaling diep in
         under_age: 12y
+      - id: inhaler_fails
+        en: An asthma or COPD attack that the inhaler does not relieve
+        nl: Een aanval van astma of COPD waarbij de puffer niet helpt
       - id: chest
         en: Sudden chest pain, or coughing up more than streaks of blood
         nl: Plotselinge pijn op de borst, of meer dan streepjes bloed ophoesten
@@ -1355,8 +1369,17 @@ questions:
         en: A swollen eye that bulges, hurts to move, or sees double or poorly
         nl: Een dik oog dat uitpuilt, pijn doet bij bewegen, of dubbel of slecht ziet
       - id: headache
-        en: A severe headache with vomiting, and light hurts the eyes
-        nl: Hevige hoofdpijn met overgeven, en licht doet pijn aan de ogen
+        en: A severe headache with a stiff neck, repeated vomiting or real pain from light
+        nl: Hevige hoofdpijn met een stijve nek, herhaald overgeven of echte pijn door licht
+      - id: rapid_decline
+        en: Much more ill within hours, with faintness, no pee all day or a fast-spreading rash
+        nl: Binnen enkele uren veel zieker, met bijna flauwvallen, de hele dag niet plassen of snel uitbreidende uitslag
+      - id: fumes
+        en: Headache and nausea without fever, in others at home too, that ease outdoors
+        nl: Hoofdpijn en misselijkheid zonder koorts, ook bij huisgenoten, die buiten minder worden
+        note:
+          en: Go outside now, with everyone in the house.
+          nl: Ga nu naar buiten, met iedereen in huis.
 
   - id: cold_urgent
     en: And any of these?
@@ -1416,12 +1439,19 @@ questions:
       - id: breathing
         en: Trouble breathing, or a harsh, high sound on breathing in
         nl: Moeite met ademen, of een gierend geluid bij het inademen
+      - id: rapid_decline
+        en: Very severe pain that got much worse within hours, with a muffled voice
+        nl: Heel hevige pijn die binnen enkele uren veel erger werd, met een doffe stem
       - id: swelling
         en: The neck or the area under the tongue is swelling fast
         nl: De hals of het gebied onder de tong zwelt snel op
       - id: stuck
         en: Food or an object is stuck, and drinks do not go down
         nl: Er zit eten of een voorwerp vast, en drinken zakt niet
+      - id: heart
+        en: A tight ache in the throat or jaw, with a cold sweat or pressure on the chest
+        nl: Een beklemmende pijn in de keel of kaak, met klam zweet of druk op de borst
+        from_age: 30y
 
   - id: sore_throat_urgent
     en: And any of these?
@@ -1471,21 +1501,24 @@ questions:
       - id: breathing
         en: Even when sitting still, very short of breath, more and more breathless, or breathing very fast
         nl: Ook in rust erg benauwd, steeds benauwder, of heel snel ademen
-      - id: no_urine
-        en: Very ill, with a racing heart and no pee all day
-        nl: Erg ziek, met een heel snelle hartslag en de hele dag niet geplast
+      - id: throat
+        en: Drooling because even saliva cannot be swallowed
+        nl: Kwijlen omdat zelfs speeksel doorslikken niet lukt
+      - id: rapid_decline
+        en: Much more ill within hours, with a racing heart and faintness or no pee all day
+        nl: Binnen enkele uren veel zieker, met een heel snelle hartslag en bijna flauwvallen of de hele dag niet plassen
       - id: headache
         en: A severe headache, together with a stiff neck or pain from light
         nl: Hevige hoofdpijn, samen met een stijve nek of pijn door licht
       - id: rash
-        en: Very ill, with a fast-spreading rash or dark spots
-        nl: Erg ziek, met snel uitbreidende uitslag of donkere vlekjes
+        en: Very ill with a fast-spreading rash or dark spots, or a painful rash with sores in the mouth or eyes
+        nl: Erg ziek met snel uitbreidende uitslag of donkere vlekjes, of pijnlijke uitslag met zweertjes in de mond of ogen
       - id: belly
         en: Constant belly pain that is severe, or is growing low on the right
         nl: Aanhoudende buikpijn die hevig is, of rechtsonder toeneemt
       - id: skin_or_joint
-        en: One joint too painful to move or stand on, or extremely painful skin that is turning dark
-        nl: Eén gewricht dat te pijnlijk is om te bewegen of op te staan, of extreem pijnlijke huid die donker wordt
+        en: One joint too painful to move or stand on, or an extremely painful patch of skin that spreads by the hour or turns dark
+        nl: Eén gewricht dat te pijnlijk is om te bewegen of op te staan, of een extreem pijnlijke plek op de huid die met het uur groeit of donker wordt
       - id: heat
         en: Overheated by hot weather, exercise or drugs, and not cooling down
         nl: Oververhit door warm weer, inspanning of drugs, en niet afkoelen
@@ -1556,9 +1589,9 @@ questions:
       - id: joint
         en: One joint is too painful to move or stand on
         nl: Eén gewricht is te pijnlijk om te bewegen of op te staan
-      - id: high_risk
-        en: Very ill or shaking, after a trip to the tropics or without a spleen
-        nl: Erg ziek of rillerig, na een reis naar de tropen of zonder milt
+      - id: rapid_decline
+        en: Much more ill within hours, and very pale, with ice-cold hands and feet or bad leg pain
+        nl: Binnen enkele uren veel zieker en erg bleek, met ijskoude handen en voeten of erge pijn in de benen
 
   - id: child_fever_urgent
     en: And any of these?
@@ -1662,15 +1695,18 @@ questions:
         en: Severe, with fever and a stiff neck, drowsiness, a rash or pain from light
         nl: Hevig, met koorts en een stijve nek, sufheid, uitslag of pijn door licht
       - id: injury
-        en: Getting worse, or with vomiting, after a recent knock to the head
-        nl: Wordt erger, of met overgeven, na een recente klap op het hoofd
+        en: Getting worse, or with vomiting, after a knock to the head in the past weeks
+        nl: Wordt erger, of met overgeven, na een klap op het hoofd in de afgelopen weken
+      - id: drowsy
+        en: Unlike any earlier attack and getting worse, with repeated vomiting and growing drowsiness
+        nl: Anders dan eerdere aanvallen en steeds erger, met herhaald overgeven en toenemende sufheid
       - id: eye
         en: With one very painful red eye and blurred sight
         nl: Met één heel pijnlijk rood oog en wazig zien
         from_age: 12y
       - id: pregnancy
-        en: Severe, with sight problems or upper belly pain, late in pregnancy or just after birth
-        nl: Hevig, met slecht zien of pijn boven in de buik, laat in de zwangerschap of net na de bevalling
+        en: After 20 weeks of pregnancy or just after birth, and severe, or with sight problems or upper belly pain
+        nl: Na 20 weken zwangerschap of kort na de bevalling, en hevig, of met slecht zien of pijn boven in de buik
         from_age: 12y
         under_age: 55y
       - id: fumes
@@ -1832,6 +1868,11 @@ questions:
       - id: bulging
         en: Fever with a swollen eye that bulges or hurts to move
         nl: Koorts met een dik oog dat uitpuilt of pijn doet bij bewegen
+      - id: pregnancy
+        en: Flashes or blurred sight with a headache, after 20 weeks of pregnancy or just after birth
+        nl: Flitsen of wazig zien met hoofdpijn, na 20 weken zwangerschap of kort na de bevalling
+        from_age: 12y
+        under_age: 55y
 
   - id: eye_urgent
     en: And any of these?
@@ -1896,6 +1937,9 @@ questions:
       - id: drowsy
         en: Fever with drowsiness, or with a severe headache and vomiting
         nl: Koorts met sufheid, of met hevige hoofdpijn en overgeven
+      - id: swelling
+        en: Fever, with a red, painful swelling behind the ear that pushes the ear forward
+        nl: Koorts, met een rode, pijnlijke zwelling achter het oor waardoor het oor afstaat
       - id: battery
         en: A button battery in the ear
         nl: Een knoopcelbatterij in het oor
@@ -2020,8 +2064,8 @@ questions:
         nl: Kaakpijn met zweten, misselijkheid of druk op de borst
         from_age: 30y
       - id: peeling
-        en: Mouth sores with blistering or peeling skin, after a new medicine
-        nl: Zweren in de mond met blaren of loslatende huid, na een nieuw medicijn
+        en: Mouth sores after a new medicine, with a rash, blisters or red eyes
+        nl: Zweertjes in de mond na een nieuw medicijn, met uitslag, blaren of rode ogen
 
   - id: mouth_urgent
     en: And any of these?
@@ -2085,6 +2129,9 @@ questions:
       - id: both_legs
         en: Both legs getting weak or numb within hours or days
         nl: Beide benen worden binnen uren of dagen slap of doof
+      - id: cold_limb
+        en: An arm or leg is suddenly cold and white or blue, and painful or numb
+        nl: Een arm of been is plotseling koud en wit of blauw, en pijnlijk of doof
       - id: bladder
         en: Numb between the legs, or new loss of control of pee or stool
         nl: Doof tussen de benen, of plas of ontlasting ineens niet kunnen ophouden
@@ -2276,8 +2323,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: vomit
-        en: Vomit that is dark green, or looks like coffee grounds
-        nl: Braaksel dat donkergroen is, of op koffiedik lijkt
+        en: Vomit that is dark green (not yellow), or looks like coffee grounds
+        nl: Braaksel dat donkergroen is (niet geel), of op koffiedik lijkt
       - id: stool
         en: Sticky, tar-black stool, or a lot of blood from the bottom
         nl: Plakkerige, pikzwarte ontlasting, of veel bloed uit de anus
@@ -2285,14 +2332,14 @@ questions:
         en: Bloody diarrhoea, and now very pale, bruised or hardly peeing
         nl: Bloederige diarree, en nu erg bleek, blauwe plekken of bijna niet plassen
       - id: blocked
-        en: A swollen belly with vomiting, and no stool or wind passes
-        nl: Een opgezette buik met overgeven, en er komt geen ontlasting of wind
+        en: A swollen, painful belly and no stool, with vomiting or no wind at all
+        nl: Een opgezette, pijnlijke buik en geen ontlasting, met overgeven of helemaal geen windjes
       - id: no_urine
         en: A painful, full bladder and unable to pee
         nl: Een pijnlijke, volle blaas en niet kunnen plassen
       - id: diabetes
-        en: Vomiting with high blood sugar, with great thirst and deep, fast breathing, or with Addison's disease
-        nl: Overgeven met een hoge bloedsuiker, met veel dorst en diep, snel ademen, of bij de ziekte van Addison
+        en: Vomiting with high blood sugar, type 1 diabetes or Addison's disease, or after days of great thirst and peeing a lot
+        nl: Overgeven bij een hoge bloedsuiker, diabetes type 1 of de ziekte van Addison, of na dagen van veel dorst en veel plassen
       - id: jaundice
         en: Yellow skin or eyes, with fever or drowsiness
         nl: Gele huid of ogen, met koorts of sufheid
@@ -2359,9 +2406,17 @@ questions:
       - id: belly
         en: Constant belly pain, not just cramps, that is severe or is growing low on the right
         nl: Aanhoudende buikpijn, niet alleen krampen, die hevig is of rechtsonder toeneemt
+      - id: groin
+        en: Sudden pain in a testicle, or a hard, painful bulge in the groin or navel
+        nl: Plotselinge pijn in een zaadbal, of een harde, pijnlijke bult in de lies of navel
+      - id: pregnancy
+        en: Pregnant or a late period, with strong or one-sided belly pain, shoulder pain or a severe headache
+        nl: Zwanger of over tijd, met hevige of eenzijdige buikpijn, schouderpijn of hevige hoofdpijn
+        from_age: 12y
+        under_age: 55y
       - id: head
-        en: A sudden severe headache, a stiff neck, or a recent knock to the head
-        nl: Plotselinge hevige hoofdpijn, een stijve nek, of kort geleden een klap op het hoofd
+        en: A sudden severe headache, a stiff neck, a very painful red eye, or a recent knock to the head
+        nl: Plotselinge hevige hoofdpijn, een stijve nek, een heel pijnlijk rood oog, of kort geleden een klap op het hoofd
       - id: dried_out
         en: Very drowsy or too weak to stand, with hardly any pee
         nl: Erg suf of te zwak om te staan, met bijna geen plas
@@ -2427,6 +2482,26 @@ questions:
         en: It began with a new medicine
         nl: Het begon bij een nieuw medicijn
         outcome: chat
+
+  - id: bowel_danger
+    en: Does it come with any of these?
+    nl: Gaat het samen met een van deze dingen?
+    checklist_outcome: emergency
+    options:
+      - id: belly
+        en: Severe belly pain that does not let up, or a hard belly that hurts too much to touch
+        nl: Hevige buikpijn die niet afneemt, of een harde buik die te pijnlijk is om aan te raken
+      - id: faint
+        en: Blood loss with faintness
+        nl: Bloedverlies met bijna flauwvallen
+      - id: numb
+        en: Newly numb between the legs, or back pain with new loss of control of pee or stool
+        nl: Sinds kort doof tussen de benen, of rugpijn en ineens plas of ontlasting niet kunnen ophouden
+        from_age: 5y
+      - id: baby_spells
+        en: Spells of screaming, pale and limp in between, or stool like red jelly
+        nl: Aanvallen van krijsen, tussendoor bleek en slap, of ontlasting als rode gelei
+        under_age: 3y
 
   - id: bowel_urgent
     en: And any of these?
@@ -2511,6 +2586,9 @@ questions:
       - id: blood
         en: Blood in the pee
         nl: Bloed in de plas
+      - id: little_urine
+        en: Hardly any pee all day
+        nl: De hele dag bijna niet geplast
       - id: thirst
         en: Very thirsty and peeing a lot, new in the past days or weeks, or with weight loss
         nl: Erg veel dorst en veel plassen, sinds enkele dagen of weken, of met afvallen
@@ -2587,11 +2665,14 @@ questions:
           en: If there is an adrenaline pen, use it now.
           nl: Is er een adrenalinepen? Gebruik die nu.
       - id: spots
-        en: New red or purple spots that stay when pressed with a glass
-        nl: Nieuwe rode of paarse vlekjes die blijven als u er een glas op drukt
+        en: New red or purple spots that stay when pressed with a glass (scabs and bruises from a knock do not count)
+        nl: Nieuwe rode of paarse vlekjes die blijven als u er een glas op drukt (korstjes en blauwe plekken door stoten tellen niet)
       - id: peeling
-        en: Large blisters or peeling skin, with sores in the mouth or eyes
-        nl: Grote blaren of loslatende huid, met zweren in de mond of ogen
+        en: Large blisters, or skin that peels or feels burnt over a large area, with sores in the mouth or eyes
+        nl: Grote blaren, of een groot stuk huid dat loslaat of verbrand aanvoelt, met zweertjes in de mond of ogen
+      - id: medicine
+        en: Fever and a rash after a new medicine, with a sore mouth, red eyes or a swollen face
+        nl: Koorts en uitslag na een nieuw medicijn, met een zere mond, rode ogen of een dik gezicht
       - id: spreading
         en: Skin that is turning dark or is extremely painful, and spreading by the hour
         nl: Huid die donker wordt of extreem pijnlijk is, en met het uur uitbreidt
@@ -2694,6 +2775,9 @@ questions:
       - id: tick_illness
         en: High fever with a severe headache or spreading spots, after a tick bite
         nl: Hoge koorts met hevige hoofdpijn of uitbreidende vlekjes, na een tekenbeet
+      - id: spreading
+        en: Extreme pain or darkening skin around it, spreading by the hour
+        nl: Extreme pijn of donker wordende huid eromheen, met het uur uitbreidend
 
   - id: sting_urgent
     en: And any of these?
@@ -2741,8 +2825,8 @@ questions:
         en: A bulge in the groin or navel that is suddenly hard and very painful
         nl: Een bult in de lies of navel die plotseling hard en heel pijnlijk is
       - id: neck
-        en: A swelling in the face or neck that makes breathing or swallowing hard
-        nl: Een zwelling in het gezicht of de hals waardoor ademen of slikken moeilijk gaat
+        en: Suddenly swollen lips or tongue, or a swelling in the face or neck that makes breathing or swallowing hard
+        nl: Plotseling dikke lippen of tong, of een zwelling in het gezicht of de hals waardoor ademen of slikken moeilijk gaat
       - id: pulsing
         en: A throbbing swelling in the belly, with belly or back pain
         nl: Een kloppende zwelling in de buik, met buik- of rugpijn
@@ -2750,6 +2834,10 @@ questions:
       - id: testicle
         en: A suddenly swollen, very painful testicle
         nl: Een plotseling gezwollen, heel pijnlijke zaadbal
+      - id: leg_and_breath
+        en: One swollen leg, with new shortness of breath or chest pain
+        nl: Eén dik been, met nieuwe benauwdheid of pijn op de borst
+        from_age: 12y
 
   - id: lump_urgent
     en: And any of these?
@@ -3108,8 +3196,8 @@ questions:
         en: Chest pain, shortness of breath, a cold sweat or feeling faint
         nl: Pijn op de borst, benauwdheid, klam zweet of bijna flauwvallen
       - id: tearing
-        en: Sudden, unbearable pain in the back or side, the same in every position
-        nl: Plotselinge, ondraaglijke pijn in de rug of zij, in elke houding even erg
+        en: Sudden, severe pain in the back or side that was not set off by a movement, and is tearing or the same in every position
+        nl: Plotselinge, hevige pijn in de rug of zij die niet door een beweging kwam, en scheurend is of in elke houding even erg
       - id: accident
         en: It began in the past days with a crash at speed, a dive or a fall from a height
         nl: Het begon de afgelopen dagen met een harde botsing, een duik of een val van hoogte
@@ -3275,6 +3363,12 @@ questions:
         nl: In de war, dingen zien of een aanval na stoppen met alcohol of drugs
         from_age: 12y
         outcome: emergency
+      - id: after_birth
+        en: Out of touch with reality in the weeks after giving birth
+        nl: In de weken na de bevalling het contact met de werkelijkheid kwijt
+        from_age: 12y
+        under_age: 55y
+        outcome: emergency
       - id: reality
         en: Hearing or seeing things that others do not, or extreme suspicion
         nl: Dingen horen of zien die anderen niet merken, of extreme achterdocht
@@ -3331,12 +3425,21 @@ questions:
       - id: thirst
         en: Great thirst with vomiting, drowsiness, or deep, fast breathing
         nl: Veel dorst met overgeven, sufheid, of diep, snel ademen
+      - id: steroids
+        en: Vomiting and very weak, with Addison's disease or after stopping long use of prednisone
+        nl: Overgeven en erg slap, bij de ziekte van Addison of na stoppen met lang gebruik van prednison
       - id: blood_loss
         en: Sticky, tar-black stool, or blood loss with faintness
         nl: Plakkerige, pikzwarte ontlasting, of bloedverlies met bijna flauwvallen
       - id: spasms
         en: A first fit, or painful spasms of the jaw and body
         nl: Een eerste aanval met schokken, of pijnlijke krampen in kaak en lichaam
+      - id: fumes
+        en: Headache and nausea without fever, in others at home too, that ease outdoors
+        nl: Hoofdpijn en misselijkheid zonder koorts, ook bij huisgenoten, die buiten minder worden
+        note:
+          en: Go outside now, with everyone in the house.
+          nl: Ga nu naar buiten, met iedereen in huis.
 
   - id: tiredness_urgent
     en: And any of these?
@@ -3393,8 +3496,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: bleeding
-        en: Heavy bleeding that soaks a pad within an hour, or bleeding with faintness
-        nl: Hevig bloedverlies, een verband vol binnen een uur, of bloedverlies met bijna flauwvallen
+        en: Bleeding that soaks a pad within an hour or comes with faintness, or flowing, bright red blood after 24 weeks of pregnancy
+        nl: Bloedverlies met een verband vol binnen een uur of met bijna flauwvallen, of stromend, helderrood bloed na 24 weken zwangerschap
       - id: pain
         en: Severe, constant belly pain, or a belly that stays hard
         nl: Hevige, aanhoudende buikpijn, of een buik die hard blijft
@@ -3405,8 +3508,8 @@ questions:
         en: The baby is coming now, or the cord can be seen or felt
         nl: De baby komt nu, of de navelstreng is te zien of te voelen
       - id: headache
-        en: A fit, or a severe headache with sight problems or upper belly pain
-        nl: Een aanval met schokken, of hevige hoofdpijn met slecht zien of pijn boven in de buik
+        en: A fit, or after 20 weeks or the birth, a severe headache or a headache with sight problems or upper belly pain
+        nl: Een aanval met schokken, of na 20 weken of de bevalling hevige hoofdpijn of hoofdpijn met slecht zien of pijn boven in de buik
       - id: breathless
         en: Sudden shortness of breath or chest pain
         nl: Plotselinge benauwdheid of pijn op de borst
@@ -3480,8 +3583,8 @@ questions:
     checklist_outcome: emergency
     options:
       - id: bleeding
-        en: Heavy bleeding with faintness, or soaking a pad every hour while pregnant or after birth
-        nl: Hevig bloedverlies met bijna flauwvallen, of elk uur een verband vol in de zwangerschap of na de bevalling
+        en: Heavy bleeding with faintness, soaking a pad every hour while pregnant or after birth, or flowing blood after 24 weeks of pregnancy
+        nl: Hevig bloedverlies met bijna flauwvallen, elk uur een verband vol in de zwangerschap of na de bevalling, of stromend bloed na 24 weken zwangerschap
       - id: pain
         en: Sudden, severe pain low in the belly, unlike period pain
         nl: Plotselinge, hevige pijn onder in de buik, anders dan menstruatiepijn
@@ -3705,8 +3808,8 @@ questions:
         en: Swollen lips or tongue, wheezing or faintness after a medicine
         nl: Dikke lippen of tong, piepen of bijna flauwvallen na een medicijn
       - id: peeling
-        en: Blistering or peeling skin, with sores in the mouth or eyes
-        nl: Blaren of loslatende huid, met zweren in de mond of ogen
+        en: A rash with sores in the mouth or eyes, or with blistering or peeling skin
+        nl: Uitslag met zweertjes in de mond of ogen, of met blaren of loslatende huid
       - id: overdose
         en: Took far too much, or a child swallowed someone's medicines
         nl: Veel te veel ingenomen, of een kind heeft medicijnen van een ander ingeslikt
@@ -3716,6 +3819,9 @@ questions:
       - id: stiff
         en: High fever with stiff or twitching muscles and agitation
         nl: Hoge koorts met stijve of schokkende spieren en onrust
+      - id: drowsy
+        en: Much more drowsy than usual, with slow breathing, slurred speech or unsteady walking
+        nl: Veel suffer dan anders, met traag ademen, onduidelijk praten of onvast lopen
 
   - id: medicine_urgent
     en: And any of these?
