@@ -35,7 +35,7 @@ const LAUNCHES: Launch[] = [
     options: {language: 'nl'},
   },
   {
-    variants: [{name: 'large', viewport: VIEWPORTS.phone}],
+    variants: [{name: 'large', viewport: VIEWPORTS.narrow}],
     options: {fontScale: 2},
   },
   {variants: [{name: 'tablet', viewport: VIEWPORTS.tablet}], isStaffOnly: true},

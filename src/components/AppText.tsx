@@ -13,6 +13,9 @@ export interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
 }
 
+/** Keeps the longest words of a control's label on one line at 320 wide. */
+export const MAX_CONTROL_TEXT_SCALE = 1.7;
+
 /** Large variants scale less, as in the platforms' own text size curves. */
 const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.8,

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sizes, spacing, toneColors, usePalette} from '../theme';
+import {sizes, spacing, toneColors, useLayout, usePalette} from '../theme';
 import type {Tone} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -29,6 +29,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const {isNarrow} = useLayout();
   const {text, fill} = toneColors[tone];
   const paddingBottom = isAtBottom ? insets.bottom : 0;
   const content = (
@@ -47,7 +48,7 @@ export function Banner({
           onPress={onPress}
           style={[styles.row, styles.pressableRow]}>
           {content}
-          <Icon name="chevron-right" size={20} color={text} />
+          {!isNarrow && <Icon name="chevron-right" size={20} color={text} />}
         </Touchable>
       ) : (
         <View accessible role="status" aria-live="polite" style={styles.row}>

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {radii, sizes, spacing, usePalette} from '../theme';
+import {radii, sizes, spacing, useLayout, usePalette} from '../theme';
 import type {ColorName} from '../theme';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_TEXT_SCALE} from './AppText';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -21,7 +21,7 @@ const VARIANT_COLORS = {
   text: {text: 'accentText'},
   danger: {text: 'onBrand', fill: 'emergency'},
   dangerOutline: {text: 'dangerText', border: 'dangerText'},
-  onBrand: {text: 'accentText', fill: 'card'},
+  onBrand: {text: 'accentText', fill: 'card', border: 'primary'},
   onBrandText: {text: 'onBrand'},
 } as const satisfies Record<string, ButtonColors>;
 
@@ -60,6 +60,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const {isLargeText} = useLayout();
   const colors: ButtonColors = disabledReason
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -74,6 +75,7 @@ export function Button({
         style={[
           styles.button,
           isCompact && styles.compact,
+          isLargeText && styles.largeText,
           isPill && styles.pill,
           colors.fill && {backgroundColor: palette[colors.fill]},
           colors.border && [
@@ -84,14 +86,14 @@ export function Button({
         {isLoading && (
           <ActivityIndicator aria-hidden color={palette[colors.text]} />
         )}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isLargeText && (
           <Icon name={icon} size={22} color={colors.text} />
         )}
         <AppText
           variant={isCompact ? 'label' : 'bodyStrong'}
           color={colors.text}
           align="center"
-          maxScale={1.7}
+          maxScale={MAX_CONTROL_TEXT_SCALE}
           style={styles.label}>
           {label}
         </AppText>
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   compact: {minHeight: sizes.touchTarget},
+  largeText: {paddingHorizontal: spacing.md},
   pill: {borderRadius: radii.pill},
   outlined: {borderWidth: 1},
   label: {flexShrink: 1},

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette, Tone} from '../theme';
 import {joinLabels} from './accessibility';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_TEXT_SCALE} from './AppText';
 import {FieldFrame} from './FieldFrame';
 import type {FieldTexts} from './FieldFrame';
 import {Icon} from './Icon';
@@ -53,6 +53,7 @@ function ChoiceRow({
       onPress={onPress}
       style={[
         styles.row,
+        isLargeText && styles.compact,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}>
@@ -62,7 +63,9 @@ function ChoiceRow({
         <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} />
       )}
       <View style={styles.texts}>
-        <AppText variant={isSelected || description ? 'bodyStrong' : 'body'}>
+        <AppText
+          variant={isSelected || description ? 'bodyStrong' : 'body'}
+          maxScale={MAX_CONTROL_TEXT_SCALE}>
           {label}
         </AppText>
         {description ? (
@@ -152,6 +155,7 @@ const buildStyles = (palette: Palette) =>
       borderRadius: radii.md,
       backgroundColor: palette.card,
     },
+    compact: {gap: spacing.sm, padding: spacing.sm},
     selected: {
       borderColor: palette.primary,
       backgroundColor: palette.tint,

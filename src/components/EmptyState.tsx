@@ -31,11 +31,16 @@ export function EmptyState({
   const isOnBrand = useContext(BackgroundContext) === 'brand';
   return (
     <View style={styles.container}>
-      <View style={[styles.content, isOnBrand && styles.card]}>
+      <View
+        style={[
+          styles.content,
+          isLargeText && styles.largeText,
+          isOnBrand && styles.card,
+        ]}>
         <IconTile
           icon={icon}
           tone={tone}
-          size={isLargeText ? 80 : 120}
+          size={isLargeText ? 64 : 120}
           isRound
         />
         <View style={styles.texts}>
@@ -65,7 +70,8 @@ const buildStyles = (palette: Palette) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xl,
     },
-    card: buildCardSurface(palette),
+    largeText: {paddingHorizontal: 0, paddingVertical: spacing.lg},
+    card: {...buildCardSurface(palette), paddingHorizontal: spacing.lg},
     texts: {alignSelf: 'stretch', gap: spacing.sm},
     action: {minWidth: 160},
   });

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../theme';
+import {spacing, useLayout} from '../theme';
 import {useAnnouncement} from './accessibility';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -27,6 +27,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   useAnnouncement(error && `${label}: ${error}`);
+  const {isLargeText} = useLayout();
   const message = error || hint;
   return (
     <View style={styles.frame}>
@@ -37,19 +38,19 @@ export function FieldFrame({
       )}
       {children}
       {message || counter ? (
-        <View style={styles.footer}>
-          {error ? (
+        <View style={!isLargeText && styles.footer}>
+          {error && !isLargeText ? (
             <Icon name="alert-circle-outline" size={20} color="dangerText" />
           ) : null}
           <AppText
             role={error ? 'alert' : undefined}
             variant="small"
             color={error ? 'dangerText' : 'secondaryText'}
-            style={styles.message}>
+            style={!isLargeText && styles.message}>
             {message}
           </AppText>
           {counter ? (
-            <AppText variant="small" color="secondaryText">
+            <AppText variant="small" color="secondaryText" align="right">
               {counter}
             </AppText>
           ) : null}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {radii, sizes, usePalette} from '../theme';
+import {radii, sizes, useLayout, usePalette} from '../theme';
 import type {ColorName} from '../theme';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
@@ -28,6 +28,7 @@ export function IconButton({
   disabledReason,
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
+  const {isLargeText} = useLayout();
   return (
     <Touchable
       label={label}
@@ -40,7 +41,11 @@ export function IconButton({
         fill && {backgroundColor: palette[fill]},
         Boolean(disabledReason) && styles.disabled,
       ]}>
-      <Icon name={icon} size={size / 2} color={color} />
+      <Icon
+        name={icon}
+        size={size * (isLargeText ? 2 / 3 : 1 / 2)}
+        color={color}
+      />
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import {
   radii,
   sizes,
   spacing,
+  useLayout,
   usePalette,
   useThemedStyles,
   useTypography,
@@ -38,6 +39,7 @@ export function InputBox({
   const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
   const font = useTypography('body');
+  const {isLargeText} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -47,7 +49,7 @@ export function InputBox({
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={styles.icon}>
           <Icon name={icon} size={22} />
         </View>

@@ -64,7 +64,8 @@ export function MenuRow({
   ...content
 }: MenuRowProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
-  const {isLargeText} = useLayout();
+  const {isLargeText, isNarrow} = useLayout();
+  const isValueStacked = isLargeText || isNarrow;
   const {label, description, isDestructive} = content;
   return (
     <Touchable
@@ -76,9 +77,9 @@ export function MenuRow({
       style={styles.row}>
       <RowContent
         {...content}
-        description={joinLabels(description, isLargeText && value)}
+        description={joinLabels(description, isValueStacked && value)}
       />
-      {value && !isLargeText ? (
+      {value && !isValueStacked ? (
         <AppText
           variant="small"
           color="secondaryText"

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radii, spacing, toneColors, usePalette} from '../theme';
+import {radii, spacing, toneColors, useLayout, usePalette} from '../theme';
 import type {Tone} from '../theme';
 import {useAnnouncement} from './accessibility';
 import {AppText} from './AppText';
@@ -34,12 +34,13 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const palette = usePalette();
+  const {isLargeText} = useLayout();
   const {text, fill} = toneColors[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View style={[styles.notice, {backgroundColor: palette[fill]}]}>
-      <Icon name={icon} size={20} color={text} />
+      {!isLargeText && <Icon name={icon} size={20} color={text} />}
       <View style={styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined}>
           {title ? (

@@ -75,6 +75,7 @@ export function PagedList<Item>({
   const hasData = hasDisplayableData(query);
   // items can hold local rows, such as unsent messages, before the query loads.
   const hasRows = items.length > 0 && (hasData || isUnloaded);
+  const hasFloatingButton = floatingButton && (hasRows || !hasData);
   const isStale =
     hasData && Boolean(query.error) && !query.isFetchNextPageError;
   const staleNotice = isStale && (
@@ -141,7 +142,10 @@ export function PagedList<Item>({
         <ScrollView
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.stateContent}>
+          contentContainerStyle={[
+            styles.stateContent,
+            hasFloatingButton && styles.clearance,
+          ]}>
           {staleNotice}
           {header}
           <QueryView query={query} {...fallbackProps}>
@@ -149,9 +153,7 @@ export function PagedList<Item>({
           </QueryView>
         </ScrollView>
       )}
-      {floatingButton && (hasRows || !hasData) && (
-        <FloatingButton {...floatingButton} />
-      )}
+      {hasFloatingButton && <FloatingButton {...floatingButton} />}
     </View>
   );
 }

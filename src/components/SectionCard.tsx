@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../theme';
+import {spacing, useLayout} from '../theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -20,11 +20,12 @@ export function SectionCard({
   action,
   children,
 }: SectionCardProps): ReactElement {
+  const {isLargeText} = useLayout();
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
         <View style={styles.titleGroup}>
-          {icon && <Icon name={icon} size={22} />}
+          {icon && !isLargeText && <Icon name={icon} size={22} />}
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}
           </AppText>

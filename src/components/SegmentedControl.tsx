@@ -63,6 +63,8 @@ const buildStyles = (palette: Palette) =>
       ...buildCardSurface(palette),
       flexDirection: 'row',
       flexWrap: 'wrap',
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.divider,
       borderRadius: radii.md,
     },
     segment: {

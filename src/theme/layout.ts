@@ -8,10 +8,12 @@ const TEXT_SIZE_MULTIPLIERS: Record<TextSize, number> = {
 };
 const MAX_COMBINED_FONT_SCALE = 2;
 const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
+const NARROW_MAX_WIDTH = 359;
 const WIDE_MIN_WIDTH = 768;
 
 export interface Layout {
   width: number;
+  isNarrow: boolean;
   isWide: boolean;
   /** True when rows should stack vertically to make room for their text. */
   isLargeText: boolean;
@@ -35,6 +37,7 @@ export function computeLayout(
   );
   return {
     width,
+    isNarrow: width <= NARROW_MAX_WIDTH,
     isWide: width >= WIDE_MIN_WIDTH,
     isLargeText: fontScale >= LARGE_TEXT_MIN_FONT_SCALE,
     fontScale,

@@ -15,7 +15,7 @@ import {
 
 const TEXT_COMPONENTS = new Set<unknown>([Text, TextInput, Animated.Text]);
 
-function scaleTextProps(type: ElementType, props: TextProps): TextProps {
+export function scaleTextProps(type: ElementType, props: TextProps): TextProps {
   if (!TEXT_COMPONENTS.has(type) || props.allowFontScaling === false) {
     return props;
   }

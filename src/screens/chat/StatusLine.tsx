@@ -19,7 +19,11 @@ export function StatusLine({
 }: StatusLineProps): ReactElement {
   return (
     <View style={[styles.line, isOutgoing && styles.outgoing]}>
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        align={isOutgoing ? 'right' : 'left'}
+        style={styles.label}>
         {label}
       </AppText>
       {icon && <Icon name={icon} size={14} color={color} />}
