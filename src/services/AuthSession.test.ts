@@ -159,6 +159,7 @@ describe('expired session', () => {
     expect(services.auth.state.getState()).toEqual({
       status: 'signedOut',
       reason: 'expired',
+      practice: device.backend.account.practice,
     });
     expect(await openScope(services, 'cache').getItem('record')).toBeNull();
     expect(device.adapters.files.clearTemporary).toHaveBeenCalled();

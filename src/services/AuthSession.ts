@@ -4,6 +4,7 @@ import {
   type AccountChanges,
   fetchAccount,
   patchAccount,
+  type Practice,
   requestRefresh,
   revokeSession,
 } from '../api/account';
@@ -20,8 +21,16 @@ export type SignOutReason = 'user' | 'forgotPin' | 'pinAttempts' | 'expired';
 export type AuthState =
   | {status: 'restoring'}
   | {status: 'restoreFailed'}
-  | {status: 'signedOut'; reason: SignOutReason | null}
+  // `practice` is known after an expiry only: every other sign-out wipes the stored account.
+  | {status: 'signedOut'; reason: SignOutReason | null; practice?: Practice}
   | {status: 'signedIn'; account: Account; credentials: Credentials};
+
+export function getKnownPractice(state: AuthState): Practice | undefined {
+  if (state.status === 'signedIn') {
+    return state.account.practice;
+  }
+  return state.status === 'signedOut' ? state.practice : undefined;
+}
 
 interface AuthDependencies {
   api: HttpClient;
@@ -117,11 +126,15 @@ export class AuthSession {
     if (!session) {
       return {status: 'signedOut', reason: null};
     }
+    const account = await sessionStorage.readAccount(session.userId);
     if (!session.tokens) {
-      return {status: 'signedOut', reason: 'expired'};
+      return {
+        status: 'signedOut',
+        reason: 'expired',
+        practice: account?.practice,
+      };
     }
     const credentials = this.createCredentials(session.tokens);
-    const account = await sessionStorage.readAccount(session.userId);
     if (account && (await pinLock.restore())) {
       return {status: 'signedIn', account, credentials};
     }
@@ -171,7 +184,11 @@ export class AuthSession {
           sessionStorage.writeSession({userId, tokens: null}),
         ]),
       );
-      this.state.setState({status: 'signedOut', reason: 'expired'});
+      this.state.setState({
+        status: 'signedOut',
+        reason: 'expired',
+        practice: getKnownPractice(this.state.getState()),
+      });
       await cleanup;
     }
   }

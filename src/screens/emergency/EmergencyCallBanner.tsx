@@ -5,8 +5,10 @@ import {AppText, BottomSheet, EmergencyBanner} from '../../components';
 import {useAuth} from '../../hooks/useAuth';
 import {EMERGENCY_PHONE_NUMBER} from '../../hooks/useDial';
 import {usePracticeStatus} from '../../hooks/usePracticeStatus';
+import {getKnownPractice} from '../../services/AuthSession';
 import type {PracticeContact} from '../../utils/openingHours';
 import {CallOption} from './CallOption';
+import {OutOfHoursFallback} from './OutOfHoursFallback';
 
 function PracticeCallOption({
   practice,
@@ -32,14 +34,14 @@ function PracticeCallOption({
   );
 }
 
-/** The emergency banner with its sheet: 112 and, once signed in, the number that answers now. */
+/** The emergency banner with its sheet: 112 and, once the practice is known, its numbers. */
 export function EmergencyCallBanner({
   isAtBottom,
 }: {
   isAtBottom?: boolean;
 }): ReactElement {
   const {t} = useTranslation('settings');
-  const {state} = useAuth();
+  const practice = getKnownPractice(useAuth().state);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openSheet(): void {
@@ -60,8 +62,11 @@ export function EmergencyCallBanner({
           phoneNumber={EMERGENCY_PHONE_NUMBER}
           variant="danger"
         />
-        {state.status === 'signedIn' ? (
-          <PracticeCallOption practice={state.account.practice} />
+        {practice ? (
+          <>
+            <PracticeCallOption practice={practice} />
+            <OutOfHoursFallback practice={practice} />
+          </>
         ) : (
           <AppText>{t('emergency.unknownPracticeMessage')}</AppText>
         )}

@@ -3,6 +3,7 @@ import {PRACTICE} from '../../../dev/fakeBackend';
 import {
   createTestDevice,
   flushUpdates,
+  renderApp,
   renderRoute,
   renderSignedIn,
 } from '../../../test/renderApp';
@@ -77,12 +78,33 @@ describe('emergency sheet', () => {
   }
 
   it.each([
-    ['Mon, 12 Jan 2026 10:00:00 GMT', PRACTICE.phone],
-    ['Mon, 12 Jan 2026 20:00:00 GMT', PRACTICE.outOfHoursPhone],
-  ])('at %s dials %s', async (serverDate, expectedNumber) => {
+    [
+      'Mon, 12 Jan 2026 10:00:00 GMT',
+      [PRACTICE.phone, PRACTICE.outOfHoursPhone],
+    ],
+    ['Mon, 12 Jan 2026 20:00:00 GMT', [PRACTICE.outOfHoursPhone]],
+  ])('at %s dials %s', async (serverDate, expectedNumbers) => {
     const dialNumber = await openSheet(serverDate);
-    await pressButton(/^Call 0/);
-    expect(dialNumber).toHaveBeenCalledWith(expectedNumber);
+    for (const button of screen.getAllByRole('button', {name: /^Call 0/})) {
+      fireEvent.press(button);
+    }
+    await flushUpdates();
+    expect(dialNumber.mock.calls.flat()).toEqual(expectedNumbers);
+  });
+
+  it('offers the practice on sign-in after an expired session', async () => {
+    const device = createTestDevice();
+    device.backend.http.refuse('post', '/refresh', 401, 'not_authenticated');
+    const {auth} = await device.launchSignedIn();
+    device.backend.http.refuse('get', '/me', 401, 'not_authenticated');
+    await expect(auth.refreshAccount()).rejects.toMatchObject({status: 401});
+
+    await renderApp(device);
+    await pressButton(/^Emergency/);
+
+    expect(
+      screen.getByText(`Call ${PRACTICE.outOfHoursPhone}`),
+    ).toBeOnTheScreen();
   });
 
   it('shows the number on a device without a dialler', async () => {

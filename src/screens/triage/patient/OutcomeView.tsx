@@ -22,6 +22,7 @@ import {findComplaintFlow, getFlow} from '../../../services/triagePath';
 import {spacing, useLayout} from '../../../theme';
 import {CallButton} from '../../emergency/CallButton';
 import {EmergencyCallBanner} from '../../emergency/EmergencyCallBanner';
+import {OutOfHoursFallback} from '../../emergency/OutOfHoursFallback';
 import {AdviceCards} from '../AdviceCards';
 import {OUTCOME_STYLES} from '../outcomeStyles';
 import {BackToHomeButton} from './BackToHomeButton';
@@ -96,7 +97,7 @@ function MainAction({flow, outcome}: OutcomeViewProps): ReactElement {
 }
 
 function OtherRoutes({flow, outcome}: OutcomeViewProps): ReactElement {
-  const {t} = useTranslation('triage');
+  const {t} = useTranslation(['triage', 'appointments']);
   const {navigate} = useNavigation();
   const {threadParams, bookingParams} = useHandOver(flow);
   return (
@@ -116,7 +117,7 @@ function OtherRoutes({flow, outcome}: OutcomeViewProps): ReactElement {
       {outcome !== 'book' && (
         <MenuRow
           icon="calendar-plus"
-          label={t('outcome.book.title')}
+          label={t('appointments:book')}
           onPress={() => navigate('BookAppointment', bookingParams)}
         />
       )}
@@ -134,6 +135,7 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
   const {t} = useTranslation(['triage', 'common']);
   const localize = useTriageText();
   const returnHome = useReturnHome();
+  const {practice} = useAccount();
   const complaint = findComplaintFlow(flow.path);
   return (
     <ScrollScreen
@@ -154,7 +156,11 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
       <SafetyNotes path={flow.path} />
       <SaveFailureNotice save={flow.save} />
       {outcome === 'selfcare' && <AdviceCards flow={getFlow(flow.path)} />}
-      {outcome !== 'callPractice' && <OtherRoutes {...props} />}
+      {outcome === 'callPractice' ? (
+        <OutOfHoursFallback practice={practice} />
+      ) : (
+        <OtherRoutes {...props} />
+      )}
       <AppText variant="small" color="secondaryText" align="center">
         {t(
           outcome === 'callPractice'

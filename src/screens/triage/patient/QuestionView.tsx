@@ -86,14 +86,14 @@ export function QuestionView({
         </>
       }>
       <View style={styles.heading}>
-        <AppText variant="label" color="secondaryText">
+        <AppText variant="label" color="secondaryText" maxScale={1.5}>
           {t('question.number', {number: answerCount + 1})}
         </AppText>
         <FocusedHeading
           title={localize(question.text)}
           variant={isLargeText ? 'heading' : 'display'}
         />
-        <AppText variant="small" color="secondaryText">
+        <AppText variant="small" color="secondaryText" maxScale={1.5}>
           {hints.filter(Boolean).join(' ')}
         </AppText>
       </View>

@@ -140,6 +140,19 @@ it.each([
   now.mockRestore();
 });
 
+it('also offers the out-of-hours number during opening hours', async () => {
+  const now = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse('2027-01-11T10:00:00Z'));
+  await openTriage();
+  await chooseAnswers('Not sure', 'Coughing', 'None');
+  expect(getHeading('No answer?')).toBeOnTheScreen();
+  expect(
+    screen.getByText(`Call ${PRACTICE.outOfHoursPhone}`),
+  ).toBeOnTheScreen();
+  now.mockRestore();
+});
+
 it('gives self-care advice with a way to get in touch', async () => {
   await openTriage();
   await chooseAnswers('None', 'Coughing', 'None', 'Days');
