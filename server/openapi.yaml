@@ -3606,8 +3606,13 @@ components:
           oneOf:
           - $ref: '#/components/schemas/Appointment'
           - type: 'null'
+        otherProfiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtherProfile'
       required:
       - nextAppointment
+      - otherProfiles
       - readyMedicineCount
       - unreadMessageCount
     IceCandidate:
@@ -4303,6 +4308,17 @@ components:
       - closes
       - opens
       - weekday
+    OtherProfile:
+      type: object
+      properties:
+        patientId:
+          type: string
+          format: uuid
+        unreadMessageCount:
+          type: integer
+      required:
+      - patientId
+      - unreadMessageCount
     PasswordChangeRequest:
       type: object
       properties:

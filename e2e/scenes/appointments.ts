@@ -122,6 +122,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'reschedule',
+    persona: 'patient',
+    async navigate(context) {
+      await openAppointment(context, 'Painful left knee');
+      await context.page
+        .getByRole('button', {
+          name: context.t('appointments:detail.reschedule'),
+        })
+        .click();
+      await expectText(context, context.t('appointments:picker.selectTime'));
+    },
+  },
+  {
     name: 'video-detail',
     persona: 'patient',
     navigate: context => openAppointment(context, 'Blood pressure results'),
@@ -170,6 +183,18 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await enterReason(context);
       await expectText(context, context.t('appointments:booking.typeLabel'));
+    },
+  },
+  {
+    name: 'discard-reason',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      await enterReason(context);
+      await context.page
+        .getByRole('button', {name: context.t('common:actions.back')})
+        .click();
+      await expectText(context, context.t('common:discard.title'));
     },
   },
   {name: 'picker', persona: 'patient', navigate: selectSlot},

@@ -72,6 +72,15 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     },
   },
   {
+    name: 'list-loading',
+    hasHistory: false,
+    arrange: ({page}) => holdRequests(page, LIST_PATH),
+    async navigate({page}) {
+      await openChatTab(page);
+      await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
     name: 'list-failed',
     hasHistory: false,
     arrange: ({page}) => failRequests(page, LIST_PATH),
@@ -136,6 +145,7 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
       await expect(context.page.getByText(/1921/)).toBeVisible();
     },
   },
+  {name: 'upload-sheet', navigate: openUploadSheet},
   {
     name: 'upload-rejected',
     async navigate(context) {

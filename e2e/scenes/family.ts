@@ -1,4 +1,4 @@
-import {expect, type Scene, type SceneContext} from '../support';
+import {expect, type Scene, type SceneContext, stubRequests} from '../support';
 
 async function openSettingsRow({page, t}: SceneContext, label: string) {
   await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
@@ -29,6 +29,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'unread-for-child',
+    persona: 'parent',
+    arrange: ({page, practice}) =>
+      stubRequests(page, /\/home$/, {
+        unreadMessageCount: 0,
+        readyMedicineCount: 0,
+        nextAppointment: null,
+        otherProfiles: [
+          {patientId: practice.patientIds.child, unreadMessageCount: 2},
+        ],
+      }),
+    navigate: ({page, t}) =>
+      expect(
+        page.getByText(t('home:unreadForOther', {count: 2, name: 'Noor'})),
+      ).toBeVisible(),
+  },
+  {
     name: 'child-home',
     persona: 'parent',
     async navigate({page, t}) {
@@ -48,6 +65,16 @@ export const scenes: Scene[] = [
       await expect(
         context.page.getByText(context.t('family:dependantsOfSelf')),
       ).toBeVisible();
+    },
+  },
+  {
+    name: 'revoke-dialog',
+    persona: 'parent',
+    async navigate(context) {
+      const {page, t} = context;
+      await openSettingsRow(context, t('family:title'));
+      await page.getByRole('button', {name: t('family:grant.revoke')}).click();
+      await expect(page.getByRole('dialog')).toBeVisible();
     },
   },
   {

@@ -1,4 +1,10 @@
-import {expect, failRequests, holdRequests, type Scene} from '../support';
+import {
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  type Scene,
+} from '../support';
 
 const HOME_PATH = /\/home$/;
 
@@ -10,6 +16,15 @@ export const scenes: Scene[] = [
       await expect(
         page.getByText(t('home:readyMedicines', {count: 1})),
       ).toBeVisible();
+    },
+  },
+  {
+    name: 'offline',
+    persona: 'senior',
+    async navigate({page, t}) {
+      await expect(page.getByRole('progressbar')).toBeHidden();
+      await goOffline(page);
+      await expect(page.getByText(t('common:offline'))).toBeVisible();
     },
   },
   {

@@ -1,4 +1,10 @@
-import {enterPin, expect, type Scene, type SceneContext} from '../support';
+import {
+  enterPin,
+  expect,
+  failRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
 
 async function openLock({page, t}: SceneContext) {
   await page.reload();
@@ -42,6 +48,21 @@ export const scenes: Scene[] = [
       await openLock(context);
       await page.getByRole('button', {name: t('pin:forgot.label')}).click();
       await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
+    name: 'session-expired',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await failRequests(page, /^\/(me|refresh)$|\/home$/, {
+        status: 401,
+        code: 'not_authenticated',
+      });
+      await page.reload();
+      await expect(
+        page.getByText(t('pin:signOutReasons.expired')),
+      ).toBeVisible();
     },
   },
   {

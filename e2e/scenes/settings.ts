@@ -43,6 +43,11 @@ export const scenes: Scene[] = [
     'settings:textSize.label',
     'settings:textSize.label',
   ),
+  buildRowScene(
+    'language',
+    'settings:language.label',
+    'settings:language.label',
+  ),
   buildRowScene('change-pin', 'pin:change.title', 'pin:change.currentTitle'),
   buildRowScene('sign-out', 'settings:signOut.label', 'settings:signOut.title'),
   {

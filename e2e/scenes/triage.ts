@@ -67,6 +67,22 @@ export const scenes: Scene[] = [
   buildQuestionScene('red-flags', {}, 'red_flags_vital'),
   buildQuestionScene('complaint', ANSWERS.book, 'complaint'),
   buildQuestionScene('question', ANSWERS.book, 'cough_duration'),
+  {
+    name: 'stop',
+    persona: 'patient',
+    async navigate(context) {
+      await walkTriage(context, {}, 'red_flags_other');
+      await context.page
+        .getByRole('button', {name: context.t('triage:stop.label')})
+        .click();
+      await expectText(context, 'triage:stop.title');
+    },
+  },
+  buildOutcomeScene(
+    'call',
+    ANSWERS.callPractice,
+    'triage:outcome.urgentDisclaimer',
+  ),
   buildOutcomeScene('emergency', ANSWERS.emergency, 'triage:emergency.title'),
   {
     ...buildOutcomeScene(

@@ -18,7 +18,7 @@ BODIES: dict[str, dict[str, str]] = {
     Language.DUTCH: {
         NotificationKind.MESSAGE: "Nieuw bericht van uw praktijk",
         NotificationKind.APPOINTMENT_CHANGED: "Uw praktijk heeft een afspraak bijgewerkt",
-        NotificationKind.APPOINTMENT_REMINDER: "Herinnering: u heeft binnenkort een afspraak",
+        NotificationKind.APPOINTMENT_REMINDER: "Herinnering: u hebt binnenkort een afspraak",
         NotificationKind.VIDEO_REMINDER: "Uw afspraak begint zo",
         NotificationKind.CALL_READY: "Uw praktijk is klaar voor u",
         NotificationKind.REPEAT_UPDATED: "Uw praktijk heeft uw aanvraag bijgewerkt",

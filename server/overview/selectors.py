@@ -19,6 +19,10 @@ def get_home(actor: Actor, patient_id: UUID) -> Row:
         "unread_message_count": count_unread_messages(patient_id),
         "ready_medicine_count": count_ready_medications(patient_id),
         "next_appointment": find_next_appointment(patient_id),
+        "other_profiles": [
+            {"patient_id": other_id, "unread_message_count": count_unread_messages(other_id)}
+            for other_id in sorted(actor.patient_ids - {patient_id})
+        ],
     }
 
 

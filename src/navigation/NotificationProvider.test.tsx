@@ -109,6 +109,7 @@ describe('a tap', () => {
       requestedPatientIds.push(url.split('/').at(-2));
       return {
         unreadMessageCount: 0,
+        otherProfiles: [],
         readyMedicineCount: 0,
         nextAppointment: null,
       };

@@ -6,6 +6,7 @@ from chat.tests.factories import create_thread, emit_message
 from prescriptions.tests.factories import RepeatItemFactory
 from records.tests.factories import DraftFactory, PublishedEntryFactory
 from scheduling.tests.factories import AppointmentFactory
+from test.factories import ProxyGrantFactory
 
 
 def get_home(patient_api, patient):
@@ -17,6 +18,7 @@ def test_home_of_a_new_patient_is_empty(patient_api, patient):
         "unreadMessageCount": 0,
         "readyMedicineCount": 0,
         "nextAppointment": None,
+        "otherProfiles": [],
     }
 
 
@@ -26,6 +28,15 @@ def test_home_counts_replies_but_not_internal_notes(patient_api, patient, assist
     emit_message(assistant_api, thread, isInternal=True)
 
     assert get_home(patient_api, patient)["unreadMessageCount"] == 1
+
+
+def test_home_counts_unread_messages_of_other_profiles(patient_api, patient, assistant_api):
+    dependant = ProxyGrantFactory(user=patient.user, patient__practice=patient.practice).patient
+    emit_message(assistant_api, create_thread(dependant))
+
+    assert get_home(patient_api, patient)["otherProfiles"] == [
+        {"patientId": str(dependant.id), "unreadMessageCount": 1}
+    ]
 
 
 def test_home_counts_ready_medicines(patient_api, patient):

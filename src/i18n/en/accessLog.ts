@@ -17,7 +17,7 @@ export const accessLog = {
   viewers: {
     title: 'Who viewed my record',
     intro:
-      'Each time someone else opens or changes this record, it is listed here. Do you see something you do not recognise? Ask your practice.',
+      'These people opened or changed this record. Anything unexpected? Ask your practice.',
     emptyTitle: 'Nobody else yet',
     emptyMessage:
       'When someone at your practice opens or changes this record, you will see it here.',

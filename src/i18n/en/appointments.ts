@@ -10,7 +10,7 @@ export const appointments = {
   },
   startsIn: 'In {{count}} min',
   now: 'Now',
-  duration: '{{count}} minutes',
+  duration: '{{count}}\u00a0minutes',
   list: {
     period: 'Which appointments',
     upcoming: 'Upcoming',
@@ -30,7 +30,7 @@ export const appointments = {
   limit: {
     title: 'You already have {{count}} appointments',
     message:
-      'You can have up to {{count}} appointments planned. Cancel one first, or call the practice.',
+      'That is the most that you can plan in the app. Cancel one first, or call the practice.',
     showAppointments: 'Show my appointments',
   },
   video: {

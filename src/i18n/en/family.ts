@@ -20,11 +20,12 @@ export const family = {
     title: 'No family access',
     patientMessage:
       'A parent or carer can use Nabij for someone else. Ask your practice to set this up.',
+    patientAction: 'Ask the practice',
     staffMessage:
       'Give a parent or carer access, so that they can use Nabij for this patient.',
   },
   grant: {
-    grantedBy: 'Given by {{name}} on {{date}}',
+    grantedBy: 'Set up by {{name}} on {{date}}',
     endsOn: 'Ends on {{date}}',
     endedOn: 'Ended on {{date}}',
     noEndDate: 'No end date',

@@ -8,6 +8,10 @@ export const home = {
   },
   unreadMessages_one: 'unread\nmessage',
   unreadMessages_other: 'unread\nmessages',
+  unreadForSelf_one: '1 unread message for you',
+  unreadForSelf_other: '{{count}} unread messages for you',
+  unreadForOther_one: '1 unread message for {{name}}',
+  unreadForOther_other: '{{count}} unread messages for {{name}}',
   readyMedicines_one: 'medicine\nready',
   readyMedicines_other: 'medicines\nready',
   tiles: {

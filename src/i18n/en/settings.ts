@@ -13,7 +13,7 @@ export const settings = {
   username: 'Username: {{username}}',
   groups: {
     display: 'Display',
-    security: 'Privacy and security',
+    security: 'Security',
     yourPractice: 'Your practice',
   },
   notifications: {
@@ -80,6 +80,8 @@ export const settings = {
     urgentTitle: 'Urgent, but no life is in danger',
     practiceMessage: 'Call {{name}}.',
     outOfHoursMessage: '{{name}} is closed now. Call the out-of-hours service.',
+    noAnswerTitle: 'No answer?',
+    noAnswerMessage: 'On a public holiday, call the out-of-hours service.',
     unknownPracticeMessage:
       'Urgent, but no life is in danger? Call your own practice, or the out-of-hours service when it is closed.',
     disclaimer:

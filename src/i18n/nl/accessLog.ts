@@ -13,14 +13,14 @@ export const accessLog: Translation<typeof english> = {
     attachment: 'Foto’s en bestanden',
     record: 'Medisch dossier',
     repeatRequest: 'Herhaalrecepten',
-    triageSession: 'Triage-antwoorden',
+    triageSession: 'Klachtencheck',
     appointment: 'Afspraken',
     profile: 'Persoonsgegevens',
   },
   viewers: {
     title: 'Wie bekeek mijn dossier',
     intro:
-      'Telkens als iemand anders dit dossier opent of wijzigt, ziet u dat hier. Herkent u iets niet? Vraag het uw praktijk.',
+      'Deze mensen openden of wijzigden dit dossier. Herkent u iets niet? Vraag het uw praktijk.',
     emptyTitle: 'Nog niemand anders',
     emptyMessage:
       'Als iemand van uw praktijk dit dossier opent of wijzigt, ziet u dat hier.',

@@ -13,11 +13,11 @@ export const appointments: Translation<typeof english> = {
   },
   startsIn: 'Over {{count}} min',
   now: 'Nu',
-  duration: '{{count}} minuten',
+  duration: '{{count}}\u00a0minuten',
   list: {
     period: 'Welke afspraken',
-    upcoming: 'Komend',
-    past: 'Eerder',
+    upcoming: 'Gepland',
+    past: 'Geweest',
     loadFailed: 'We konden uw afspraken niet laden',
     empty: {
       upcoming: {
@@ -31,10 +31,10 @@ export const appointments: Translation<typeof english> = {
     },
   },
   limit: {
-    title: 'U heeft al {{count}} afspraken',
+    title: 'U hebt al {{count}} afspraken',
     message:
-      'U kunt maximaal {{count}} afspraken gepland hebben. Zeg er eerst een af, of bel de praktijk.',
-    showAppointments: 'Bekijk mijn afspraken',
+      'Meer kunt u in de app niet plannen. Zeg er eerst een af, of bel de praktijk.',
+    showAppointments: 'Mijn afspraken bekijken',
   },
   video: {
     join: 'Naar de wachtkamer',
@@ -68,7 +68,7 @@ export const appointments: Translation<typeof english> = {
     title: 'Deze afspraak afzeggen?',
     message: '{{dateTime}} bij {{name}}.',
     staffMessage: '{{dateTime}} bij {{name}}. De patiënt krijgt een melding.',
-    keep: 'Afspraak houden',
+    keep: 'Afspraak behouden',
     done: 'De afspraak is afgezegd',
   },
   callPrompt: {
@@ -78,7 +78,7 @@ export const appointments: Translation<typeof english> = {
   },
   booking: {
     step: 'Stap {{index}} van {{total}}',
-    offline: 'Voor een afspraak maken is internet nodig.',
+    offline: 'Om een afspraak te maken hebt u internet nodig.',
     reasonLabel: 'Waarvoor is de afspraak?',
     reasonHint: 'Een paar woorden is genoeg.',
     reasonRequired: 'Vul in waarvoor de afspraak is.',
@@ -104,16 +104,16 @@ export const appointments: Translation<typeof english> = {
     selectTime: 'Kies een tijd om verder te gaan.',
     loadFailed: 'We konden de tijden niet laden',
     offline:
-      'Voor een afspraak maken is internet nodig. De reden van uw bezoek is bewaard.',
-    emptyWeek: 'Deze week is er geen plek',
+      'Om een afspraak te maken hebt u internet nodig. Wat u hebt ingevuld, blijft bewaard.',
+    emptyWeek: 'In deze week is geen plek',
     nextFree: 'De eerstvolgende plek is op {{date}}.',
-    showNextFree: 'Toon eerstvolgende plek',
+    showNextFree: 'Eerstvolgende plek tonen',
     noneLater:
       'Ook later is er geen plek. De praktijk helpt u graag telefonisch.',
     staffNoneLater: 'Ook later is er geen plek. Voeg tijden toe in de agenda.',
     tryType: {
-      inPerson: 'Zoek een afspraak op de praktijk',
-      video: 'Zoek een videoconsult',
+      inPerson: 'Afspraak op de praktijk zoeken',
+      video: 'Videoconsult zoeken',
     },
   },
   confirm: {
@@ -121,13 +121,13 @@ export const appointments: Translation<typeof english> = {
     book: 'Afspraak bevestigen',
     move: 'Nieuwe tijd bevestigen',
     changeByPhone:
-      'Deze afspraak is binnen 24 uur. Wilt u hem later wijzigen, dan moet u de praktijk bellen.',
+      'Deze afspraak is binnen 24 uur. Wilt u hem nog verzetten of afzeggen? Bel dan de praktijk.',
     patientIsNotified: 'De patiënt krijgt een melding.',
     booked: 'De afspraak is gemaakt',
     moved: 'De afspraak is verzet',
   },
   errors: {
-    slot_taken: 'Deze tijd is helaas net bezet. Kies een andere tijd.',
+    slot_taken: 'Deze tijd is helaas net vergeven. Kies een andere tijd.',
     slot_unavailable:
       'Deze tijd is niet meer beschikbaar. Kies een andere tijd.',
     appointment_limit_reached:
@@ -135,7 +135,7 @@ export const appointments: Translation<typeof english> = {
     appointment_overlap:
       'Op die tijd staat al een afspraak gepland. Ga terug en kies een andere tijd.',
     change_window_closed:
-      'Deze afspraak is binnen 24 uur. Bel de praktijk om hem te wijzigen.',
+      'Deze afspraak is binnen 24 uur. Bel de praktijk om hem te verzetten of af te zeggen.',
     appointment_closed: 'Deze afspraak is afgezegd of al geweest.',
     appointment_not_started: 'Deze afspraak is nog niet begonnen.',
     patient_not_bookable:

@@ -13,7 +13,7 @@ export const auth: Translation<typeof english> = {
     askStep:
       'Vraag uw praktijk om een nieuwe activatiecode, telefonisch of aan de balie. Medewerkers vragen die aan hun beheerder.',
     enterStep:
-      'Vul de code in Nabij in. U ziet dan uw gebruikersnaam en kiest een nieuw wachtwoord.',
+      'Vul die code hier in. U ziet dan uw gebruikersnaam en kiest een nieuw wachtwoord.',
     reassurance: 'Uw berichten, afspraken en dossier blijven bewaard.',
     enterCode: 'Mijn nieuwe code invullen',
   },

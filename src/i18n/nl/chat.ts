@@ -10,7 +10,7 @@ export const chat: Translation<typeof english> = {
     gp: 'Gesprek met de huisarts',
   },
   status: {
-    open: 'Wacht op de praktijk',
+    open: 'Wacht op antwoord',
     answered: 'Beantwoord',
     closed: 'Gesloten',
     unsent: 'Nog niet verstuurd',
@@ -39,7 +39,7 @@ export const chat: Translation<typeof english> = {
     subject: 'Onderwerp',
     subjectPlaceholder: 'Bijvoorbeeld: jeuk op mijn arm',
     send: 'Bericht versturen',
-    offline: 'Uw bericht wordt verstuurd zodra u weer online bent.',
+    offline: 'Uw bericht wordt verstuurd zodra u weer internet hebt.',
     draftKept:
       'U was al aan een bericht begonnen. We hebben uw antwoorden eronder gezet.',
     discard: 'Concept verwijderen',

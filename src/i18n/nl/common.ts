@@ -30,14 +30,14 @@ export const common: Translation<typeof english> = {
   loading: 'Bezig met laden',
   loadFailed: 'Het laden is niet gelukt',
   refreshFailed: 'Dit is mogelijk niet actueel.',
-  offline: 'U bent offline',
+  offline: 'Geen internetverbinding',
   needsConnection: 'Hiervoor is internet nodig.',
   emergency: 'Spoed? Bel uw praktijk of 112',
   tabWithBadge: '{{label}}, {{badge}} nieuw',
   discard: {
-    title: 'Wijzigingen weggooien?',
+    title: 'Stoppen zonder opslaan?',
     message: 'Wat u hebt ingevuld, is nog niet opgeslagen.',
-    confirm: 'Weggooien',
+    confirm: 'Niet opslaan',
     cancel: 'Verder met invullen',
   },
   fields: {
@@ -70,8 +70,7 @@ export const common: Translation<typeof english> = {
     network:
       'We kunnen de praktijk niet bereiken. Controleer uw verbinding en probeer het opnieuw.',
     timeout: 'Dit duurt te lang. Probeer het opnieuw.',
-    offline:
-      'U bent offline. Maak verbinding met internet en probeer het opnieuw.',
+    offline: 'U hebt geen internet. Maak verbinding en probeer het opnieuw.',
     invalid_input: 'Er klopt iets niet. Controleer wat u hebt ingevuld.',
     not_authenticated: 'Log opnieuw in.',
     forbidden: 'U hebt hier geen toegang toe.',

@@ -24,11 +24,12 @@ export const family: Translation<typeof english> = {
     title: 'Niemand is gemachtigd',
     patientMessage:
       'Een ouder of mantelzorger kan Nabij voor een ander gebruiken. Uw praktijk stelt dit in.',
+    patientAction: 'Vraag het de praktijk',
     staffMessage:
       'Geef een ouder of mantelzorger toegang, zodat die Nabij voor deze patiënt kan gebruiken.',
   },
   grant: {
-    grantedBy: 'Gegeven door {{name}} op {{date}}',
+    grantedBy: 'Ingesteld door {{name}} op {{date}}',
     endsOn: 'Stopt op {{date}}',
     endedOn: 'Gestopt op {{date}}',
     noEndDate: 'Geen einddatum',

@@ -32,7 +32,7 @@ export const pin: Translation<typeof english> = {
     saved: 'Uw pincode is gewijzigd',
   },
   signOutReasons: {
-    expired: 'Uw sessie is verlopen. Log opnieuw in.',
+    expired: 'U bent op dit apparaat uitgelogd. Log opnieuw in.',
     forgotPin: 'Log in om een nieuwe pincode te kiezen.',
     pinAttempts:
       'De pincode was 5 keer onjuist. Daarom bent u uitgelogd. Log in om een nieuwe pincode te kiezen.',

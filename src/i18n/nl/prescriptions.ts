@@ -8,7 +8,7 @@ export const prescriptions: Translation<typeof english> = {
     submitted: 'Aangevraagd',
     approved: 'Goedgekeurd',
     rejected: 'Afgewezen',
-    ready: 'Klaar',
+    ready: 'Ligt klaar',
     withdrawn: 'Ingetrokken',
   },
   requestedOn: 'Aangevraagd op {{date}}',
@@ -21,12 +21,12 @@ export const prescriptions: Translation<typeof english> = {
     submit: 'Aanvragen',
     submit_one: '{{count}} medicijn aanvragen',
     submit_other: '{{count}} medicijnen aanvragen',
-    selectFirst: 'Vink aan welke medicijnen u nodig heeft.',
+    selectFirst: 'Vink aan welke medicijnen u nodig hebt.',
     noneAvailable: 'U kunt op dit moment geen medicijn aanvragen.',
     submitted: 'Uw aanvraag is verstuurd. U krijgt bericht van ons.',
     emptyTitle: 'Geen medicijnen bekend',
     emptyMessage:
-      'Uw huisarts zet uw medicijnen hier neer. Heeft u er een nodig? Stuur de praktijk een bericht.',
+      'Hier komen de medicijnen die uw huisarts voorschrijft. Hebt u er een nodig? Stuur de praktijk een bericht.',
   },
   requests: {
     emptyTitle: 'Nog geen aanvragen',
@@ -46,7 +46,7 @@ export const prescriptions: Translation<typeof english> = {
     withdraw: 'Aanvraag intrekken',
     withdrawTitle: 'Deze aanvraag intrekken?',
     withdrawMessage: 'U kunt deze medicijnen later opnieuw aanvragen.',
-    keep: 'Aanvraag houden',
+    keep: 'Aanvraag behouden',
     withdrawn: 'Uw aanvraag is ingetrokken.',
   },
   queue: {

@@ -33,7 +33,7 @@ export const record: Translation<typeof english> = {
       name: 'Allergie',
       emptyTitle: 'Geen allergieën vastgelegd',
       emptyMessage:
-        'Dat betekent niet dat u er geen heeft. Heeft u een allergie? Geef het door aan uw praktijk.',
+        'Dat betekent niet dat u er geen hebt. Hebt u een allergie? Geef het door aan uw praktijk.',
       add: 'Allergie toevoegen',
       titleLabel: 'Allergisch voor',
       dateLabel: 'Vastgesteld op',

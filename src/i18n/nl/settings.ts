@@ -16,7 +16,7 @@ export const settings: Translation<typeof english> = {
   username: 'Gebruikersnaam: {{username}}',
   groups: {
     display: 'Weergave',
-    security: 'Privacy en beveiliging',
+    security: 'Beveiliging',
     yourPractice: 'Uw praktijk',
   },
   notifications: {
@@ -27,7 +27,7 @@ export const settings: Translation<typeof english> = {
   },
   language: {
     label: 'Taal',
-    device: 'Zoals apparaat',
+    device: 'Automatisch',
     en: 'English',
     nl: 'Nederlands',
   },
@@ -83,6 +83,8 @@ export const settings: Translation<typeof english> = {
     urgentTitle: 'Spoed, maar geen levensgevaar',
     practiceMessage: 'Bel {{name}}.',
     outOfHoursMessage: '{{name}} is nu gesloten. Bel de huisartsenpost.',
+    noAnswerTitle: 'Geen gehoor?',
+    noAnswerMessage: 'Bel op een feestdag de huisartsenpost.',
     unknownPracticeMessage:
       'Spoed, maar geen levensgevaar? Bel uw eigen praktijk, of de huisartsenpost als de praktijk gesloten is.',
     disclaimer:

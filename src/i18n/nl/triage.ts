@@ -2,7 +2,7 @@ import type {triage as english} from '../en/triage';
 import type {Translation} from '../translation';
 
 export const triage: Translation<typeof english> = {
-  title: 'Triage',
+  title: 'Klachtencheck',
   levels: {
     selfcare: 'Zelfzorg',
     chat: 'Bericht',
@@ -18,7 +18,7 @@ export const triage: Translation<typeof english> = {
     answerMissing: 'Kies eerst een antwoord.',
   },
   stop: {
-    label: 'Triage stoppen',
+    label: 'Klachtencheck stoppen',
     title: 'Stoppen met de vragen?',
     message: 'U krijgt dan geen advies en uw antwoorden worden niet bewaard.',
     confirm: 'Stoppen',
@@ -26,7 +26,7 @@ export const triage: Translation<typeof english> = {
   },
   emergency: {
     title: 'Bel nu 112',
-    message: 'Uw antwoord betekent dat er misschien meteen hulp nodig is.',
+    message: 'Uit uw antwoord blijkt dat er misschien direct hulp nodig is.',
     instructionsTitle: 'Terwijl u belt',
     instructions: {
       location: 'Zeg waar u bent',
@@ -63,15 +63,15 @@ export const triage: Translation<typeof english> = {
     callOutOfHours: {
       title: 'Bel nu de huisartsenpost',
       message:
-        '{{practice}} is gesloten en dit kan niet wachten tot de praktijk opengaat. Houd een lijst van de gebruikte medicijnen bij de hand.',
+        '{{practice}} is gesloten en dit kan niet wachten tot de praktijk opengaat. Houd de medicijnlijst bij de hand.',
     },
     noteTitle: 'Belangrijk',
     adviceTitle: 'Wat u zelf kunt doen',
-    contactIfTitle: 'Wanneer contact opnemen',
+    contactIfTitle: 'Wanneer neemt u contact op?',
     contactAnyway: 'Wilt u toch contact met de praktijk?',
-    otherRoutes: 'Andere manieren van contact',
+    otherRoutes: 'Liever op een andere manier?',
     chatAction: 'Bericht schrijven',
-    bookAction: 'Een tijd kiezen',
+    bookAction: 'Tijd kiezen',
     phoneAction: 'Telefoon en openingstijden',
     backToHome: 'Terug naar Start',
     disclaimer:
@@ -81,7 +81,7 @@ export const triage: Translation<typeof english> = {
     saveFailed: 'De praktijk heeft uw antwoorden niet ontvangen',
   },
   handOver: {
-    introduction: 'Mijn antwoorden op de triagevragen:',
+    introduction: 'Mijn antwoorden op de klachtencheck:',
   },
   review: {
     title: 'Triage beoordelen',
@@ -117,7 +117,7 @@ export const triage: Translation<typeof english> = {
     noFollowUp: 'Hier is nog geen bericht of afspraak uit gekomen.',
     openThread: 'Gekoppeld gesprek',
     openAppointment: 'Gekoppelde afspraak',
-    openCancelledAppointment: 'Geannuleerde afspraak',
+    openCancelledAppointment: 'Afgezegde afspraak',
     openPatient: 'Patiëntgegevens',
     answers: 'Antwoorden',
     showOptions: 'Alle opties tonen',
@@ -159,7 +159,7 @@ export const triage: Translation<typeof english> = {
     label: 'Publiceren voor patiënten',
     title: 'Deze vragenlijst publiceren?',
     message:
-      'U bevestigt dat u de vragenlijst heeft gelezen en dat de praktijk achter de adviezen staat. Uw naam wordt vastgelegd.',
+      'U bevestigt dat u de vragenlijst hebt gelezen en dat de praktijk achter de adviezen staat. Uw naam wordt vastgelegd.',
     confirm: 'Publiceren',
     cancel: 'Verder lezen',
     success: 'De vragenlijst is gepubliceerd.',

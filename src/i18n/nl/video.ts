@@ -7,13 +7,13 @@ export const video: Translation<typeof english> = {
   forPatient: 'Voor {{name}}',
   onBehalfOf: '{{name}}, voor {{patientName}}',
   lobby: {
-    opensAt: 'De wachtkamer opent om {{time}}',
-    opensOn: 'De wachtkamer opent op {{date}} om {{time}}',
+    opensAt: 'De wachtkamer gaat om {{time}} open',
+    opensOn: 'De wachtkamer gaat open op {{date}} om {{time}}',
     isOpen: 'De wachtkamer is open',
     consultWith: 'Consult met {{name}} om {{time}}',
     countdown: 'minuten te gaan',
     join: 'Deelnemen',
-    notYet: 'Deze knop gaat vanzelf aan.',
+    notYet: 'Deze knop werkt zodra de wachtkamer open is.',
     tipsTitle: 'Voordat u begint',
     tips: {
       room: 'Zoek een rustige plek met goed licht.',
@@ -28,8 +28,8 @@ export const video: Translation<typeof english> = {
       message: 'Deze afspraak is op de praktijk.',
     },
     cancelled: {
-      title: 'Dit consult is geannuleerd',
-      message: 'Bij een geannuleerde afspraak is er geen videogesprek.',
+      title: 'Dit consult is afgezegd',
+      message: 'Bij een afgezegde afspraak is er geen videogesprek.',
     },
     over: {
       title: 'Dit consult is voorbij',
@@ -61,7 +61,7 @@ export const video: Translation<typeof english> = {
   },
   start: 'Gesprek starten',
   startDisabled: 'U kunt starten zodra de patiënt er is.',
-  closingSoon: 'Deze kamer sluit om {{time}}. Het gesprek stopt dan.',
+  closingSoon: 'Het videoconsult sluit om {{time}}. Het gesprek stopt dan.',
   selfView: 'Uw camera',
   remoteView: 'Beeld van {{name}}',
   indicators: {
@@ -77,8 +77,8 @@ export const video: Translation<typeof english> = {
     unmute: 'Geluid aan',
     cameraOff: 'Camera uit',
     cameraOn: 'Camera aan',
-    switch: 'Wissel',
-    switchCamera: 'Wissel van camera',
+    switch: 'Wisselen',
+    switchCamera: 'Wisselen van camera',
     switchNeedsCamera: 'Zet eerst uw camera aan.',
     switchFailed: 'We konden niet naar een andere camera wisselen.',
     hangUp: 'Ophangen',
@@ -129,12 +129,12 @@ export const video: Translation<typeof english> = {
         'Voor deze afspraak kan één persoon tegelijk deelnemen. Ga samen zitten, of probeer het opnieuw als de ander weg is.',
     },
     roomClosed: {
-      title: 'De kamer is gesloten',
-      message: 'Die sluit een uur na de geplande begintijd.',
+      title: 'Het videoconsult is gesloten',
+      message: 'Het sluit een uur na de geplande begintijd.',
     },
     appointmentChanged: {
       title: 'Het consult is beëindigd',
-      message: 'De afspraak is afgerond, verzet of geannuleerd.',
+      message: 'De afspraak is afgerond, verzet of afgezegd.',
     },
     accessEnded: {
       title: 'U kunt niet meer deelnemen',

@@ -55,12 +55,15 @@ export function AppointmentRow({
       <View style={[styles.texts, !isLargeText && styles.fill]}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" style={styles.title}>
-            {hasDate ? formatDayHeading(start) : typeName}
+            {typeName}
           </AppText>
           <Pill {...status} />
         </View>
+        {hasDate && (
+          <AppText variant="small">{formatDayHeading(start)}</AppText>
+        )}
         <AppText variant="small" color="secondaryText" numberOfLines={2}>
-          {hasDate ? `${typeName} · ${reason}` : reason}
+          {reason}
         </AppText>
         <AppText variant="label" color="accentText">
           {staffName}

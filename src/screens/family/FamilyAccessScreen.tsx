@@ -74,7 +74,13 @@ export function FamilyAccessScreen({
             icon="account-heart-outline"
             title={t('empty.title')}
             message={t(isStaff ? 'empty.staffMessage' : 'empty.patientMessage')}
-            action={addAction}
+            action={
+              addAction ?? {
+                label: t('empty.patientAction'),
+                onPress: () =>
+                  navigation.navigate('NewThread', {subject: t('title')}),
+              }
+            }
           />
         }
       />

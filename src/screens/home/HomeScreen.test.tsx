@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {CHILD, PATIENT} from '../../../dev/fakeBackend';
 import {renderRoute} from '../../../test/renderApp';
 import {createTestDevice} from '../../../test/testDevice';
 
@@ -10,6 +11,7 @@ function createDevice(counts = {}) {
     unreadMessageCount: 0,
     readyMedicineCount: 0,
     nextAppointment: null,
+    otherProfiles: [],
     ...counts,
   };
   device.backend.http.handle('get', HOME_PATH, () => ({...home}));
@@ -22,6 +24,22 @@ it('shows the unread message count', async () => {
   expect(
     await screen.findByRole('button', {name: '2 unread messages'}),
   ).toBeOnTheScreen();
+});
+
+it('switches to another profile that has unread messages', async () => {
+  const {device} = createDevice({
+    otherProfiles: [{patientId: CHILD.id, unreadMessageCount: 2}],
+  });
+  device.backend.account.patients = [PATIENT, CHILD];
+  await renderRoute(device, 'Home');
+
+  fireEvent.press(
+    await screen.findByRole('button', {
+      name: `2 unread messages for ${CHILD.givenName}`,
+    }),
+  );
+
+  expect(await screen.findByText('You are acting for')).toBeOnTheScreen();
 });
 
 it('shows a medicine that becomes ready without a manual refresh', async () => {

@@ -10,6 +10,7 @@ import {CounterStrip} from './CounterStrip';
 import {FeatureTiles} from './FeatureTiles';
 import {GreetingPanel} from './GreetingPanel';
 import {NextAppointment} from './NextAppointment';
+import {OtherProfileMessages} from './OtherProfileMessages';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation('home');
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
       <GreetingPanel />
       <CounterStrip home={query.data} />
       <View style={styles.body}>
+        <OtherProfileMessages home={query.data} />
         <FeatureTiles />
         <NextAppointment query={query} />
       </View>
