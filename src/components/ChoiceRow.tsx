@@ -69,7 +69,10 @@ function ChoiceRow({
           {label}
         </AppText>
         {description ? (
-          <AppText variant="small" color="secondaryText">
+          <AppText
+            variant="small"
+            color="secondaryText"
+            maxScale={MAX_CONTROL_TEXT_SCALE}>
             {description}
           </AppText>
         ) : null}

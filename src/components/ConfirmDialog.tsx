@@ -49,7 +49,8 @@ export function ConfirmDialog({
   }
   return (
     <Overlay label={title} placement="center" onDismiss={onCancel}>
-      <OverlayScrollView contentStyle={styles.content}>
+      <OverlayScrollView
+        contentStyle={isLargeText ? styles.largeTextContent : styles.content}>
         {icon && !isLargeText && (
           <View style={styles.icon}>
             <IconTile
@@ -90,6 +91,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.lg, padding: spacing.xl},
+  largeTextContent: {gap: spacing.lg, padding: spacing.md},
   icon: {alignItems: 'center'},
   group: {gap: spacing.sm},
 });

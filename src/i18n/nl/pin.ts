@@ -23,7 +23,7 @@ export const pin: Translation<typeof english> = {
     title: 'Pincode vergeten?',
     message:
       'Log uit en log opnieuw in met uw gebruikersnaam en wachtwoord. Daarna kiest u een nieuwe pincode.',
-    cancel: 'Pincode opnieuw proberen',
+    cancel: 'Nog eens proberen',
   },
   change: {
     title: 'Pincode wijzigen',

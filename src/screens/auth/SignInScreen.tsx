@@ -11,7 +11,7 @@ import {
   ScrollScreen,
 } from '../../components';
 import {useSignIn} from '../../hooks/signIn';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {EmergencyCallLayout} from '../emergency/EmergencyCallLayout';
 import {SignOutNotice} from '../pin/SignOutNotice';
@@ -23,6 +23,7 @@ export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation(['auth', 'common']);
+  const {isLargeText} = useLayout();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const {control, handleSubmit, resetField, setFocus} =
     useForm<PasswordCredentials>({
@@ -58,11 +59,11 @@ export function SignInScreen({
     <EmergencyCallLayout>
       <ScrollScreen background="brand" isCentered>
         <View accessible style={styles.brand}>
-          <BrandMark />
+          {!isLargeText && <BrandMark />}
           <AppText variant="hero" color="onBrand" style={styles.name}>
             {t('common:appName')}
           </AppText>
-          <AppText color="onBrand" align="center">
+          <AppText color="onBrand" align="center" maxScale={1.3}>
             {t('common:tagline')}
           </AppText>
         </View>
