@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {radii, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette} from '../theme';
 import {joinLabels} from './accessibility';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_TEXT_SCALE} from './AppText';
 import {CountBadge} from './CountBadge';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
@@ -36,9 +36,16 @@ function RowContent({
         />
       )}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? 'dangerText' : 'text'}>{label}</AppText>
+        <AppText
+          color={isDestructive ? 'dangerText' : 'text'}
+          maxScale={MAX_CONTROL_TEXT_SCALE}>
+          {label}
+        </AppText>
         {description ? (
-          <AppText variant="small" color="secondaryText">
+          <AppText
+            variant="small"
+            color="secondaryText"
+            maxScale={MAX_CONTROL_TEXT_SCALE}>
             {description}
           </AppText>
         ) : null}

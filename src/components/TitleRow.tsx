@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  texts: {flexGrow: 1, flexBasis: 140},
   fullWidth: {flexBasis: '100%'},
 });

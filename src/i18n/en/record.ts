@@ -5,6 +5,7 @@ export const record = {
   isNew: 'New',
   corrected: 'Corrected on {{date}}',
   openLetter: 'Open letter',
+  tellPractice: 'Tell the practice',
   sections: {
     episode: {
       tab: 'Episodes',

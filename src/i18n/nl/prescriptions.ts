@@ -8,7 +8,7 @@ export const prescriptions: Translation<typeof english> = {
     submitted: 'Aangevraagd',
     approved: 'Goedgekeurd',
     rejected: 'Afgewezen',
-    ready: 'Ligt klaar',
+    ready: 'Klaar',
     withdrawn: 'Ingetrokken',
   },
   requestedOn: 'Aangevraagd op {{date}}',

@@ -8,6 +8,7 @@ export const record: Translation<typeof english> = {
   isNew: 'Nieuw',
   corrected: 'Gecorrigeerd op {{date}}',
   openLetter: 'Brief openen',
+  tellPractice: 'Doorgeven aan de praktijk',
   sections: {
     episode: {
       tab: 'Klachten',

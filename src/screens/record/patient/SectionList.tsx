@@ -16,6 +16,9 @@ import {EntryFlags} from './EntryFlags';
 import {LabList} from './LabList';
 import {moveMatchToFront} from './moveMatchToFront';
 
+/** Their empty state asks the patient to report what is missing. */
+const REPORTABLE_SECTIONS: RecordSection[] = ['medication', 'allergy'];
+
 interface SectionListProps {
   section: RecordSection;
   query: QueryState<PublishedRecord>;
@@ -40,6 +43,17 @@ export function SectionList({
         icon={SECTION_ICONS[section]}
         title={t(`sections.${section}.emptyTitle`)}
         message={t(`sections.${section}.emptyMessage`)}
+        action={
+          REPORTABLE_SECTIONS.includes(section)
+            ? {
+                label: t('tellPractice'),
+                onPress: () =>
+                  navigation.navigate('NewThread', {
+                    subject: t(`sections.${section}.tab`),
+                  }),
+              }
+            : undefined
+        }
       />
     ),
   };
