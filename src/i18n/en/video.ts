@@ -8,9 +8,9 @@ export const video = {
     opensOn: 'The waiting room opens on {{date}} at {{time}}',
     isOpen: 'The waiting room is open',
     consultWith: 'Consult with {{name}} at {{time}}',
-    countdown: 'minutes to go',
+    countdown: 'to go',
     join: 'Join',
-    notYet: 'This button switches on by itself.',
+    notYet: 'This button works once the waiting room is open.',
     tipsTitle: 'Before you join',
     tips: {
       room: 'Find a quiet, well-lit place.',
@@ -143,6 +143,12 @@ export const video = {
     notice: '{{name}} has been in the waiting room since {{since}}.',
   },
   errors: {
+    call_not_open: 'The waiting room is not open yet.',
+    call_closed: 'The waiting room has closed.',
+    call_unavailable: 'There is no video call for this appointment.',
+    call_occupied: 'Someone else has already joined this consult.',
+    call_replaced: 'You have joined on another device.',
+    call_not_started: 'The call has not started yet.',
     call_patient_absent: 'The patient is no longer in the waiting room.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const video: Translation<typeof english> = {
     opensOn: 'De wachtkamer gaat open op {{date}} om {{time}}',
     isOpen: 'De wachtkamer is open',
     consultWith: 'Consult met {{name}} om {{time}}',
-    countdown: 'minuten te gaan',
+    countdown: 'te gaan',
     join: 'Deelnemen',
     notYet: 'Deze knop werkt zodra de wachtkamer open is.',
     tipsTitle: 'Voordat u begint',
@@ -147,6 +147,12 @@ export const video: Translation<typeof english> = {
     notice: '{{name}} zit sinds {{since}} in de wachtkamer.',
   },
   errors: {
+    call_not_open: 'De wachtkamer is nog niet open.',
+    call_closed: 'De wachtkamer is gesloten.',
+    call_unavailable: 'Bij deze afspraak is er geen videogesprek.',
+    call_occupied: 'Er neemt al iemand anders deel aan dit consult.',
+    call_replaced: 'U neemt deel op een ander apparaat.',
+    call_not_started: 'Het gesprek is nog niet begonnen.',
     call_patient_absent: 'De patiënt is niet meer in de wachtkamer.',
   },
 };

@@ -14,11 +14,11 @@ import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
-import {formatDuration} from '../../utils/formatDuration';
 import {CallPage} from './CallPage';
 import {RingTimer} from './RingTimer';
 
-const COUNTDOWN_DURATION_MS = 60 * 60_000;
+const MINUTE_MS = 60_000;
+const COUNTDOWN_DURATION_MS = 60 * MINUTE_MS;
 
 const TIPS = [
   {name: 'room', icon: 'lightbulb-on-outline'},
@@ -27,7 +27,7 @@ const TIPS = [
 ] as const satisfies {name: string; icon: IconName}[];
 
 function OpeningCountdown({opensAt}: {opensAt: string}): ReactElement {
-  const {t} = useTranslation('video');
+  const {t} = useTranslation(['video', 'common']);
   const remainingMs = Date.parse(opensAt) - useNow(1000).getTime();
   const isCounting = remainingMs > 0 && remainingMs < COUNTDOWN_DURATION_MS;
   return (
@@ -38,7 +38,9 @@ function OpeningCountdown({opensAt}: {opensAt: string}): ReactElement {
       {isCounting ? (
         <View accessible role="timer">
           <AppText variant="hero" align="center" maxScale={1.2}>
-            {formatDuration(remainingMs)}
+            {t('common:dates.minutes', {
+              count: Math.ceil(remainingMs / MINUTE_MS),
+            })}
           </AppText>
           <AppText
             variant="small"
