@@ -33,7 +33,9 @@ MAX_BACKOFF_EXPONENT = 10
 def list_recipients(patient_id: UUID) -> list[User]:
     grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id).values("user_id")
     own_account = Patient.objects.filter(id=patient_id).values("user_id")
-    users = User.objects.filter(is_active=True, notifications_enabled=True)
+    users = User.objects.filter(
+        is_active=True, practice__connected=True, notifications_enabled=True
+    )
     return list(users.filter(id__in=own_account.union(grants)).select_related("patient"))
 
 

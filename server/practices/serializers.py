@@ -42,6 +42,7 @@ class StaffAccountPageSerializer(PageSerializer):
 
 
 class NewStaffSerializer(InputSerializer):
+    id = serializers.UUIDField(required=False, help_text="A retry with this id adds no colleague")
     display_name = serializers.CharField(max_length=100)
     role = serializers.ChoiceField(STAFF_ROLE_CHOICES)
 

@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useState} from 'react';
 import type {IssuedCode} from '../api/activation';
 import type {Page} from '../api/schemaTypes';
 import {
@@ -20,6 +21,7 @@ import {
   type StaffChanges,
   updateStaff,
 } from '../api/staff';
+import {createUuid} from '../utils/createUuid';
 import {useApi} from './useApi';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 
@@ -53,9 +55,13 @@ function useStaffMutation<Data, Variables = void>(
   });
 }
 
+/** Adds one colleague, however often a request is retried. */
 export function useAddStaff(): UseMutationResult<AddedStaff, Error, NewStaff> {
   const api = useApi();
-  return useStaffMutation((newStaff: NewStaff) => addStaff(api, newStaff));
+  const [id] = useState(() => createUuid());
+  return useStaffMutation((newStaff: NewStaff) =>
+    addStaff(api, {...newStaff, id}),
+  );
 }
 
 export function useUpdateStaff(

@@ -3,7 +3,7 @@
 import re
 import secrets
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from anyascii import anyascii
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
@@ -51,9 +51,12 @@ def insert_users(users: Sequence[User]) -> None:
         suffix_length += 1
 
 
-def create_staff_user(*, practice_id: UUID, display_name: str, role: str) -> User:
+def create_staff_user(
+    *, practice_id: UUID, display_name: str, role: str, user_id: UUID | None = None
+) -> User:
     given_name, _, family_name = TITLE_PATTERN.sub("", display_name).partition(" ")
     user = User(
+        id=user_id or uuid4(),
         practice_id=practice_id,
         username=build_username_stem(given_name, family_name),
         role=role,

@@ -192,3 +192,13 @@ def test_token_with_path_characters_is_refused(patient_api):
     response = patient_api.put("/me/push-token", {"token": "../x", "platform": "ios"})
 
     assert response.json()["fields"] == {"token": ["invalid"]}
+
+
+def test_patient_of_a_disconnected_practice_gets_no_mail(patient, mailoutbox):
+    register_device(patient.user, "phone")
+    patient.practice.connected = False
+    patient.practice.save()
+
+    notify_and_deliver(patient, NotificationKind.APPOINTMENT_REMINDER)
+
+    assert mailoutbox == []

@@ -15,6 +15,7 @@ from core.rooms import get_user_room
 from core.types import Row
 from patients.selectors import get_list_item
 from patients.services.changes import propagate_details, publish_patient_change, refuse_taken_number
+from scheduling.services.cancellations import cancel_future_appointments
 
 
 @transaction.atomic
@@ -44,9 +45,12 @@ def update_patient(actor: Actor, patient_id: UUID, changes: Row) -> None:
         setattr(patient, name, value)
     with refuse_taken_number():
         patient.save()
-    propagate_details([patient])
+    # First, because an activation also locks the code before the user.
     if patient.is_active != was_active:
         apply_access_change(patient)
+    if was_active and not patient.is_active:
+        cancel_future_appointments(actor, patient.id)
+    propagate_details([patient])
 
 
 def apply_access_change(patient: Patient) -> None:

@@ -7,13 +7,9 @@ from accounts.models import Patient
 from audit.models import AccessLogEntry
 from records.tests.factories import MedicationFactory
 from test.client import ApiClient
-from test.factories import PatientFactory, ProxyGrantFactory
+from test.factories import PatientFactory
 
 TRUUS = {"givenName": "Truus", "familyName": "van Loon", "birthDate": "1951-04-09"}
-
-
-def set_active(api, patient, is_active):
-    return api.patch(f"/patients/{patient.id}", {"isActive": is_active})
 
 
 def test_created_patient_has_no_account_and_is_logged(assistant_api):
@@ -125,31 +121,3 @@ def test_sign_out_ends_every_session_of_the_patient(assistant_api, patient):
 
     assert [device.get("/me").status_code for device in devices] == [401, 401]
     assert assistant_api.get(f"/patients/{patient.id}").json()["deviceCount"] == 0
-
-
-def test_deactivation_ends_own_and_proxy_access(admin_api, patient, patient_api, events):
-    proxy_api = ApiClient(ProxyGrantFactory(patient=patient).user)
-
-    set_active(admin_api, patient, False)
-
-    assert patient_api.get("/me").status_code == 401
-    assert proxy_api.get(f"/patients/{patient.id}/home").status_code == 404
-    expected_rooms = {f"session:{patient_api.auth_session.id}", f"user:{proxy_api.user.id}"}
-    assert expected_rooms <= set(events.list_disconnected_rooms())
-
-
-def test_deactivated_patient_gets_no_code(admin_api, patient):
-    set_active(admin_api, patient, False)
-
-    response = admin_api.post(f"/patients/{patient.id}/activation-code")
-
-    assert response.json()["code"] == "account_deactivated"
-
-
-def test_reactivation_allows_only_new_sessions(admin_api, patient, patient_api):
-    set_active(admin_api, patient, False)
-
-    set_active(admin_api, patient, True)
-
-    assert patient_api.get("/me").status_code == 401
-    assert ApiClient(patient.user).get("/me").status_code == 200

@@ -1,9 +1,11 @@
 """The admin's changes to staff accounts."""
 
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.db import transaction
+from django.db.models import Q
 
 from accounts import permissions
 from accounts.access import require_permission
@@ -19,6 +21,8 @@ from core.rooms import get_staff_room, get_user_room
 from core.types import Row
 from practices.errors import LastAdminError, StaffLimitReachedError
 from practices.selectors import MAX_ACTIVE_STAFF_COUNT, filter_staff, get_staff_account
+
+HAS_NO_PASSWORD = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 
 
 def begin_staff_change(actor: Actor) -> None:
@@ -45,7 +49,7 @@ def require_other_admin(user: User) -> None:
     other_admins = (
         filter_staff(user.practice_id)
         .filter(role=Role.ADMIN, is_active=True)
-        .exclude(password__startswith=UNUSABLE_PASSWORD_PREFIX)
+        .exclude(HAS_NO_PASSWORD)
         .exclude(id=user.id)
     )
     if not other_admins.exists():
@@ -53,12 +57,18 @@ def require_other_admin(user: User) -> None:
 
 
 @transaction.atomic
-def add_staff(actor: Actor, *, display_name: str, role: str) -> Row:
+def add_staff(actor: Actor, **details: Any) -> Row:
+    """A retry with the same `id` updates the colleague that the first call added."""
     begin_staff_change(actor)
-    require_staff_capacity(actor.practice_id)
-    user = create_staff_user(practice_id=actor.practice_id, display_name=display_name, role=role)
-    issued_code = issue_code(user)
-    return {"account": get_staff_account(actor, user.id), "issued_code": issued_code}
+    user_id = details.pop("id", None) or uuid4()
+    if not User.objects.filter(id=user_id).exists():
+        require_staff_capacity(actor.practice_id)
+        create_staff_user(user_id=user_id, practice_id=actor.practice_id, **details)
+    # Any other `id` would give the caller a code for an account that is in use.
+    if not filter_staff(actor.practice_id).filter(HAS_NO_PASSWORD, id=user_id).update(**details):
+        raise NotFoundError(f"User id={user_id} is not a new colleague")
+    issued_code = issue_code(get_staff_user(actor, user_id))
+    return {"account": get_staff_account(actor, user_id), "issued_code": issued_code}
 
 
 @transaction.atomic

@@ -1,6 +1,9 @@
-import pytest
+from uuid import uuid4
 
-from accounts.models import Role, SecondFactor, User
+import pytest
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
+
+from accounts.models import ActivationCode, Role, SecondFactor, User
 from accounts.services.users import create_staff_user
 from chat.models import Thread
 from chat.tests.factories import create_thread
@@ -44,6 +47,27 @@ def test_added_colleague_gets_a_code_that_activates(practice, admin_api, anonymo
     assert events.list_payloads("resource:update", get_staff_room(practice.id)) == [
         {"resource": "staff", "patientId": None}
     ]
+
+
+def test_retry_with_the_same_id_adds_no_colleague(practice, admin_api, anonymous_api):
+    body = {"id": uuid4(), "displayName": "Eva Bos", "role": "assistant"}
+    admin_api.post("/staff", body)
+
+    added = admin_api.post("/staff", {**body, "role": "gp"}).json()
+
+    assert User.objects.get(display_name="Eva Bos").role == Role.GP
+    activation = {"practiceCode": practice.agb_code, "code": added["issuedCode"]["code"]}
+    assert anonymous_api.post("/activate", activation).status_code == 200
+
+
+def test_id_of_an_account_that_is_not_a_new_colleague_gets_no_code(admin_api, patient, gp):
+    outsider = UserFactory(password=UNUSABLE_PASSWORD_PREFIX)
+
+    for user in (admin_api.user, gp, patient.user, outsider):
+        body = {"id": user.id, "displayName": "Eva Bos", "role": "gp"}
+        assert admin_api.post("/staff", body).status_code == 404
+
+    assert not ActivationCode.objects.exists()
 
 
 def test_staff_cannot_have_the_patient_role(admin_api, gp):

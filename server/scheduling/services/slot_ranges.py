@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts import permissions
-from accounts.access import log_access, require_permission
+from accounts.access import require_permission
 from accounts.actors import Actor
 from core.types import Row
 from notifications.models import NotificationKind
@@ -16,7 +16,7 @@ from scheduling.events import publish_schedule_change
 from scheduling.models import Appointment, AppointmentState, Slot, SlotState
 from scheduling.periods import Period
 from scheduling.selectors.schedule import select_range_slots
-from scheduling.services.appointments import build_cancellation_fields
+from scheduling.services.cancellations import cancel_appointments
 
 
 def lock_range(actor: Actor, staff_id: UUID, period: Period) -> list[UUID]:
@@ -26,8 +26,7 @@ def lock_range(actor: Actor, staff_id: UUID, period: Period) -> list[UUID]:
 
 def cancel_slot_appointments(
     actor: Actor, slot_ids: list[UUID], confirmed_ids: Collection[UUID]
-) -> list[UUID]:
-    """Frees the slots of the booked appointments, and returns those appointments' patient ids."""
+) -> None:
     require_permission(actor, permissions.BOOK_APPOINTMENTS)
     appointments = Appointment.objects.filter(slot_id__in=slot_ids, state=AppointmentState.BOOKED)
     patient_ids_by_id = dict(appointments.values_list("id", "patient_id"))
@@ -35,13 +34,9 @@ def cancel_slot_appointments(
         raise UnconfirmedCancellationError(
             f"cancel_appointment_ids lacks {len(unconfirmed_ids)} appointments of the range"
         )
-    Slot.objects.filter(appointments__in=appointments).update(state=SlotState.FREE)
-    appointments.update(**build_cancellation_fields(actor))
+    cancel_appointments(actor, appointments)
     for appointment_id, patient_id in patient_ids_by_id.items():
         notify_patient(patient_id, NotificationKind.APPOINTMENT_CHANGED, appointment_id)
-    patient_ids = list(patient_ids_by_id.values())
-    log_access(actor, permissions.BOOK_APPOINTMENTS, patient_ids)
-    return patient_ids
 
 
 @transaction.atomic
@@ -53,11 +48,10 @@ def block_slots(
 ) -> Row:
     """Leaves booked slots alone, unless `cancel_appointment_ids` confirms every one of them."""
     slot_ids = lock_range(actor, staff_id, period)
-    patient_ids = []
     if cancel_appointment_ids is not None:
-        patient_ids = cancel_slot_appointments(actor, slot_ids, cancel_appointment_ids)
+        cancel_slot_appointments(actor, slot_ids, cancel_appointment_ids)
     free_slots = Slot.objects.filter(id__in=slot_ids, state=SlotState.FREE)
-    publish_schedule_change(actor.practice_id, set(patient_ids))
+    publish_schedule_change(actor.practice_id)
     return {"slot_count": free_slots.update(state=SlotState.BLOCKED)}
 
 

@@ -117,7 +117,7 @@ export const patients = {
       description: 'When someone leaves the practice or has died',
       title: 'Deactivate {{name}}?',
       message:
-        'The patient and their family lose access at once. The record is kept, and booked appointments stay until you cancel them.',
+        'The patient and their family lose access at once. Future appointments are cancelled. The record is kept.',
       confirm: 'Deactivate',
       done: 'Patient deactivated',
     },

@@ -124,7 +124,7 @@ export const patients: Translation<typeof english> = {
       description: 'Bij uitschrijving of overlijden',
       title: '{{name}} deactiveren?',
       message:
-        'De patiënt en gemachtigde familie hebben direct geen toegang meer. Het dossier blijft bewaard. Afspraken blijven staan tot u ze annuleert.',
+        'De patiënt en gemachtigde familie hebben direct geen toegang meer. Toekomstige afspraken worden geannuleerd. Het dossier blijft bewaard.',
       confirm: 'Deactiveren',
       done: 'Patiënt gedeactiveerd',
     },

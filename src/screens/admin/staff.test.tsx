@@ -53,6 +53,7 @@ it('adds a colleague and spells their code for screen readers', async () => {
 
   expect(await screen.findByLabelText(SPOKEN_CODE)).toBeOnTheScreen();
   expect(http.getRequests('post', '/staff')[0].body).toEqual({
+    id: expect.any(String),
     displayName: 'Eva Bos',
     role: 'gp',
   });
