@@ -13,18 +13,13 @@ from attachments.models import MimeType
 from attachments.selectors import get_attachment
 from attachments.serializers import AttachmentSerializer, AttachmentUploadSerializer
 from attachments.services import upload_attachment
+from core.downloads import build_download
 from core.errors import NotFoundError
 from core.serializers import validate_input
 
 
-def build_file_response(storage_path: str, mime_type: str, file_name: str) -> FileResponse:
-    return FileResponse(
-        default_storage.open(storage_path),
-        as_attachment=True,
-        filename=file_name,
-        content_type=mime_type,
-        headers={"Content-Security-Policy": "default-src 'none'; sandbox"},
-    )
+def build_stored_download(storage_path: str, mime_type: str, file_name: str) -> FileResponse:
+    return build_download(default_storage.open(storage_path), file_name, mime_type)
 
 
 class AttachmentListView(ActorView):
@@ -47,7 +42,7 @@ class AttachmentView(ActorView):
     )
     def get(self, request: Request, attachment_id: UUID) -> FileResponse:
         attachment = get_attachment(self.actor, attachment_id)
-        return build_file_response(
+        return build_stored_download(
             attachment.storage_path, attachment.mime_type, attachment.file_name
         )
 
@@ -61,4 +56,6 @@ class ThumbnailView(ActorView):
         attachment = get_attachment(self.actor, attachment_id)
         if not attachment.thumbnail_path:
             raise NotFoundError(f"mime_type={attachment.mime_type} has no thumbnail")
-        return build_file_response(attachment.thumbnail_path, MimeType.JPEG.value, "thumbnail.jpg")
+        return build_stored_download(
+            attachment.thumbnail_path, MimeType.JPEG.value, "thumbnail.jpg"
+        )

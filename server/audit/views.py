@@ -11,6 +11,7 @@ from accounts.views import ActorView
 from audit import serializers
 from audit.export import export_log_entries
 from audit.selectors import list_access_days, list_log_entries
+from core.downloads import build_download
 from core.pagination import PageQuerySerializer
 from core.serializers import validate_input
 
@@ -46,4 +47,4 @@ class AccessLogExportView(ActorView):
     def get(self, request: Request) -> FileResponse:
         query = validate_input(serializers.AccessLogExportQuerySerializer, request.query_params)
         content = BytesIO(export_log_entries(self.actor, **query))
-        return FileResponse(content, as_attachment=True, filename="access-log.csv")
+        return build_download(content, "access-log.csv")

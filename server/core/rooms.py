@@ -24,3 +24,8 @@ def get_clinical_room(practice_id: UUID) -> str:
 def get_staff_room(practice_id: UUID) -> str:
     """Assistants, GPs and admins."""
     return f"staff:{practice_id}"
+
+
+def list_care_rooms(practice_id: UUID, patient_id: UUID) -> list[str]:
+    """Everyone who may see the patient's medical data."""
+    return [get_patient_room(patient_id), get_clinical_room(practice_id)]

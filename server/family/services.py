@@ -10,6 +10,7 @@ from accounts import permissions
 from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
 from accounts.errors import AccountDeactivatedError
+from accounts.locks import lock_patient
 from accounts.models import Patient, ProxyGrant
 from core.errors import NotFoundError
 from core.events import Resource, disconnect_sockets, publish_resource_update
@@ -61,7 +62,7 @@ def grant_access(
 ) -> None:
     """Replaces the proxy's earlier grant for this patient, which is how a grant is renewed."""
     authorize_patient(actor, permissions.MANAGE_PATIENTS, patient_id)
-    patient = Patient.objects.select_for_update(no_key=True).get(id=patient_id)
+    patient = lock_patient(patient_id)
     zone = ZoneInfo(actor.timezone)
     today = timezone.localdate(timezone=zone)
     user_id = get_proxy_user_id(patient, proxy_patient_id, today)

@@ -2,12 +2,12 @@ from io import BytesIO
 from uuid import UUID
 
 from django.http import FileResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.views import ActorView
+from core.downloads import PDF_RESPONSES, build_download
 from core.pagination import PageQuerySerializer
 from core.serializers import validate_input
 from records import selectors
@@ -30,12 +30,12 @@ class RecordPdfView(ActorView):
     @extend_schema(
         operation_id="downloadRecordPdf",
         parameters=[inputs.RecordExportQuerySerializer],
-        responses={(200, "application/pdf"): OpenApiTypes.BINARY},
+        responses=PDF_RESPONSES,
     )
     def get(self, request: Request, patient_id: UUID) -> FileResponse:
         query = validate_input(inputs.RecordExportQuerySerializer, request.query_params)
         content = export.export_record_pdf(self.actor, patient_id, **query)
-        return FileResponse(BytesIO(content), as_attachment=True, filename="record.pdf")
+        return build_download(BytesIO(content), "record.pdf")
 
 
 class PatientEntriesView(ActorView):

@@ -2,12 +2,12 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from core.events import Resource, publish_resource_update
-from core.rooms import get_clinical_room, get_patient_room, get_staff_room
+from core.rooms import get_staff_room, list_care_rooms
 
 
 def publish_schedule_change(practice_id: UUID, patient_ids: Iterable[UUID] = ()) -> None:
     """`patient_ids` names the patients whose appointments changed along with the slots."""
     publish_resource_update(Resource.SLOTS, [get_staff_room(practice_id)])
     for patient_id in patient_ids:
-        rooms = [get_patient_room(patient_id), get_clinical_room(practice_id)]
+        rooms = list_care_rooms(practice_id, patient_id)
         publish_resource_update(Resource.APPOINTMENTS, rooms, patient_id)

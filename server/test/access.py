@@ -10,6 +10,12 @@ from django.conf import settings
 from accounts.models import Role
 from test.factories import PatientFactory, PracticeFactory, UserFactory
 
+# Stated apart from accounts/permissions.py, which the cases check.
+EVERYONE = "patient assistant gp admin"
+CARE_PARTIES = "patient assistant gp"
+STAFF = "assistant gp admin"
+CLINICAL_STAFF = "assistant gp"
+
 
 class Scope(Enum):
     PUBLIC = auto()  # Needs no token.

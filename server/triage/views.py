@@ -5,7 +5,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.views.base import ActorView
+from accounts.views import ActorView
 from core.serializers import validate_input
 from triage import serializers, services
 from triage.selectors.question_sets import get_active_question_set_json, get_publication_status

@@ -1,9 +1,7 @@
 from accounts.services.activation_codes import issue_code
 from accounts.services.sessions import issue_tokens, start_session
 from accounts.tests.factories import NEW_PASSWORD, PASSWORD, assign_password
-from test.access import AccessCase, Call, Scope
-
-EVERYONE = "patient assistant gp admin"
+from test.access import EVERYONE, AccessCase, Call, Scope
 
 
 def build_password_change_call(clinic):

@@ -1,7 +1,5 @@
 from attachments.tests.factories import build_upload, create_attachment, encode_test_image
-from test.access import AccessCase, Call, Scope
-
-CARE_PARTIES = "patient assistant gp"
+from test.access import CARE_PARTIES, AccessCase, Call, Scope
 
 
 def build_download_call(clinic):

@@ -1,7 +1,7 @@
 import uuid
 
 from calls.tests.factories import CallDevice, build_signal, create_video_appointment
-from test.access import AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
 
 
 def build_join_call(clinic):
@@ -17,6 +17,6 @@ def build_waiting_list_call(clinic):
 
 
 ACCESS_CASES = {
-    "call:signal": AccessCase(Scope.PATIENT, "patient assistant gp", build_join_call),
-    "listWaitingPatients": AccessCase(Scope.CALLER, "assistant gp", build_waiting_list_call),
+    "call:signal": AccessCase(Scope.PATIENT, CARE_PARTIES, build_join_call),
+    "listWaitingPatients": AccessCase(Scope.CALLER, CLINICAL_STAFF, build_waiting_list_call),
 }

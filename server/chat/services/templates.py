@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from accounts import permissions
 from accounts.access import filter_accessible
 from accounts.actors import Actor
-from accounts.models import Practice
+from accounts.locks import lock_practice
 from chat.errors import TemplateLimitReachedError
 from chat.models import ReplyTemplate
 from core.errors import NotFoundError
@@ -29,7 +29,7 @@ def publish_templates_update(actor: Actor) -> None:
 def create_template(actor: Actor, title: str, body: str) -> Row:
     templates = filter_templates(actor)
     # Lock the practice so that concurrent requests cannot exceed MAX_TEMPLATE_COUNT.
-    Practice.objects.select_for_update(no_key=True).get(id=actor.practice_id)
+    lock_practice(actor.practice_id)
     # An identical template is the result of an earlier attempt whose response was lost.
     template = templates.filter(title=title, body=body).first()
     if template is None:

@@ -1,10 +1,8 @@
 from audit.models import AccessLogEntry
 from chat.models import ReplyTemplate
 from chat.tests.factories import build_message, create_thread
-from test.access import AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, STAFF, AccessCase, Call, Scope
 
-CARE_PARTIES = "patient assistant gp"
-CLINICAL_STAFF = "assistant gp"
 SEEN_UNTIL = "2100-01-01T00:00:00Z"
 TEMPLATE_FIELDS = {"title": "Results", "body": "Your results are normal."}
 
@@ -57,7 +55,7 @@ ACCESS_CASES = {
     "closeThread": build_thread_case(CLINICAL_STAFF, {"seenUntil": SEEN_UNTIL}),
     "getMessageRecipient": AccessCase(
         Scope.PATIENT,
-        "assistant gp admin",
+        STAFF,
         lambda clinic: Call(path={"patientId": clinic.patient.id}),
     ),
     "listInbox": build_inbox_case(),

@@ -1,8 +1,6 @@
 from accounts.models import ProxyGrant
-from test.access import AccessCase, Call, Scope
+from test.access import EVERYONE, STAFF, AccessCase, Call, Scope
 from test.factories import PatientFactory, ProxyGrantFactory
-
-EVERYONE = "patient assistant gp admin"
 
 
 def build_grant_call(clinic):
@@ -20,6 +18,6 @@ ACCESS_CASES = {
     "getFamilyAccess": AccessCase(
         Scope.PATIENT, EVERYONE, lambda clinic: Call(path={"patientId": clinic.patient.id})
     ),
-    "grantAccess": AccessCase(Scope.PATIENT, "assistant gp admin", build_grant_call),
+    "grantAccess": AccessCase(Scope.PATIENT, STAFF, build_grant_call),
     "revokeAccess": AccessCase(Scope.PATIENT, EVERYONE, build_revoke_call),
 }

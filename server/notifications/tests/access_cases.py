@@ -1,6 +1,4 @@
-from test.access import AccessCase, Call, Scope
-
-EVERYONE = "patient assistant gp admin"
+from test.access import EVERYONE, AccessCase, Call, Scope
 
 ACCESS_CASES = {
     "registerPushToken": AccessCase(

@@ -1,4 +1,4 @@
-from test.access import AccessCase, Call, Scope
+from test.access import CLINICAL_STAFF, AccessCase, Call, Scope
 
 
 def build_patient_call(clinic):
@@ -7,5 +7,5 @@ def build_patient_call(clinic):
 
 ACCESS_CASES = {
     "getHome": AccessCase(Scope.PATIENT, "patient", build_patient_call),
-    "getPatientSummary": AccessCase(Scope.PATIENT, "assistant gp", build_patient_call),
+    "getPatientSummary": AccessCase(Scope.PATIENT, CLINICAL_STAFF, build_patient_call),
 }

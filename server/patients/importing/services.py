@@ -8,7 +8,8 @@ from django.db.models import QuerySet
 from accounts import permissions
 from accounts.access import log_access, require_permission
 from accounts.actors import Actor
-from accounts.models import Patient, Practice
+from accounts.locks import lock_practice
+from accounts.models import Patient
 from accounts.models.patient import DERIVED_FIELDS
 from accounts.search.keys import build_sort_name
 from core.json import to_camel_case
@@ -137,7 +138,7 @@ def import_patients(actor: Actor, file: UploadedFile, date_order: DateOrder | No
         raise ImportHasProblemsError(f"file cannot be read: {error}") from error
     with transaction.atomic():
         # A concurrent import waits here, and then matches the patients that this one added.
-        Practice.objects.select_for_update(no_key=True).get(id=actor.practice_id)
+        lock_practice(actor.practice_id)
         patients = select_patients(actor).order_by("id").select_for_update(no_key=True)
         matches = match_rows(rows, list(patients))
         counts = count_outcomes(matches)

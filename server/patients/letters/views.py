@@ -2,22 +2,18 @@ from io import BytesIO
 from uuid import UUID
 
 from django.http import FileResponse
-from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.views import ActorView
+from core.downloads import PDF_RESPONSES, build_download
 from core.serializers import validate_input
 from patients.letters import serializers
 from patients.letters.selectors import list_recipients
 from patients.letters.services import issue_letters, print_letter
 
-PDF_RESPONSES = {(200, "application/pdf"): OpenApiTypes.BINARY}
-
-
-def build_pdf_response(content: bytes) -> FileResponse:
-    return FileResponse(BytesIO(content), as_attachment=True, filename="activation.pdf")
+FILE_NAME = "activation.pdf"
 
 
 class RecipientListView(ActorView):
@@ -39,7 +35,7 @@ class LetterRunView(ActorView):
     )
     def post(self, request: Request) -> FileResponse:
         selection = validate_input(serializers.LetterSelectionSerializer, request.data)
-        return build_pdf_response(issue_letters(self.actor, **selection))
+        return build_download(BytesIO(issue_letters(self.actor, **selection)), FILE_NAME)
 
 
 class PatientLetterView(ActorView):
@@ -50,4 +46,4 @@ class PatientLetterView(ActorView):
     )
     def post(self, request: Request, patient_id: UUID) -> FileResponse:
         data = validate_input(serializers.LetterCodeSerializer, request.data)
-        return build_pdf_response(print_letter(self.actor, patient_id, **data))
+        return build_download(BytesIO(print_letter(self.actor, patient_id, **data)), FILE_NAME)

@@ -1,31 +1,26 @@
 """What follows every change to patients, whether made by hand or by an import."""
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
+from contextlib import AbstractContextManager
 from uuid import UUID
 
-from django.db import IntegrityError
 from django.db.models import OuterRef, Subquery, Value
 from django.db.models.functions import Concat
 
 from accounts.actors import Actor
 from accounts.models import Patient, User
+from core.constraints import refuse_violation
 from core.events import Resource, publish_resource_update
 from core.rooms import get_patient_room, get_staff_room
 from family.services import realign_grants
 from patients.errors import PatientNumberTakenError
 
 
-@contextmanager
-def refuse_taken_number() -> Iterator[None]:
-    try:
-        yield
-    except IntegrityError as error:
-        if "patient_number_unique_in_practice" not in str(error):
-            raise
-        raise PatientNumberTakenError(
-            "patient_number belongs to another patient", {"patient_number": ["unique"]}
-        ) from error
+def refuse_taken_number() -> AbstractContextManager[None]:
+    refusal = PatientNumberTakenError(
+        "patient_number belongs to another patient", {"patient_number": ["unique"]}
+    )
+    return refuse_violation("patient_number_unique_in_practice", refusal)
 
 
 def publish_patient_change(actor: Actor, patient_id: UUID | None = None) -> None:

@@ -6,6 +6,7 @@ from django.db import transaction
 from accounts import permissions
 from accounts.access import authorize_patient, require_permission
 from accounts.actors import Actor
+from accounts.locks import lock_patient
 from accounts.models import AuthSession, Patient, ProxyGrant, User
 from accounts.services.activation_codes import issue_patient_codes
 from accounts.services.sessions import revoke_sessions
@@ -39,7 +40,7 @@ def update_patient(actor: Actor, patient_id: UUID, changes: Row) -> None:
     publish_patient_change(actor, patient_id)
     if not changes:
         return
-    patient = Patient.objects.select_for_update(no_key=True).get(id=patient_id)
+    patient = lock_patient(patient_id)
     was_active = patient.is_active
     for name, value in changes.items():
         setattr(patient, name, value)

@@ -1,8 +1,6 @@
 from accounts.services.activation_codes import issue_patient_codes
 from patients.tests.files import build_upload
-from test.access import AccessCase, Call, Scope
-
-STAFF = "assistant gp admin"
+from test.access import STAFF, AccessCase, Call, Scope
 
 
 def build_patient_call(clinic, body=None):

@@ -3,6 +3,7 @@ from django.db import transaction
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
+from accounts.locks import lock_practice
 from accounts.models import AuthSession, Practice, Role
 from accounts.services.activation_codes import issue_code
 from accounts.services.sessions import revoke_sessions
@@ -25,9 +26,8 @@ def create_practice(*, admin_name: str, **details: str) -> Row:
 def update_practice(actor: Actor, changes: Row) -> None:
     """Turning the second factor on signs out all staff, so that no session lacks it."""
     require_permission(actor, permissions.MANAGE_PRACTICE)
-    practices = Practice.objects.filter(id=actor.practice_id)
-    practice = practices.select_for_update(no_key=True).get()
-    practices.update(**changes)
+    practice = lock_practice(actor.practice_id)
+    Practice.objects.filter(id=practice.id).update(**changes)
     if changes.get("requires_second_factor") and not practice.requires_second_factor:
         revoke_sessions(AuthSession.objects.filter(user__in=filter_staff(practice.id)))
     publish_resource_update(Resource.ACCOUNT, [get_staff_room(practice.id)])

@@ -10,7 +10,8 @@ from django.db.models import Q
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
-from accounts.models import Practice, Role, User
+from accounts.locks import lock_practice
+from accounts.models import Role, User
 from accounts.services.activation_codes import issue_code
 from accounts.services.second_factor import reset_second_factor
 from accounts.services.users import create_staff_user, deactivate_user
@@ -28,7 +29,7 @@ HAS_NO_PASSWORD = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 def begin_staff_change(actor: Actor) -> None:
     """Serializes the changes to one practice's staff, and announces this one on commit."""
     require_permission(actor, permissions.MANAGE_PRACTICE)
-    Practice.objects.select_for_update(no_key=True).get(id=actor.practice_id)
+    lock_practice(actor.practice_id)
     publish_resource_update(Resource.STAFF, [get_staff_room(actor.practice_id)])
 
 

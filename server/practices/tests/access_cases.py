@@ -1,4 +1,4 @@
-from test.access import AccessCase, Call, Scope
+from test.access import STAFF, AccessCase, Call, Scope
 
 
 def build_colleague_call(clinic):
@@ -6,7 +6,7 @@ def build_colleague_call(clinic):
 
 
 ACCESS_CASES = {
-    "listColleagues": AccessCase(Scope.CALLER, "assistant gp admin"),
+    "listColleagues": AccessCase(Scope.CALLER, STAFF),
     "listStaffAccounts": AccessCase(Scope.CALLER, "admin"),
     "addStaff": AccessCase(
         Scope.CALLER, "admin", lambda clinic: Call(body={"displayName": "Eva Bos", "role": "gp"})

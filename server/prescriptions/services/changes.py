@@ -6,7 +6,7 @@ from accounts.access import get_accessible
 from accounts.actors import Actor
 from accounts.permissions import PatientPermission
 from core.events import Resource, publish_resource_update
-from core.rooms import get_clinical_room, get_patient_room
+from core.rooms import list_care_rooms
 from prescriptions.models import RepeatRequest
 from prescriptions.rules import derive_request_status
 
@@ -18,7 +18,7 @@ def lock_request(actor: Actor, permission: PatientPermission, request_id: UUID) 
 
 
 def publish_request_event(request: RepeatRequest) -> None:
-    rooms = [get_patient_room(request.patient_id), get_clinical_room(request.practice_id)]
+    rooms = list_care_rooms(request.practice_id, request.patient_id)
     publish_resource_update(Resource.REPEATS, rooms, request.patient_id)
 
 

@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
+from accounts.locks import lock_patient
+from core.constraints import refuse_violation
 from core.errors import NotFoundError
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.types import Row
@@ -26,7 +28,6 @@ from prescriptions.rules import build_open_filter, can_withdraw
 from prescriptions.selectors.requests import get_request_row
 from prescriptions.services.changes import lock_request, publish_request_event, save_request_status
 from records.models import Medication
-from records.services.versions import lock_patient
 
 SUBMISSION_RATE_LIMIT = RateLimit("repeat_request", max_count=30, window_seconds=60 * 60)
 
@@ -46,7 +47,8 @@ def create_items(request: RepeatRequest, medications: list[Medication]) -> None:
         medication__in=medications, blocks_medication=True
     )
     blocking_items.exclude(build_open_filter(timezone.now())).update(blocks_medication=False)
-    try:
+    refusal = MedicationAlreadyRequestedError("one of medication_ids has an open item")
+    with refuse_violation(OPEN_ITEM_CONSTRAINT, refusal):
         RepeatRequestItem.objects.bulk_create(
             RepeatRequestItem(
                 practice_id=request.practice_id,
@@ -60,10 +62,6 @@ def create_items(request: RepeatRequest, medications: list[Medication]) -> None:
             )
             for medication in medications
         )
-    except IntegrityError as error:
-        if OPEN_ITEM_CONSTRAINT not in str(error):
-            raise
-        raise MedicationAlreadyRequestedError("one of medication_ids has an open item") from error
 
 
 @transaction.atomic
@@ -72,6 +70,7 @@ def submit_request(
 ) -> Row:
     authorize_patient(actor, permissions.REQUEST_REPEATS, patient_id)
     enforce_rate_limit(SUBMISSION_RATE_LIMIT, actor.user_id)
+    # The lock keeps the look-up by `client_id` from missing a concurrent retry.
     lock_patient(patient_id)
     if existing := RepeatRequest.objects.filter(patient_id=patient_id, client_id=client_id).first():
         return get_request_row(existing.id)

@@ -4,9 +4,7 @@ from django.utils import timezone
 
 from prescriptions.tests.factories import RepeatItemFactory
 from records.tests.factories import MedicationFactory
-from test.access import AccessCase, Call, Scope
-
-CLINICAL_STAFF = "assistant gp"
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
 
 
 def build_request_case(roles, build_body=lambda item: None, **item_fields):
@@ -30,7 +28,7 @@ def build_queue_call(clinic):
 
 ACCESS_CASES = {
     "listPatientRepeats": AccessCase(
-        Scope.PATIENT, "patient assistant gp", lambda clinic: Call({"patientId": clinic.patient.id})
+        Scope.PATIENT, CARE_PARTIES, lambda clinic: Call({"patientId": clinic.patient.id})
     ),
     "submitRepeatRequest": AccessCase(Scope.PATIENT, "patient", build_submission_call),
     "withdrawRepeatRequest": build_request_case("patient"),

@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
+from accounts.locks import lock_patient
 from accounts.permissions import PatientPermission
 from attachments.models import MimeType
 from attachments.services import claim_attachments, release_attachment, set_attachment_visibility
@@ -26,7 +27,7 @@ from records.models import (
     RecordEntry,
 )
 from records.selectors import get_staff_entry_row
-from records.services.versions import lock_patient, lock_version, save_next_version
+from records.services.versions import lock_version, save_next_version
 
 
 def get_write_permission(should_publish: bool) -> PatientPermission:
@@ -114,6 +115,7 @@ def create_entry(
     should_publish: bool,
 ) -> Row:
     authorize_patient(actor, get_write_permission(should_publish), patient_id)
+    # The lock keeps the look-up by `client_id` from missing a concurrent retry.
     lock_patient(patient_id)
     if existing := RecordEntry.objects.filter(patient_id=patient_id, client_id=client_id).first():
         return get_staff_entry_row(existing.id)

@@ -5,13 +5,14 @@ from django.db import transaction
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
+from accounts.locks import lock_patient
 from core.events import Resource, publish_resource_update
-from core.rooms import get_clinical_room, get_patient_room
+from core.rooms import list_care_rooms
 from core.types import Row
 from records.errors import MedicationLimitReachedError
 from records.models import Medication
 from records.selectors import select_staff_medications
-from records.services.versions import lock_patient, lock_version, save_next_version
+from records.services.versions import lock_version, save_next_version
 
 # Stopped medications count too: the staff's list is returned whole.
 MAX_MEDICATION_COUNT = 500
@@ -23,7 +24,7 @@ def get_medication_row(medication_id: UUID) -> Row:
 
 def save_medication(actor: Actor, medication: Medication) -> Row:
     save_next_version(medication, actor)
-    rooms = [get_patient_room(medication.patient_id), get_clinical_room(medication.practice_id)]
+    rooms = list_care_rooms(medication.practice_id, medication.patient_id)
     for resource in (Resource.RECORD, Resource.REPEATS):
         publish_resource_update(resource, rooms, medication.patient_id)
     return get_medication_row(medication.id)
@@ -34,6 +35,7 @@ def create_medication(
     actor: Actor, patient_id: UUID, *, client_id: UUID, name: str, dose: str, repeatable: bool
 ) -> Row:
     authorize_patient(actor, permissions.EDIT_MEDICATIONS, patient_id)
+    # The lock keeps the look-up by `client_id` from missing a concurrent retry.
     lock_patient(patient_id)
     medications = Medication.objects.filter(patient_id=patient_id)
     if existing := medications.filter(client_id=client_id).first():

@@ -5,17 +5,11 @@ from django.utils import timezone
 
 from accounts.access import get_accessible
 from accounts.actors import Actor
-from accounts.models import Patient
 from accounts.permissions import PatientPermission
 from records.errors import RecordConflictError
 from records.models import VersionedModel
 
 VersionedT = TypeVar("VersionedT", bound=VersionedModel)
-
-
-def lock_patient(patient_id: UUID) -> None:
-    """Serialises the patient's creations, so that a look-up by `client_id` cannot miss a retry."""
-    Patient.objects.select_for_update(no_key=True).only("id").get(id=patient_id)
 
 
 def lock_version(

@@ -6,10 +6,8 @@ from records.tests.factories import (
     PublishedEntryFactory,
     build_content,
 )
-from test.access import AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
 
-CARE_PARTIES = "patient assistant gp"
-CLINICAL_STAFF = "assistant gp"
 MEDICATION = {"name": "Salbutamol", "dose": "As needed", "repeatable": True}
 
 

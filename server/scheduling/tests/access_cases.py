@@ -4,10 +4,7 @@ from django.utils import timezone
 
 from scheduling.tests.factories import AppointmentFactory, SlotFactory
 from scheduling.tests.requests import build_pattern, build_range
-from test.access import AccessCase, Call, Scope
-
-CARE_PARTIES = "patient assistant gp"
-STAFF = "assistant gp admin"
+from test.access import CARE_PARTIES, CLINICAL_STAFF, STAFF, AccessCase, Call, Scope
 
 
 def build_appointment_call(clinic, body=None, **fields):
@@ -47,7 +44,7 @@ ACCESS_CASES = {
     ),
     "concludeAppointment": AccessCase(
         Scope.PATIENT,
-        "assistant gp",
+        CLINICAL_STAFF,
         lambda clinic: build_appointment_call(
             clinic, {"state": "completed"}, slot__starts_in=timedelta(hours=-1)
         ),

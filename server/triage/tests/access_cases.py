@@ -1,4 +1,4 @@
-from test.access import AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
 from triage.rules.files import load_latest_question_set
 from triage.tests.factories import (
     EMERGENCY_ANSWERS,
@@ -22,11 +22,11 @@ def build_publish_call(clinic):
 
 
 ACCESS_CASES = {
-    "getTriageQuestionSet": AccessCase(Scope.CALLER, "patient assistant gp"),
+    "getTriageQuestionSet": AccessCase(Scope.CALLER, CARE_PARTIES),
     "getTriagePublication": AccessCase(Scope.CALLER, "gp"),
     "publishTriageSet": AccessCase(Scope.CALLER, "gp", build_publish_call),
     "submitTriageSession": AccessCase(Scope.PATIENT, "patient", build_submit_call),
-    "listTriageSessions": AccessCase(Scope.CALLER, "assistant gp", build_session_call),
-    "getTriageSession": AccessCase(Scope.PATIENT, "patient assistant gp", build_session_call),
-    "reviewTriageSession": AccessCase(Scope.PATIENT, "assistant gp", build_session_call),
+    "listTriageSessions": AccessCase(Scope.CALLER, CLINICAL_STAFF, build_session_call),
+    "getTriageSession": AccessCase(Scope.PATIENT, CARE_PARTIES, build_session_call),
+    "reviewTriageSession": AccessCase(Scope.PATIENT, CLINICAL_STAFF, build_session_call),
 }
