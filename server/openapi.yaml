@@ -4236,6 +4236,10 @@ components:
     NewStaffRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A retry with this id adds no colleague
         displayName:
           type: string
           minLength: 1

@@ -51,8 +51,6 @@ def create_and_lock_thread(actor: Actor, thread_id: UUID, fields: Row) -> Row:
     """Inserts the thread unless it exists. The same transaction adds its first message."""
     authorize_patient(actor, permissions.WRITE_THREADS, fields["patient_id"])
     if actor.is_staff:
-        if not describe_recipient(fields["patient_id"])["is_reachable"]:
-            raise PatientUnreachableError("patient has no active account or proxy")
         fields = {**fields, "recipient_role": actor.role}
     now = get_current_time()
     thread = Thread(
@@ -148,11 +146,18 @@ def store_message(actor: Actor, thread: Row, outgoing: OutgoingMessage) -> Row:
     return message
 
 
+def require_reachable(patient_id: UUID) -> None:
+    """Staff must not take a reply for delivered after a deactivation or the end of a grant."""
+    if not describe_recipient(patient_id)["is_reachable"]:
+        raise PatientUnreachableError(f"Patient id={patient_id} has no active account or proxy")
+
+
 def append_message(actor: Actor, thread: Row, outgoing: OutgoingMessage) -> tuple[Row, Row]:
     """Returns the new message and the updated thread."""
     require_not_closed(thread)
     is_reply = actor.is_staff and not outgoing.is_internal
     if is_reply:
+        require_reachable(thread["patient_id"])
         require_all_seen(actor, thread, outgoing.seen_until)
         notify_patient(thread["patient_id"], NotificationKind.MESSAGE, thread["id"])
     message = store_message(actor, thread, outgoing)

@@ -119,6 +119,32 @@ def test_staff_start_a_thread_only_if_someone_can_read_it(practice, gp_api):
     assert get_error_code(gp_api, build_first_message(child)) is None
 
 
+def test_reply_is_refused_once_nobody_can_read_it(practice, gp_api):
+    grant = ProxyGrantFactory(patient=PatientFactory(practice=practice, user=None))
+    question = build_first_message(grant.patient)
+    ApiClient(grant.user).emit("message:send", question)
+    grant.expires_at = timezone.now()
+    grant.save()
+
+    reply = build_message(question["threadId"], seenUntil=timezone.now() + timedelta(seconds=1))
+
+    assert get_error_code(gp_api, reply) == "patient_unreachable"
+
+
+def test_internal_note_is_stored_for_a_deactivated_patient(thread, gp_api):
+    gp_api.patch(f"/patients/{thread.patient_id}", {"isActive": False})
+
+    assert get_error_code(gp_api, build_message(thread.id, isInternal=True)) is None
+
+
+def test_retry_of_a_first_message_succeeds_after_deactivation(patient, gp_api):
+    payload = build_first_message(patient)
+    gp_api.emit("message:send", payload)
+    gp_api.patch(f"/patients/{patient.id}", {"isActive": False})
+
+    assert get_error_code(gp_api, payload) is None
+
+
 def test_only_a_reply_notifies_the_patient(thread, patient_api, gp_api):
     emit_message(patient_api, thread)
     emit_message(gp_api, thread, isInternal=True)
