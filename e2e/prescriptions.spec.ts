@@ -16,6 +16,7 @@ function findMedicine(page: Page, name = 'Metformin') {
 
 async function openReview(page: Page) {
   await openTab(page, 'Repeats');
+  await openTab(page, 'To decide');
   await openCard(page, PATIENT_NAME);
 }
 

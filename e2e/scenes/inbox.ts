@@ -20,6 +20,13 @@ async function expectText({page, t}: SceneContext, key: string) {
   await expect(page.getByText(t(key), {exact: true})).toBeVisible();
 }
 
+/** For the buttons that only a phone has. */
+async function pressIfVisible(context: SceneContext, key: string) {
+  if (await findButton(context, key).isVisible()) {
+    await findButton(context, key).click();
+  }
+}
+
 async function typeMessage({page, t}: SceneContext, text: string) {
   await page
     .getByRole('textbox', {name: t('chat:composer.label'), exact: true})
@@ -140,5 +147,33 @@ export const scenes: Scene[] = [
     await openSearchResult(context, 'Flu vaccination');
     await findButton(context, 'inbox:newThread.title').click();
     await expectText(context, 'inbox:templates.use');
+  }),
+  buildScene('list-draft', async context => {
+    await openInboxThread(context.page, REFERRAL);
+    await typeMessage(context, 'I will send the letter');
+    await pressIfVisible(context, 'common:actions.back');
+    await expectText(context, 'inbox:tags.draft');
+  }),
+  buildScene('list-offline', async context => {
+    await expect(findInboxRow(context.page, REFERRAL)).toBeVisible();
+    await goOffline(context.page);
+    await expectText(context, 'common:offline');
+  }),
+  buildScene('search-empty', async context => {
+    await findButton(context, 'inbox:archive.search').click();
+    await context.page.getByRole('searchbox').fill('Zwart');
+    await expectText(context, 'inbox:empty.search.title');
+  }),
+  buildScene('patient-summary', async context => {
+    await openInboxThread(context.page, REFERRAL);
+    await pressIfVisible(context, 'inbox:thread.summary');
+    await expectText(context, 'summary:nextAppointment');
+  }),
+  buildScene('patient-picker', async context => {
+    await findButton(context, 'inbox:newThread.choosePatient').click();
+    await context.page.getByRole('searchbox').fill('celik');
+    await expect(
+      context.page.getByRole('button', {name: /^Elif/}),
+    ).toBeVisible();
   }),
 ];

@@ -71,6 +71,10 @@ function buildReviewScene(
   return buildQueueScene(
     name,
     async context => {
+      await openTab(
+        context.page,
+        context.t('prescriptions:queue.decide.label'),
+      );
       await openCard(context.page, 'Jan van der Berg');
       await pressButton(context, buttonKey);
       await expectText(context, expectedKey);
@@ -138,7 +142,7 @@ export const scenes: Scene[] = [
     'review',
     async context => {
       await openCard(context.page, 'Jan van der Berg');
-      await expectText(context, 'prescriptions:review.allergies');
+      await expectText(context, 'summary:allergies');
     },
     {viewportHeight: 1250},
   ),
@@ -170,4 +174,16 @@ export const scenes: Scene[] = [
     'prescriptions:staffNote.hint',
     {persona: 'assistant'},
   ),
+  buildQueueScene(
+    'queue-error',
+    context => expectText(context, 'common:loadFailed'),
+    {arrange: ({page}) => failRequests(page, '/repeat-requests')},
+  ),
+  buildQueueScene('review-handled', async context => {
+    await openCard(context.page, 'Omeprazole');
+    await pressButton(context, 'prescriptions:review.approve');
+    await expect(
+      context.page.getByRole('button', {name: /: Jan van der Berg$/}),
+    ).toBeVisible();
+  }),
 ];

@@ -69,7 +69,7 @@ function buildStaffScene(
     async navigate(context) {
       await openTab(context.page, context.t('settings:tabs.Repeats'));
       await openCard(context.page, 'Anna de Vries');
-      await pressButton(context, 'prescriptions:review.openRecord');
+      await pressButton(context, 'summary:openRecord');
       await openSection(context, section);
       await navigate(context);
     },
@@ -173,4 +173,9 @@ export const scenes: Scene[] = [
       await expectData(DRAFT_TITLE)(context);
     },
   },
+  buildStaffScene('staff-entry', 'lab', async context => {
+    await openCard(context.page, DRAFT_TITLE);
+    await expectText(context, 'record:actions.discard.label');
+  }),
+  buildStaffScene('staff-medications', 'medication', expectData('Metformin')),
 ];

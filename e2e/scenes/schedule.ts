@@ -141,6 +141,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'range-call-list',
+    persona: 'assistant',
+    async navigate(context) {
+      const {t} = context;
+      await reviewRange(context);
+      await pressButton(
+        context,
+        new RegExp(
+          t('schedule:range.confirm.cancel', {count: 99}).replace('99', '\\d+'),
+        ),
+      );
+      await expectText(context, t('schedule:range.callList.title'));
+    },
+  },
+  {
     name: 'range-admin',
     persona: 'admin',
     async navigate(context) {
@@ -154,6 +169,7 @@ export const scenes: Scene[] = [
     viewportHeight: 1100,
     async navigate(context) {
       await openPatientSearch(context);
+      await context.page.getByRole('searchbox').fill('vries');
       await pressButton(context, /^Anna de Vries/);
       await pressButton(context, /Blood pressure results/);
       await expectText(context, context.t('schedule:appointment.outcome'));

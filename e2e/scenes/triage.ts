@@ -126,6 +126,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'review-menu',
+    persona: 'gp',
+    async navigate(context) {
+      await context.page
+        .getByRole('tab', {name: context.t('settings:tabs.More')})
+        .click();
+      await expectText(context, 'triage:questionSet.menuDescription');
+    },
+  },
+  {
     name: 'review',
     persona: 'assistant',
     async navigate(context) {
@@ -171,6 +181,21 @@ export const scenes: Scene[] = [
         .getByRole('button', {name: /^(Cough|Hoesten)$/})
         .click();
       await expectText(context, 'triage:questionSet.minimumOutcome');
+    },
+  },
+  {
+    name: 'session-reviewed',
+    persona: 'assistant',
+    async navigate(context) {
+      const {page, t} = context;
+      await openReview(context);
+      await page.getByRole('button', {name: 'Jan van der Berg'}).click();
+      await page
+        .getByRole('button', {name: t('triage:session.markReviewed')})
+        .click();
+      await expect(
+        page.getByRole('button', {name: t('inbox:thread.next', {name: ''})}),
+      ).toBeVisible();
     },
   },
 ];

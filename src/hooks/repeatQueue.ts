@@ -42,11 +42,14 @@ export function useQueueCounts(): RepeatQueuePage | undefined {
   return useRepeatQueue('decide').query.data?.pages[0];
 }
 
-/** The requests that wait for the user's role. */
+/** The stage at which requests wait for the user's role. */
+export function useDefaultStage(): 'decide' | 'prepare' {
+  return useAccount().role === 'gp' ? 'decide' : 'prepare';
+}
+
 export function useRepeatBadgeCount(): number | undefined {
-  const {role} = useAccount();
-  const counts = useQueueCounts();
-  return role === 'gp' ? counts?.decideCount : counts?.prepareCount;
+  const stage = useDefaultStage();
+  return useQueueCounts()?.[`${stage}Count`];
 }
 
 export function useRepeatReview(
@@ -98,11 +101,18 @@ export function useApproveItems(
 export function useRejectItem(
   requestId: string,
   itemId: string,
+  onRejected: () => void,
 ): ReviewMutation<string> {
   const api = useApi();
   return useMutation({
-    mutationFn: (reason: string) =>
-      decideRepeatItems(api, requestId, [{itemId, status: 'rejected', reason}]),
+    mutationFn: async (reason: string) => {
+      const review = await decideRepeatItems(api, requestId, [
+        {itemId, status: 'rejected', reason},
+      ]);
+      // The caller unmounts once the item is rejected, which skips the callbacks of `mutate`.
+      onRejected();
+      return review;
+    },
     ...useReviewCallbacks(),
   });
 }

@@ -1,6 +1,7 @@
 export const inbox = {
   title: 'Inbox',
   loadFailed: 'We could not load the conversations',
+  backToList: 'Back to the list',
   filterLabel: 'Show conversations',
   filters: {
     open: 'Open',
@@ -50,7 +51,7 @@ export const inbox = {
   placeholder: {
     title: 'Choose a conversation',
     message: 'Its messages appear here.',
-    start: 'Open the next one for you',
+    start: 'Open the next conversation',
   },
   row: {
     waiting: 'waiting {{duration}}',
@@ -66,6 +67,7 @@ export const inbox = {
     forwardedToGp: 'Forwarded to GP',
     fromTriage: 'From triage',
     mine: 'Mine',
+    draft: 'Draft',
     unassigned: 'Unassigned',
     read: 'Reply read',
     unread: 'Reply not read yet',
@@ -153,7 +155,7 @@ export const inbox = {
     unseen_messages:
       'A new message arrived before yours was sent. Read it first.',
     assignee_changed:
-      'A colleague has just taken or passed on this conversation.',
+      'A colleague has just claimed or forwarded this conversation.',
     assignee_unavailable:
       'This colleague cannot answer messages. Choose someone else.',
     patient_unreachable:

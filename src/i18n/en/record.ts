@@ -96,6 +96,8 @@ export const record = {
     correct: 'Correct',
     revisions: 'Earlier versions',
     moreRevisions: 'Show older versions',
+    placeholderTitle: 'Choose an entry',
+    placeholderMessage: 'Its full text and status appear here.',
     missingTitle: 'This is no longer here',
     missingMessage: 'A colleague may have deleted the draft.',
   },

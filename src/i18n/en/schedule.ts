@@ -2,7 +2,7 @@ export const schedule = {
   title: 'Schedule',
   loadFailed: 'We could not load the schedule',
   clinician: 'Clinician',
-  formerClinician: '{{name}} (left)',
+  formerClinician: '{{name}} (has left)',
   formerClinicianNotice:
     'This colleague no longer sees patients. Move or cancel the appointments that are left.',
   today: 'Go to today',
@@ -93,6 +93,11 @@ export const schedule = {
     affectedMessage:
       'These patients get a notification and can book a new time.',
     notSignedIn: 'Not signed in to the app: please call',
+    callList: {
+      title: 'Phone these patients',
+      message:
+        'Their appointments are cancelled, but they are not signed in to the app. Phone them or note their names before you close this list.',
+    },
     kept_one: '{{count}} booked slot stays as it is.',
     kept_other: '{{count}} booked slots stay as they are.',
     askColleague: 'Only an assistant or GP can cancel appointments.',
@@ -124,12 +129,12 @@ export const schedule = {
   },
   appointment: {
     openTriage: 'Triage answers',
-    openPatient: 'Open patient',
+    openPatient: 'Open patient page',
     bookedBy: 'Booked by {{name}}',
     outcome: 'How did it go?',
     outcomes: {completed: 'Mark completed', noShow: 'Mark no-show'},
     marked: {completed: 'Marked as completed', noShow: 'Marked as no-show'},
-    noShowFrom: 'Possible from {{time}}.',
+    noShowFrom: 'You can mark a no-show from {{time}}.',
   },
   patientSection: {book: 'Book', showMore: 'Show more'},
   errors: {

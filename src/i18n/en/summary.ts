@@ -6,5 +6,6 @@ export const summary = {
   noneRecorded: 'None recorded',
   nonePlanned: 'None planned',
   book: 'Book for {{name}}',
+  openRecord: 'Open record',
   openPatient: 'Open patient page',
 } as const;

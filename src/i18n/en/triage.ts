@@ -113,7 +113,7 @@ export const triage = {
     openThread: 'Linked conversation',
     openAppointment: 'Linked appointment',
     openCancelledAppointment: 'Cancelled appointment',
-    openPatient: 'Patient details',
+    openPatient: 'Patient page',
     answers: 'Answers',
     showOptions: 'Show all options',
     hideOptions: 'Hide other options',

@@ -13,7 +13,7 @@ export const admin: Translation<typeof english> = {
     deactivated: 'Gedeactiveerd',
     chooseTitle: 'Kies een collega',
     chooseMessage:
-      'Wijzig de rol, geef een nieuwe code uit of beëindig de toegang.',
+      'Wijzig de rol, maak een nieuwe code of beëindig de toegang.',
   },
   member: {
     title: 'Collega',
@@ -50,12 +50,12 @@ export const admin: Translation<typeof english> = {
   },
   actions: {
     issueCode: {
-      label: 'Nieuwe code uitgeven',
+      label: 'Nieuwe code maken',
       description: 'Bij een verloren code of vergeten wachtwoord',
       title: 'Nieuwe code voor {{name}}?',
       message:
         'Een eerdere code werkt dan niet meer. Met de nieuwe code kiest {{name}} een nieuw wachtwoord.',
-      confirm: 'Code uitgeven',
+      confirm: 'Code maken',
     },
     resetSecondFactor: {
       label: 'Inloggen in twee stappen resetten',
@@ -71,7 +71,7 @@ export const admin: Translation<typeof english> = {
       description: 'Beëindigt de toegang direct',
       title: '{{name}} deactiveren?',
       message:
-        '{{name}} wordt overal uitgelogd en de gesprekken gaan terug naar de gedeelde inbox. Geboekte afspraken blijven in de agenda staan: verplaats ze zo nodig.',
+        '{{name}} wordt overal uitgelogd en de gesprekken gaan terug naar de gedeelde inbox. Geplande afspraken blijven in de agenda staan: verzet ze zo nodig.',
       confirm: 'Account deactiveren',
       done: '{{name}} is gedeactiveerd',
     },
@@ -104,7 +104,7 @@ export const admin: Translation<typeof english> = {
     opens: 'Van',
     closes: 'Tot',
     addPeriod: 'Tijdvak toevoegen',
-    removePeriod: 'Laatste tijdvak weghalen',
+    removePeriod: 'Laatste tijdvak verwijderen',
     overlap: 'Begin na het vorige tijdvak.',
     closesTooEarly: 'Kies een tijd na de opening.',
     turnOn: {

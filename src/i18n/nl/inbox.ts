@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const inbox: Translation<typeof english> = {
   title: 'Inbox',
   loadFailed: 'We konden de gesprekken niet laden',
+  backToList: 'Terug naar de lijst',
   filterLabel: 'Gesprekken tonen',
   filters: {
     open: 'Open',
@@ -21,7 +22,7 @@ export const inbox: Translation<typeof english> = {
     searchPlaceholder: 'Naam, nummer of onderwerp',
   },
   empty: {
-    showOpen: 'Toon alle open gesprekken',
+    showOpen: 'Alle open gesprekken tonen',
     open: {
       title: 'Er wacht niemand',
       message: 'Nieuwe berichten verschijnen hier zodra ze binnenkomen.',
@@ -53,7 +54,7 @@ export const inbox: Translation<typeof english> = {
   placeholder: {
     title: 'Kies een gesprek',
     message: 'De berichten verschijnen hier.',
-    start: 'Open het volgende voor u',
+    start: 'Volgende gesprek openen',
   },
   row: {
     waiting: 'wacht {{duration}}',
@@ -69,6 +70,7 @@ export const inbox: Translation<typeof english> = {
     forwardedToGp: 'Doorgezet naar huisarts',
     fromTriage: 'Uit triage',
     mine: 'Van mij',
+    draft: 'Concept',
     unassigned: 'Niet toegewezen',
     read: 'Antwoord gelezen',
     unread: 'Antwoord nog niet gelezen',
@@ -77,7 +79,7 @@ export const inbox: Translation<typeof english> = {
   thread: {
     title: 'Gesprek',
     summary: 'Patiëntoverzicht',
-    triageAnswers: 'Uit triage. Toon de antwoorden',
+    triageAnswers: 'Uit triage. Antwoorden tonen',
     showActions: 'Status en acties',
     hideActions: 'Status en acties verbergen',
     claim: 'Pak op',
@@ -124,7 +126,7 @@ export const inbox: Translation<typeof english> = {
   },
   newThread: {
     title: 'Nieuw bericht',
-    choosePatient: 'Patiënt een bericht sturen',
+    choosePatient: 'Bericht aan een patiënt',
     recipient: 'Aan {{name}}',
     unreachable: '{{name}} kan geen berichten ontvangen',
     subject: 'Onderwerp',

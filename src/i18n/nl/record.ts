@@ -106,6 +106,8 @@ export const record: Translation<typeof english> = {
     correct: 'Corrigeren',
     revisions: 'Eerdere versies',
     moreRevisions: 'Oudere versies tonen',
+    placeholderTitle: 'Kies iets uit de lijst',
+    placeholderMessage: 'De volledige tekst en de status verschijnen hier.',
     missingTitle: 'Dit bestaat niet meer',
     missingMessage: 'Misschien heeft een collega het concept verwijderd.',
   },

@@ -5,7 +5,7 @@ export const schedule: Translation<typeof english> = {
   title: 'Agenda',
   loadFailed: 'We konden de agenda niet laden',
   clinician: 'Zorgverlener',
-  formerClinician: '{{name}} (gestopt)',
+  formerClinician: '{{name}} (uit dienst)',
   formerClinicianNotice:
     'Deze collega ziet geen patiënten meer. Verzet de overgebleven afspraken of zeg ze af.',
   today: 'Naar vandaag',
@@ -51,7 +51,7 @@ export const schedule: Translation<typeof english> = {
     startTime: 'Van',
     endTime: 'Tot',
     submitSingle: 'Plek toevoegen',
-    preview: 'Voorbeeld',
+    preview: 'Controleren',
     weekdaysRequired: 'Kies minstens één dag.',
     tooShort: 'Tussen deze tijden past geen plek.',
     done_one: '{{count}} plek toegevoegd',
@@ -99,6 +99,11 @@ export const schedule: Translation<typeof english> = {
     affectedMessage:
       'Deze patiënten krijgen een melding en kunnen een nieuwe afspraak maken.',
     notSignedIn: 'Niet ingelogd in de app: graag bellen',
+    callList: {
+      title: 'Bel deze patiënten',
+      message:
+        'Hun afspraak is afgezegd, maar ze zijn niet ingelogd in de app. Bel ze of noteer de namen voordat u deze lijst sluit.',
+    },
     kept_one: '{{count}} bezette plek blijft staan.',
     kept_other: '{{count}} bezette plekken blijven staan.',
     askColleague: 'Alleen een assistent of huisarts kan afspraken afzeggen.',
@@ -130,7 +135,7 @@ export const schedule: Translation<typeof english> = {
   },
   appointment: {
     openTriage: 'Antwoorden van de triage',
-    openPatient: 'Patiënt openen',
+    openPatient: 'Patiëntpagina openen',
     bookedBy: 'Gepland door {{name}}',
     outcome: 'Hoe is het gegaan?',
     outcomes: {completed: 'Afronden', noShow: 'Niet gekomen'},
@@ -138,7 +143,7 @@ export const schedule: Translation<typeof english> = {
       completed: 'Afspraak afgerond',
       noShow: 'Genoteerd als niet gekomen',
     },
-    noShowFrom: 'Kan vanaf {{time}}.',
+    noShowFrom: 'Dit kunt u vanaf {{time}} noteren.',
   },
   patientSection: {book: 'Inplannen', showMore: 'Meer tonen'},
   errors: {

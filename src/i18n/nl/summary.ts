@@ -4,10 +4,11 @@ import type {Translation} from '../translation';
 export const summary: Translation<typeof english> = {
   allergies: 'Allergieën',
   medications: 'Medicatie',
-  episodes: 'Episodes',
+  episodes: 'Klachten (episodes)',
   nextAppointment: 'Volgende afspraak',
   noneRecorded: 'Niets vastgelegd',
   nonePlanned: 'Niets gepland',
   book: 'Afspraak voor {{name}}',
+  openRecord: 'Dossier openen',
   openPatient: 'Patiëntpagina openen',
 };

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SlotRangeSummary} from '../../api/slots';
-import {AppText, Avatar, Notice} from '../../components';
+import {AppText, Avatar} from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 
@@ -13,11 +13,6 @@ export function AffectedPatientList({
   const {formatDateTime} = useDateFormatter();
   return (
     <>
-      <Notice
-        tone="warning"
-        title={t('range.affected', {count: appointments.length})}
-        message={t('range.affectedMessage')}
-      />
       {appointments.map(({id, start, patientName, isSignedIn}) => (
         <View key={id} accessible style={styles.row}>
           <Avatar name={patientName} />

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {SlotAction, SlotRange} from '../../api/slots';
+import type {SlotAction, SlotRange, SlotRangeSummary} from '../../api/slots';
 import {
   Button,
   FormDateField,
@@ -15,8 +15,11 @@ import {useAccount} from '../../hooks/useAccount';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../types/routes';
 import {toInstant} from '../../utils/calendarDates';
+import {CallListSheet} from './CallListSheet';
 import {RangeReviewSheet} from './RangeReviewSheet';
 import {validateEndDate} from './slotFormRules';
+
+type Appointments = SlotRangeSummary['appointments'];
 
 const SLOT_ACTIONS: SlotAction[] = ['block', 'unblock', 'remove'];
 
@@ -29,6 +32,7 @@ export function ChangeSlotsScreen({
   const {timezone} = useAccount();
   const [action, setAction] = useState<SlotAction>('block');
   const [reviewedRange, setReviewedRange] = useState<SlotRange>();
+  const [callList, setCallList] = useState<Appointments>();
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {
       startDate: date,
@@ -47,11 +51,16 @@ export function ChangeSlotsScreen({
     }),
   );
 
-  function finishChange(slotCount: number): void {
+  function finishChange(slotCount: number, cancelled: Appointments): void {
     showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
     setReviewedRange(undefined);
     allowLeave();
-    navigation.goBack();
+    const unnotified = cancelled.filter(({isSignedIn}) => !isSignedIn);
+    if (unnotified.length > 0) {
+      setCallList(unnotified);
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (
@@ -108,9 +117,13 @@ export function ChangeSlotsScreen({
         <RangeReviewSheet
           action={action}
           range={reviewedRange}
+          clinicianName={clinician.name}
           onChanged={finishChange}
           onClose={() => setReviewedRange(undefined)}
         />
+      )}
+      {callList && (
+        <CallListSheet appointments={callList} onClose={navigation.goBack} />
       )}
       {discardDialog}
     </ScrollScreen>

@@ -30,13 +30,18 @@ function countChangedSlots(
 interface RangeReviewSheetProps {
   action: SlotAction;
   range: SlotRange;
-  onChanged: (slotCount: number) => void;
+  clinicianName: string;
+  onChanged: (
+    slotCount: number,
+    cancelled: SlotRangeSummary['appointments'],
+  ) => void;
   onClose: () => void;
 }
 
 export function RangeReviewSheet({
   action,
   range,
+  clinicianName,
   onChanged,
   onClose,
 }: RangeReviewSheetProps): ReactElement {
@@ -54,7 +59,10 @@ export function RangeReviewSheet({
   function applyChange(cancelAppointmentIds?: string[]): void {
     mutate(
       {action, ...range, cancelAppointmentIds},
-      {onSuccess: result => onChanged(result.slotCount)},
+      {
+        onSuccess: result =>
+          onChanged(result.slotCount, cancelAppointmentIds ? appointments : []),
+      },
     );
   }
 
@@ -98,11 +106,18 @@ export function RangeReviewSheet({
       footer={(hasAppointments || slotCount > 0) && footer}>
       <AppText
         variant="label"
-        color="accentText">{`${formatDateTime(range.start)} – ${formatDateTime(range.end)}`}</AppText>
+        color="accentText">{`${clinicianName}\n${formatDateTime(range.start)} – ${formatDateTime(range.end)}`}</AppText>
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {({bookedCount}) =>
           hasAppointments ? (
-            <AffectedPatientList appointments={appointments} />
+            <>
+              <Notice
+                tone="warning"
+                title={t('range.affected', {count: appointments.length})}
+                message={t('range.affectedMessage')}
+              />
+              <AffectedPatientList appointments={appointments} />
+            </>
           ) : (
             <>
               <AppText>

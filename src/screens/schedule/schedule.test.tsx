@@ -111,6 +111,23 @@ it('confirms exactly the listed appointments when blocking', async () => {
   });
 });
 
+it('lists the patients to phone after their appointments are cancelled', async () => {
+  const signedIn = {
+    ...AFFECTED,
+    id: 'appointment-2',
+    patientName: 'Anna de Vries',
+    isSignedIn: true,
+  };
+  await reviewBlock('assistant', {
+    ...SUMMARY,
+    appointments: [AFFECTED, signedIn],
+  });
+  await press('button', 'Block and cancel 2 appointments');
+  expect(await screen.findByText('Phone these patients')).toBeOnTheScreen();
+  expect(screen.getByText(AFFECTED.patientName)).toBeOnTheScreen();
+  expect(screen.queryByText(signedIn.patientName)).toBeNull();
+});
+
 it('tells an admin that booked slots stay, and cancels nothing', async () => {
   const http = await reviewBlock('admin', SUMMARY);
   expect(

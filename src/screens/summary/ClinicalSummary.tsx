@@ -44,6 +44,25 @@ function Lines({
   );
 }
 
+export function AllergySection({
+  allergies,
+}: Pick<Summary, 'allergies'>): ReactElement {
+  const {t} = useTranslation('summary');
+  return (
+    <Section title={t('allergies')} icon="alert-circle-outline">
+      {allergies.length > 0 ? (
+        <View style={styles.pills}>
+          {allergies.map(({id, title}) => (
+            <Pill key={id} label={title} tone="danger" />
+          ))}
+        </View>
+      ) : (
+        <Lines lines={[]} emptyText={t('noneRecorded')} />
+      )}
+    </Section>
+  );
+}
+
 /** What a colleague needs to know before answering: shown beside a thread and on the patient page. */
 export function ClinicalSummary({summary}: {summary: Summary}): ReactElement {
   const {t} = useTranslation('summary');
@@ -51,17 +70,7 @@ export function ClinicalSummary({summary}: {summary: Summary}): ReactElement {
   const {allergies, medications, episodes, nextAppointment} = summary;
   return (
     <View style={styles.sections}>
-      <Section title={t('allergies')} icon="alert-circle-outline">
-        {allergies.length > 0 ? (
-          <View style={styles.pills}>
-            {allergies.map(({id, title}) => (
-              <Pill key={id} label={title} tone="danger" />
-            ))}
-          </View>
-        ) : (
-          <Lines lines={[]} emptyText={t('noneRecorded')} />
-        )}
-      </Section>
+      <AllergySection allergies={allergies} />
       <Section title={t('medications')} icon="pill">
         <Lines
           lines={medications.map(({name}) => name)}

@@ -37,6 +37,11 @@ export function PatientSummary({patientId}: {patientId: string}): ReactElement {
                 onPress={() => navigation.navigate('StaffBooking', {patientId})}
               />
               <Button
+                variant="outline"
+                label={t('openRecord')}
+                onPress={() => navigation.navigate('StaffRecord', {patientId})}
+              />
+              <Button
                 variant="text"
                 label={t('openPatient')}
                 onPress={() =>

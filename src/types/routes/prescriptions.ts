@@ -1,5 +1,5 @@
 export type PrescriptionsRouteParams = {
   Prescriptions: {tab?: 'medicines' | 'requests'} | undefined;
   Repeats: undefined;
-  RepeatReview: {requestId: string};
+  RepeatReview: {requestId: string; stage?: 'decide' | 'prepare' | 'done'};
 };

@@ -1,7 +1,7 @@
 export type TriageRouteParams = {
   Triage: undefined;
   TriageReview: undefined;
-  TriageSession: {sessionId: string};
+  TriageSession: {sessionId: string; isFromQueue?: boolean};
   TriageQuestionSet: undefined;
   TriageFlow: {flowId: string};
 };

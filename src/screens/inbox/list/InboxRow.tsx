@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
 import {AppText, Card, joinLabels} from '../../../components';
+import {getThreadDraftTarget, useHasDraft} from '../../../hooks/drafts';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useNow} from '../../../hooks/useNow';
 import {spacing, useLayout} from '../../../theme';
 import {arePropsDeepEqual} from '../../../utils/arePropsDeepEqual';
+import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {getPatientName} from '../staffThread';
-import {ThreadTags, useThreadTags} from '../ThreadTags';
+import {type ThreadTag, ThreadTags, useThreadTags} from '../ThreadTags';
 
 const LONG_WAIT_MS = 24 * 60 * 60_000;
 
@@ -35,7 +37,13 @@ function InboxCard({thread, isSelected, onOpen}: InboxRowProps): ReactElement {
   const {formatWaitingTime, formatListTimestamp, getAge} = useDateFormatter();
   const {isLargeText} = useLayout();
   const now = useNow();
-  const tags = useThreadTags(thread);
+  const statusTags = useThreadTags(thread);
+  const hasDraft = useHasDraft(
+    getThreadDraftTarget(thread.id, thread.patientId),
+  );
+  const tags: ThreadTag[] = hasDraft
+    ? [...statusTags, {label: t('tags.draft'), tone: 'warning'}]
+    : statusTags;
   const preview = usePreview(thread);
   const {waitingSince, patientBirthDate} = thread.staff;
   const name = getPatientName(thread);
@@ -63,7 +71,7 @@ function InboxCard({thread, isSelected, onOpen}: InboxRowProps): ReactElement {
       style={styles.card}>
       <View style={!isLargeText && styles.titleRow}>
         <AppText variant="bodyStrong" style={styles.name}>
-          {`${name}\u00a0·\u00a0${age}`}
+          {formatNameWithAge(name, age)}
         </AppText>
         <AppText
           variant={isLongWait ? 'captionStrong' : 'caption'}

@@ -13,6 +13,7 @@ import {
   useNextThread,
 } from '../../../hooks/inbox';
 import {useAccount} from '../../../hooks/useAccount';
+import {useLayout} from '../../../theme';
 import type {ScreenProps} from '../../../types/routes';
 import type {WaitingFilter} from '../../../types/routes/inbox';
 import {ThreadBrowser} from './ThreadBrowser';
@@ -22,6 +23,7 @@ const FILTERS: WaitingFilter[] = ['open', 'mine', 'gp'];
 export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   const {t} = useTranslation('inbox');
   const {user, practice} = useAccount();
+  const {isWide} = useLayout();
   const [filter, setFilter] = useState(useDefaultFilter());
   const list = useInbox(filter);
   const counts = useInboxCounts();
@@ -34,7 +36,9 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   return (
     <Screen
       title={t('title')}
-      subtitle={`${practice.name} · ${user.displayName}`}
+      subtitle={
+        isWide ? `${practice.name} · ${user.displayName}` : user.displayName
+      }
       actions={
         <>
           <IconButton

@@ -8,41 +8,16 @@ import {
   ChoiceChips,
   Notice,
   showSuccessToast,
-  TextField,
 } from '../../../components';
-import {useDraft, useDrafts} from '../../../hooks/drafts';
+import {useDrafts} from '../../../hooks/drafts';
 import {useForwardThread} from '../../../hooks/inboxActions';
 import {useColleagues} from '../../../hooks/staff';
 import {useAccount} from '../../../hooks/useAccount';
 import {getFailureMessage} from '../../../i18n';
-import type {DraftTarget} from '../../../services/Drafts';
 import {createUuid} from '../../../utils/createUuid';
+import {DraftTextField} from '../../chat/DraftTextField';
 
 const ROLES = ['gp', 'assistant'] as const;
-
-interface NoteFieldProps {
-  target: DraftTarget;
-  onChange: () => void;
-}
-
-/** Reads the draft inside the sheet: a value from above its portal would arrive late and move the cursor. */
-function NoteField({target, onChange}: NoteFieldProps): ReactElement {
-  const {t} = useTranslation(['inbox', 'common']);
-  const drafts = useDrafts();
-  return (
-    <TextField
-      label={t('common:fields.optional', {label: t('reply.modes.note')})}
-      hint={t('forward.noteHint')}
-      multiline
-      maxLength={MAX_BODY_LENGTH}
-      value={useDraft(target).body}
-      onChangeText={body => {
-        drafts.update(target, {body});
-        onChange();
-      }}
-    />
-  );
-}
 
 interface ForwardSheetProps {
   thread: StaffThread;
@@ -141,9 +116,12 @@ export function ForwardSheet({
           }}
         />
       )}
-      <NoteField
+      <DraftTextField
         target={noteTarget}
-        onChange={() => setClientId(createUuid())}
+        label={t('common:fields.optional', {label: t('reply.modes.note')})}
+        hint={t('forward.noteHint')}
+        maxLength={MAX_BODY_LENGTH}
+        onChangeText={() => setClientId(createUuid())}
       />
     </BottomSheet>
   );

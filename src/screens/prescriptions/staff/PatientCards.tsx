@@ -5,24 +5,20 @@ import {StyleSheet, View} from 'react-native';
 import type {RepeatReview} from '../../../api/repeats';
 import {
   AppText,
-  Button,
+  ButtonRow,
   Card,
   CommentBox,
-  joinLabels,
-  Notice,
   SectionCard,
   TitleRow,
 } from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {AllergySection} from '../../summary/ClinicalSummary';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 
 export function RequesterCard({review}: {review: RepeatReview}): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {formatBirthDate, formatDayMonth} = useDateFormatter();
-  const allergies = joinLabels(
-    ...review.record.allergies.map(allergy => allergy.title),
-  );
   const details = [
     t('requestedOn', {date: formatDayMonth(review.createdAt)}),
     review.isFromProxy &&
@@ -40,15 +36,7 @@ export function RequesterCard({review}: {review: RepeatReview}): ReactElement {
       <AppText variant="small" color="secondaryText">
         {details.filter(Boolean).join('\n')}
       </AppText>
-      {allergies ? (
-        <Notice
-          tone="warning"
-          title={t('review.allergies')}
-          message={allergies}
-        />
-      ) : (
-        <Notice tone="neutral" message={t('review.noAllergies')} />
-      )}
+      <AllergySection allergies={review.record.allergies} />
       {review.note !== '' && (
         <CommentBox
           author={t('review.noteFrom', {name: review.requestedByName})}
@@ -64,7 +52,7 @@ export function CurrentMedicationsCard({
 }: {
   review: RepeatReview;
 }): ReactElement {
-  const {t} = useTranslation('prescriptions');
+  const {t} = useTranslation(['prescriptions', 'summary']);
   const navigation = useNavigation();
   return (
     <SectionCard title={t('review.medications')} icon="pill">
@@ -76,11 +64,25 @@ export function CurrentMedicationsCard({
       {record.medications.length === 0 && (
         <AppText color="secondaryText">{t('review.noMedications')}</AppText>
       )}
-      <Button
-        label={t('review.openRecord')}
-        variant="outline"
-        isCompact
-        onPress={() => navigation.navigate('StaffRecord', {patientId})}
+      <ButtonRow
+        buttons={[
+          {
+            label: t('summary:openRecord'),
+            variant: 'outline',
+            isCompact: true,
+            onPress: () =>
+              navigation.navigate('StaffRecord', {
+                patientId,
+                screen: 'medication',
+              }),
+          },
+          {
+            label: t('summary:openPatient'),
+            variant: 'outline',
+            isCompact: true,
+            onPress: () => navigation.navigate('PatientDetail', {patientId}),
+          },
+        ]}
       />
     </SectionCard>
   );

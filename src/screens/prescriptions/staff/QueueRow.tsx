@@ -2,16 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {QueuedRepeat} from '../../../api/repeats';
-import {
-  AppText,
-  Card,
-  IconTile,
-  joinLabels,
-  Pill,
-  TitleRow,
-} from '../../../components';
+import {AppText, Card, joinLabels, Pill, TitleRow} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {spacing, useLayout} from '../../../theme';
+import {spacing} from '../../../theme';
+import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 
 interface QueueRowProps {
@@ -27,15 +21,18 @@ export function QueueRow({
   isSelected,
   onPress,
 }: QueueRowProps): ReactElement {
-  const {t} = useTranslation('prescriptions');
-  const {isLargeText} = useLayout();
+  const {t} = useTranslation(['prescriptions', 'inbox']);
   const {formatListTimestamp, formatWaitingTime, getAge} = useDateFormatter();
-  const name = `${request.patientName} (${getAge(request.patientBirthDate)})`;
+  const name = formatNameWithAge(
+    request.patientName,
+    getAge(request.patientBirthDate),
+  );
   const time = isDone
     ? formatListTimestamp(request.updatedAt)
-    : formatWaitingTime(request.createdAt);
+    : t('inbox:row.waiting', {duration: formatWaitingTime(request.createdAt)});
   const medications = joinLabels(...request.items.map(item => item.name));
-  const status = t(`status.${request.status}`);
+  // In the other lists every request has the same status.
+  const status = isDone && t(`status.${request.status}`);
   const patientNote = request.note !== '' && t('queue.hasPatientNote');
   const staffNote = request.staffNote !== '' && t('queue.hasStaffNote');
   return (
@@ -51,28 +48,24 @@ export function QueueRow({
       onPress={onPress}
       isSelected={isSelected}
       style={styles.card}>
-      {!isLargeText && <IconTile icon="pill" isRound />}
-      <View style={styles.texts}>
-        <TitleRow title={name}>
-          <AppText variant="caption" color="secondaryText">
-            {time}
-          </AppText>
-        </TitleRow>
-        <AppText variant="small" color="secondaryText" numberOfLines={3}>
-          {medications}
+      <TitleRow title={name}>
+        <AppText variant="caption" color="secondaryText">
+          {time}
         </AppText>
-        <View style={styles.pills}>
-          <RepeatStatusPill status={request.status} />
-          {patientNote && <Pill label={patientNote} />}
-          {staffNote && <Pill label={staffNote} tone="info" />}
-        </View>
+      </TitleRow>
+      <AppText variant="small" color="secondaryText" numberOfLines={3}>
+        {medications}
+      </AppText>
+      <View style={styles.pills}>
+        {isDone && <RepeatStatusPill status={request.status} />}
+        {patientNote && <Pill label={patientNote} />}
+        {staffNote && <Pill label={staffNote} tone="warning" />}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
-  texts: {flex: 1, gap: spacing.xs},
+  card: {gap: spacing.xs, paddingVertical: spacing.md},
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
 });

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {MAX_REPEAT_NOTE_LENGTH, type RepeatItem} from '../../../api/repeats';
@@ -7,33 +6,49 @@ import {
   BottomSheet,
   Button,
   ChoiceChips,
-  FormTextField,
   joinLabels,
   Notice,
 } from '../../../components';
+import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useRejectItem} from '../../../hooks/repeatQueue';
 import {getFailureMessage} from '../../../i18n';
+import {DraftTextField} from '../../chat/DraftTextField';
+import {getRejectionTarget} from './draftTargets';
 
 const COMMON_REASONS = ['checkUp', 'tooEarly', 'stopped'] as const;
 
 interface RejectButtonProps {
   requestId: string;
+  patientId: string;
   item: RepeatItem;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The typed reason is kept when the sheet is closed. */
+/** The typed reason is kept as a draft until the item is decided. */
 export function RejectButton({
   requestId,
+  patientId,
   item,
   style,
 }: RejectButtonProps): ReactElement {
   const {t} = useTranslation('prescriptions');
   const [isOpen, setIsOpen] = useState(false);
-  const rejection = useRejectItem(requestId, item.id);
-  const {control, handleSubmit, setValue, watch} = useForm({
-    defaultValues: {reason: ''},
-  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const drafts = useDrafts();
+  const target = getRejectionTarget(item.id, patientId);
+  const reason = useDraft(target).body;
+  const isReasonMissing = reason.trim() === '';
+  const rejection = useRejectItem(requestId, item.id, () =>
+    drafts.discard(target),
+  );
+
+  function rejectItem(): void {
+    setIsSubmitted(true);
+    if (!isReasonMissing) {
+      rejection.mutate(reason);
+    }
+  }
+
   return (
     <>
       <Button
@@ -53,7 +68,7 @@ export function RejectButton({
             label={t('rejection.confirm')}
             variant="danger"
             isLoading={rejection.isPending}
-            onPress={handleSubmit(({reason}) => rejection.mutate(reason))}
+            onPress={rejectItem}
           />
         }>
         <ChoiceChips
@@ -62,20 +77,16 @@ export function RejectButton({
             value: t(`rejection.${key}.text`) as string,
             label: t(`rejection.${key}.label`),
           }))}
-          value={watch('reason')}
-          onChange={reason =>
-            setValue('reason', reason, {shouldValidate: true})
-          }
+          value={reason}
+          onChange={body => drafts.update(target, {body})}
         />
-        <FormTextField
-          control={control}
-          name="reason"
-          rules={{
-            validate: text => text.trim() !== '' || t('rejection.required'),
-          }}
+        <DraftTextField
+          target={target}
+          error={
+            isSubmitted && isReasonMissing ? t('rejection.required') : undefined
+          }
           label={t('rejection.reason')}
           hint={t('rejection.hint')}
-          multiline
           maxLength={MAX_REPEAT_NOTE_LENGTH}
         />
         {rejection.error && (

@@ -8,7 +8,11 @@ import {
   SegmentedControl,
   SplitView,
 } from '../../../components';
-import {useQueueCounts, useRepeatQueue} from '../../../hooks/repeatQueue';
+import {
+  useDefaultStage,
+  useQueueCounts,
+  useRepeatQueue,
+} from '../../../hooks/repeatQueue';
 import {useLayout} from '../../../theme';
 import type {ScreenProps} from '../../../types/routes';
 import {QueueRow} from './QueueRow';
@@ -21,7 +25,7 @@ export function RepeatQueueScreen({
 }: ScreenProps<'Repeats'>): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {isWide} = useLayout();
-  const [stage, setStage] = useState<QueueStage>('decide');
+  const [stage, setStage] = useState<QueueStage>(useDefaultStage());
   const [selectedId, setSelectedId] = useState<string>();
   const {query, items} = useRepeatQueue(stage);
   const counts = useQueueCounts();
@@ -30,15 +34,20 @@ export function RepeatQueueScreen({
     if (isWide) {
       setSelectedId(requestId);
     } else {
-      navigation.navigate('RepeatReview', {requestId});
+      navigation.navigate('RepeatReview', {requestId, stage});
     }
+  }
+
+  function changeStage(nextStage: QueueStage): void {
+    setStage(nextStage);
+    setSelectedId(undefined);
   }
 
   const filter = (
     <SegmentedControl
       label={t('queue.filter')}
       value={stage}
-      onChange={setStage}
+      onChange={changeStage}
       options={STAGES.map(value => ({
         value,
         label: t(`queue.${value}.label`),
@@ -74,14 +83,23 @@ export function RepeatQueueScreen({
           />
         }
         detail={
-          selectedId && <ReviewPane key={selectedId} requestId={selectedId} />
+          selectedId && (
+            <ReviewPane
+              key={selectedId}
+              requestId={selectedId}
+              stage={stage}
+              onOpen={setSelectedId}
+            />
+          )
         }
         placeholder={
-          <EmptyState
-            icon="pill"
-            title={t('queue.placeholderTitle')}
-            message={t('queue.placeholderMessage')}
-          />
+          items.length > 0 && (
+            <EmptyState
+              icon="pill"
+              title={t('queue.placeholderTitle')}
+              message={t('queue.placeholderMessage')}
+            />
+          )
         }
       />
     </Screen>

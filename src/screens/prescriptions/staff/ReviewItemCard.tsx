@@ -18,6 +18,7 @@ import {RejectButton} from './RejectButton';
 
 interface ReviewItemCardProps {
   requestId: string;
+  patientId: string;
   item: RepeatReviewItem;
   canDecide: boolean;
   isPending: boolean;
@@ -27,6 +28,7 @@ interface ReviewItemCardProps {
 
 export function ReviewItemCard({
   requestId,
+  patientId,
   item,
   canDecide,
   isPending,
@@ -69,6 +71,7 @@ export function ReviewItemCard({
         <View style={styles.actions}>
           <RejectButton
             requestId={requestId}
+            patientId={patientId}
             item={item}
             style={styles.action}
           />

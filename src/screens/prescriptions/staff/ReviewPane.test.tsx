@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildReview, buildReviewItem} from '../../../../test/recordData';
 import {createTestDevice, renderRoute} from '../../../../test/renderApp';
+import {navigationRef} from '../../../navigation/navigationRef';
 
 const REVIEW_PATH = '/repeat-requests/{requestId}';
 const DECISIONS_PATH = '/repeat-requests/{requestId}/decisions';
@@ -11,7 +12,7 @@ async function renderReview(role, overrides = {}) {
   device.backend.http.handle('get', REVIEW_PATH, () => review);
   device.backend.http.handle('post', DECISIONS_PATH, () => review);
   await renderRoute(device, 'RepeatReview', {requestId: review.id});
-  await screen.findByText(review.patientName);
+  await screen.findAllByText(review.patientName);
   return device.backend;
 }
 
@@ -100,8 +101,41 @@ it('shows a note that a colleague saved while the user was typing', async () => 
   updateReview(backend, {staffNote: 'Theirs', staffNoteByName: 'Lotte Jansen'});
 
   expect(
-    await screen.findByRole('button', {name: 'Replace their note'}),
+    await screen.findByRole('button', {name: 'Replace the note'}),
   ).toBeVisible();
-  expect(screen.getByText(/^Lotte Jansen changed the note/)).toBeVisible();
+  expect(screen.getByText(/this note from Lotte Jansen$/)).toBeVisible();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Mine');
+});
+
+async function reopenReview() {
+  const {params} = navigationRef.getCurrentRoute();
+  await pressButton('Close');
+  await pressButton('Back');
+  act(() => navigationRef.navigate('RepeatReview', params));
+}
+
+it('keeps an unsaved note when the review is left', async () => {
+  await renderReview('assistant');
+  await pressButton('Add a note for the GP');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Check-up is due');
+
+  await reopenReview();
+
+  await pressButton('Finish your unsaved note');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue(
+    'Check-up is due',
+  );
+});
+
+it('keeps a rejection reason when the review is left', async () => {
+  await renderReview('gp');
+  await pressButton('Reject, Metformin');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Too early');
+
+  await reopenReview();
+
+  await pressButton('Reject, Metformin');
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(
+    'Too early',
+  );
 });

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {RepeatReviewItem} from '../../../api/repeats';
+import type {QueueStage, RepeatReviewItem} from '../../../api/repeats';
 import {
   Button,
   ConfirmDialog,
@@ -8,21 +8,37 @@ import {
   ScrollBody,
   showSuccessToast,
 } from '../../../components';
+import {useDrafts} from '../../../hooks/drafts';
 import {
   useApproveItems,
   useMarkItemsReady,
   useRepeatReview,
 } from '../../../hooks/repeatQueue';
 import {useAccount} from '../../../hooks/useAccount';
+import {getRejectionTarget} from './draftTargets';
 import {MedicationChangeNotice} from './MedicationChangeNotice';
+import {NextRequestButton} from './NextRequestButton';
 import {CurrentMedicationsCard, RequesterCard} from './PatientCards';
 import {ReviewItemCard} from './ReviewItemCard';
 import {StaffNote} from './StaffNote';
 
-export function ReviewPane({requestId}: {requestId: string}): ReactElement {
+interface ReviewPaneProps {
+  requestId: string;
+  /** The list from which the request was opened. */
+  stage?: QueueStage;
+  /** Called without `requestId` to return to the list. */
+  onOpen: (requestId?: string) => void;
+}
+
+export function ReviewPane({
+  requestId,
+  stage,
+  onOpen,
+}: ReviewPaneProps): ReactElement {
   const {t} = useTranslation('prescriptions');
   const canDecide = useAccount().role === 'gp';
   const query = useRepeatReview(requestId);
+  const drafts = useDrafts();
   const approval = useApproveItems(requestId);
   const preparation = useMarkItemsReady(requestId);
   // A copy, so that the approval acknowledges exactly the changes that the dialog shows.
@@ -35,7 +51,12 @@ export function ReviewPane({requestId}: {requestId: string}): ReactElement {
   function approveItems(selectedItems: RepeatReviewItem[]): void {
     setUnconfirmedItems(undefined);
     approval.mutate(selectedItems, {
-      onSuccess: () => showSuccessToast(t('review.approved')),
+      onSuccess: ({patientId}) => {
+        selectedItems.forEach(({id}) =>
+          drafts.discard(getRejectionTarget(id, patientId)),
+        );
+        showSuccessToast(t('review.approved'));
+      },
     });
   }
 
@@ -60,7 +81,17 @@ export function ReviewPane({requestId}: {requestId: string}): ReactElement {
     );
   }
 
-  function renderBulkAction(): ReactElement | null {
+  function renderFooter(): ReactElement | null {
+    const waitingItems = stage === 'decide' ? undecidedItems : approvedItems;
+    if (query.data && stage && stage !== 'done' && waitingItems.length === 0) {
+      return (
+        <NextRequestButton
+          stage={stage}
+          currentRequestId={requestId}
+          onOpen={onOpen}
+        />
+      );
+    }
     if (canDecide && undecidedItems.length > 1) {
       return (
         <Button
@@ -84,7 +115,7 @@ export function ReviewPane({requestId}: {requestId: string}): ReactElement {
   }
 
   return (
-    <ScrollBody onRefresh={query.refetch} footer={renderBulkAction()}>
+    <ScrollBody onRefresh={query.refetch} footer={renderFooter()}>
       <QueryView query={query}>
         {review => (
           <>
@@ -94,6 +125,7 @@ export function ReviewPane({requestId}: {requestId: string}): ReactElement {
               <ReviewItemCard
                 key={item.id}
                 requestId={requestId}
+                patientId={review.patientId}
                 item={item}
                 canDecide={canDecide}
                 isPending={isItemPending(item.id)}

@@ -1,38 +1,51 @@
 import {type ReactElement, useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {MAX_REPEAT_NOTE_LENGTH, type RepeatReview} from '../../../api/repeats';
-import {BottomSheet, Button, FormTextField, Notice} from '../../../components';
+import {BottomSheet, Button, Notice} from '../../../components';
+import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useUpdateStaffNote} from '../../../hooks/repeatQueue';
 import {getFailureMessage} from '../../../i18n';
+import {DraftTextField} from '../../chat/DraftTextField';
+import {getStaffNoteTarget} from './draftTargets';
 
-/** The note for the GP. Typed text is kept when the sheet is closed. */
+/** The note for the GP. Unsaved text is kept as a draft. */
 export function StaffNote({review}: {review: RepeatReview}): ReactElement {
   const {t} = useTranslation('prescriptions');
   const {staffNote} = review;
   const name = review.staffNoteByName ?? '';
   const [isOpen, setIsOpen] = useState(false);
   const update = useUpdateStaffNote(review.id);
-  const {control, formState, handleSubmit, reset} = useForm({
-    defaultValues: {note: staffNote},
-  });
-  const {isDirty, defaultValues} = formState;
-  const hasConflict = !update.isPending && staffNote !== defaultValues?.note;
+  const drafts = useDrafts();
+  const target = getStaffNoteTarget(review.id, review.patientId);
+  const note = useDraft(target).body;
+  // The saved note that the draft started from; unknown for a draft from an earlier visit.
+  const [baseNote, setBaseNote] = useState('');
+  const hasDraft = note !== '' && note !== staffNote;
+  const hasConflict = !update.isPending && staffNote !== baseNote;
 
   function openSheet(): void {
-    if (!isDirty) {
-      reset({note: staffNote});
+    if (!hasDraft) {
+      drafts.update(target, {body: staffNote});
+      setBaseNote(staffNote);
     }
     update.reset();
     setIsOpen(true);
   }
 
-  function saveNote({note}: {note: string}): void {
+  function closeSheet(): void {
+    if (note === baseNote) {
+      drafts.discard(target);
+    }
+    setIsOpen(false);
+  }
+
+  function saveNote(): void {
     update.mutate(
       {note, previousNote: staffNote},
       {
         onSuccess: saved => {
-          reset({note: saved.staffNote});
+          drafts.discard(target);
+          setBaseNote(saved.staffNote);
           setIsOpen(false);
         },
       },
@@ -43,15 +56,19 @@ export function StaffNote({review}: {review: RepeatReview}): ReactElement {
     <>
       {staffNote !== '' && (
         <Notice
-          icon="lock-outline"
+          tone="warning"
+          icon="eye-off-outline"
           title={t('staffNote.from', {name})}
           message={staffNote}
-          action={{label: t('staffNote.edit'), onPress: openSheet}}
+          action={{
+            label: t(hasDraft ? 'staffNote.continue' : 'staffNote.edit'),
+            onPress: openSheet,
+          }}
         />
       )}
       {staffNote === '' && review.status === 'submitted' && (
         <Button
-          label={t('staffNote.add')}
+          label={t(hasDraft ? 'staffNote.continue' : 'staffNote.add')}
           variant="outline"
           icon="note-edit-outline"
           isCompact
@@ -61,27 +78,25 @@ export function StaffNote({review}: {review: RepeatReview}): ReactElement {
       <BottomSheet
         isVisible={isOpen}
         title={t('staffNote.title')}
-        onClose={() => setIsOpen(false)}
+        onClose={closeSheet}
         footer={
           <Button
             label={t(hasConflict ? 'staffNote.replace' : 'staffNote.save')}
             isLoading={update.isPending}
-            onPress={handleSubmit(saveNote)}
+            onPress={saveNote}
           />
         }>
         {hasConflict && (
           <Notice
             tone="warning"
-            title={t('staffNote.conflict', {name})}
+            title={staffNote ? t('staffNote.conflict', {name}) : undefined}
             message={staffNote || t('staffNote.removed')}
           />
         )}
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('medicines.note')}
+        <DraftTextField
+          target={target}
+          label={t('staffNote.label')}
           hint={t('staffNote.hint')}
-          multiline
           autoFocus
           maxLength={MAX_REPEAT_NOTE_LENGTH}
         />

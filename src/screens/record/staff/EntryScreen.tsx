@@ -1,145 +1,31 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {StaffEntry} from '../../../api/record';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  Notice,
-  ScrollScreen,
-} from '../../../components';
-import {type EntryAction, useStaffRecord} from '../../../hooks/staffRecord';
-import {useAccount} from '../../../hooks/useAccount';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {ScreenFrame} from '../../../components';
+import {useStaffRecord} from '../../../hooks/staffRecord';
 import type {ScreenProps} from '../../../types/routes';
-import {EntryContentView} from '../EntryContentView';
-import {EntryActionDialog} from './EntryActionDialog';
-import {RecordFallback} from './RecordFallback';
-import {RevisionList} from './RevisionList';
+import {EntryPane} from './EntryPane';
 import {usePatientSubtitle} from './usePatientSubtitle';
-
-function StatusNotice({entry}: {entry: StaffEntry}): ReactElement {
-  const {t} = useTranslation('record');
-  const {formatDateTime} = useDateFormatter();
-  const change = {
-    name: entry.updatedByName,
-    time: formatDateTime(entry.updatedAt),
-  };
-  switch (entry.status) {
-    case 'draft':
-      return (
-        <Notice
-          tone="warning"
-          icon="eye-off-outline"
-          title={t('staff.status.draft')}
-          message={t('staff.draftBy', change)}
-        />
-      );
-    case 'published':
-      return <Notice tone="success" message={t('staff.publishedBy', change)} />;
-    case 'retracted':
-      return (
-        <Notice
-          tone="neutral"
-          icon="eye-off-outline"
-          title={t('staff.retractedBy', change)}
-          message={entry.retractionReason}
-        />
-      );
-  }
-}
 
 export function EntryScreen({
   navigation,
   route,
 }: ScreenProps<'RecordEntry'>): ReactElement {
-  const {t} = useTranslation(['record', 'common']);
+  const {t} = useTranslation('record');
   const {patientId, entryId} = route.params;
-  const isGp = useAccount().role === 'gp';
-  const query = useStaffRecord(patientId);
-  const subtitle = usePatientSubtitle(query.data);
-  // Holds the version that was on screen, so that an edit behind the dialog is refused.
-  const [pending, setPending] = useState<{
-    action: EntryAction;
-    entry: StaffEntry;
-  }>();
-  const entry =
-    query.data?.entries.find(({id}) => id === entryId) ?? pending?.entry;
-  if (!query.data || !entry) {
-    return <RecordFallback query={query} />;
-  }
-  const {kind, status} = entry;
-
-  function buildAction(action: EntryAction): {
-    label: string;
-    onPress: () => void;
-  } {
-    return {
-      label: t(`actions.${action}.label`),
-      onPress: () => setPending(entry && {action, entry}),
-    };
-  }
-
-  function openForm(): void {
-    navigation.navigate('RecordEntryForm', {patientId, kind, entryId});
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (status === 'draft') {
-      return (
-        <ButtonRow
-          buttons={[
-            {
-              label: t('common:actions.edit'),
-              variant: 'outline',
-              onPress: openForm,
-            },
-            isGp && buildAction('publish'),
-          ]}
-        />
-      );
-    }
-    return isGp && status === 'published' ? (
-      <ButtonRow
-        buttons={[
-          {...buildAction('retract'), variant: 'dangerOutline'},
-          {label: t('staff.correct'), variant: 'outline', onPress: openForm},
-        ]}
-      />
-    ) : null;
-  }
-
+  const record = useStaffRecord(patientId).data;
+  const subtitle = usePatientSubtitle(record);
+  const kind = record?.entries.find(({id}) => id === entryId)?.kind;
   return (
-    <ScrollScreen
-      title={t(`sections.${kind}.name`)}
+    <ScreenFrame
+      title={kind ? t(`sections.${kind}.name`) : t('title')}
       subtitle={subtitle}
-      onBack={navigation.goBack}
-      onRefresh={query.refetch}
-      footer={renderFooter()}>
-      <StatusNotice entry={entry} />
-      <Card>
-        <EntryContentView kind={kind} entry={entry} />
-      </Card>
-      {status === 'draft' && (
-        <Button
-          {...buildAction('discard')}
-          variant="text"
-          icon="trash-can-outline"
-        />
-      )}
-      {entry.isCorrected && <RevisionList entry={entry} />}
-      {pending && (
-        <EntryActionDialog
-          {...pending}
-          patientName={query.data.patientName}
-          onClose={() => setPending(undefined)}
-          onDone={
-            pending.action === 'discard'
-              ? navigation.goBack
-              : () => setPending(undefined)
-          }
-        />
-      )}
-    </ScrollScreen>
+      onBack={navigation.goBack}>
+      <EntryPane
+        key={entryId}
+        patientId={patientId}
+        entryId={entryId}
+        onClose={navigation.goBack}
+      />
+    </ScreenFrame>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '../../../api/record';
 import {
   Button,
+  Card,
   FormTextField,
   MenuGroup,
   Notice,
@@ -23,6 +24,7 @@ import {
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {getFailureMessage} from '../../../i18n';
 import type {ScreenProps} from '../../../types/routes';
+import {AllergySection} from '../../summary/ClinicalSummary';
 import {MedicationCard} from '../MedicationCard';
 import {ConflictPanel} from './ConflictPanel';
 import {REQUIRED_TEXT} from './fieldRules';
@@ -56,9 +58,9 @@ function MedicationForm({
   const save = useSaveMedication(patientId, base);
   const hasConflict =
     !save.isPending && !save.isSuccess && current?.version !== base?.version;
-  const allergies = record.entries
-    .filter(({kind, status}) => kind === 'allergy' && status === 'published')
-    .map(entry => entry.title);
+  const allergies = record.entries.filter(
+    ({kind, status}) => kind === 'allergy' && status === 'published',
+  );
 
   function saveMedication(input: MedicationInput): void {
     save.mutate(input, {
@@ -106,13 +108,9 @@ function MedicationForm({
           <MedicationCard medication={current} />
         </ConflictPanel>
       )}
-      {allergies.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('sections.allergy.tab')}
-          message={allergies.join(', ')}
-        />
-      )}
+      <Card>
+        <AllergySection allergies={allergies} />
+      </Card>
       <FormTextField
         control={control}
         name="name"

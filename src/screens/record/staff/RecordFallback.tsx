@@ -6,15 +6,21 @@ import {
   ListSkeleton,
   type QueryState,
   QueryView,
-  ScrollScreen,
+  ScreenFrame,
+  ScrollBody,
 } from '../../../components';
 
-/** The screen while the record loads, has failed to load, or lacks the requested item. */
-export function RecordFallback({query}: {query: QueryState}): ReactElement {
+/** Shown while the record loads, has failed to load, or lacks the requested item. */
+export function RecordFallbackBody({
+  query,
+  onBack,
+}: {
+  query: QueryState;
+  onBack: () => void;
+}): ReactElement {
   const {t} = useTranslation(['record', 'common']);
-  const navigation = useNavigation();
   return (
-    <ScrollScreen title={t('title')} onBack={navigation.goBack}>
+    <ScrollBody>
       <QueryView query={query}>
         {() =>
           query.fetchStatus === 'fetching' ? (
@@ -26,12 +32,22 @@ export function RecordFallback({query}: {query: QueryState}): ReactElement {
               message={t('staff.missingMessage')}
               action={{
                 label: t('common:actions.back'),
-                onPress: navigation.goBack,
+                onPress: onBack,
               }}
             />
           )
         }
       </QueryView>
-    </ScrollScreen>
+    </ScrollBody>
+  );
+}
+
+export function RecordFallback({query}: {query: QueryState}): ReactElement {
+  const {t} = useTranslation('record');
+  const {goBack} = useNavigation();
+  return (
+    <ScreenFrame title={t('title')} onBack={goBack}>
+      <RecordFallbackBody query={query} onBack={goBack} />
+    </ScreenFrame>
   );
 }

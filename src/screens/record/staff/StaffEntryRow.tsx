@@ -15,11 +15,13 @@ const STATUS_TONES: Record<StaffEntry['status'], Tone> = {
 
 interface StaffEntryRowProps {
   entry: StaffEntry;
+  isSelected: boolean;
   onPress: () => void;
 }
 
 export function StaffEntryRow({
   entry,
+  isSelected,
   onPress,
 }: StaffEntryRowProps): ReactElement {
   const {t} = useTranslation('record');
@@ -37,6 +39,7 @@ export function StaffEntryRow({
     <Card
       label={joinLabels(entry.title, subtitle, status)}
       isUnread={entry.status === 'draft'}
+      isSelected={isSelected}
       onPress={onPress}>
       <IconRow section={entry.kind} title={entry.title} subtitle={subtitle}>
         <Pill label={status} tone={STATUS_TONES[entry.status]} />

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StaffEntry} from '../../../api/record';
-import {EmptyState, ListScreen} from '../../../components';
+import {EmptyState, PagedList, Screen} from '../../../components';
 import {useStaffRecord} from '../../../hooks/staffRecord';
 import {useAccount} from '../../../hooks/useAccount';
 import type {ScreenProps} from '../../../types/routes';
 import type {RecordSection} from '../../../types/routes/record';
 import {MedicationCard} from '../MedicationCard';
 import {RecordTabs, SECTION_ICONS} from '../RecordTabs';
-import {StaffEntryRow} from './StaffEntryRow';
+import {EntryBrowser} from './EntryBrowser';
 import {usePatientSubtitle} from './usePatientSubtitle';
 
 const STATUS_ORDER: StaffEntry['status'][] = [
@@ -55,10 +55,7 @@ export function StaffRecordScreen({
                   }),
           }
         : undefined;
-    const screenProps = {
-      title: t('title'),
-      subtitle,
-      onBack: navigation.goBack,
+    const listProps = {
       query,
       floatingButton: addAction && {...addAction, icon: 'plus' as const},
       empty: (
@@ -72,32 +69,30 @@ export function StaffRecordScreen({
         />
       ),
     };
-    return isMedication ? (
-      <ListScreen
-        {...screenProps}
-        items={query.data?.medications ?? []}
-        getKey={medication => medication.id}
-        renderItem={medication => (
-          <MedicationCard
-            medication={medication}
-            onPress={isGp ? () => openMedicationForm(medication.id) : undefined}
+    return (
+      <Screen title={t('title')} subtitle={subtitle} onBack={navigation.goBack}>
+        {isMedication ? (
+          <PagedList
+            {...listProps}
+            items={query.data?.medications ?? []}
+            getKey={medication => medication.id}
+            renderItem={medication => (
+              <MedicationCard
+                medication={medication}
+                onPress={
+                  isGp ? () => openMedicationForm(medication.id) : undefined
+                }
+              />
+            )}
+          />
+        ) : (
+          <EntryBrowser
+            {...listProps}
+            patientId={patientId}
+            items={STATUS_ORDER.flatMap(status => listEntries(section, status))}
           />
         )}
-      />
-    ) : (
-      <ListScreen
-        {...screenProps}
-        items={STATUS_ORDER.flatMap(status => listEntries(section, status))}
-        getKey={entry => entry.id}
-        renderItem={entry => (
-          <StaffEntryRow
-            entry={entry}
-            onPress={() =>
-              navigation.navigate('RecordEntry', {patientId, entryId: entry.id})
-            }
-          />
-        )}
-      />
+      </Screen>
     );
   }
 

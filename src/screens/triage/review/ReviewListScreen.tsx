@@ -23,12 +23,13 @@ export function ReviewListScreen({
   const [selectedId, setSelectedId] = useState<string>();
   const {query, items} = useReviewList(status);
   const unreviewedCount = useUnreviewedCount();
+  const isFromQueue = status === 'unreviewed';
 
   function openSession(sessionId: string): void {
     if (isWide) {
       setSelectedId(sessionId);
     } else {
-      navigation.navigate('TriageSession', {sessionId});
+      navigation.navigate('TriageSession', {sessionId, isFromQueue});
     }
   }
 
@@ -74,14 +75,22 @@ export function ReviewListScreen({
       <SplitView
         list={list}
         detail={
-          selectedId && <SessionPane key={selectedId} sessionId={selectedId} />
+          selectedId && (
+            <SessionPane
+              key={selectedId}
+              sessionId={selectedId}
+              onOpen={isFromQueue ? setSelectedId : undefined}
+            />
+          )
         }
         placeholder={
-          <EmptyState
-            icon="clipboard-pulse-outline"
-            title={t('review.placeholderTitle')}
-            message={t('review.placeholderMessage')}
-          />
+          items.length > 0 && (
+            <EmptyState
+              icon="clipboard-pulse-outline"
+              title={t('review.placeholderTitle')}
+              message={t('review.placeholderMessage')}
+            />
+          )
         }
       />
     </Screen>

@@ -13,14 +13,25 @@ import {
   ScrollBody,
 } from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
-import {useMarkReviewed, useTriageSession} from '../../../hooks/triageReview';
+import {
+  useMarkReviewed,
+  useReviewList,
+  useTriageSession,
+} from '../../../hooks/triageReview';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {NextPatientButton} from '../../queue/NextPatientButton';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
 import {formatSummary} from './formatSummary';
 import {SessionAnswers} from './SessionAnswers';
 import {SessionLinks} from './SessionLinks';
+
+interface SessionPaneProps {
+  sessionId: string;
+  /** Present when the session was opened from the unreviewed list. Called without `sessionId` to return to it. */
+  onOpen?: (sessionId?: string) => void;
+}
 
 interface SessionProps {
   session: TriageSession;
@@ -77,10 +88,16 @@ function ReviewNotice({session}: SessionProps): ReactElement | null {
   ) : null;
 }
 
-function SessionActions({session}: SessionProps): ReactElement {
+function SessionActions({
+  session,
+  onOpen,
+}: SessionProps & Pick<SessionPaneProps, 'onOpen'>): ReactElement {
   const {t} = useTranslation('triage');
   const navigation = useNavigation();
   const markReviewed = useMarkReviewed();
+  const nextSession = useReviewList('unreviewed').items.find(
+    ({id}) => id !== session.id,
+  );
   return (
     <View style={styles.actions}>
       <Button
@@ -94,6 +111,13 @@ function SessionActions({session}: SessionProps): ReactElement {
         }
         style={styles.action}
       />
+      {session.reviewedAt && onOpen && (
+        <NextPatientButton
+          patientName={nextSession?.patientName}
+          onPress={() => onOpen(nextSession?.id)}
+          style={styles.action}
+        />
+      )}
       {!session.reviewedAt && (
         <Button
           label={t('session.markReviewed')}
@@ -107,12 +131,17 @@ function SessionActions({session}: SessionProps): ReactElement {
 }
 
 /** One session: a screen's body on a phone, the detail pane on a tablet. */
-export function SessionPane({sessionId}: {sessionId: string}): ReactElement {
+export function SessionPane({
+  sessionId,
+  onOpen,
+}: SessionPaneProps): ReactElement {
   const query = useTriageSession(sessionId);
   return (
     <ScrollBody
       onRefresh={query.refetch}
-      footer={query.data && <SessionActions session={query.data} />}>
+      footer={
+        query.data && <SessionActions session={query.data} onOpen={onOpen} />
+      }>
       <QueryView query={query}>
         {session => (
           <>

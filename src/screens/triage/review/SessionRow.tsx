@@ -6,6 +6,7 @@ import {AppText, Card, IconTile, joinLabels} from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing, toneColors, useLayout, usePalette} from '../../../theme';
+import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
 import {formatSummary} from './formatSummary';
@@ -29,7 +30,10 @@ export function SessionRow({
   const {outcome} = session;
   const needsAttention = !session.reviewedAt && isUrgentOutcome(outcome);
   const edgeColor = palette[toneColors[OUTCOME_STYLES[outcome].tone].text];
-  const name = `${session.patientName} (${getAge(session.patientBirthDate)})`;
+  const name = formatNameWithAge(
+    session.patientName,
+    getAge(session.patientBirthDate),
+  );
   const time = formatListTimestamp(session.createdAt);
   const summary = formatSummary(session, localize);
   return (

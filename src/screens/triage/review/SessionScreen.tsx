@@ -9,9 +9,23 @@ export function SessionScreen({
   route,
 }: ScreenProps<'TriageSession'>): ReactElement {
   const {t} = useTranslation('triage');
+  const {sessionId, isFromQueue} = route.params;
+
+  function openSession(nextId?: string): void {
+    if (nextId) {
+      navigation.setParams({sessionId: nextId});
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
     <ScreenFrame title={t('session.title')} onBack={navigation.goBack}>
-      <SessionPane sessionId={route.params.sessionId} />
+      <SessionPane
+        key={sessionId}
+        sessionId={sessionId}
+        onOpen={isFromQueue ? openSession : undefined}
+      />
     </ScreenFrame>
   );
 }
