@@ -44,7 +44,7 @@ export const patients = {
     done: '{{name}} has been added',
     notInvited:
       'On the patient’s page you can issue a code or give a family member access.',
-    open: 'Open patient',
+    open: 'Open patient page',
   },
   duplicates: {
     title: 'Already registered?',

@@ -48,7 +48,7 @@ export const patients: Translation<typeof english> = {
     done: '{{name}} is toegevoegd',
     notInvited:
       'Op de pagina van de patiënt kunt u een code maken of een familielid toegang geven.',
-    open: 'Patiënt openen',
+    open: 'Patiëntpagina openen',
   },
   duplicates: {
     title: 'Al ingeschreven?',
@@ -88,7 +88,7 @@ export const patients: Translation<typeof english> = {
   actions: {
     invite: {
       label: 'Activatiecode maken',
-      description: 'Lees hem voor of print de brief',
+      description: 'Lees de code voor of druk de brief af',
       title: 'Een code maken voor {{name}}?',
       message:
         'De code geeft toegang tot het medisch dossier. Controleer eerst aan wie u hem geeft.',
@@ -96,7 +96,7 @@ export const patients: Translation<typeof english> = {
     },
     replaceCode: {
       label: 'Nieuwe activatiecode maken',
-      description: 'Lees hem voor of print de brief',
+      description: 'Lees de code voor of druk de brief af',
       title: 'Een nieuwe code maken voor {{name}}?',
       message:
         'De vorige code werkt dan niet meer. Controleer eerst aan wie u de nieuwe geeft.',
@@ -124,23 +124,23 @@ export const patients: Translation<typeof english> = {
       description: 'Bij uitschrijving of overlijden',
       title: '{{name}} deactiveren?',
       message:
-        'De patiënt en gemachtigde familie hebben direct geen toegang meer. Toekomstige afspraken worden geannuleerd. Het dossier blijft bewaard.',
+        'De patiënt en gemachtigden hebben direct geen toegang meer. Toekomstige afspraken worden geannuleerd. Het dossier blijft bewaard.',
       confirm: 'Deactiveren',
       done: 'Patiënt gedeactiveerd',
     },
     reactivate: {
-      label: 'Patiënt weer activeren',
+      label: 'Patiënt opnieuw activeren',
       description: 'Geeft weer toegang tot Nabij',
-      title: '{{name}} weer activeren?',
+      title: '{{name}} opnieuw activeren?',
       message:
         'De patiënt kan inloggen met het bestaande wachtwoord. Machtigingen die nog lopen, werken ook weer.',
-      confirm: 'Weer activeren',
-      done: 'Patiënt weer geactiveerd',
+      confirm: 'Opnieuw activeren',
+      done: 'Patiënt opnieuw geactiveerd',
     },
   },
   letters: {
     title: 'Activatiebrieven',
-    printOne: 'Brief printen',
+    printOne: 'Brief afdrukken',
     fileName: 'activatiebrieven.pdf',
     singleFileName: 'activatiebrief.pdf',
     groupLabel: 'Wie krijgt een brief',
@@ -165,8 +165,8 @@ export const patients: Translation<typeof english> = {
     ready_one: '{{count}} brief staat klaar',
     ready_other: '{{count}} brieven staan klaar',
     readyMessage:
-      'Print of bewaar de pdf nu: we kunnen deze codes niet opnieuw tonen. Laat anderen de pdf niet zien.',
-    print: 'Printen of delen',
+      'Druk de pdf nu af of sla hem op: we kunnen deze codes niet opnieuw tonen. Laat anderen de pdf niet zien.',
+    print: 'Delen of afdrukken',
     save: 'Pdf opslaan',
     saved: 'Pdf opgeslagen',
     exportFailed:
