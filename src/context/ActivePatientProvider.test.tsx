@@ -20,11 +20,12 @@ function renderSelection() {
       </QueryClientProvider>
     ),
   });
-  function endGrant() {
-    patients = [PATIENT];
+  function setPatients(newPatients: typeof patients) {
+    patients = newPatients;
     rerender(undefined);
   }
-  return {result, queryClient, endGrant};
+  const endGrant = () => setPatients([PATIENT]);
+  return {result, queryClient, setPatients, endGrant};
 }
 
 it("starts on the user's own profile", () => {
@@ -36,6 +37,14 @@ it('returns to the own profile when the chosen grant ends', () => {
   act(() => result.current.switchPatient(CHILD.id));
   expect(result.current.activePatient).toBe(CHILD);
   endGrant();
+  expect(result.current.activePatient).toBe(PATIENT);
+});
+
+it('stays on the own profile when an ended grant is given again', () => {
+  const {result, setPatients, endGrant} = renderSelection();
+  act(() => result.current.switchPatient(CHILD.id));
+  endGrant();
+  setPatients([CHILD, PATIENT]);
   expect(result.current.activePatient).toBe(PATIENT);
 });
 

@@ -42,6 +42,10 @@ export function ActivePatientProvider({
   children,
 }: PropsWithChildren<{patients: PatientProfile[]}>): ReactElement {
   const [selectedId, switchPatient] = useState<string | null>(null);
+  // A selection that outlived its grant would switch the profile when the grant is given again.
+  if (selectedId !== null && !patients.some(({id}) => id === selectedId)) {
+    switchPatient(null);
+  }
   const selection = useMemo(
     () => ({
       activePatient:
