@@ -4,6 +4,9 @@ require('react-native-reanimated').setUpTests();
 // A fixed seed makes property-based tests reproducible.
 require('fast-check').configureGlobal({seed: 1});
 
+// The library's own cleanup first yields to timers, which update lists and tabs outside act().
+afterEach(require('@testing-library/react-native/pure').cleanup);
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -28,9 +28,6 @@ async function pressSubmit() {
 }
 
 describe('PrescriptionsScreen', () => {
-  // The list updates from a timer, which must not outlive a test.
-  afterEach(() => screen.unmount());
-
   it('shows why a medicine cannot be requested', async () => {
     const device = createTestDevice();
     serveRepeats(device, [

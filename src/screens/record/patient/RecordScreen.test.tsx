@@ -27,9 +27,6 @@ function createDevice(...pages) {
 }
 
 describe('RecordScreen', () => {
-  // The tab navigator and the list update from timers, which must not outlive a test.
-  afterEach(() => screen.unmount());
-
   it('lists the entries of every page, newest first', async () => {
     const device = createDevice(
       [buildEntry({title: 'Episode A', date: '2020-01-01'})],
