@@ -1,13 +1,11 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {refreshQueries} from '../services/refreshQueries';
+import {refreshQueries, refreshResources} from '../services/refreshQueries';
 import type {ReadonlyStore} from '../utils/Store';
 import {useServices} from './ServicesProvider';
 
 /** Events can be lost without a disconnect, such as while the server's Redis is down. */
 const RESYNC_INTERVAL_MS = 2 * 60_000;
-/** Queries that combine several resources, and so are refreshed by each of them. */
-const AGGREGATE_RESOURCES = ['home', 'summary'];
 
 function subscribeToTrue(
   store: ReadonlyStore<boolean>,
@@ -30,15 +28,11 @@ export function useQuerySync(): void {
   useEffect(
     () =>
       socket.subscribe('resource:update', ({resource}) => {
-        const resources = [resource, ...AGGREGATE_RESOURCES];
         // The account holds the practice's details.
-        if (resource === 'practice') {
-          resources.push('account');
-        }
-        void refreshQueries(queryClient, {
-          predicate: ({queryKey}) =>
-            resources.some(name => name === queryKey[0]),
-        });
+        void refreshResources(
+          queryClient,
+          resource === 'practice' ? [resource, 'account'] : [resource],
+        );
       }),
     [socket, queryClient],
   );

@@ -13,10 +13,10 @@ import {
   type RecipientGroup,
 } from '../api/activationLetters';
 import type {LocalFile} from '../types/adapters';
-import {usePatientMutation} from './patients';
 import {useAdapters} from './useAdapters';
 import {useApi} from './useApi';
 import {useFileTransfer} from './useFileTransfer';
+import {useResourceMutation} from './useResourceMutation';
 
 export function useLetterRecipients(
   group: RecipientGroup,
@@ -36,7 +36,7 @@ export function useIssueLetters(): UseMutationResult<
 > {
   const {t} = useTranslation('patients');
   const transfer = useFileTransfer();
-  return usePatientMutation((patientIds: string[]) =>
+  return useResourceMutation(['patients'], (patientIds: string[]) =>
     issueLetters(transfer, patientIds, t('letters.fileName')),
   );
 }

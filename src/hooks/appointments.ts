@@ -1,5 +1,6 @@
 import {
   type QueryClient,
+  type QueryKey,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -19,31 +20,33 @@ import {
   fetchAppointments,
   rescheduleAppointment,
 } from '../api/appointments';
+import {usePatientSelection} from '../context/ActivePatientProvider';
+import {refreshResources, type Resource} from '../services/refreshQueries';
 import type {BookingDraft} from '../types/booking';
 import {useActionMutation} from './useActionMutation';
 import {useApi} from './useApi';
 import {type PagedData, type PagedQuery, usePagedQuery} from './usePagedQuery';
 
-const AFFECTED_RESOURCES = ['appointments', 'slots', 'home', 'summary'];
+export const SCHEDULING_RESOURCES: Resource[] = ['appointments', 'slots'];
 
-function getDetailKey(appointmentId: string): string[] {
-  return ['appointments', 'detail', appointmentId];
+/** `patientId` is undefined for staff, who open an appointment without knowing its patient. */
+function getDetailKey(
+  patientId: string | undefined,
+  appointmentId: string,
+): QueryKey {
+  return ['appointments', patientId, 'detail', appointmentId];
 }
 
-/** Does not wait for the socket event, which can be late or lost. */
-export function invalidateScheduling(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({queryKey}) =>
-      AFFECTED_RESOURCES.some(name => name === queryKey[0]),
-  });
-}
-
-function storeAppointment(
-  queryClient: QueryClient,
-  appointment: Appointment,
-): void {
-  void invalidateScheduling(queryClient);
-  queryClient.setQueryData(getDetailKey(appointment.id), appointment);
+function useStoreAppointment(): (appointment: Appointment) => void {
+  const queryClient = useQueryClient();
+  const {activePatient} = usePatientSelection();
+  return appointment => {
+    queryClient.setQueryData(
+      getDetailKey(activePatient?.id, appointment.id),
+      appointment,
+    );
+    void refreshResources(queryClient, SCHEDULING_RESOURCES);
+  };
 }
 
 function findListedAppointment(
@@ -82,8 +85,9 @@ export function useAppointment(
 ): UseQueryResult<Appointment> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const {activePatient} = usePatientSelection();
   return useQuery({
-    queryKey: getDetailKey(appointmentId),
+    queryKey: getDetailKey(activePatient?.id, appointmentId),
     queryFn: ({signal}) => fetchAppointment(api, appointmentId, signal),
     // A listed row shows at once and, being stale from the start, is refetched.
     initialData: () => findListedAppointment(queryClient, appointmentId),
@@ -103,9 +107,11 @@ export function useSubmitBooking(
       current
         ? rescheduleAppointment(api, current.id, slotId)
         : bookAppointment(api, patientId, {slotId, reason, triageSessionId}),
-    onSuccess: appointment => storeAppointment(queryClient, appointment),
+    onSuccess: useStoreAppointment(),
     onError: error =>
-      isSlotRefusal(error) ? invalidateScheduling(queryClient) : undefined,
+      isSlotRefusal(error)
+        ? refreshResources(queryClient, SCHEDULING_RESOURCES)
+        : undefined,
   });
 }
 
@@ -113,10 +119,9 @@ export function useCancelAppointment(
   appointmentId: string,
 ): UseMutationResult<Appointment, Error, void> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => cancelAppointment(api, appointmentId),
-    onSuccess: appointment => storeAppointment(queryClient, appointment),
+    onSuccess: useStoreAppointment(),
   });
 }
 
@@ -124,9 +129,8 @@ export function useConcludeAppointment(
   appointmentId: string,
 ): UseMutationResult<Appointment, Error, AppointmentOutcome> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useActionMutation({
     mutationFn: outcome => concludeAppointment(api, appointmentId, outcome),
-    onSuccess: appointment => storeAppointment(queryClient, appointment),
+    onSuccess: useStoreAppointment(),
   });
 }

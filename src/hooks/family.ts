@@ -1,8 +1,6 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -13,6 +11,7 @@ import {
   revokeAccess,
 } from '../api/family';
 import {useApi} from './useApi';
+import {useResourceMutation} from './useResourceMutation';
 
 export function useFamilyAccess(
   patientId: string,
@@ -24,29 +23,18 @@ export function useFamilyAccess(
   });
 }
 
-function useGrantMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<void>,
-): UseMutationResult<void, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: () => {
-      void queryClient.invalidateQueries({queryKey: ['patients']});
-      void queryClient.invalidateQueries({queryKey: ['account']});
-    },
-  });
-}
-
 export function useGrantAccess(
   patientId: string,
 ): UseMutationResult<void, Error, NewProxyGrant> {
   const api = useApi();
-  return useGrantMutation((grant: NewProxyGrant) =>
+  return useResourceMutation(['patients', 'account'], (grant: NewProxyGrant) =>
     grantAccess(api, patientId, grant),
   );
 }
 
 export function useRevokeAccess(): UseMutationResult<void, Error, string> {
   const api = useApi();
-  return useGrantMutation((grantId: string) => revokeAccess(api, grantId));
+  return useResourceMutation(['patients', 'account'], (grantId: string) =>
+    revokeAccess(api, grantId),
+  );
 }

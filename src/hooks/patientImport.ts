@@ -10,8 +10,8 @@ import {
   type ImportUpload,
   previewImport,
 } from '../api/patientImport';
-import {usePatientMutation} from './patients';
 import {useFileTransfer} from './useFileTransfer';
+import {useResourceMutation} from './useResourceMutation';
 
 export function useImportPreview(
   upload: ImportUpload,
@@ -32,7 +32,7 @@ export function useImportPatients(): UseMutationResult<
   ImportUpload
 > {
   const transfer = useFileTransfer();
-  return usePatientMutation((upload: ImportUpload) =>
+  return useResourceMutation(['patients'], (upload: ImportUpload) =>
     importPatients(transfer, upload),
   );
 }

@@ -1,9 +1,7 @@
 import {
   keepPreviousData,
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useState} from 'react';
@@ -28,6 +26,7 @@ import {getThreadListKey} from '../services/ThreadCache';
 import {createUuid} from '../utils/createUuid';
 import {useApi} from './useApi';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {useResourceMutation} from './useResourceMutation';
 
 export function usePatientSearch(search: string): PagedQuery<PatientPage> {
   const api = useApi();
@@ -45,20 +44,6 @@ export function usePatient(patientId: string): UseQueryResult<PatientProfile> {
     // It holds the clinical brief, and every resource's update invalidates `summary`.
     queryKey: ['summary', patientId, 'profile'],
     queryFn: ({signal}) => fetchPatient(api, patientId, signal),
-  });
-}
-
-/** Refetches after a failure too, because a request that timed out may have been applied. */
-export function usePatientMutation<Data, Variables = void>(
-  mutationFn: (variables: Variables) => Promise<Data>,
-): UseMutationResult<Data, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: () => {
-      void queryClient.invalidateQueries({queryKey: ['patients']});
-      void queryClient.invalidateQueries({queryKey: ['summary']});
-    },
   });
 }
 
@@ -81,7 +66,8 @@ export function useCreatePatient(): UseMutationResult<
 > {
   const api = useApi();
   const [id] = useState(() => createUuid());
-  return usePatientMutation(
+  return useResourceMutation(
+    ['patients'],
     async ({details, allowsDuplicate}: CreationRequest) => {
       const matches = allowsDuplicate ? [] : await findDuplicates(api, details);
       const duplicates = matches.filter(match => match.id !== id);
@@ -96,7 +82,7 @@ export function useUpdatePatient(
   patientId: string,
 ): UseMutationResult<PatientListItem, Error, PatientChanges> {
   const api = useApi();
-  return usePatientMutation((changes: PatientChanges) =>
+  return useResourceMutation(['patients'], (changes: PatientChanges) =>
     updatePatient(api, patientId, changes),
   );
 }
@@ -105,14 +91,18 @@ export function useIssuePatientCode(
   patientId: string,
 ): UseMutationResult<IssuedCode, Error, void> {
   const api = useApi();
-  return usePatientMutation(() => issuePatientCode(api, patientId));
+  return useResourceMutation(['patients'], () =>
+    issuePatientCode(api, patientId),
+  );
 }
 
 export function useSignOutPatient(
   patientId: string,
 ): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return usePatientMutation(() => signOutPatient(api, patientId));
+  return useResourceMutation(['patients'], () =>
+    signOutPatient(api, patientId),
+  );
 }
 
 /** The chat provider keeps this cache entry live. */

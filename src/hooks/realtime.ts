@@ -4,7 +4,7 @@ import type {ServerEvents} from '../api/socketEvents';
 import {useServices} from '../context/ServicesProvider';
 import {useStore} from '../context/useStore';
 
-export function useSocket(): SocketClient {
+function useSocket(): SocketClient {
   return useServices().socket;
 }
 

@@ -18,6 +18,7 @@ import {
   type StaffNoteUpdate,
   updateStaffNote,
 } from '../api/repeats';
+import {refreshResources} from '../services/refreshQueries';
 import {useAccount} from './useAccount';
 import {useActionMutation} from './useActionMutation';
 import {useApi} from './useApi';
@@ -73,7 +74,7 @@ function useReviewCallbacks(): Pick<
       queryClient.setQueryData(getReviewKey(review.id), review);
     },
     onSettled: () => {
-      void queryClient.invalidateQueries({queryKey: ['repeats']});
+      void refreshResources(queryClient, ['repeats']);
     },
   };
 }

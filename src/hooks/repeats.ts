@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
-import {isTransientError} from '../api/ApiError';
+import {type UseMutationResult} from '@tanstack/react-query';
 import {
   fetchPatientRepeats,
   type PatientRepeatsPage,
@@ -15,6 +10,7 @@ import {
 import {useApi} from './useApi';
 import {useClientId} from './useClientId';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {useAwaitedResourceMutation} from './useResourceMutation';
 
 type RepeatSelection = Omit<RepeatSubmission, 'clientId'>;
 
@@ -29,40 +25,31 @@ export function usePatientRepeats(
   });
 }
 
-/** An `onSettled` callback. After a success or a refusal, the mutation waits for the new list. */
-function useRefreshRepeats(
-  patientId: string,
-): (data: unknown, error: Error | null) => Promise<void> {
-  const queryClient = useQueryClient();
-  return async (_data, error) => {
-    if (!isTransientError(error)) {
-      await queryClient.invalidateQueries({queryKey: ['repeats', patientId]});
-    }
-  };
-}
-
 export function useSubmitRepeat(
   patientId: string,
 ): UseMutationResult<RepeatRequest, Error, RepeatSelection> {
   const api = useApi();
   const {getClientId, resetClientId} = useClientId();
-  return useMutation({
-    mutationFn: (selection: RepeatSelection) =>
-      submitRepeatRequest(api, patientId, {
+  return useAwaitedResourceMutation(
+    ['repeats'],
+    async (selection: RepeatSelection) => {
+      const request = await submitRepeatRequest(api, patientId, {
         ...selection,
         clientId: getClientId(selection),
-      }),
-    onSuccess: resetClientId,
-    onSettled: useRefreshRepeats(patientId),
-  });
+      });
+      resetClientId();
+      return request;
+    },
+  );
 }
 
-export function useWithdrawRepeat(
-  patientId: string,
-): UseMutationResult<RepeatRequest, Error, string> {
+export function useWithdrawRepeat(): UseMutationResult<
+  RepeatRequest,
+  Error,
+  string
+> {
   const api = useApi();
-  return useMutation({
-    mutationFn: (requestId: string) => withdrawRepeatRequest(api, requestId),
-    onSettled: useRefreshRepeats(patientId),
-  });
+  return useAwaitedResourceMutation(['repeats'], (requestId: string) =>
+    withdrawRepeatRequest(api, requestId),
+  );
 }

@@ -1,9 +1,7 @@
 import {
   keepPreviousData,
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {ConsultType} from '../api/appointments';
@@ -27,8 +25,9 @@ import {
   type SlotRangeResult,
   type SlotRangeSummary,
 } from '../api/slots';
-import {invalidateScheduling} from './appointments';
+import {SCHEDULING_RESOURCES} from './appointments';
 import {useApi} from './useApi';
+import {useResourceMutation} from './useResourceMutation';
 
 /** Without `weekStart`, the server returns the first week that has a free slot. */
 export function useFreeSlots(
@@ -84,13 +83,9 @@ function useSlotMutation<Result, Input>(
   sendRequest: (api: HttpClient, input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: input => sendRequest(api, input),
-    onSettled: () => {
-      void invalidateScheduling(queryClient);
-    },
-  });
+  return useResourceMutation(SCHEDULING_RESOURCES, (input: Input) =>
+    sendRequest(api, input),
+  );
 }
 
 export function useCreateSlot(): UseMutationResult<Slot, Error, NewSlot> {

@@ -1,8 +1,6 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useState} from 'react';
@@ -24,6 +22,7 @@ import {
 import {createUuid} from '../utils/createUuid';
 import {useApi} from './useApi';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {useResourceMutation} from './useResourceMutation';
 
 /** The practice's active staff by name, the user included. */
 export function useColleagues(): UseQueryResult<Colleague[]> {
@@ -42,24 +41,10 @@ export function useStaffAccounts(): PagedQuery<Page<StaffAccount>> {
   });
 }
 
-/** Refetches after a failure too, because a request that timed out may have been applied. */
-function useStaffMutation<Data, Variables = void>(
-  mutationFn: (variables: Variables) => Promise<Data>,
-): UseMutationResult<Data, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: () => {
-      void queryClient.invalidateQueries({queryKey: ['staff']});
-    },
-  });
-}
-
-/** Adds one colleague, however often a request is retried. */
 export function useAddStaff(): UseMutationResult<AddedStaff, Error, NewStaff> {
   const api = useApi();
   const [id] = useState(() => createUuid());
-  return useStaffMutation((newStaff: NewStaff) =>
+  return useResourceMutation(['staff'], (newStaff: NewStaff) =>
     addStaff(api, {...newStaff, id}),
   );
 }
@@ -68,7 +53,7 @@ export function useUpdateStaff(
   userId: string,
 ): UseMutationResult<StaffAccount, Error, StaffChanges> {
   const api = useApi();
-  return useStaffMutation((changes: StaffChanges) =>
+  return useResourceMutation(['staff'], (changes: StaffChanges) =>
     updateStaff(api, userId, changes),
   );
 }
@@ -77,12 +62,12 @@ export function useIssueStaffCode(
   userId: string,
 ): UseMutationResult<IssuedCode, Error, void> {
   const api = useApi();
-  return useStaffMutation(() => issueStaffCode(api, userId));
+  return useResourceMutation(['staff'], () => issueStaffCode(api, userId));
 }
 
 export function useResetSecondFactor(
   userId: string,
 ): UseMutationResult<void, Error, void> {
   const api = useApi();
-  return useStaffMutation(() => resetSecondFactor(api, userId));
+  return useResourceMutation(['staff'], () => resetSecondFactor(api, userId));
 }

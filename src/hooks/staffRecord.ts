@@ -1,11 +1,8 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {isTransientError} from '../api/ApiError';
 import {
   correctEntry,
   createEntry,
@@ -29,6 +26,7 @@ import {
 import {useApi} from './useApi';
 import {useClientId} from './useClientId';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
+import {useAwaitedResourceMutation} from './useResourceMutation';
 
 export type EntryAction = 'publish' | 'discard' | 'retract';
 
@@ -69,21 +67,6 @@ export function useEntryRevisions({
   });
 }
 
-/** After a success or a refusal, the mutation stays pending until the record has been refetched. */
-function useRecordMutation<Input>(
-  mutationFn: (input: Input) => Promise<unknown>,
-): UseMutationResult<unknown, Error, Input> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: async (_data, error) => {
-      if (!isTransientError(error)) {
-        await queryClient.invalidateQueries({queryKey: ['record']});
-      }
-    },
-  });
-}
-
 /** `base` is the version that the input replaces. Without one, an entry is created. */
 export function useSaveEntry(
   patientId: string,
@@ -92,7 +75,7 @@ export function useSaveEntry(
 ): UseMutationResult<unknown, Error, EntryInput> {
   const api = useApi();
   const {getClientId} = useClientId();
-  return useRecordMutation((input: EntryInput) => {
+  return useAwaitedResourceMutation(['record'], (input: EntryInput) => {
     if (!base) {
       const clientId = getClientId(input);
       return createEntry(api, patientId, {...input, kind, clientId});
@@ -109,16 +92,19 @@ export function useEntryAction(
   entry: StaffEntry,
 ): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  return useRecordMutation((reason: string) => {
-    switch (action) {
-      case 'publish':
-        return publishDraft(api, entry);
-      case 'discard':
-        return discardDraft(api, entry);
-      case 'retract':
-        return retractEntry(api, entry, reason);
-    }
-  });
+  return useAwaitedResourceMutation(
+    ['record'],
+    (reason: string): Promise<unknown> => {
+      switch (action) {
+        case 'publish':
+          return publishDraft(api, entry);
+        case 'discard':
+          return discardDraft(api, entry);
+        case 'retract':
+          return retractEntry(api, entry, reason);
+      }
+    },
+  );
 }
 
 /** `base` is the version that the input replaces. Without one, a medication is created. */
@@ -128,16 +114,18 @@ export function useSaveMedication(
 ): UseMutationResult<unknown, Error, MedicationInput> {
   const api = useApi();
   const {getClientId} = useClientId();
-  return useRecordMutation(({isActive, ...input}: MedicationInput) =>
-    base
-      ? updateMedication(api, base.id, {
-          ...input,
-          isActive,
-          version: base.version,
-        })
-      : createMedication(api, patientId, {
-          ...input,
-          clientId: getClientId(input),
-        }),
+  return useAwaitedResourceMutation(
+    ['record'],
+    ({isActive, ...input}: MedicationInput) =>
+      base
+        ? updateMedication(api, base.id, {
+            ...input,
+            isActive,
+            version: base.version,
+          })
+        : createMedication(api, patientId, {
+            ...input,
+            clientId: getClientId(input),
+          }),
   );
 }

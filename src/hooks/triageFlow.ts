@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
 import type {
   TriageOutcome,
   TriageQuestion,
@@ -13,6 +12,7 @@ import {
   listRemainingQuestions,
   type TriagePath,
 } from '../services/triagePath';
+import {createUuid} from '../utils/createUuid';
 import {type SessionSave, useSessionSave} from './triage';
 import {useActivePatient} from './useActivePatient';
 import {useDateFormatter} from './useDateFormatter';

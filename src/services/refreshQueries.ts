@@ -1,4 +1,11 @@
 import type {Query, QueryClient, QueryFilters} from '@tanstack/react-query';
+import type {ServerEvents} from '../api/socketEvents';
+
+/** The first element of a query key. */
+export type Resource = ServerEvents['resource:update']['resource'];
+
+/** Queries that combine several resources, and so are refreshed by each of them. */
+const AGGREGATE_RESOURCES = ['home', 'summary'];
 
 // `Query.isStatic` is false until the query has data.
 function hasStaticObserver(query: Query): boolean {
@@ -23,4 +30,14 @@ export async function refreshQueries(
     predicate: query => firstFetches.includes(query),
   });
   await client.invalidateQueries(filters);
+}
+
+export function refreshResources(
+  client: QueryClient,
+  resources: Resource[],
+): Promise<void> {
+  const names: unknown[] = [...resources, ...AGGREGATE_RESOURCES];
+  return refreshQueries(client, {
+    predicate: ({queryKey}) => names.includes(queryKey[0]),
+  });
 }

@@ -10,7 +10,6 @@ import {
   useBottomInset,
 } from '../../../components';
 import {useWithdrawRepeat} from '../../../hooks/repeats';
-import {useActivePatient} from '../../../hooks/useActivePatient';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
 import {getFailureMessage} from '../../../i18n';
 import {RequestCard} from './RequestCard';
@@ -26,7 +25,7 @@ export function RequestsPane({
 }: RequestsPaneProps): ReactElement {
   const {t} = useTranslation('prescriptions');
   const paddingBottom = useBottomInset();
-  const withdrawal = useWithdrawRepeat(useActivePatient().id);
+  const withdrawal = useWithdrawRepeat();
   const [withdrawalId, setWithdrawalId] = useState<string>();
 
   function closeDialog(): void {
