@@ -1,5 +1,6 @@
 """Query annotations that tell staff how far a person is with activating their account."""
 
+from datetime import datetime
 from typing import Any
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
@@ -19,14 +20,19 @@ class ActivationState(models.TextChoices):
     ACTIVATED = "activated"
 
 
-def build_activation_annotations(user_path: str = "") -> dict[str, Any]:
+def build_activation_annotations(
+    user_path: str = "", now: datetime | None = None
+) -> dict[str, Any]:
     """Returns ActivationStatusSerializer's fields. `user_path` is "user__" on Patient.
 
     `code_status` describes an unused code, which for an activated user is a password reset.
     """
     code_path = f"{user_path}activation_code__"
     is_overdue = Q(
-        **{f"{code_path}status": CodeStatus.PENDING, f"{code_path}expires_at__lte": timezone.now()}
+        **{
+            f"{code_path}status": CodeStatus.PENDING,
+            f"{code_path}expires_at__lte": now or timezone.now(),
+        }
     )
     code_status = Case(
         When(is_overdue, then=Value(CodeStatus.EXPIRED)), default=F(f"{code_path}status")

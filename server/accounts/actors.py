@@ -1,8 +1,10 @@
 """The caller of a request or socket event, loaded from a live session in one query."""
 
+import time
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -18,6 +20,7 @@ from core.prepared import prepare_query
 from core.types import Row
 
 SESSION_CLAIM = "sid"
+MAX_CACHED_TOKEN_COUNT = 4096
 
 
 @dataclass(frozen=True, slots=True)
@@ -89,5 +92,26 @@ def verify_token(token_class: type[Token], encoded_token: object) -> Token:
         raise NotAuthenticatedError("token is invalid or expired") from error
 
 
+# lru_cache stores no exception, so invalid tokens occupy no memory.
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def read_access_token(access_token: str) -> tuple[UUID, float]:
+    """Returns the session id and the expiry, which the caller has to check again."""
+    token = verify_token(AccessToken, access_token)
+    return UUID(token[SESSION_CLAIM]), token["exp"]
+
+
+def find_session_id(access_token: str) -> UUID | None:
+    """Identifies a caller for rate limits. It grants nothing: the token may have expired since."""
+    try:
+        return read_access_token(access_token)[0]
+    except NotAuthenticatedError:
+        return None
+
+
 def authenticate_token(access_token: object) -> Actor:
-    return load_actor(UUID(verify_token(AccessToken, access_token)[SESSION_CLAIM]))
+    if not isinstance(access_token, str):
+        raise NotAuthenticatedError("token is missing or malformed")
+    session_id, expiry_timestamp = read_access_token(access_token)
+    if expiry_timestamp <= time.time():
+        raise NotAuthenticatedError("token is invalid or expired")
+    return load_actor(session_id)

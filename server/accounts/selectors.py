@@ -2,7 +2,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import F, Q, QuerySet, Value
+from django.db.models.functions import Concat
 from django.utils import timezone
 
 from accounts.actors import Actor
@@ -13,6 +14,7 @@ from core.types import Row
 
 USER_FIELDS = ["id", "username", "role", "display_name", "language", "notifications_enabled"]
 IDENTITY_FIELDS = ["id", "given_name", "family_name", "birth_date"]
+FULL_NAME = Concat("given_name", Value(" "), "family_name")
 PRACTICE_FIELDS = [
     "id",
     "name",
@@ -29,12 +31,14 @@ PRACTICE_FIELDS = [
 
 @prepare_query
 def fetch_user(user_id: UUID) -> QuerySet[User, Any]:
-    return User.objects.filter(id=user_id).values(*USER_FIELDS)
+    rows: QuerySet[User, Any] = User.objects.filter(id=user_id).values(*USER_FIELDS)
+    return rows
 
 
 @prepare_query
 def fetch_practice(practice_id: UUID) -> QuerySet[Practice, Any]:
-    return Practice.objects.filter(id=practice_id).values(*PRACTICE_FIELDS)
+    rows: QuerySet[Practice, Any] = Practice.objects.filter(id=practice_id).values(*PRACTICE_FIELDS)
+    return rows
 
 
 def get_practice(actor: Actor) -> Row:
@@ -43,7 +47,8 @@ def get_practice(actor: Actor) -> Row:
 
 @prepare_query
 def fetch_patient_identity(patient_id: UUID) -> QuerySet[Patient, Any]:
-    return Patient.objects.filter(id=patient_id).values(*IDENTITY_FIELDS)
+    rows: QuerySet[Patient, Any] = Patient.objects.filter(id=patient_id).values(*IDENTITY_FIELDS)
+    return rows
 
 
 def get_patient_identity(patient_id: UUID) -> Row:
@@ -52,9 +57,16 @@ def get_patient_identity(patient_id: UUID) -> Row:
 
 
 @prepare_query
+def fetch_patient_heading(patient_id: UUID) -> QuerySet[Patient, Any]:
+    """The caller has checked access."""
+    return Patient.objects.filter(id=patient_id).values("birth_date", name=FULL_NAME)
+
+
+@prepare_query
 def fetch_patients(patient_ids: list[UUID]) -> QuerySet[Patient, Any]:
     patients = Patient.objects.filter(id__in=patient_ids).order_by("birth_date", "id")
-    return patients.values(*IDENTITY_FIELDS, "pharmacy_name")
+    rows: QuerySet[Patient, Any] = patients.values(*IDENTITY_FIELDS, "pharmacy_name")
+    return rows
 
 
 def list_represented_patients(actor: Actor) -> list[Row]:

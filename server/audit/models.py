@@ -45,4 +45,5 @@ class AccessLogEntry(models.Model):
         indexes = [
             models.Index(fields=["patient", "created_at"], name="access_log_patient"),
             models.Index(fields=["practice", "created_at"], name="access_log_practice"),
+            models.Index(fields=["actor", "created_at"], name="access_log_actor"),
         ]

@@ -4,11 +4,14 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Func, Q, QuerySet, Value
+from django.db.models.functions import StrIndex, Upper
+from django.db.models.lookups import GreaterThan
 
 from accounts import permissions
 from accounts.access import filter_accessible, require_permission
 from accounts.actors import Actor
+from accounts.models import Patient
 from accounts.search.conditions import build_search_conditions
 from chat.models import RecipientRole, Thread, ThreadStatus
 from chat.selectors import NEWEST_FIRST, STAFF_THREAD_ROWS, build_thread_page
@@ -72,14 +75,21 @@ def list_inbox(actor: Actor, inbox_filter: str, cursor: str | None) -> Row:
     return {**build_thread_page(actor, page), "counts": count_waiting_threads(actor)}
 
 
+def build_subject_condition(term: str) -> Q:
+    """Ignores case and accents. The subquery normalises `term` once, not once for each row."""
+    normalized_term = Func(Value(term), template="(SELECT UPPER(UNACCENT(%(expressions)s)))")
+    return Q(GreaterThan(StrIndex(Upper("subject__unaccent"), normalized_term), 0))
+
+
 def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
     """Matches each word against the patient's name, number and birth date, and the subject."""
     rows = filter_accessible(STAFF_THREAD_ROWS, actor, permissions.USE_INBOX)
-    # Redundant, but it lets PostgreSQL read only this practice's patients for the join.
-    rows = rows.filter(patient__practice_id=actor.practice_id)
-    conditions = build_search_conditions(search, "patient__")
+    patients = Patient.objects.filter(practice_id=actor.practice_id)
+    conditions = build_search_conditions(search)
     for term, matches_patient in conditions.items():
-        rows = rows.filter(matches_patient | Q(subject__unaccent__icontains=term))
+        # A subquery uses the patients' search index, where a join would read every patient.
+        has_patient = Q(patient_id__in=patients.filter(matches_patient).values("id"))
+        rows = rows.filter(has_patient | build_subject_condition(term))
     if not conditions:
         rows = rows.none()
     return build_thread_page(actor, paginate_rows(rows, NEWEST_FIRST, cursor))

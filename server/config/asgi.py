@@ -1,21 +1,22 @@
-"""Socket.IO in front of Django, which runs as WSGI in a bounded thread pool."""
+"""Socket.IO in front of Django, whose views run in a bounded thread pool."""
 
-from typing import Any, cast
+import gc
 
+import django
 import socketio
-from a2wsgi import WSGIMiddleware
 from django.conf import settings
-from django.core.wsgi import get_wsgi_application
+from django.urls import resolve
 
-django_application = get_wsgi_application()
+django.setup()
 
 # These modules import models, so they load after Django's set-up.
-from accounts.token_sessions import find_session_id  # noqa: E402
-from core.http_limits import HttpLimitMiddleware  # noqa: E402
+from accounts.actors import find_session_id  # noqa: E402
+from core.http_handler import ThreadedHandler  # noqa: E402
+from core.http_limits import LIVENESS_PATH, HttpLimitMiddleware  # noqa: E402
 from realtime.frame_limits import FrameLimitMiddleware  # noqa: E402
 from realtime.server import RealtimeServer  # noqa: E402
 
-http_application = WSGIMiddleware(cast(Any, django_application), workers=settings.HTTP_THREAD_COUNT)
+http_application = ThreadedHandler(settings.HTTP_THREAD_COUNT)
 realtime_server = RealtimeServer()
 
 application = FrameLimitMiddleware(
@@ -26,3 +27,9 @@ application = FrameLimitMiddleware(
         on_shutdown=realtime_server.stop,
     )
 )
+
+# Imports every view. Freezing then keeps all modules out of the garbage collector's full scans,
+# each of which would pause the worker.
+resolve(LIVENESS_PATH)
+gc.collect()
+gc.freeze()

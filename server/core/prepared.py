@@ -106,7 +106,10 @@ def prepare_query(
 def select_totals(rows: models.QuerySet[Any], **aggregates: Any) -> models.QuerySet[Any, Any]:
     """Like `rows.aggregate(...)`, but as a queryset with exactly one row."""
     # Django leaves a constant out of GROUP BY.
-    return rows.values(group=models.Value(1)).annotate(**aggregates).values(*aggregates)
+    totals: models.QuerySet[Any, Any] = (
+        rows.values(group=models.Value(1)).annotate(**aggregates).values(*aggregates)
+    )
+    return totals
 
 
 @cache

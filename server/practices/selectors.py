@@ -1,14 +1,16 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
+from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.activation_state import build_activation_annotations
 from accounts.actors import Actor
 from accounts.models import User
-from core.pagination import paginate_rows
+from core.pagination import paginate_rows, prepare_pages
 from core.types import Row
 
 # Active staff always fit on one page.
@@ -26,23 +28,28 @@ def list_colleagues(actor: Actor, cursor: str | None = None) -> Row:
     return paginate_rows(rows, ["display_name", "id"], cursor, MAX_ACTIVE_STAFF_COUNT)
 
 
-def select_staff_accounts(actor: Actor) -> QuerySet[Any, Any]:
-    require_permission(actor, permissions.MANAGE_PRACTICE)
-    return filter_staff(actor.practice_id).values(
+def select_staff_accounts(practice_id: UUID, now: datetime) -> QuerySet[Any, Any]:
+    return filter_staff(practice_id).values(
         "id",
         "display_name",
         "username",
         "role",
         "is_active",
         has_second_factor=Q(second_factor__last_timecode__isnull=False),
-        **build_activation_annotations(),
+        **build_activation_annotations(now=now),
     )
 
 
+fetch_account_page = prepare_pages(["-is_active", "display_name", "id"], MAX_ACTIVE_STAFF_COUNT)(
+    select_staff_accounts
+)
+
+
 def list_staff_accounts(actor: Actor, cursor: str | None = None) -> Row:
-    ordering = ["-is_active", "display_name", "id"]
-    return paginate_rows(select_staff_accounts(actor), ordering, cursor, MAX_ACTIVE_STAFF_COUNT)
+    require_permission(actor, permissions.MANAGE_PRACTICE)
+    return fetch_account_page(cursor, actor.practice_id, timezone.now())
 
 
 def get_staff_account(actor: Actor, user_id: UUID) -> Row:
-    return dict(select_staff_accounts(actor).get(id=user_id))
+    require_permission(actor, permissions.MANAGE_PRACTICE)
+    return dict(select_staff_accounts(actor.practice_id, timezone.now()).get(id=user_id))

@@ -10,9 +10,8 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 
-from accounts.actors import Actor, authenticate_token, load_actors
+from accounts.actors import Actor, authenticate_token, find_session_id, load_actors
 from accounts.permissions import CLINICAL_STAFF
-from accounts.token_sessions import find_session_id
 from core import limits, rooms
 from core.admission import CallRateLimiter, ThreadScheduler
 from core.errors import ApiError, NotAuthenticatedError, NotFoundError
@@ -143,10 +142,11 @@ class RealtimeServer:
         # python-socketio treats an empty room list as every socket.
         if not room_names:
             return
+        participants = list(self.socket_server.manager.get_participants("/", room_names))
         if message["event"] is None:
-            participants = self.socket_server.manager.get_participants("/", room_names)
             await self.disconnect_sockets(socket_id for socket_id, _ in participants)
-        else:
+        elif participants:
+            # emit() would encode the payload even for nobody.
             await self.socket_server.emit(message["event"], message["payload"], to=room_names)
 
     async def disconnect_sockets(self, socket_ids: Iterable[str]) -> None:

@@ -1,15 +1,20 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Value
+from django.db.models import Count, F, QuerySet, Value
 from django.db.models.functions import Concat, Lower
 from django.utils import timezone
 
 from accounts import permissions
-from accounts.access import authorize_patient, filter_accessible, get_accessible
+from accounts.access import (
+    authorize_patient,
+    get_accessible,
+    require_permission,
+)
 from accounts.actors import Actor
-from accounts.models import Patient
-from core.pagination import paginate_rows
+from accounts.selectors import fetch_patient_heading
+from core.pagination import paginate_rows, prepare_pages
+from core.prepared import prepare_query, select_totals
 from core.types import Row
 from records.lab_values import get_range_status
 from records.models import (
@@ -76,27 +81,47 @@ def get_staff_entry_row(entry_id: UUID) -> Row:
     return add_range_status(select_staff_entries().get(id=entry_id))
 
 
-def paginate_entries(rows: QuerySet[RecordEntry, Any], cursor: str | None) -> Row:
-    page = paginate_rows(rows, RECORD_ORDERING, cursor, RECORD_PAGE_SIZE)
+def add_range_statuses(page: Row) -> Row:
     return page | {"results": [add_range_status(row) for row in page["results"]]}
+
+
+@prepare_query
+def fetch_active_medications(patient_id: UUID) -> QuerySet[Medication, Any]:
+    rows: QuerySet[Medication, Any] = filter_active_medications(patient_id).values(
+        *MEDICATION_FIELDS
+    )
+    return rows
+
+
+fetch_published_page = prepare_pages(RECORD_ORDERING, RECORD_PAGE_SIZE)(select_published_entries)
 
 
 def get_published_record(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
     authorize_patient(actor, permissions.READ_RECORD, patient_id)
-    return paginate_entries(select_published_entries(patient_id), cursor) | {
-        "medications": list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+    return add_range_statuses(fetch_published_page(cursor, patient_id)) | {
+        "medications": fetch_active_medications(patient_id),
         "retrieved_at": timezone.now(),
     }
 
 
+@prepare_pages(RECORD_ORDERING, RECORD_PAGE_SIZE)
+def fetch_staff_page(patient_id: UUID) -> QuerySet[RecordEntry, Any]:
+    return select_staff_entries().filter(patient_id=patient_id)
+
+
+@prepare_query
+def fetch_staff_medications(patient_id: UUID) -> QuerySet[Medication, Any]:
+    medications = select_staff_medications().filter(patient_id=patient_id)
+    return medications.order_by("-is_active", Lower("name"), "id")
+
+
 def get_staff_record(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
     authorize_patient(actor, permissions.READ_RECORD_AS_STAFF, patient_id)
-    patient = Patient.objects.get(id=patient_id)
-    medications = select_staff_medications().filter(patient_id=patient_id)
-    return paginate_entries(select_staff_entries().filter(patient_id=patient_id), cursor) | {
-        "medications": list(medications.order_by("-is_active", Lower("name"), "id")),
-        "patient_name": patient.full_name,
-        "patient_birth_date": patient.birth_date,
+    [patient] = fetch_patient_heading(patient_id)
+    return add_range_statuses(fetch_staff_page(cursor, patient_id)) | {
+        "medications": fetch_staff_medications(patient_id),
+        "patient_name": patient["name"],
+        "patient_birth_date": patient["birth_date"],
     }
 
 
@@ -104,18 +129,16 @@ def list_entry_revisions(actor: Actor, entry_id: UUID, cursor: str | None = None
     entries = RecordEntry.objects.values("patient_id")
     get_accessible(entries, actor, permissions.READ_RECORD_AS_STAFF, entry_id)
     revisions = select_content(EntryRevision.objects.filter(entry_id=entry_id), "id")
-    page = paginate_rows(revisions, ["-published_at", "-id"], cursor)
-    return page | {"results": [add_range_status(row) for row in page["results"]]}
+    return add_range_statuses(paginate_rows(revisions, ["-published_at", "-id"], cursor))
 
 
-def list_drafts(actor: Actor, cursor: str | None = None) -> Row:
-    """Returns the practice's drafts, oldest first."""
-    drafts = filter_accessible(
-        RecordEntry.objects.filter(status=EntryStatus.DRAFT),
-        actor,
-        permissions.READ_RECORD_AS_STAFF,
-    )
-    rows = drafts.values(
+def filter_drafts(practice_id: UUID) -> QuerySet[RecordEntry]:
+    return RecordEntry.objects.filter(practice_id=practice_id, status=EntryStatus.DRAFT)
+
+
+@prepare_pages(RECORD_ORDERING)
+def fetch_draft_page(practice_id: UUID) -> QuerySet[RecordEntry, Any]:
+    return filter_drafts(practice_id).values(
         "id",
         "patient_id",
         "kind",
@@ -124,7 +147,27 @@ def list_drafts(actor: Actor, cursor: str | None = None) -> Row:
         patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
         updated_by_name=UPDATED_BY_NAME,
     )
-    return paginate_rows(rows, RECORD_ORDERING, cursor) | {"total_count": drafts.count()}
+
+
+@prepare_query
+def fetch_draft_count(practice_id: UUID) -> QuerySet[RecordEntry, Any]:
+    return select_totals(filter_drafts(practice_id), total_count=Count("id"))
+
+
+def list_drafts(actor: Actor, cursor: str | None = None) -> Row:
+    """Returns the practice's drafts, oldest first."""
+    require_permission(actor, permissions.READ_RECORD_AS_STAFF)
+    return fetch_draft_page(cursor, actor.practice_id) | fetch_draft_count(actor.practice_id)[0]
+
+
+@prepare_query
+def fetch_brief_entries(patient_id: UUID) -> QuerySet[RecordEntry, Any]:
+    return (
+        filter_published_entries(patient_id)
+        .filter(kind__in=[EntryKind.ALLERGY, EntryKind.EPISODE])
+        .order_by("-date", "-created_at")
+        .values("id", "kind", "title", "date")
+    )
 
 
 def get_record_brief(patient_id: UUID) -> Row:
@@ -132,14 +175,9 @@ def get_record_brief(patient_id: UUID) -> Row:
 
     The caller has checked access.
     """
-    entries = (
-        filter_published_entries(patient_id)
-        .filter(kind__in=[EntryKind.ALLERGY, EntryKind.EPISODE])
-        .order_by("-date", "-created_at")
-        .values("id", "kind", "title", "date")
-    )
+    entries = fetch_brief_entries(patient_id)
     return {
         "allergies": [entry for entry in entries if entry["kind"] == EntryKind.ALLERGY],
         "episodes": [entry for entry in entries if entry["kind"] == EntryKind.EPISODE],
-        "medications": list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+        "medications": fetch_active_medications(patient_id),
     }

@@ -31,6 +31,14 @@ def test_refresh_replaces_an_expired_access_token(tokens, time_machine):
     assert get_account_status(refreshed["access"]) == 200
 
 
+def test_access_token_that_was_accepted_before_still_expires(tokens, time_machine):
+    assert get_account_status(tokens["access"]) == 200
+
+    time_machine.move_to(timezone.now() + timedelta(minutes=16))
+
+    assert get_account_status(tokens["access"]) == 401
+
+
 def test_lost_refresh_responses_sign_nobody_out(tokens):
     post_refresh(tokens)
     post_refresh(tokens)

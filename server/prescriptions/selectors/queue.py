@@ -1,17 +1,19 @@
 """The staff's view of repeat requests."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery, Value
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Concat
 from django.utils import timezone
 
 from accounts import permissions
-from accounts.access import filter_accessible, get_accessible
+from accounts.access import prepare_accessible, require_permission
 from accounts.actors import Actor
-from core.pagination import paginate_rows
+from core.pagination import prepare_pages
+from core.prepared import prepare_query, select_totals
 from core.types import Row
 from prescriptions.models import RepeatRequest, RepeatRequestItem, RepeatStatus
 from prescriptions.rules import build_awaiting_preparation_filter, find_medication_change
@@ -34,30 +36,48 @@ def select_staff_rows(**expressions: Any) -> QuerySet[RepeatRequest, Any]:
     )
 
 
-def build_stage_filters(practice_id: UUID) -> dict[str, Q]:
+def build_stage_filter(practice_id: UUID, stage: str, now: datetime) -> Q:
     """A partly approved request is in both `decide` and `prepare`."""
     approved_items = RepeatRequestItem.objects.filter(
-        build_awaiting_preparation_filter(timezone.now()), practice_id=practice_id
+        build_awaiting_preparation_filter(now), practice_id=practice_id
     )
     is_undecided = Q(status=RepeatStatus.SUBMITTED)
     is_unprepared = Q(id__in=approved_items.values("request_id"))
-    return {
+    filters: dict[str, Q] = {
         QueueStage.DECIDE: is_undecided,
         QueueStage.PREPARE: is_unprepared,
         QueueStage.DONE: ~is_undecided & ~is_unprepared,
     }
+    return Q(filters[stage], practice_id=practice_id)
+
+
+def select_stage_rows(
+    practice_id: UUID, stage: QueueStage, now: datetime
+) -> QuerySet[RepeatRequest, Any]:
+    return select_staff_rows().filter(build_stage_filter(practice_id, stage, now))
+
+
+fetch_oldest_page = prepare_pages(["created_at", "id"])(select_stage_rows)
+fetch_latest_page = prepare_pages(["-updated_at", "-id"])(select_stage_rows)
+
+
+@prepare_query
+def fetch_stage_count(
+    practice_id: UUID, stage: QueueStage, now: datetime
+) -> QuerySet[RepeatRequest, Any]:
+    requests = RepeatRequest.objects.filter(build_stage_filter(practice_id, stage, now))
+    return select_totals(requests, count=Count("id"))
 
 
 def list_repeat_queue(actor: Actor, stage: str, cursor: str | None = None) -> Row:
-    requests = filter_accessible(RepeatRequest.objects.all(), actor, permissions.REVIEW_REPEATS)
-    rows = filter_accessible(select_staff_rows(), actor, permissions.REVIEW_REPEATS)
-    filters = build_stage_filters(actor.practice_id)
-    ordering = ["-updated_at", "-id"] if stage == QueueStage.DONE else ["created_at", "id"]
-    page = paginate_rows(rows.filter(filters[stage]), ordering, cursor)
+    require_permission(actor, permissions.REVIEW_REPEATS)
+    now = timezone.now()
+    fetch_page = fetch_latest_page if stage == QueueStage.DONE else fetch_oldest_page
+    page = fetch_page(cursor, actor.practice_id, QueueStage(stage), now)
     return page | {
         "results": add_items(page["results"]),
-        "decide_count": requests.filter(filters[QueueStage.DECIDE]).count(),
-        "prepare_count": requests.filter(filters[QueueStage.PREPARE]).count(),
+        "decide_count": fetch_stage_count(actor.practice_id, QueueStage.DECIDE, now)[0]["count"],
+        "prepare_count": fetch_stage_count(actor.practice_id, QueueStage.PREPARE, now)[0]["count"],
     }
 
 
@@ -115,7 +135,8 @@ def get_review_row(request_id: UUID) -> Row:
     return build_review(select_review_rows().get(id=request_id))
 
 
+get_accessible_request = prepare_accessible(select_review_rows())
+
+
 def get_repeat_review(actor: Actor, request_id: UUID) -> Row:
-    return build_review(
-        get_accessible(select_review_rows(), actor, permissions.REVIEW_REPEATS, request_id)
-    )
+    return build_review(get_accessible_request(actor, permissions.REVIEW_REPEATS, request_id))

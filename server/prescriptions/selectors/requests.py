@@ -1,6 +1,7 @@
 """What patients and their proxies may see of repeat requests."""
 
 from collections import defaultdict
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -11,7 +12,8 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
-from core.pagination import paginate_rows
+from core.pagination import prepare_pages
+from core.prepared import prepare_query
 from core.types import Row
 from prescriptions.models import RepeatRequest, RepeatRequestItem
 from prescriptions.rules import build_awaiting_collection_filter, build_open_filter, can_withdraw
@@ -37,16 +39,21 @@ def select_request_rows(*fields: str, **expressions: Any) -> QuerySet[RepeatRequ
     return requests.values(*REQUEST_FIELDS, *fields, **expressions)
 
 
-def add_items(requests: list[Row]) -> list[Row]:
-    items_by_request: dict[UUID, list[Row]] = defaultdict(list)
-    items = RepeatRequestItem.objects.filter(request_id__in=[row["id"] for row in requests])
+@prepare_query
+def fetch_items(request_ids: list[UUID], now: datetime) -> QuerySet[RepeatRequestItem, Any]:
+    items = RepeatRequestItem.objects.filter(request_id__in=request_ids)
     rows: QuerySet[RepeatRequestItem, Any] = items.order_by("requested_name", "id").values(
         *ITEM_FIELDS,
         "request_id",
         decided_by_name=F("decided_by__display_name"),
-        is_awaiting_collection=build_awaiting_collection_filter(timezone.now()),
+        is_awaiting_collection=build_awaiting_collection_filter(now),
     )
-    for item in rows:
+    return rows
+
+
+def add_items(requests: list[Row]) -> list[Row]:
+    items_by_request: dict[UUID, list[Row]] = defaultdict(list)
+    for item in fetch_items([row["id"] for row in requests], timezone.now()):
         items_by_request[item.pop("request_id")].append(item)
     return [
         row
@@ -63,22 +70,38 @@ def get_request_row(request_id: UUID) -> Row:
     return add_items([select_request_rows().get(id=request_id)])[0]
 
 
-def list_patient_repeats(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
-    """Returns a page of requests, newest first, and the medications, requestable ones first."""
-    authorize_patient(actor, permissions.READ_REPEATS, patient_id)
-    requests = select_request_rows().filter(patient_id=patient_id)
-    page = paginate_rows(requests, ["-created_at", "-id"], cursor)
+@prepare_pages(["-created_at", "-id"])
+def fetch_request_page(patient_id: UUID) -> QuerySet[RepeatRequest, Any]:
+    return select_request_rows().filter(patient_id=patient_id)
+
+
+@prepare_query
+def fetch_medications(patient_id: UUID, now: datetime) -> QuerySet[Any, Any]:
     open_items = RepeatRequestItem.objects.filter(
-        build_open_filter(timezone.now()), medication_id=OuterRef("id"), blocks_medication=True
+        build_open_filter(now), medication_id=OuterRef("id"), blocks_medication=True
     )
-    medications = (
+    rows: QuerySet[Any, Any] = (
         filter_active_medications(patient_id)
         .values(
             *MEDICATION_FIELDS, open_request_at=Subquery(open_items.values("request__created_at"))
         )
         .order_by("-repeatable", F("open_request_at").asc(nulls_first=True), Lower("name"), "id")
     )
-    return page | {"results": add_items(page["results"]), "medications": list(medications)}
+    return rows
+
+
+def list_patient_repeats(actor: Actor, patient_id: UUID, cursor: str | None = None) -> Row:
+    """Returns a page of requests, newest first, and the medications, requestable ones first."""
+    authorize_patient(actor, permissions.READ_REPEATS, patient_id)
+    page = fetch_request_page(cursor, patient_id)
+    medications = fetch_medications(patient_id, timezone.now())
+    return page | {"results": add_items(page["results"]), "medications": medications}
+
+
+@prepare_query
+def fetch_ready_medications(patient_id: UUID, now: datetime) -> QuerySet[RepeatRequestItem, Any]:
+    items = RepeatRequestItem.objects.filter(build_awaiting_collection_filter(now))
+    return items.filter(patient_id=patient_id).values("medication_id").distinct()
 
 
 def count_ready_medications(patient_id: UUID) -> int:
@@ -86,7 +109,4 @@ def count_ready_medications(patient_id: UUID) -> int:
 
     The caller has checked access.
     """
-    items = RepeatRequestItem.objects.filter(
-        build_awaiting_collection_filter(timezone.now()), patient_id=patient_id
-    )
-    return items.values("medication_id").distinct().count()
+    return len(fetch_ready_medications(patient_id, timezone.now()))

@@ -9,9 +9,8 @@ from accounts.actors import Actor
 from accounts.models import Patient
 from core.rate_limits import RateLimit, enforce_rate_limit
 from records.selectors import (
-    MEDICATION_FIELDS,
     add_range_status,
-    filter_active_medications,
+    fetch_active_medications,
     select_published_entries,
 )
 
@@ -28,7 +27,7 @@ def export_record_pdf(actor: Actor, patient_id: UUID, language: str) -> bytes:
     entries = select_published_entries(patient_id).order_by("-date", "title")
     return render_record(
         Patient.objects.select_related("practice").get(id=patient_id),
-        list(filter_active_medications(patient_id).values(*MEDICATION_FIELDS)),
+        fetch_active_medications(patient_id),
         [add_range_status(entry) for entry in entries],
         language,
         timezone.localdate(timezone=ZoneInfo(actor.timezone)),

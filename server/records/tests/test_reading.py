@@ -2,7 +2,7 @@ from io import BytesIO
 
 from pypdf import PdfReader
 
-from records import selectors
+from records.selectors import RECORD_PAGE_SIZE, get_record_brief
 from records.services.export import EXPORT_RATE_LIMIT
 from records.tests.factories import DraftFactory, MedicationFactory, PublishedEntryFactory
 from records.tests.requests import get_record
@@ -20,9 +20,10 @@ def create_hidden_data(patient):
     MedicationFactory(patient=patient, name="Hidden medication", is_active=False)
 
 
-def test_pages_hold_every_entry_once(patient, patient_api, gp, monkeypatch):
-    monkeypatch.setattr(selectors, "RECORD_PAGE_SIZE", 2)
-    entries = PublishedEntryFactory.create_batch(3, patient=patient, updated_by=gp)
+def test_pages_hold_every_entry_once(patient, patient_api, gp):
+    entries = PublishedEntryFactory.create_batch(
+        RECORD_PAGE_SIZE + 1, patient=patient, updated_by=gp, published_by=gp
+    )
 
     first_page = get_record(patient_api, patient)
     last_page = get_record(patient_api, patient, cursor=first_page["next"])
@@ -54,7 +55,7 @@ def test_brief_holds_only_published_and_active_data(patient):
     create_hidden_data(patient)
     PublishedEntryFactory(patient=patient, kind="allergy", title="Penicillin")
 
-    brief = selectors.get_record_brief(patient.id)
+    brief = get_record_brief(patient.id)
 
     assert [allergy["title"] for allergy in brief["allergies"]] == ["Penicillin"]
     assert brief["episodes"] == brief["medications"] == []

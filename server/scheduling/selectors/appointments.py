@@ -12,6 +12,7 @@ from accounts import permissions
 from accounts.access import authorize_patient, prepare_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
+from accounts.selectors import FULL_NAME
 from core.pagination import prepare_pages
 from core.prepared import prepare_query
 from core.types import Row
@@ -34,7 +35,6 @@ APPOINTMENT_FIELDS = (
     "triage_session_id",
 )
 IS_BOOKED = Q(state=AppointmentState.BOOKED)
-FULL_NAME = Concat("given_name", Value(" "), "family_name")
 PATIENT_NAME = Concat("patient__given_name", Value(" "), "patient__family_name")
 
 

@@ -1,7 +1,7 @@
 """Staff views of the slots. They hold no reasons, and for an admin no patients either."""
 
 from collections import Counter
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -14,6 +14,7 @@ from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import AuthSession, ProxyGrant, Role, User
 from core.errors import NotFoundError
+from core.prepared import prepare_query
 from core.types import Row
 from scheduling.models import Appointment, AppointmentState, Slot, SlotState
 from scheduling.periods import (
@@ -52,35 +53,52 @@ def may_see_patients(actor: Actor) -> bool:
     return actor.role in permissions.READ_APPOINTMENTS.roles
 
 
-def list_clinicians(actor: Actor) -> list[Any]:
-    """GPs first. A former clinician is listed while patients are still booked with them."""
+@prepare_query
+def fetch_clinicians(practice_id: UUID, now: datetime) -> QuerySet[User, Any]:
     is_clinician = Q(is_active=True, role__in=permissions.CLINICAL_STAFF)
     booked_slots = Slot.objects.filter(
-        staff_id=OuterRef("id"), start__gt=timezone.now(), state=SlotState.BOOKED
+        staff_id=OuterRef("id"), start__gt=now, state=SlotState.BOOKED
     )
-    rows = (
-        select_staff(actor)
+    return (
+        User.objects.filter(practice_id=practice_id, role__in=permissions.STAFF)
         # PostgreSQL can turn EXISTS into one scan of all slots; LIMIT 1 keeps it on the index.
         .alias(next_booking_start=Subquery(booked_slots.order_by("start").values("start")[:1]))
         .filter(is_clinician | Q(next_booking_start__isnull=False))
         .values("id", "role", name=F("display_name"), is_bookable=is_clinician)
     )
+
+
+def list_clinicians(actor: Actor) -> list[Row]:
+    """GPs first. A former clinician is listed while patients are still booked with them."""
+    require_permission(actor, permissions.MANAGE_SLOTS)
     return sorted(
-        rows, key=lambda row: (not row["is_bookable"], row["role"] != Role.GP, row["name"])
+        fetch_clinicians(actor.practice_id, timezone.now()),
+        key=lambda row: (not row["is_bookable"], row["role"] != Role.GP, row["name"]),
+    )
+
+
+@prepare_query
+def fetch_slots(staff_id: UUID, start: datetime, end: datetime) -> QuerySet[Slot, Any]:
+    slots = Slot.objects.filter(staff_id=staff_id, start__gte=start, start__lt=end)
+    rows: QuerySet[Slot, Any] = slots.order_by("start").values(*SLOT_FIELDS)
+    return rows
+
+
+@prepare_query
+def fetch_slot_appointments(slot_ids: list[UUID]) -> QuerySet[Appointment, Any]:
+    return (
+        Appointment.objects.filter(slot_id__in=slot_ids)
+        .exclude(state=AppointmentState.CANCELLED)
+        .values("id", "slot_id", "state", patient_name=PATIENT_NAME)
     )
 
 
 def list_week_slots(actor: Actor, staff_id: UUID, week: Period) -> list[Row]:
-    in_week = {"staff_id": staff_id, "start__gte": week.start, "start__lt": week.end}
-    slots = list(Slot.objects.filter(**in_week).order_by("start").values(*SLOT_FIELDS))
-    appointments_by_slot_id: dict[UUID | None, Any] = {}
+    slots = fetch_slots(staff_id, week.start, week.end)
+    appointments_by_slot_id = {}
     if may_see_patients(actor):
         booked_slot_ids = [slot["id"] for slot in slots if slot["state"] == SlotState.BOOKED]
-        appointments = (
-            Appointment.objects.filter(slot_id__in=booked_slot_ids)
-            .exclude(state=AppointmentState.CANCELLED)
-            .values("id", "slot_id", "state", patient_name=PATIENT_NAME)
-        )
+        appointments = fetch_slot_appointments(booked_slot_ids)
         appointments_by_slot_id = {row["slot_id"]: row for row in appointments}
     return [{**slot, "appointment": appointments_by_slot_id.get(slot["id"])} for slot in slots]
 

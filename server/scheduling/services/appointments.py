@@ -16,6 +16,7 @@ from accounts import permissions
 from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
+from accounts.selectors import FULL_NAME
 from core.errors import NotFoundError
 from core.prepared import insert_instance, prepare_query, update_row
 from core.rate_limits import RateLimit, enforce_rate_limit
@@ -33,7 +34,6 @@ from scheduling.models import Appointment, AppointmentState, CancellingParty, Sl
 from scheduling.periods import Period
 from scheduling.selectors.appointments import (
     APPOINTMENT_FIELDS,
-    FULL_NAME,
     IS_BOOKED,
     MAX_FUTURE_APPOINTMENT_COUNT,
     add_deadlines,
@@ -77,12 +77,13 @@ def fetch_held_appointments(patient_id: UUID, now: datetime) -> QuerySet[Appoint
 @prepare_query
 def lock_slot(slot_id: UUID, practice_id: UUID) -> QuerySet[Slot, Any]:
     slots = Slot.objects.filter(id=slot_id, practice_id=practice_id)
-    return slots.select_for_update(of=["self"], no_key=True).values(
+    rows: QuerySet[Slot, Any] = slots.select_for_update(of=["self"], no_key=True).values(
         *COPIED_SLOT_FIELDS,
         "state",
         staff_name=F("staff__display_name"),
         has_clinician=HAS_ACTIVE_CLINICIAN,
     )
+    return rows
 
 
 def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: datetime) -> Row:

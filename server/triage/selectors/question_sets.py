@@ -1,14 +1,17 @@
 """The question set that a practice uses, in the form in which the app reads it."""
 
 from functools import cache
+from typing import Any
+from uuid import UUID
 
-from django.db.models import F
+from django.db.models import F, QuerySet
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import Practice
 from core.json import encode_json
+from core.prepared import prepare_query
 from core.types import Row
 from triage.models import TriagePublication, TriageQuestionSet
 from triage.rules.definition import (
@@ -93,11 +96,15 @@ def encode_question_set(published_set_id: str) -> bytes:
     return encode_json(describe_question_set(question_set, UNPUBLISHED_FLOW_ID, flows))
 
 
+@prepare_query
+def fetch_published_set_id(practice_id: UUID) -> QuerySet[Practice, Any]:
+    return Practice.objects.filter(id=practice_id).values("triage_set_id")
+
+
 def get_active_question_set_json(actor: Actor) -> bytes:
     """Returns encoded JSON, because the set is large and the same for every caller."""
     require_permission(actor, permissions.READ_TRIAGE)
-    set_id = Practice.objects.values_list("triage_set_id", flat=True).get(id=actor.practice_id)
-    return encode_question_set(set_id)
+    return encode_question_set(fetch_published_set_id(actor.practice_id)[0]["triage_set_id"])
 
 
 def get_publication_status(actor: Actor) -> Row:

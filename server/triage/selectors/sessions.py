@@ -8,10 +8,11 @@ from django.db.models import Case, Count, F, Q, QuerySet, Value, When
 from django.db.models.functions import Concat
 
 from accounts import permissions
-from accounts.access import filter_accessible, get_accessible
+from accounts.access import prepare_accessible, require_permission
 from accounts.actors import Actor
 from chat.models import Thread
-from core.pagination import paginate_rows
+from core.pagination import prepare_pages
+from core.prepared import prepare_query, select_totals
 from core.types import Row
 from scheduling.models import Appointment, AppointmentState
 from triage.models import TriageSession
@@ -75,31 +76,40 @@ def summarize_session(row: Row) -> Row:
     return {**fields, **summarize_steps(question_set, resolve_steps(question_set, row["answers"]))}
 
 
-def filter_contact_sessions(actor: Actor) -> QuerySet[TriageSession]:
-    sessions = filter_accessible(TriageSession.objects.all(), actor, permissions.REVIEW_TRIAGE)
+def filter_contact_sessions(practice_id: UUID, is_reviewed: bool) -> QuerySet[TriageSession]:
+    sessions = TriageSession.objects.filter(
+        practice_id=practice_id, reviewed_at__isnull=not is_reviewed
+    )
     return sessions.exclude(outcome=Outcome.SELFCARE)
 
 
-def count_unreviewed_sessions(actor: Actor) -> Row:
-    return (
-        filter_contact_sessions(actor)
-        .filter(reviewed_at=None)
-        .aggregate(
-            unreviewed_count=Count("id"),
-            urgent_count=Count("id", filter=Q(outcome__in=URGENT_OUTCOMES)),
-        )
+def select_review_rows(practice_id: UUID, is_reviewed: bool) -> QuerySet[TriageSession, Any]:
+    sessions = filter_contact_sessions(practice_id, is_reviewed)
+    return select_summary_values(sessions).annotate(priority=PRIORITY)
+
+
+fetch_reviewed_page = prepare_pages(REVIEWED_ORDERING)(select_review_rows)
+fetch_unreviewed_page = prepare_pages(UNREVIEWED_ORDERING)(select_review_rows)
+
+
+@prepare_query
+def fetch_unreviewed_counts(practice_id: UUID) -> QuerySet[TriageSession, Any]:
+    return select_totals(
+        filter_contact_sessions(practice_id, is_reviewed=False),
+        unreviewed_count=Count("id"),
+        urgent_count=Count("id", filter=Q(outcome__in=URGENT_OUTCOMES)),
     )
 
 
 def list_review_sessions(actor: Actor, status: str, cursor: str | None) -> Row:
-    is_unreviewed = status == ReviewStatus.UNREVIEWED
-    sessions = filter_contact_sessions(actor).filter(reviewed_at__isnull=is_unreviewed)
-    rows = select_summary_values(sessions).annotate(priority=PRIORITY)
-    page = paginate_rows(rows, UNREVIEWED_ORDERING if is_unreviewed else REVIEWED_ORDERING, cursor)
+    require_permission(actor, permissions.REVIEW_TRIAGE)
+    is_reviewed = status == ReviewStatus.REVIEWED
+    fetch_page = fetch_reviewed_page if is_reviewed else fetch_unreviewed_page
+    page = fetch_page(cursor, actor.practice_id, is_reviewed)
     return {
         "results": [summarize_session(row) for row in page["results"]],
         "next": page["next"],
-        **count_unreviewed_sessions(actor),
+        **fetch_unreviewed_counts(actor.practice_id)[0],
     }
 
 
@@ -123,27 +133,42 @@ def describe_step(step: Step, age_months: int) -> Row:
     }
 
 
+@prepare_query
+def fetch_linked_thread(session_id: UUID, patient_id: UUID) -> QuerySet[Thread, Any]:
+    threads = Thread.objects.filter(patient_id=patient_id, triage_session_id=session_id)
+    return threads.order_by("-last_message_at").values("id")[:1]
+
+
+@prepare_query
+def fetch_linked_appointment(session_id: UUID, patient_id: UUID) -> QuerySet[Appointment, Any]:
+    appointments = Appointment.objects.filter(patient_id=patient_id, triage_session_id=session_id)
+    return appointments.order_by("-created_at").values(
+        "id", "start", is_cancelled=Q(state=AppointmentState.CANCELLED)
+    )[:1]
+
+
 def find_links(session_id: UUID, patient_id: UUID) -> Row:
     """Clients supply `triage_session_id` unverified, so the patient must match too."""
-    link = Q(patient_id=patient_id, triage_session_id=session_id)
-    threads = Thread.objects.filter(link).order_by("-last_message_at")
-    appointments = Appointment.objects.filter(link).order_by("-created_at")
+    threads = fetch_linked_thread(session_id, patient_id)
+    appointments = fetch_linked_appointment(session_id, patient_id)
     return {
-        "thread_id": threads.values_list("id", flat=True).first(),
-        "appointment": appointments.values(
-            "id", "start", is_cancelled=Q(state=AppointmentState.CANCELLED)
-        ).first(),
+        "thread_id": threads[0]["id"] if threads else None,
+        "appointment": appointments[0] if appointments else None,
     }
 
 
-def get_session(actor: Actor, session_id: UUID) -> Row:
-    rows = select_summary_values(TriageSession.objects.all()).annotate(
+get_accessible_session = prepare_accessible(
+    select_summary_values(TriageSession.objects.all()).annotate(
         reviewed_by_name=F("reviewed_by__display_name"),
         proxy_name=Case(
             When(created_by=F("patient__user"), then=None), default="created_by__display_name"
         ),
     )
-    row = get_accessible(rows, actor, permissions.READ_TRIAGE, session_id)
+)
+
+
+def get_session(actor: Actor, session_id: UUID) -> Row:
+    row = get_accessible_session(actor, permissions.READ_TRIAGE, session_id)
     steps = resolve_steps(load_stored_question_set(row["question_set_id"]), row["answers"])
     return {
         **summarize_session(row),
