@@ -23,7 +23,7 @@ def enforce_rate_limit(limit: RateLimit, subject: object) -> None:
     key = build_redis_key(f"rate:{limit.name}:{subject}:{window_index}")
 
     def increment_count(redis: Redis) -> int:
-        pipeline = redis.pipeline()
+        pipeline = redis.pipeline(transaction=False)
         pipeline.incr(key)
         pipeline.expire(key, limit.window_seconds)
         return int(pipeline.execute()[0])

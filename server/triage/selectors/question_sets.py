@@ -1,6 +1,7 @@
 """The question set that a practice uses, in the form in which the app reads it."""
 
 from functools import cache
+from threading import Lock
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +25,8 @@ from triage.rules.definition import (
     QuestionSet,
 )
 from triage.rules.files import load_latest_question_set
+
+encoding_lock = Lock()
 
 
 @cache
@@ -104,7 +107,10 @@ def fetch_published_set_id(practice_id: UUID) -> QuerySet[Practice, Any]:
 def get_active_question_set_json(actor: Actor) -> bytes:
     """Returns encoded JSON, because the set is large and the same for every caller."""
     require_permission(actor, permissions.READ_TRIAGE)
-    return encode_question_set(fetch_published_set_id(actor.practice_id)[0]["triage_set_id"])
+    [practice] = fetch_published_set_id(actor.practice_id)
+    # Threads that missed the cache together would each parse the set, at several megabytes each.
+    with encoding_lock:
+        return encode_question_set(practice["triage_set_id"])
 
 
 def get_publication_status(actor: Actor) -> Row:
