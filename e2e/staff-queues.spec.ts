@@ -19,7 +19,7 @@ for (const deviceName of ['phone', 'tablet'] as const) {
     await findButton(page, 'Approve anyway').click();
     await findButton(page, 'Next: Noor Çelik').click();
     await openCard(page, 'Approve, Salbutamol');
-    await findButton(page, 'Back to the list').click();
+    await findButton(page, 'Nothing else is waiting for you').click();
 
     await expect(page.getByText('Nothing to decide')).toBeVisible();
   });
@@ -40,7 +40,7 @@ for (const deviceName of ['phone', 'tablet'] as const) {
       await findButton(page, `Next: ${patientName}`).click();
     }
     await findButton(page, 'Mark reviewed').click();
-    await findButton(page, 'Back to the list').click();
+    await findButton(page, 'Nothing else is waiting for you').click();
 
     await expect(page.getByText('Nothing to review')).toBeVisible();
   });

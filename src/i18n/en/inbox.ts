@@ -1,7 +1,6 @@
 export const inbox = {
   title: 'Inbox',
   loadFailed: 'We could not load the conversations',
-  backToList: 'Back to the list',
   filterLabel: 'Show conversations',
   filters: {
     open: 'Open',

@@ -4,7 +4,6 @@ import type {Translation} from '../translation';
 export const inbox: Translation<typeof english> = {
   title: 'Inbox',
   loadFailed: 'We konden de gesprekken niet laden',
-  backToList: 'Terug naar de lijst',
   filterLabel: 'Gesprekken tonen',
   filters: {
     open: 'Open',

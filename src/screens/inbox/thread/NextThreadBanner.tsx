@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StaffThread} from '../../../api/inbox';
-import {Banner} from '../../../components';
 import type {ThreadView} from '../../../hooks/threads';
 import {useAccount} from '../../../hooks/useAccount';
+import {NextPatientBanner} from '../../queue/NextPatientBanner';
 import {getPatientName} from '../staffThread';
 
 interface NextThreadBannerProps {
@@ -20,7 +19,6 @@ export function NextThreadBanner({
   nextThread,
   onOpen,
 }: NextThreadBannerProps): ReactElement | null {
-  const {t} = useTranslation('inbox');
   const {user} = useAccount();
   const isHandled =
     !thread.staff.waitingSince ||
@@ -32,14 +30,8 @@ export function NextThreadBanner({
     return null;
   }
   return (
-    <Banner
-      icon={nextThread ? 'inbox-arrow-down-outline' : 'check-all'}
-      tone={nextThread ? 'info' : 'success'}
-      label={
-        nextThread
-          ? t('thread.next', {name: getPatientName(nextThread)})
-          : t('thread.noNext')
-      }
+    <NextPatientBanner
+      patientName={nextThread && getPatientName(nextThread)}
       onPress={() => onOpen(nextThread)}
     />
   );

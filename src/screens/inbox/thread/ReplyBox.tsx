@@ -5,7 +5,13 @@ import type {StaffThread} from '../../../api/inbox';
 import {Pill, Touchable, useBottomInset} from '../../../components';
 import {getThreadDraftTarget} from '../../../hooks/drafts';
 import {useOutbox} from '../../../hooks/outbox';
-import {type Palette, sizes, spacing, useThemedStyles} from '../../../theme';
+import {
+  type Palette,
+  sizes,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../../../theme';
 import {Composer} from '../../chat/Composer';
 import {TemplatePicker} from '../templates/TemplatePicker';
 
@@ -29,6 +35,7 @@ export function ReplyBox({
 }: ReplyBoxProps): ReactElement {
   const {t} = useTranslation('inbox');
   const styles = useThemedStyles(buildStyles);
+  const {isLargeText} = useLayout();
   const bottomInset = useBottomInset();
   // Extends the background under the home indicator, which the screen keeps clear.
   const insetStyle = {
@@ -62,7 +69,7 @@ export function ReplyBox({
                 style={styles.mode}>
                 <Pill
                   label={label}
-                  icon={isSelected ? mode.icon : undefined}
+                  icon={isSelected && !isLargeText ? mode.icon : undefined}
                   tone={isSelected ? mode.tone : 'neutral'}
                 />
               </Touchable>

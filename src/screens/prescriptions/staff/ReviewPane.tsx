@@ -17,7 +17,7 @@ import {
 import {useAccount} from '../../../hooks/useAccount';
 import {getRejectionTarget} from './draftTargets';
 import {MedicationChangeNotice} from './MedicationChangeNotice';
-import {NextRequestButton} from './NextRequestButton';
+import {NextRequestBanner} from './NextRequestBanner';
 import {CurrentMedicationsCard, RequesterCard} from './PatientCards';
 import {ReviewItemCard} from './ReviewItemCard';
 import {StaffNote} from './StaffNote';
@@ -47,6 +47,12 @@ export function ReviewPane({
   const items = query.data?.items ?? [];
   const undecidedItems = items.filter(item => item.status === 'submitted');
   const approvedItems = items.filter(item => item.status === 'approved');
+  const waitingItems = stage === 'decide' ? undecidedItems : approvedItems;
+  const isHandled =
+    stage !== undefined &&
+    stage !== 'done' &&
+    query.data !== undefined &&
+    waitingItems.length === 0;
 
   function approveItems(selectedItems: RepeatReviewItem[]): void {
     setUnconfirmedItems(undefined);
@@ -81,17 +87,7 @@ export function ReviewPane({
     );
   }
 
-  function renderFooter(): ReactElement | null {
-    const waitingItems = stage === 'decide' ? undecidedItems : approvedItems;
-    if (query.data && stage && stage !== 'done' && waitingItems.length === 0) {
-      return (
-        <NextRequestButton
-          stage={stage}
-          currentRequestId={requestId}
-          onOpen={onOpen}
-        />
-      );
-    }
+  function renderBulkAction(): ReactElement | null {
     if (canDecide && undecidedItems.length > 1) {
       return (
         <Button
@@ -115,42 +111,53 @@ export function ReviewPane({
   }
 
   return (
-    <ScrollBody onRefresh={query.refetch} footer={renderFooter()}>
-      <QueryView query={query}>
-        {review => (
-          <>
-            <RequesterCard review={review} />
-            <StaffNote review={review} />
-            {items.map(item => (
-              <ReviewItemCard
-                key={item.id}
-                requestId={requestId}
-                patientId={review.patientId}
-                item={item}
-                canDecide={canDecide}
-                isPending={isItemPending(item.id)}
-                onApprove={() => startApproval([item])}
-                onMarkReady={() => markItemsReady([item])}
-              />
-            ))}
-            <CurrentMedicationsCard review={review} />
-          </>
-        )}
-      </QueryView>
-      {unconfirmedItems && (
-        <ConfirmDialog
-          isVisible
-          icon="alert-outline"
-          title={t('review.changeTitle')}
-          message={t('review.changeMessage')}
-          confirmLabel={t('review.approveAnyway')}
-          onConfirm={() => approveItems(unconfirmedItems)}
-          onCancel={() => setUnconfirmedItems(undefined)}>
-          {unconfirmedItems.map(item => (
-            <MedicationChangeNotice key={item.id} item={item} hasTitle />
-          ))}
-        </ConfirmDialog>
+    <>
+      {isHandled && (
+        <NextRequestBanner
+          stage={stage}
+          currentRequestId={requestId}
+          onOpen={onOpen}
+        />
       )}
-    </ScrollBody>
+      <ScrollBody
+        onRefresh={query.refetch}
+        footer={!isHandled && renderBulkAction()}>
+        <QueryView query={query}>
+          {review => (
+            <>
+              <RequesterCard review={review} />
+              <StaffNote review={review} />
+              {items.map(item => (
+                <ReviewItemCard
+                  key={item.id}
+                  requestId={requestId}
+                  patientId={review.patientId}
+                  item={item}
+                  canDecide={canDecide}
+                  isPending={isItemPending(item.id)}
+                  onApprove={() => startApproval([item])}
+                  onMarkReady={() => markItemsReady([item])}
+                />
+              ))}
+              <CurrentMedicationsCard review={review} />
+            </>
+          )}
+        </QueryView>
+        {unconfirmedItems && (
+          <ConfirmDialog
+            isVisible
+            icon="alert-outline"
+            title={t('review.changeTitle')}
+            message={t('review.changeMessage')}
+            confirmLabel={t('review.approveAnyway')}
+            onConfirm={() => approveItems(unconfirmedItems)}
+            onCancel={() => setUnconfirmedItems(undefined)}>
+            {unconfirmedItems.map(item => (
+              <MedicationChangeNotice key={item.id} item={item} hasTitle />
+            ))}
+          </ConfirmDialog>
+        )}
+      </ScrollBody>
+    </>
   );
 }

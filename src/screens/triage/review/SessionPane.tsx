@@ -20,7 +20,7 @@ import {
 } from '../../../hooks/triageReview';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
-import {NextPatientButton} from '../../queue/NextPatientButton';
+import {NextPatientBanner} from '../../queue/NextPatientBanner';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
 import {formatSummary} from './formatSummary';
@@ -88,16 +88,10 @@ function ReviewNotice({session}: SessionProps): ReactElement | null {
   ) : null;
 }
 
-function SessionActions({
-  session,
-  onOpen,
-}: SessionProps & Pick<SessionPaneProps, 'onOpen'>): ReactElement {
+function SessionActions({session}: SessionProps): ReactElement {
   const {t} = useTranslation('triage');
   const navigation = useNavigation();
   const markReviewed = useMarkReviewed();
-  const nextSession = useReviewList('unreviewed').items.find(
-    ({id}) => id !== session.id,
-  );
   return (
     <View style={styles.actions}>
       <Button
@@ -111,13 +105,6 @@ function SessionActions({
         }
         style={styles.action}
       />
-      {session.reviewedAt && onOpen && (
-        <NextPatientButton
-          patientName={nextSession?.patientName}
-          onPress={() => onOpen(nextSession?.id)}
-          style={styles.action}
-        />
-      )}
       {!session.reviewedAt && (
         <Button
           label={t('session.markReviewed')}
@@ -136,23 +123,32 @@ export function SessionPane({
   onOpen,
 }: SessionPaneProps): ReactElement {
   const query = useTriageSession(sessionId);
+  const nextSession = useReviewList('unreviewed').items.find(
+    ({id}) => id !== sessionId,
+  );
   return (
-    <ScrollBody
-      onRefresh={query.refetch}
-      footer={
-        query.data && <SessionActions session={query.data} onOpen={onOpen} />
-      }>
-      <QueryView query={query}>
-        {session => (
-          <>
-            <PatientCard session={session} />
-            <ReviewNotice session={session} />
-            <SessionLinks session={session} />
-            <SessionAnswers session={session} />
-          </>
-        )}
-      </QueryView>
-    </ScrollBody>
+    <>
+      {query.data?.reviewedAt && onOpen ? (
+        <NextPatientBanner
+          patientName={nextSession?.patientName}
+          onPress={() => onOpen(nextSession?.id)}
+        />
+      ) : null}
+      <ScrollBody
+        onRefresh={query.refetch}
+        footer={query.data && <SessionActions session={query.data} />}>
+        <QueryView query={query}>
+          {session => (
+            <>
+              <PatientCard session={session} />
+              <ReviewNotice session={session} />
+              <SessionLinks session={session} />
+              <SessionAnswers session={session} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </>
   );
 }
 

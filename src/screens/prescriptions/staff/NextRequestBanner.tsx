@@ -1,24 +1,24 @@
 import type {ReactElement} from 'react';
 import type {QueueStage} from '../../../api/repeats';
 import {useRepeatQueue} from '../../../hooks/repeatQueue';
-import {NextPatientButton} from '../../queue/NextPatientButton';
+import {NextPatientBanner} from '../../queue/NextPatientBanner';
 
-interface NextRequestButtonProps {
+interface NextRequestBannerProps {
   stage: QueueStage;
   currentRequestId: string;
   onOpen: (requestId?: string) => void;
 }
 
-export function NextRequestButton({
+export function NextRequestBanner({
   stage,
   currentRequestId,
   onOpen,
-}: NextRequestButtonProps): ReactElement {
+}: NextRequestBannerProps): ReactElement {
   const nextRequest = useRepeatQueue(stage).items.find(
     ({id}) => id !== currentRequestId,
   );
   return (
-    <NextPatientButton
+    <NextPatientBanner
       patientName={nextRequest?.patientName}
       onPress={() => onOpen(nextRequest?.id)}
     />
