@@ -52,13 +52,13 @@ export function ChangeSlotsScreen({
   );
 
   function finishChange(slotCount: number, cancelled: Appointments): void {
-    showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
     setReviewedRange(undefined);
     allowLeave();
     const unnotified = cancelled.filter(({isSignedIn}) => !isSignedIn);
     if (unnotified.length > 0) {
       setCallList(unnotified);
     } else {
+      showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
       navigation.goBack();
     }
   }
