@@ -17,6 +17,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FactRow';
+export {FailureNotice} from './FailureNotice';
 export * from './FieldFrame';
 export * from './FloatingButton';
 export * from './FocusedHeading';

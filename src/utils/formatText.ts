@@ -5,7 +5,7 @@ const BYTES_PER_MB = BYTES_PER_KB * BYTES_PER_KB;
 const TITLE_PATTERN = /^drs?\.?\s+/i;
 
 /** Formats value with the language's decimal separator: 8.4 or 8,4. */
-export function formatDecimal(value: number, language: Language): string {
+function formatDecimal(value: number, language: Language): string {
   return language === 'nl' ? String(value).replace('.', ',') : String(value);
 }
 
@@ -16,6 +16,13 @@ export function formatFileSize(sizeBytes: number, language: Language): string {
   }
   const megabytes = Number((sizeBytes / BYTES_PER_MB).toFixed(1));
   return `${formatDecimal(megabytes, language)} MB`;
+}
+
+export function formatPatientName(patient: {
+  givenName: string;
+  familyName: string;
+}): string {
+  return `${patient.givenName} ${patient.familyName}`;
 }
 
 /** Returns the first letters of the first and last word, ignoring a "Dr" title. */

@@ -2,7 +2,6 @@ export const common = {
   appName: 'Nabij',
   tagline: 'Your GP, close by',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -12,10 +11,8 @@ export const common = {
     edit: 'Edit',
     next: 'Next',
     openSettings: 'Open settings',
-    remove: 'Remove',
     retry: 'Try again',
     save: 'Save',
-    search: 'Search',
     send: 'Send',
   },
   roles: {

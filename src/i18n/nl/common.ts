@@ -5,7 +5,6 @@ export const common: Translation<typeof english> = {
   appName: 'Nabij',
   tagline: 'Uw huisarts, dichtbij',
   actions: {
-    add: 'Toevoegen',
     back: 'Terug',
     cancel: 'Annuleren',
     close: 'Sluiten',
@@ -15,10 +14,8 @@ export const common: Translation<typeof english> = {
     edit: 'Bewerken',
     next: 'Volgende',
     openSettings: 'Instellingen openen',
-    remove: 'Verwijderen',
     retry: 'Opnieuw proberen',
     save: 'Opslaan',
-    search: 'Zoeken',
     send: 'Versturen',
   },
   roles: {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components';
 import type {ScreenProps} from '../../types/routes';
+import {formatPatientName} from '../../utils/formatText';
 import {PatientSearchList} from '../patients/PatientSearchList';
 
 export function AccessLogPatientScreen({
@@ -12,9 +13,9 @@ export function AccessLogPatientScreen({
     <Screen title={t('filter.choosePatient')} onBack={navigation.goBack}>
       <PatientSearchList
         autoFocus
-        onSelect={({id, givenName, familyName}) =>
+        onSelect={selected =>
           navigation.popTo('AccessLogFilter', {
-            patient: {id, name: `${givenName} ${familyName}`},
+            patient: {id: selected.id, name: formatPatientName(selected)},
           })
         }
       />

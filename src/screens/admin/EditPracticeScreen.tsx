@@ -6,6 +6,7 @@ import {
   Button,
   ChoiceChips,
   ConfirmDialog,
+  FailureNotice,
   MenuGroup,
   ScrollScreen,
   SectionCard,
@@ -17,7 +18,6 @@ import {useAccount} from '../../hooks/useAccount';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../types/routes';
 import {WEEKDAYS} from '../../utils/openingHours';
-import {FailureNotice} from '../auth/FailureNotice';
 import {OpeningDayFields} from './OpeningDayFields';
 import {PracticeContactFields} from './PracticeContactFields';
 import {getPracticeChanges, toPracticeValues} from './practiceForm';

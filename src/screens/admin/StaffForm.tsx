@@ -8,6 +8,7 @@ import type {NewStaff, StaffRole} from '../../api/staff';
 import {
   Button,
   Card,
+  FailureNotice,
   FormTextField,
   type IconName,
   RadioGroup,
@@ -15,7 +16,6 @@ import {
 } from '../../components';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {spacing} from '../../theme';
-import {FailureNotice} from '../auth/FailureNotice';
 
 const ROLE_OPTIONS: {value: StaffRole; icon: IconName}[] = [
   {value: 'assistant', icon: 'headset'},

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Appointment} from '../../api/appointments';
 import {Button, QueryView, ScrollScreen} from '../../components';
 import {useAppointment} from '../../hooks/appointments';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import type {ScreenProps} from '../../types/routes';
 import {AppointmentSummary} from './AppointmentSummary';
 import {ChangeActions} from './ChangeActions';
@@ -18,7 +18,7 @@ function PatientActions({
   const {t} = useTranslation('appointments');
   const navigation = useNavigation();
   const {state, start, reason, changeDeadline} = appointment;
-  const now = useServerNow([changeDeadline, start]);
+  const now = useNowWithDeadlines([changeDeadline, start]);
   const isFuture = now < Date.parse(start);
   return (
     <>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 
 interface ChangeDeadlineNoticeProps {
   deadline: string;
@@ -15,7 +15,7 @@ export function ChangeDeadlineNotice({
 }: ChangeDeadlineNoticeProps): ReactElement {
   const {t} = useTranslation('appointments');
   const {formatTime, formatWeekdayDate} = useDateFormatter();
-  return useServerNow([deadline]) > Date.parse(deadline) ? (
+  return useNowWithDeadlines([deadline]) > Date.parse(deadline) ? (
     <Notice tone="warning" icon="phone-outline" message={passedMessage} />
   ) : (
     <Notice

@@ -6,7 +6,7 @@ import type {Appointment} from '../../api/appointments';
 import {Button} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 
 interface VideoButtonProps {
   appointment: Appointment;
@@ -26,7 +26,7 @@ export function VideoButton({
   const {user, isStaff} = useAccount();
   const {formatIsoDate, formatTime, formatWeekdayDate} = useDateFormatter();
   const {id, state, staffId, videoOpensAt, videoClosesAt} = appointment;
-  const now = useServerNow([videoOpensAt, videoClosesAt]);
+  const now = useNowWithDeadlines([videoOpensAt, videoClosesAt]);
   const mayJoin = !isStaff || user.id === staffId;
   if (
     !mayJoin ||

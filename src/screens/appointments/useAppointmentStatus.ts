@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Appointment} from '../../api/appointments';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import type {Tone} from '../../theme';
 
 const MS_PER_MINUTE = 60_000;
@@ -22,7 +22,7 @@ export function useAppointmentStatus({
 }: Appointment): {label: string; tone: Tone} {
   const {t} = useTranslation('appointments');
   const overAt = videoClosesAt ?? end;
-  const now = useServerNow([start, overAt]);
+  const now = useNowWithDeadlines([start, overAt]);
   const minutesLeft = Math.ceil((Date.parse(start) - now) / MS_PER_MINUTE);
   if (state !== 'booked' || minutesLeft > COUNTDOWN_MINUTES) {
     return {label: t(`states.${state}`), tone: STATE_TONES[state]};

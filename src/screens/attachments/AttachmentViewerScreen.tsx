@@ -8,13 +8,12 @@ import {
   IconButton,
   QueryView,
   Screen,
-  showFailureToast,
-  showSuccessToast,
   SkeletonBlock,
   SkeletonGroup,
 } from '../../components';
 import {useAttachmentFile} from '../../hooks/attachments';
 import {useAdapters} from '../../hooks/useAdapters';
+import {useFileExport} from '../../hooks/useFileExport';
 import {radii, readableColumn, spacing} from '../../theme';
 import type {LocalFile} from '../../types/adapters';
 import type {ScreenProps} from '../../types/routes';
@@ -22,28 +21,23 @@ import {ZoomableImage} from './ZoomableImage';
 
 function ExportButtons({file}: {file: LocalFile}): ReactElement {
   const {t} = useTranslation('attachments');
-  const {files} = useAdapters();
-  const showFailure = (): void => showFailureToast(t('viewer.exportFailed'));
-
-  async function saveCopy(): Promise<void> {
-    if ((await files.save(file)) === 'saved') {
-      showSuccessToast(t('viewer.saved'));
-    }
-  }
-
+  const {saveFile, shareFile} = useFileExport(file, {
+    saved: t('viewer.saved'),
+    failed: t('viewer.exportFailed'),
+  });
   return (
     <>
       <IconButton
         label={t('viewer.save')}
         icon="download-outline"
         color="onBrand"
-        onPress={() => saveCopy().catch(showFailure)}
+        onPress={saveFile}
       />
       <IconButton
         label={t('viewer.share')}
         icon="share-variant-outline"
         color="onBrand"
-        onPress={() => files.share(file).catch(showFailure)}
+        onPress={shareFile}
       />
     </>
   );

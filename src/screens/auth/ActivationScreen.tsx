@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ActivationInput} from '../../api/activation';
 import {
   Button,
+  FailureNotice,
   FormDateField,
   FormTextField,
   ScrollScreen,
@@ -14,7 +15,6 @@ import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../types/routes';
 import {removeSeparators} from '../../utils/codes';
 import {AuthCard} from './AuthCard';
-import {FailureNotice} from './FailureNotice';
 
 const PRACTICE_CODE_PATTERN = /^\d{8}$/;
 const ACTIVATION_CODE_PATTERN = /^[a-z\d]{12}$/i;

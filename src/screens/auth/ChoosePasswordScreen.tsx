@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, ScrollScreen, TextField} from '../../components';
+import {Button, FailureNotice, ScrollScreen, TextField} from '../../components';
 import {useCompleteActivation} from '../../hooks/signIn';
 import type {ScreenProps} from '../../types/routes';
 import {AuthCard} from './AuthCard';
-import {FailureNotice} from './FailureNotice';
 import {
   getPasswordRuleMessage,
   NewPasswordFields,

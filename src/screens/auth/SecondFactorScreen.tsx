@@ -1,13 +1,18 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, FormTextField, ScrollScreen} from '../../components';
+import {
+  AppText,
+  Button,
+  FailureNotice,
+  FormTextField,
+  ScrollScreen,
+} from '../../components';
 import {useSubmitSecondFactor} from '../../hooks/signIn';
 import type {ScreenProps} from '../../types/routes';
 import {removeSeparators} from '../../utils/codes';
 import {AuthCard} from './AuthCard';
 import {EnrolmentSteps} from './EnrolmentSteps';
-import {FailureNotice} from './FailureNotice';
 
 const TOTP_CODE_PATTERN = /^\d{6}$/;
 

@@ -7,6 +7,7 @@ import {
   AppText,
   BrandMark,
   Button,
+  FailureNotice,
   FormTextField,
   ScrollScreen,
 } from '../../components';
@@ -16,7 +17,6 @@ import type {ScreenProps} from '../../types/routes';
 import {EmergencyCallLayout} from '../emergency/EmergencyCallLayout';
 import {SignOutNotice} from '../pin/SignOutNotice';
 import {AuthCard} from './AuthCard';
-import {FailureNotice} from './FailureNotice';
 import {ForgotPasswordSheet} from './ForgotPasswordSheet';
 
 export function SignInScreen({

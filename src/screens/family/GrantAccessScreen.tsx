@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {QueryView, Screen} from '../../components';
 import {useFamilyAccess} from '../../hooks/family';
 import type {ScreenProps} from '../../types/routes';
+import {formatPatientName} from '../../utils/formatText';
 import {PatientSearchList} from '../patients/PatientSearchList';
 import {GrantForm} from './GrantForm';
 
@@ -33,10 +34,10 @@ export function GrantAccessScreen({
       ) : (
         <PatientSearchList
           autoFocus
-          onSelect={({id, givenName, familyName}) =>
+          onSelect={selected =>
             navigation.push('GrantAccess', {
               patientId,
-              proxy: {id, name: `${givenName} ${familyName}`},
+              proxy: {id: selected.id, name: formatPatientName(selected)},
             })
           }
         />

@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   CheckboxRow,
+  FailureNotice,
   Notice,
   RadioGroup,
   ScrollBody,
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import {useGrantAccess} from '../../hooks/family';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {FailureNotice} from '../auth/FailureNotice';
 
 interface GrantFormProps {
   patientId: string;

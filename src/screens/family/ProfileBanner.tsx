@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
 import {usePatientSelection} from '../../context/ActivePatientProvider';
+import {formatPatientName} from '../../utils/formatText';
 
 /** Also shown on the user's own profile, where a parent could otherwise write about their child. */
 export function ProfileBanner(): ReactElement | null {
@@ -10,7 +11,7 @@ export function ProfileBanner(): ReactElement | null {
   if (!activePatient || patients.length < 2) {
     return null;
   }
-  const {givenName, familyName, isSelf} = activePatient;
+  const {givenName, isSelf} = activePatient;
   return isSelf ? (
     <Banner
       icon="account-outline"
@@ -20,7 +21,7 @@ export function ProfileBanner(): ReactElement | null {
   ) : (
     <Banner
       icon="account-heart-outline"
-      label={t('profile.actingFor', {name: `${givenName} ${familyName}`})}
+      label={t('profile.actingFor', {name: formatPatientName(activePatient)})}
     />
   );
 }

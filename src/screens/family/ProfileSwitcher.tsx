@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet, IconButton, RadioGroup} from '../../components';
 import {usePatientSelection} from '../../context/ActivePatientProvider';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {formatPatientName} from '../../utils/formatText';
 
 /** A header button with its sheet. Renders nothing for a user with one profile. */
 export function ProfileSwitcher(): ReactElement | null {
@@ -31,7 +32,7 @@ export function ProfileSwitcher(): ReactElement | null {
           value={activePatient?.id}
           options={patients.map(patient => ({
             value: patient.id,
-            label: `${patient.givenName} ${patient.familyName}`,
+            label: formatPatientName(patient),
             description: patient.isSelf
               ? t('profile.self')
               : t('profile.born', {date: formatLongDate(patient.birthDate)}),

@@ -8,6 +8,7 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import {usePracticeStatus} from '../../hooks/usePracticeStatus';
 import {type Palette, spacing, useLayout, useThemedStyles} from '../../theme';
+import {formatPatientName} from '../../utils/formatText';
 
 /** How far the counter strip reaches into the panel. */
 export const COUNTER_OVERLAP = spacing.xl;
@@ -24,10 +25,11 @@ export function GreetingPanel(): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const {isLargeText} = useLayout();
   const {practice} = useAccount();
-  const {givenName, familyName, isSelf} = useActivePatient();
+  const patient = useActivePatient();
+  const {givenName, isSelf} = patient;
   const {label: openingLabel} = usePracticeStatus(practice);
   const hour = Number(useDateFormatter().formatPattern(useNow(), 'H'));
-  const name = `${givenName} ${familyName}`;
+  const name = formatPatientName(patient);
   return (
     <View style={styles.panel}>
       {!isLargeText && <Avatar name={name} size={68} hasRing />}

@@ -3,14 +3,13 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/ApiError';
 import type {DateOrder, ImportFileProblem} from '../../api/patientImport';
-import {Button, EmptyState, ListScreen} from '../../components';
+import {Button, EmptyState, FailureNotice, ListScreen} from '../../components';
 import {
   type useImportPatients,
   useImportPreview,
 } from '../../hooks/patientImport';
 import {useLanguage} from '../../i18n';
 import type {LocalFile} from '../../types/adapters';
-import {FailureNotice} from '../auth/FailureNotice';
 import {ImportPreviewSummary} from './ImportPreviewSummary';
 import {ImportRowCard} from './ImportRowCard';
 

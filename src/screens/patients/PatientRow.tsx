@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import type {PatientListItem} from '../../api/patients';
 import {AppText, Avatar, Card, Icon, joinLabels} from '../../components';
 import {spacing, useLayout} from '../../theme';
+import {formatPatientName} from '../../utils/formatText';
 import {PatientStatusPill} from './PatientStatusPill';
-import {formatPatientName, useIdentityFormatter} from './patientTexts';
+import {useIdentityFormatter} from './patientTexts';
 
 interface PatientRowProps {
   patient: PatientListItem;

@@ -4,13 +4,6 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 
 type Identity = Pick<PatientListItem, 'birthDate' | 'patientNumber'>;
 
-export function formatPatientName({
-  givenName,
-  familyName,
-}: Pick<PatientListItem, 'givenName' | 'familyName'>): string {
-  return `${givenName} ${familyName}`;
-}
-
 /** Formats what tells namesakes apart: "1 March 1952 · 74 · no. 00123". */
 export function useIdentityFormatter(): (patient: Identity) => string {
   const {t} = useTranslation('patients');

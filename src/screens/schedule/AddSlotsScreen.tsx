@@ -5,9 +5,9 @@ import type {SlotPattern} from '../../api/slots';
 import {
   Button,
   ChoiceChips,
+  FailureNotice,
   FormDateField,
   FormTimeField,
-  Notice,
   ScrollScreen,
   SegmentedControl,
   showSuccessToast,
@@ -15,7 +15,6 @@ import {
 import {useCreateSlot} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
-import {getFailureMessage} from '../../i18n';
 import type {ScreenProps} from '../../types/routes';
 import {addCalendarDays, toInstant} from '../../utils/calendarDates';
 import {ConsultTypeChips} from '../appointments/ConsultTypeChips';
@@ -86,7 +85,7 @@ export function AddSlotsScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {error && <Notice tone="danger" message={getFailureMessage(error)} />}
+          <FailureNotice error={error} />
           <Button
             label={t(isSingle ? 'add.submitSingle' : 'add.preview')}
             isLoading={isPending}

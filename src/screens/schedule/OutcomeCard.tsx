@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {useConcludeAppointment} from '../../hooks/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 
 const OUTCOMES: {outcome: AppointmentOutcome; icon: IconName}[] = [
   {outcome: 'completed', icon: 'check-circle-outline'},
@@ -25,7 +25,7 @@ export function OutcomeCard({
   const {t} = useTranslation('schedule');
   const {formatTime} = useDateFormatter();
   const {id, state, start, completionOpensAt} = appointment;
-  const now = useServerNow([completionOpensAt, start]);
+  const now = useNowWithDeadlines([completionOpensAt, start]);
   const {mutate, variables, isPending} = useConcludeAppointment(id);
   if (state === 'cancelled' || now < Date.parse(completionOpensAt)) {
     return null;

@@ -6,13 +6,13 @@ import {
   AppText,
   BottomSheet,
   Button,
+  FailureNotice,
   ListSkeleton,
   Notice,
   QueryView,
 } from '../../components';
 import {useCreateSlotPattern, usePatternPreview} from '../../hooks/slots';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {getFailureMessage} from '../../i18n';
 import {spacing} from '../../theme';
 
 interface PatternPreviewSheetProps {
@@ -39,9 +39,7 @@ export function PatternPreviewSheet({
       footer={
         newCount > 0 && (
           <>
-            {error && (
-              <Notice tone="danger" message={getFailureMessage(error)} />
-            )}
+            <FailureNotice error={error} />
             <Button
               label={t('preview.confirm', {count: newCount})}
               isLoading={isPending}

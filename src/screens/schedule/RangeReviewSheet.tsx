@@ -5,6 +5,7 @@ import {
   AppText,
   BottomSheet,
   Button,
+  FailureNotice,
   ListSkeleton,
   Notice,
   QueryView,
@@ -12,7 +13,6 @@ import {
 import {useChangeSlots, useRangeSummary} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {getFailureMessage} from '../../i18n';
 import {AffectedPatientList} from './AffectedPatientList';
 
 /** Counts the slots that `action` changes without cancelling an appointment. */
@@ -68,7 +68,7 @@ export function RangeReviewSheet({
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getFailureMessage(error)} />}
+      <FailureNotice error={error} />
       {hasAppointments && (
         <Button
           variant="danger"

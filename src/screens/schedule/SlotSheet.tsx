@@ -12,6 +12,7 @@ import {
   Button,
   type ButtonProps,
   FactRow,
+  FailureNotice,
   Notice,
   showFailureToast,
   showSuccessToast,
@@ -19,8 +20,7 @@ import {
 import {useChangeSlots} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {useServerNow} from '../../hooks/useServerNow';
-import {getFailureMessage} from '../../i18n';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import {CONSULT_TYPE_ICONS} from '../appointments/consultTypes';
 
 const ACTION_BUTTONS: Record<
@@ -55,7 +55,7 @@ export function SlotSheet({
   const {formatDateTime} = useDateFormatter();
   const {mutate, variables, isPending, error} = useChangeSlots();
   const {id, staffId, start, end, durationMin, type, state} = slot;
-  const now = useServerNow([start, end]);
+  const now = useNowWithDeadlines([start, end]);
   const hasEnded = now >= Date.parse(end);
   const isBookable =
     role !== 'admin' &&
@@ -89,7 +89,7 @@ export function SlotSheet({
         label={clinician.name}
         value={`${t(`appointments:types.${type}`)} · ${t('appointments:duration', {count: durationMin})}`}
       />
-      {error && <Notice tone="danger" message={getFailureMessage(error)} />}
+      <FailureNotice error={error} />
       {state === 'booked' && <Notice message={t('slot.hiddenPatient')} />}
       {state !== 'booked' && hasEnded && <Notice message={t('slot.ended')} />}
       {isBookable && (

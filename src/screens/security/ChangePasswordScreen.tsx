@@ -6,6 +6,7 @@ import {hasErrorCode} from '../../api/ApiError';
 import {
   Button,
   Card,
+  FailureNotice,
   FormTextField,
   Notice,
   ScrollScreen,
@@ -16,7 +17,6 @@ import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {getFailureMessage} from '../../i18n';
 import {spacing} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
-import {FailureNotice} from '../auth/FailureNotice';
 import {
   getPasswordRuleMessage,
   NewPasswordFields,

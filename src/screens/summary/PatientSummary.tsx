@@ -6,6 +6,7 @@ import {AppText, Avatar, Button, QueryView, ScrollBody} from '../../components';
 import {usePatientSummary} from '../../hooks/summary';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
+import {formatPatientName} from '../../utils/formatText';
 import {ClinicalSummary} from './ClinicalSummary';
 
 /** A scrolling pane with the patient's identity, clinical summary and next steps. */
@@ -18,7 +19,7 @@ export function PatientSummary({patientId}: {patientId: string}): ReactElement {
     <ScrollBody>
       <QueryView query={query}>
         {summary => {
-          const name = `${summary.givenName} ${summary.familyName}`;
+          const name = formatPatientName(summary);
           return (
             <>
               <View style={styles.identity}>

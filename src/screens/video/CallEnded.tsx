@@ -11,7 +11,7 @@ import {
 import {useCallPermissionsGranted} from '../../hooks/calls';
 import {useAccount} from '../../hooks/useAccount';
 import {useAdapters} from '../../hooks/useAdapters';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import type {EndedCallState, EndReason} from '../../services/call/callState';
 import {OutcomeCard} from '../schedule/OutcomeCard';
 import {CallPage} from './CallPage';
@@ -59,7 +59,7 @@ export function CallEnded({
   const {t} = useTranslation(['video', 'common']);
   const navigation = useNavigation();
   const {user, isStaff} = useAccount();
-  const now = useServerNow([appointment.videoClosesAt]);
+  const now = useNowWithDeadlines([appointment.videoClosesAt]);
   const {icon, isFailure} = ENDINGS[reason];
   const isDenied = reason === 'permissionDenied';
   const isRoomOpen = getRoomAvailability(appointment, user, now) === 'open';

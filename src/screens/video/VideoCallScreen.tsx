@@ -5,7 +5,7 @@ import {hasDisplayableData, QueryView} from '../../components';
 import {useAppointment} from '../../hooks/appointments';
 import {useCallSession} from '../../hooks/calls';
 import {useAccount} from '../../hooks/useAccount';
-import {useServerNow} from '../../hooks/useServerNow';
+import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import {DarkPaletteScope} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {CallEnded} from './CallEnded';
@@ -33,7 +33,7 @@ function CallAttempt({
 /** Joins at once when the room is already open, and otherwise when the user presses Join. */
 function CallFlow({appointment}: {appointment: Appointment}): ReactElement {
   const {user} = useAccount();
-  const now = useServerNow([
+  const now = useNowWithDeadlines([
     appointment.videoOpensAt,
     appointment.videoClosesAt,
   ]);

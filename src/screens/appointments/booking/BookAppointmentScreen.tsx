@@ -6,6 +6,7 @@ import {useIsOnline} from '../../../hooks/realtime';
 import {useAccount} from '../../../hooks/useAccount';
 import {useActivePatient} from '../../../hooks/useActivePatient';
 import type {ScreenProps} from '../../../types/routes';
+import {formatPatientName} from '../../../utils/formatText';
 import {CallButton} from '../../emergency/CallButton';
 import {EmergencyCallBanner} from '../../emergency/EmergencyCallBanner';
 import {ReasonFields} from './ReasonFields';
@@ -29,7 +30,7 @@ export function BookAppointmentScreen({
       draft: {
         ...values,
         patientId: patient.id,
-        patientName: `${patient.givenName} ${patient.familyName}`,
+        patientName: formatPatientName(patient),
         triageSessionId: route.params?.triageSessionId,
       },
     }),

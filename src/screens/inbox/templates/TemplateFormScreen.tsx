@@ -9,8 +9,8 @@ import {MAX_BODY_LENGTH} from '../../../api/threads';
 import {
   Button,
   ConfirmDialog,
+  FailureNotice,
   FormTextField,
-  Notice,
   ScrollScreen,
   showSuccessToast,
 } from '../../../components';
@@ -55,9 +55,7 @@ export function TemplateFormScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {saving.error && (
-            <Notice tone="danger" message={getFailureMessage(saving.error)} />
-          )}
+          <FailureNotice error={saving.error} />
           <Button
             label={t('common:actions.save')}
             isLoading={saving.isPending}

@@ -6,6 +6,7 @@ import {
   BottomSheet,
   Button,
   ChoiceChips,
+  FailureNotice,
   Notice,
   showSuccessToast,
 } from '../../../components';
@@ -13,7 +14,6 @@ import {useDrafts} from '../../../hooks/drafts';
 import {useForwardThread} from '../../../hooks/inboxActions';
 import {useColleagues} from '../../../hooks/staff';
 import {useAccount} from '../../../hooks/useAccount';
-import {getFailureMessage} from '../../../i18n';
 import {createUuid} from '../../../utils/createUuid';
 import {DraftTextField} from '../../chat/DraftTextField';
 
@@ -72,12 +72,7 @@ export function ForwardSheet({
       onClose={onCancel}
       footer={
         <>
-          {forwarding.error && (
-            <Notice
-              tone="danger"
-              message={getFailureMessage(forwarding.error)}
-            />
-          )}
+          <FailureNotice error={forwarding.error} />
           <Button
             label={t('forward.submit')}
             icon="share"

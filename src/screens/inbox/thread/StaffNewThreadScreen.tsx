@@ -20,6 +20,7 @@ import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {findDraftProblem} from '../../../services/Drafts';
 import type {ScreenProps} from '../../../types/routes';
 import {createUuid} from '../../../utils/createUuid';
+import {formatPatientName} from '../../../utils/formatText';
 import {DraftMessageField} from '../../chat/DraftMessageField';
 import {TemplatePicker} from '../templates/TemplatePicker';
 
@@ -75,7 +76,7 @@ export function StaffNewThreadScreen({
               <Notice
                 icon="account-outline"
                 title={t('newThread.recipient', {
-                  name: `${patient.givenName} ${patient.familyName}`,
+                  name: formatPatientName(patient),
                 })}
                 message={formatBirthDate(patient.birthDate)}
               />

@@ -9,9 +9,9 @@ import {
   FocusedHeading,
   ScrollScreen,
 } from '../../../components';
+import {formatPatientName} from '../../../utils/formatText';
 import {IssuedCodeCard} from '../../activationCode/IssuedCodeCard';
 import {PrintLetterButton} from '../letters/PrintLetterButton';
-import {formatPatientName} from '../patientTexts';
 
 interface PatientAddedViewProps {
   patient: CreatedPatient;

@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import {
   Button,
   Card,
+  FailureNotice,
   FormDateField,
   FormTextField,
   ScrollScreen,
@@ -14,7 +15,6 @@ import {
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../theme';
-import {FailureNotice} from '../../auth/FailureNotice';
 import {
   EARLIEST_BIRTH_DATE,
   EMAIL_PATTERN,

@@ -7,6 +7,7 @@ import {
   CheckboxRow,
   ChoiceChips,
   EmptyState,
+  FailureNotice,
   ListScreen,
 } from '../../../components';
 import {
@@ -15,9 +16,9 @@ import {
 } from '../../../hooks/activationLetters';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import type {ScreenProps} from '../../../types/routes';
-import {FailureNotice} from '../../auth/FailureNotice';
+import {formatPatientName} from '../../../utils/formatText';
 import {PatientSearchField} from '../PatientSearchField';
-import {formatPatientName, useIdentityFormatter} from '../patientTexts';
+import {useIdentityFormatter} from '../patientTexts';
 import {LettersReadyView} from './LettersReadyView';
 import {useRecipientSelection} from './useRecipientSelection';
 

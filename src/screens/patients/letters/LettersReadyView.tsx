@@ -1,14 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  ScrollScreen,
-  showFailureToast,
-  showSuccessToast,
-} from '../../../components';
-import {useAdapters} from '../../../hooks/useAdapters';
+import {Button, EmptyState, ScrollScreen} from '../../../components';
+import {useFileExport} from '../../../hooks/useFileExport';
 import type {LocalFile} from '../../../types/adapters';
 
 interface LettersReadyViewProps {
@@ -24,18 +18,10 @@ export function LettersReadyView({
 }: LettersReadyViewProps): ReactElement {
   const {t} = useTranslation('patients');
   const navigation = useNavigation();
-  const {files} = useAdapters();
-
-  async function saveFile(): Promise<void> {
-    if ((await files.save(file)) === 'saved') {
-      showSuccessToast(t('letters.saved'));
-    }
-  }
-
-  function showFailure(): void {
-    showFailureToast(t('letters.exportFailed'));
-  }
-
+  const {saveFile, shareFile} = useFileExport(file, {
+    saved: t('letters.saved'),
+    failed: t('letters.exportFailed'),
+  });
   return (
     <ScrollScreen title={t('letters.title')} onBack={navigation.goBack}>
       <EmptyState
@@ -47,13 +33,13 @@ export function LettersReadyView({
       <Button
         icon="printer-outline"
         label={t('letters.print')}
-        onPress={() => files.share(file).catch(showFailure)}
+        onPress={shareFile}
       />
       <Button
         variant="outline"
         icon="download-outline"
         label={t('letters.save')}
-        onPress={() => saveFile().catch(showFailure)}
+        onPress={saveFile}
       />
       <Button variant="text" label={t('letters.more')} onPress={onContinue} />
     </ScrollScreen>

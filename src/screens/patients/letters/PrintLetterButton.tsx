@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components';
+import {Button, FailureNotice} from '../../../components';
 import {usePrintLetter} from '../../../hooks/activationLetters';
-import {FailureNotice} from '../../auth/FailureNotice';
 
 interface PrintLetterButtonProps {
   patientId: string;

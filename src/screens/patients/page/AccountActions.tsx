@@ -11,9 +11,9 @@ import {
   useSignOutPatient,
   useUpdatePatient,
 } from '../../../hooks/patients';
+import {formatPatientName} from '../../../utils/formatText';
 import {IssuedCodeSheet} from '../../activationCode/IssuedCodeSheet';
 import {PrintLetterButton} from '../letters/PrintLetterButton';
-import {formatPatientName} from '../patientTexts';
 
 interface ActionProps {
   patient: PatientProfile;

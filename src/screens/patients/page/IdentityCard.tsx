@@ -3,8 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import type {PatientProfile} from '../../../api/patients';
 import {AppText, Avatar, Card, Divider} from '../../../components';
 import {spacing, useLayout} from '../../../theme';
+import {formatPatientName} from '../../../utils/formatText';
 import {PatientStatusPill} from '../PatientStatusPill';
-import {formatPatientName, useIdentityFormatter} from '../patientTexts';
+import {useIdentityFormatter} from '../patientTexts';
 import {QuickActions} from './QuickActions';
 
 export function IdentityCard({

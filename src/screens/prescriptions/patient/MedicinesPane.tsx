@@ -13,8 +13,8 @@ import {
   Button,
   CheckboxRow,
   EmptyState,
+  FailureNotice,
   FormTextField,
-  Notice,
   QueryView,
   ScrollBody,
   showSuccessToast,
@@ -24,7 +24,6 @@ import {useSubmitRepeat} from '../../../hooks/repeats';
 import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
-import {getFailureMessage} from '../../../i18n';
 import {spacing, useLayout} from '../../../theme';
 
 export interface RepeatFormValues {
@@ -112,9 +111,7 @@ export function MedicinesPane({
   );
   const footer = medications.length > 0 && (
     <>
-      {submission.error && (
-        <Notice tone="danger" message={getFailureMessage(submission.error)} />
-      )}
+      <FailureNotice error={submission.error} />
       {!isLargeText && pharmacy}
       <Button
         label={t(

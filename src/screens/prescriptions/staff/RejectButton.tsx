@@ -6,12 +6,11 @@ import {
   BottomSheet,
   Button,
   ChoiceChips,
+  FailureNotice,
   joinLabels,
-  Notice,
 } from '../../../components';
 import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useRejectItem} from '../../../hooks/repeatQueue';
-import {getFailureMessage} from '../../../i18n';
 import {DraftTextField} from '../../chat/DraftTextField';
 import {getRejectionTarget} from './draftTargets';
 
@@ -89,9 +88,7 @@ export function RejectButton({
           hint={t('rejection.hint')}
           maxLength={MAX_REPEAT_NOTE_LENGTH}
         />
-        {rejection.error && (
-          <Notice tone="danger" message={getFailureMessage(rejection.error)} />
-        )}
+        <FailureNotice error={rejection.error} />
       </BottomSheet>
     </>
   );

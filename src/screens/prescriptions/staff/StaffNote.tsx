@@ -1,10 +1,9 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_REPEAT_NOTE_LENGTH, type RepeatReview} from '../../../api/repeats';
-import {BottomSheet, Button, Notice} from '../../../components';
+import {BottomSheet, Button, FailureNotice, Notice} from '../../../components';
 import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useUpdateStaffNote} from '../../../hooks/repeatQueue';
-import {getFailureMessage} from '../../../i18n';
 import {DraftTextField} from '../../chat/DraftTextField';
 import {getStaffNoteTarget} from './draftTargets';
 
@@ -100,9 +99,7 @@ export function StaffNote({review}: {review: RepeatReview}): ReactElement {
           autoFocus
           maxLength={MAX_REPEAT_NOTE_LENGTH}
         />
-        {update.error && (
-          <Notice tone="danger" message={getFailureMessage(update.error)} />
-        )}
+        <FailureNotice error={update.error} />
       </BottomSheet>
     </>
   );

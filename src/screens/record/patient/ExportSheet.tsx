@@ -4,13 +4,12 @@ import {
   AppText,
   BottomSheet,
   Button,
-  Notice,
+  FailureNotice,
   showSuccessToast,
 } from '../../../components';
 import {type ExportAction, useExportRecord} from '../../../hooks/record';
 import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {getFailureMessage} from '../../../i18n';
 
 export function ExportSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useTranslation('record');
@@ -37,7 +36,7 @@ export function ExportSheet({onClose}: {onClose: () => void}): ReactElement {
   return (
     <BottomSheet isVisible title={t('export.title')} onClose={onClose}>
       <AppText color="secondaryText">{t('export.message')}</AppText>
-      {error && <Notice tone="danger" message={getFailureMessage(error)} />}
+      <FailureNotice error={error} />
       <Button
         label={t('export.save')}
         icon="tray-arrow-down"

@@ -7,6 +7,7 @@ import {
   type ButtonProps,
   ButtonRow,
   Card,
+  FailureNotice,
   Notice,
   ScrollScreen,
   showSuccessToast,
@@ -16,7 +17,6 @@ import {useAccount} from '../../../hooks/useAccount';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useLetterUpload} from '../../../hooks/useLetterUpload';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
-import {getFailureMessage} from '../../../i18n';
 import type {ScreenProps} from '../../../types/routes';
 import {EntryContentView} from '../EntryContentView';
 import {useLabFormatter} from '../useLabFormatter';
@@ -115,9 +115,7 @@ function EntryForm({
     }
     return (
       <>
-        {save.error && (
-          <Notice tone="danger" message={getFailureMessage(save.error)} />
-        )}
+        <FailureNotice error={save.error} />
         <ButtonRow
           buttons={[
             mainButton,

@@ -9,7 +9,7 @@ import {
   IconTile,
   SectionCard,
 } from '../../../components';
-import type {TriageFlowState} from '../../../hooks/triageFlow';
+import type {TriageFlowState} from '../../../hooks/useTriageFlow';
 import {EMERGENCY_PHONE_NUMBER} from '../../../hooks/useDial';
 import {
   type Palette,

@@ -15,7 +15,7 @@ import {
   ScrollScreen,
 } from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
-import type {TriageFlowState} from '../../../hooks/triageFlow';
+import type {TriageFlowState} from '../../../hooks/useTriageFlow';
 import {useAccount} from '../../../hooks/useAccount';
 import {usePracticeStatus} from '../../../hooks/usePracticeStatus';
 import {findComplaintFlow, getFlow} from '../../../services/triagePath';

@@ -12,7 +12,7 @@ import {
   ScrollScreen,
 } from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
-import type {TriageFlowState} from '../../../hooks/triageFlow';
+import type {TriageFlowState} from '../../../hooks/useTriageFlow';
 import {findComplaintFlow} from '../../../services/triagePath';
 import {spacing, useLayout} from '../../../theme';
 import {GroupedOptions} from './GroupedOptions';

@@ -9,7 +9,7 @@ import {
   SkeletonGroup,
 } from '../../../components';
 import {useQuestionSet} from '../../../hooks/triage';
-import {useTriageFlow} from '../../../hooks/triageFlow';
+import {useTriageFlow} from '../../../hooks/useTriageFlow';
 import {radii, sizes, spacing} from '../../../theme';
 import type {ScreenProps} from '../../../types/routes';
 import {EmergencyCallBanner} from '../../emergency/EmergencyCallBanner';

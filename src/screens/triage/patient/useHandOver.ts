@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useTriageText} from '../../../hooks/triage';
-import type {TriageFlowState} from '../../../hooks/triageFlow';
+import type {TriageFlowState} from '../../../hooks/useTriageFlow';
 import {findComplaintFlow} from '../../../services/triagePath';
 import type {RouteParams} from '../../../types/routes';
 

@@ -6,7 +6,9 @@ import {useNow} from './useNow';
 const MAX_TIMER_DELAY_MS = 60_000;
 
 /** The server's time in ms. Like `useNow`, but also updated just after each of `deadlines`. */
-export function useServerNow(deadlines: (string | null | undefined)[]): number {
+export function useNowWithDeadlines(
+  deadlines: (string | null | undefined)[],
+): number {
   const {clock} = useApi();
   const periodicTime = useNow().getTime();
   const [deadlineUpdate, setDeadlineUpdate] = useState({

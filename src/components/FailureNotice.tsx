@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {Notice} from '../../components';
-import {getFailureMessage} from '../../i18n';
+import {getFailureMessage} from '../i18n';
+import {Notice} from './Notice';
 
+/** The failure of a submit, in the user's words. */
 export function FailureNotice({
   error,
 }: {
