@@ -1,7 +1,9 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import Count, F, Q, QuerySet
+from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import authorize_patient, require_permission
@@ -11,6 +13,7 @@ from accounts.models import AuthSession, Patient
 from accounts.search.conditions import build_search_conditions
 from accounts.search.keys import build_sort_name, is_likely_same_person
 from core.pagination import paginate_rows
+from core.prepared import prepare_query, select_totals
 from core.types import Row
 from records.selectors import get_record_brief
 from scheduling.selectors.appointments import find_next_appointment
@@ -56,22 +59,33 @@ def get_list_item(patient_id: UUID) -> Row:
     return dict(select_list_items(Patient.objects.all()).get(id=patient_id))
 
 
+@prepare_query
+def fetch_profile(patient_id: UUID, now: datetime) -> QuerySet[Patient, Any]:
+    rows: QuerySet[Patient, Any] = Patient.objects.filter(id=patient_id).values(
+        *LIST_FIELDS,
+        "email",
+        "pharmacy_name",
+        username=F("user__username"),
+        **build_activation_annotations("user__", now),
+    )
+    return rows
+
+
+@prepare_query
+def fetch_device_count(patient_id: UUID, now: datetime) -> QuerySet[AuthSession, Any]:
+    sessions = AuthSession.objects.filter_live(now).filter(user__patient=patient_id)
+    return select_totals(sessions, device_count=Count("id"))
+
+
 def get_patient_profile(actor: Actor, patient_id: UUID) -> Row:
     """Assistants and GPs also get the clinical brief, so the log says that they saw the record."""
     is_clinician = actor.role in permissions.READ_RECORD_AS_STAFF.roles
     permission = permissions.READ_RECORD_AS_STAFF if is_clinician else permissions.READ_PATIENTS
     authorize_patient(actor, permission, patient_id)
-    profile = Patient.objects.values(
-        *LIST_FIELDS,
-        "email",
-        "pharmacy_name",
-        username=F("user__username"),
-        **build_activation_annotations("user__"),
-    ).get(id=patient_id)
-    sessions = AuthSession.objects.filter_live().filter(user__patient=patient_id)
+    now = timezone.now()
     return {
-        **profile,
-        "device_count": sessions.count(),
+        **fetch_profile(patient_id, now)[0],
+        **fetch_device_count(patient_id, now)[0],
         "clinical": get_clinical_brief(patient_id) if is_clinician else None,
     }
 
