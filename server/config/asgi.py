@@ -1,12 +1,14 @@
 """Socket.IO in front of Django, whose views run in a bounded thread pool."""
 
 import gc
+import os
 
 import django
 import socketio
 from django.conf import settings
 from django.urls import resolve
 
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django.setup()
 
 # These modules import models, so they load after Django's set-up.

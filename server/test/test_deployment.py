@@ -4,6 +4,8 @@ import secrets
 import subprocess
 import sys
 
+import pytest
+
 from test.deployment import SERVER_DIRECTORY
 
 PRODUCTION_ENVIRONMENT = {
@@ -16,8 +18,11 @@ PRODUCTION_ENVIRONMENT = {
 }
 
 
-def test_deployment_check_is_clean_with_production_settings():
-    command = [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"]
+@pytest.mark.parametrize(
+    "arguments", ["manage.py check --deploy --fail-level WARNING", "-m config.asgi"]
+)
+def test_command_succeeds_with_only_the_required_variables(arguments):
+    command = [sys.executable, *arguments.split()]
 
     result = subprocess.run(
         command, cwd=SERVER_DIRECTORY, env=PRODUCTION_ENVIRONMENT, capture_output=True, text=True
