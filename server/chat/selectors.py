@@ -81,16 +81,19 @@ def count_unread_messages(patient_id: UUID) -> int:
     return sum(row["unread_for_patient"] for row in fetch_unread_counts(patient_id))
 
 
+def can_sign_in(user: User | None) -> bool:
+    return user is not None and user.is_active and user.has_usable_password()
+
+
 def describe_recipient(patient_id: UUID) -> Row:
     """A patient is reachable if they or a proxy can sign in to read a message."""
     patient = Patient.objects.select_related("user").get(id=patient_id)
-    has_account = patient.user and patient.user.is_active and patient.user.has_usable_password()
-    grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id, user__is_active=True)
+    grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id).select_related("user")
     return {
         "given_name": patient.given_name,
         "family_name": patient.family_name,
         "birth_date": patient.birth_date,
-        "is_reachable": has_account or grants.exists(),
+        "is_reachable": can_sign_in(patient.user) or any(can_sign_in(g.user) for g in grants),
     }
 
 

@@ -119,6 +119,14 @@ def test_staff_start_a_thread_only_if_someone_can_read_it(practice, gp_api):
     assert get_error_code(gp_api, build_first_message(child)) is None
 
 
+def test_proxy_who_has_not_activated_does_not_make_a_patient_reachable(practice, gp_api):
+    grant = ProxyGrantFactory(patient=PatientFactory(practice=practice, user=None))
+    grant.user.set_unusable_password()
+    grant.user.save()
+
+    assert get_error_code(gp_api, build_first_message(grant.patient)) == "patient_unreachable"
+
+
 def test_reply_is_refused_once_nobody_can_read_it(practice, gp_api):
     grant = ProxyGrantFactory(patient=PatientFactory(practice=practice, user=None))
     question = build_first_message(grant.patient)
