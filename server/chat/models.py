@@ -53,7 +53,7 @@ class Thread(PatientOwnedModel):
     )
     # The patient or a proxy has read the replies up to and including this time.
     patient_read_until = models.DateTimeField(null=True)
-    # Not a foreign key, because the triage app depends on this one.
+    # Not a foreign key, because the session may be saved later.
     triage_session_id = models.UUIDField(null=True)
 
     class Meta:

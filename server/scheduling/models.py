@@ -80,7 +80,7 @@ class Appointment(PatientOwnedModel):
         max_length=16, choices=AppointmentState, default=AppointmentState.BOOKED
     )
     cancelled_by = models.CharField(max_length=8, choices=CancellingParty, null=True)
-    # Supplied by the client and unverified: readers must also match the session's patient.
+    # Not a foreign key, because the session may be saved later.
     triage_session_id = models.UUIDField(null=True)
     next_reminder_at = models.DateTimeField(null=True)
     booked_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)

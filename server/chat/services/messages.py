@@ -32,6 +32,7 @@ from core.rooms import get_clinical_room, get_patient_room
 from core.types import Row
 from notifications.models import NotificationKind
 from notifications.services import notify_patient
+from triage.links import require_linkable_session
 
 SEND_RATE_LIMIT = RateLimit("message", max_count=120, window_seconds=60)
 
@@ -50,6 +51,7 @@ class OutgoingMessage:
 def create_and_lock_thread(actor: Actor, thread_id: UUID, fields: Row) -> Row:
     """Inserts the thread unless it exists. The same transaction adds its first message."""
     authorize_patient(actor, permissions.WRITE_THREADS, fields["patient_id"])
+    require_linkable_session(fields.get("triage_session_id"), fields["patient_id"])
     if actor.is_staff:
         fields = {**fields, "recipient_role": actor.role}
     now = get_current_time()

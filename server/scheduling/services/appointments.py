@@ -40,6 +40,7 @@ from scheduling.selectors.appointments import (
     get_appointment_row,
 )
 from scheduling.selectors.free_slots import HAS_ACTIVE_CLINICIAN
+from triage.links import require_linkable_session
 
 BOOKING_RATE_LIMIT = RateLimit("booking", max_count=60, window_seconds=60)
 COPIED_SLOT_FIELDS = ("staff_id", "start", "end", "duration_min", "type")
@@ -146,6 +147,7 @@ def book_appointment(
 ) -> Row:
     """Idempotent: if the patient already holds `slot_id`, returns that appointment."""
     authorize_patient(actor, permissions.BOOK_APPOINTMENTS, patient_id)
+    require_linkable_session(triage_session_id, patient_id)
     enforce_rate_limit(BOOKING_RATE_LIMIT, actor.user_id)
     [patient] = lock_patient(patient_id)
     if not patient["is_active"]:

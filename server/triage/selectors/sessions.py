@@ -148,7 +148,7 @@ def fetch_linked_appointment(session_id: UUID, patient_id: UUID) -> QuerySet[App
 
 
 def find_links(session_id: UUID, patient_id: UUID) -> Row:
-    """Clients supply `triage_session_id` unverified, so the patient must match too."""
+    """A link can be stored before its session, so the patient must match too."""
     threads = fetch_linked_thread(session_id, patient_id)
     appointments = fetch_linked_appointment(session_id, patient_id)
     return {
