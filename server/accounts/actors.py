@@ -3,10 +3,11 @@
 import time
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import F, OuterRef, QuerySet
@@ -38,6 +39,16 @@ class Actor:
     @property
     def is_staff(self) -> bool:
         return self.role != Role.PATIENT
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.timezone)
+
+    def get_local_date(self) -> date:
+        return timezone.localdate(timezone=self.zone)
+
+    def is_proxy_for(self, patient_id: UUID) -> bool:
+        return patient_id in self.patient_ids and patient_id != self.own_patient_id
 
 
 def select_live_sessions(now: datetime) -> QuerySet[AuthSession, Any]:

@@ -2,19 +2,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet, Value
-from django.db.models.functions import Concat
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from accounts.actors import Actor
 from accounts.models import AuthSession, Patient, Practice, User
+from accounts.models.patient import FULL_NAME
 from core.pagination import prepare_pages
 from core.prepared import prepare_query
 from core.types import Row
 
 USER_FIELDS = ["id", "username", "role", "display_name", "language", "notifications_enabled"]
 IDENTITY_FIELDS = ["id", "given_name", "family_name", "birth_date"]
-FULL_NAME = Concat("given_name", Value(" "), "family_name")
 PRACTICE_FIELDS = [
     "id",
     "name",

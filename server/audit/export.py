@@ -4,7 +4,6 @@ import csv
 import io
 import re
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from accounts.actors import Actor
 from accounts.models import Language
@@ -42,7 +41,7 @@ def export_log_entries(actor: Actor, language: str, **filters: Any) -> bytes:
     enforce_rate_limit(EXPORT_RATE_LIMIT, actor.user_id)
     if entries.values("id")[MAX_EXPORT_ROW_COUNT:].exists():
         raise ExportTooLargeError(f"row count exceeds MAX_EXPORT_ROW_COUNT={MAX_EXPORT_ROW_COUNT}")
-    zone = ZoneInfo(actor.timezone)
+    zone = actor.zone
     output = io.StringIO()
     writer = csv.DictWriter(output, COLUMNS, delimiter=DELIMITERS[language], extrasaction="ignore")
     writer.writeheader()

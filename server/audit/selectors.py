@@ -1,15 +1,15 @@
 from datetime import date, datetime, time
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import F, Max, Q, QuerySet, Value
-from django.db.models.functions import Concat, TruncDate
+from django.db.models import F, Max, Q, QuerySet
+from django.db.models.functions import TruncDate
 
 from accounts import permissions
 from accounts.access import authorize_patient, filter_accessible
 from accounts.actors import Actor
+from accounts.models.patient import PATIENT_NAME
 from audit.models import AccessLogEntry, Action
 from core.pagination import paginate_rows
 from core.types import Row
@@ -32,7 +32,7 @@ def list_access_days(actor: Actor, patient_id: UUID, cursor: str | None = None) 
             "actor_id",
             "actor_role",
             actor_name=F("actor__display_name"),
-            date=TruncDate("created_at", tzinfo=ZoneInfo(actor.timezone)),
+            date=TruncDate("created_at", tzinfo=actor.zone),
         )
         .annotate(
             last_access_at=Max("created_at"),
@@ -54,7 +54,7 @@ def filter_log_entries(
     entries = filter_accessible(
         AccessLogEntry.objects.filter(**exact_filters), actor, permissions.READ_ACCESS_LOG
     )
-    zone = ZoneInfo(actor.timezone)
+    zone = actor.zone
     if from_date:
         entries = entries.filter(created_at__gte=datetime.combine(from_date, time.min, zone))
     if to_date:
@@ -69,7 +69,7 @@ def filter_log_entries(
         "object_id",
         "patient_id",
         actor_name=F("actor__display_name"),
-        patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+        patient_name=PATIENT_NAME,
         patient_birth_date=F("patient__birth_date"),
     )
 

@@ -4,11 +4,11 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import filter_accessible
 from accounts.actors import Actor
+from accounts.models.patient import PATIENT_NAME
 from calls.models import PRESENCE_TIMEOUT, CallSide
 from core.types import Row
 from scheduling.deadlines import VIDEO_CLOSES_AFTER_START, VIDEO_OPENS_BEFORE_START
 from scheduling.models import Appointment, AppointmentState
-from scheduling.selectors.appointments import PATIENT_NAME
 
 
 def list_waiting_patients(actor: Actor) -> Row:

@@ -80,9 +80,7 @@ def join_room(room: LockedRoom, signal: Signal) -> None:
     participant.client_id = signal.client_id
     participant.user_id = actor.user_id
     participant.session_id = actor.session_id
-    participant.is_proxy = (
-        not actor.is_staff and actor.own_patient_id != room.appointment.patient_id
-    )
+    participant.is_proxy = actor.is_proxy_for(room.appointment.patient_id)
     if not is_takeover:
         participant.joined_at = room.now
         room.record.started_at = None

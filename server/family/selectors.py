@@ -1,15 +1,13 @@
 from dataclasses import asdict
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from django.db.models import F, Q, Value
-from django.db.models.functions import Concat
-from django.utils import timezone
+from django.db.models import F, Q
 
 from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
 from accounts.models import Patient, ProxyGrant
+from accounts.models.patient import PATIENT_NAME
 from core.types import Row
 from family.terms import get_grant_terms
 
@@ -38,13 +36,13 @@ def get_family_access(actor: Actor, patient_id: UUID) -> Row:
             "has_consent",
             "created_at",
             "expires_at",
-            patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+            patient_name=PATIENT_NAME,
             proxy_patient_id=F("user__patient__id"),
             proxy_name=F("user__display_name"),
             granted_by_name=F("granted_by__display_name"),
         )
     )
-    today = timezone.localdate(timezone=ZoneInfo(actor.timezone))
+    today = actor.get_local_date()
     return {
         "patient_name": patient.full_name,
         "terms": asdict(get_grant_terms(patient.birth_date, today)),

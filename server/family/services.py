@@ -63,8 +63,7 @@ def grant_access(
     """Replaces the proxy's earlier grant for this patient, which is how a grant is renewed."""
     authorize_patient(actor, permissions.MANAGE_PATIENTS, patient_id)
     patient = lock_patient(patient_id)
-    zone = ZoneInfo(actor.timezone)
-    today = timezone.localdate(timezone=zone)
+    today = actor.get_local_date()
     user_id = get_proxy_user_id(patient, proxy_patient_id, today)
     terms = get_grant_terms(patient.birth_date, today)
     check_terms(terms, relationship, has_consent)
@@ -77,7 +76,7 @@ def grant_access(
         relationship=relationship,
         has_consent=has_consent,
         granted_by_id=actor.user_id,
-        expires_at=get_expiry_time(terms, zone),
+        expires_at=get_expiry_time(terms, actor.zone),
     )
     publish_grant_change(grant)
 

@@ -1,8 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, F, QuerySet, Value
-from django.db.models.functions import Concat, Lower
+from django.db.models import Count, F, QuerySet
+from django.db.models.functions import Lower
 from django.utils import timezone
 
 from accounts import permissions
@@ -12,6 +12,7 @@ from accounts.access import (
     require_permission,
 )
 from accounts.actors import Actor
+from accounts.models.patient import PATIENT_NAME
 from accounts.selectors import fetch_patient_heading
 from core.pagination import paginate_rows, prepare_pages
 from core.prepared import prepare_query, select_totals
@@ -144,7 +145,7 @@ def fetch_draft_page(practice_id: UUID) -> QuerySet[RecordEntry, Any]:
         "kind",
         "title",
         "created_at",
-        patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+        patient_name=PATIENT_NAME,
         updated_by_name=UPDATED_BY_NAME,
     )
 

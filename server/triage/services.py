@@ -1,6 +1,5 @@
 from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.utils import timezone
@@ -49,7 +48,7 @@ def start_submitted_path(actor: Actor, patient_id: UUID, set_id: str, start_flow
     if not is_available:
         raise InvalidTriageAnswersError("question_set_id is not available to this practice")
     birth_date = Patient.objects.values_list("birth_date", flat=True).get(id=patient_id)
-    age_months = count_age_months(birth_date, timezone.localdate(timezone=ZoneInfo(actor.timezone)))
+    age_months = count_age_months(birth_date, actor.get_local_date())
     return start_path(load_stored_question_set(set_id), start_flow_id, age_months)
 
 

@@ -3,7 +3,7 @@ from typing import Any
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models.functions import Upper
+from django.db.models.functions import Concat, Upper
 from django.utils import timezone
 
 from accounts.models.practice import Practice
@@ -17,6 +17,9 @@ CANONICAL_NUMBER = Upper(
         "patient_number", models.Value("0"), function="LTRIM", output_field=models.CharField()
     )
 )
+# `Patient.full_name` in a query on Patient, and in one on a model that refers to it.
+FULL_NAME = Concat("given_name", models.Value(" "), "family_name")
+PATIENT_NAME = Concat("patient__given_name", models.Value(" "), "patient__family_name")
 # save(update_fields=...) and upserts must name these when a name, birth date or number changes.
 DERIVED_FIELDS = ["sort_name", "search_keys"]
 

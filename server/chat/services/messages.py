@@ -129,7 +129,7 @@ def store_message(actor: Actor, thread: Row, outgoing: OutgoingMessage) -> Row:
         "sender_id": actor.user_id,
         "sender_name": actor.display_name,
         "sender_role": actor.role,
-        "is_from_proxy": not actor.is_staff and actor.own_patient_id != patient_id,
+        "is_from_proxy": actor.is_proxy_for(patient_id),
         "is_internal": outgoing.is_internal,
         "body": outgoing.body,
         "attachments": claim_attachments(

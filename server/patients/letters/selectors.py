@@ -1,7 +1,4 @@
-from zoneinfo import ZoneInfo
-
 from django.db import models
-from django.utils import timezone
 
 from accounts.activation_state import ActivationState
 from accounts.actors import Actor
@@ -29,7 +26,7 @@ GROUP_STATES = {
 
 def list_recipients(actor: Actor, group: RecipientGroup, search: str) -> Row:
     """Returns one print run of the active patients in `group` who are old enough."""
-    today = timezone.localdate(timezone=ZoneInfo(actor.timezone))
+    today = actor.get_local_date()
     # Twelve years before a leap day is a leap day too.
     latest_birth_date = today.replace(year=today.year - OWN_ACCOUNT_MIN_AGE)
     patients = filter_patients(actor, search).filter(

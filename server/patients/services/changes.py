@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from contextlib import AbstractContextManager
 from uuid import UUID
 
-from django.db.models import OuterRef, Subquery, Value
-from django.db.models.functions import Concat
+from django.db.models import OuterRef, Subquery
 
 from accounts.actors import Actor
 from accounts.models import Patient, User
+from accounts.models.patient import FULL_NAME
 from core.constraints import refuse_violation
 from core.events import Resource, publish_resource_update
 from core.rooms import get_patient_room, get_staff_room
@@ -29,9 +29,7 @@ def publish_patient_change(actor: Actor, patient_id: UUID | None = None) -> None
 
 def propagate_details(patients: Sequence[Patient]) -> None:
     """Updates what depends on the saved details: users' names, grants and the patients' apps."""
-    full_name = Patient.objects.filter(user_id=OuterRef("id")).values(
-        name=Concat("given_name", Value(" "), "family_name")
-    )
+    full_name = Patient.objects.filter(user_id=OuterRef("id")).values(name=FULL_NAME)
     users = User.objects.filter(id__in=[patient.user_id for patient in patients if patient.user_id])
     users.update(display_name=Subquery(full_name))
     realign_grants([patient.id for patient in patients])

@@ -5,13 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Value
-from django.db.models.functions import Concat
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import prepare_accessible, require_permission
 from accounts.actors import Actor
+from accounts.models.patient import PATIENT_NAME
 from core.pagination import prepare_pages
 from core.prepared import prepare_query, select_totals
 from core.types import Row
@@ -30,7 +30,7 @@ class QueueStage(models.TextChoices):
 def select_staff_rows(**expressions: Any) -> QuerySet[RepeatRequest, Any]:
     return select_request_rows(
         "staff_note",
-        patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+        patient_name=PATIENT_NAME,
         patient_birth_date=F("patient__birth_date"),
         **expressions,
     )

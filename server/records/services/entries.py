@@ -1,5 +1,4 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.utils import timezone
@@ -49,7 +48,7 @@ def validate_content(actor: Actor, kind: str, content: Row) -> None:
         errors = {name: ["not_allowed"] for name in LAB_FIELDS if content[name]}
     if content["attachment_id"] and kind != EntryKind.LETTER:
         errors["attachment_id"] = ["not_allowed"]
-    if content["date"] > timezone.localdate(timezone=ZoneInfo(actor.timezone)):
+    if content["date"] > actor.get_local_date():
         errors["date"] = ["future"]
     if errors:
         raise InvalidInputError(f"invalid fields for kind={kind}: {errors}", errors)

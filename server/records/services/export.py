@@ -1,7 +1,4 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
-
-from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import authorize_patient
@@ -30,5 +27,5 @@ def export_record_pdf(actor: Actor, patient_id: UUID, language: str) -> bytes:
         fetch_active_medications(patient_id),
         [add_range_status(entry) for entry in entries],
         language,
-        timezone.localdate(timezone=ZoneInfo(actor.timezone)),
+        actor.get_local_date(),
     )

@@ -4,15 +4,14 @@ from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
-from django.db.models import F, Q, QuerySet, Value
-from django.db.models.functions import Concat
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import authorize_patient, prepare_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
-from accounts.selectors import FULL_NAME
+from accounts.models.patient import FULL_NAME, PATIENT_NAME
 from core.pagination import prepare_pages
 from core.prepared import prepare_query
 from core.types import Row
@@ -35,7 +34,6 @@ APPOINTMENT_FIELDS = (
     "triage_session_id",
 )
 IS_BOOKED = Q(state=AppointmentState.BOOKED)
-PATIENT_NAME = Concat("patient__given_name", Value(" "), "patient__family_name")
 
 
 class AppointmentPeriod(models.TextChoices):

@@ -1,7 +1,6 @@
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone
@@ -52,7 +51,7 @@ def list_free_slots(actor: Actor, consult_type: str, day: date | None) -> Row:
     """Returns the free slots in the week of `day`, by default the first week that has one."""
     require_permission(actor, permissions.READ_FREE_SLOTS)
     now = timezone.now()
-    zone = ZoneInfo(actor.timezone)
+    zone = actor.zone
 
     def find_free_date(earliest: datetime) -> date | None:
         slots = fetch_first_slot(actor.practice_id, consult_type, now, earliest)

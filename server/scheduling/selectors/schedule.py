@@ -4,7 +4,6 @@ from collections import Counter
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
@@ -13,6 +12,7 @@ from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import AuthSession, ProxyGrant, Role, User
+from accounts.models.patient import PATIENT_NAME
 from core.errors import NotFoundError
 from core.prepared import prepare_query
 from core.types import Row
@@ -24,7 +24,6 @@ from scheduling.periods import (
     get_week_period,
     get_week_start,
 )
-from scheduling.selectors.appointments import PATIENT_NAME
 
 SLOT_FIELDS = ("id", "staff_id", "start", "end", "duration_min", "type", "state")
 
@@ -116,7 +115,7 @@ def get_schedule(actor: Actor, staff_id: UUID | None, day: date | None) -> Row:
     if staff_id not in clinician_ids:
         staff_id = choose_clinician_id(actor, clinician_ids)
     now = timezone.now()
-    zone = ZoneInfo(actor.timezone)
+    zone = actor.zone
     week_start = get_week_start(day or get_local_date(now, zone))
     week = get_week_period(week_start, zone)
     return {

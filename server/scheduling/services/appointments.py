@@ -16,7 +16,7 @@ from accounts import permissions
 from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
 from accounts.models import Patient
-from accounts.selectors import FULL_NAME
+from accounts.models.patient import FULL_NAME
 from core.errors import NotFoundError
 from core.prepared import insert_instance, prepare_query, update_row
 from core.rate_limits import RateLimit, enforce_rate_limit

@@ -3,7 +3,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import islice
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.db import transaction
 from django.utils import timezone
@@ -88,7 +87,7 @@ def apply_pattern(
 ) -> Row:
     """Skips slots that overlap existing ones or have started, which makes a retry harmless."""
     lock_clinician(actor, staff_id)
-    zone = ZoneInfo(actor.timezone)
+    zone = actor.zone
     periods = list(islice(generate_periods(pattern, zone), MAX_PATTERN_SLOT_COUNT + 1))
     if len(periods) > MAX_PATTERN_SLOT_COUNT:
         raise TooManySlotsError(f"pattern exceeds {MAX_PATTERN_SLOT_COUNT=}")

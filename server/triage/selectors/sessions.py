@@ -4,12 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, Count, F, Q, QuerySet, Value, When
-from django.db.models.functions import Concat
+from django.db.models import Case, Count, F, Q, QuerySet, When
 
 from accounts import permissions
 from accounts.access import prepare_accessible, require_permission
 from accounts.actors import Actor
+from accounts.models.patient import PATIENT_NAME
 from chat.models import Thread
 from core.pagination import prepare_pages
 from core.prepared import prepare_query, select_totals
@@ -46,7 +46,7 @@ def select_summary_values(sessions: QuerySet[TriageSession]) -> QuerySet[TriageS
         "outcome",
         "created_at",
         "reviewed_at",
-        patient_name=Concat("patient__given_name", Value(" "), "patient__family_name"),
+        patient_name=PATIENT_NAME,
         patient_birth_date=F("patient__birth_date"),
     )
 
