@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from django.utils import timezone
 
@@ -114,10 +115,11 @@ def test_detail_links_the_thread_and_the_appointment(patient, gp_api):
 
 
 def test_detail_ignores_links_from_another_patient(patient, gp_api):
-    session = TriageSessionFactory(patient=patient)
+    session_id = uuid4()
     other_patient = PatientFactory(practice=patient.practice)
-    create_thread(other_patient, triage_session_id=session.id)
-    AppointmentFactory(patient=other_patient, triage_session_id=session.id)
+    create_thread(other_patient, triage_session_id=session_id)
+    AppointmentFactory(patient=other_patient, triage_session_id=session_id)
+    session = TriageSessionFactory(id=session_id, patient=patient)
 
     detail = gp_api.get(f"/triage/sessions/{session.id}").json()
 
