@@ -1,9 +1,13 @@
-/** Builds both release bundles, checks that they hold no development code, and compiles them. */
+/**
+ * Builds and compiles both release bundles with the options of the Xcode and Gradle builds.
+ * Fails when one holds development code or exceeds MAX_BYTECODE_BYTES.
+ */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist/bundles';
+const MAX_BYTECODE_BYTES = 6_500_000;
 const FORBIDDEN_MODULE =
   /^(dev|test|e2e)\/|node_modules\/(react-native-web|react-dom)\//;
 const HERMESC_DIRECTORIES = {
@@ -24,6 +28,7 @@ function buildBundle(platform, bundlePath) {
       'bundle',
       ...['--platform', platform],
       ...['--dev', 'false'],
+      ...['--minify', 'false'],
       ...['--entry-file', 'index.js'],
       ...['--bundle-output', bundlePath],
       ...['--sourcemap-output', `${bundlePath}.map`],
@@ -63,10 +68,19 @@ for (const platform of ['ios', 'android']) {
 
   execFileSync(
     HERMESC,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [
+      ...['-O', '-w', '-emit-binary', '-output-source-map'],
+      ...['-out', bytecodePath, bundlePath],
+    ],
     {stdio: 'inherit'},
   );
   console.log(
     `${platform}: ${formatSize(bundlePath)} of JavaScript, ${formatSize(bytecodePath)} of Hermes bytecode`,
   );
+  if (statSync(bytecodePath).size > MAX_BYTECODE_BYTES) {
+    console.error(
+      `The ${platform} bytecode exceeds MAX_BYTECODE_BYTES=${MAX_BYTECODE_BYTES}`,
+    );
+    process.exitCode = 1;
+  }
 }
