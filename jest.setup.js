@@ -5,7 +5,7 @@ require('react-native-reanimated').setUpTests();
 require('fast-check').configureGlobal({seed: 1});
 
 // The library's own cleanup first yields to timers, which update lists and tabs outside act().
-afterEach(require('@testing-library/react-native/pure').cleanup);
+afterEach(require('@testing-library/react-native/pure').cleanupAsync);
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
