@@ -26,7 +26,7 @@ export function GreetingPanel(): ReactElement {
   const {isLargeText} = useLayout();
   const {practice} = useAccount();
   const patient = useActivePatient();
-  const {givenName, isSelf} = patient;
+  const {isSelf} = patient;
   const {label: openingLabel} = usePracticeStatus(practice);
   const hour = Number(useDateFormatter().formatPattern(useNow(), 'H'));
   const name = formatPatientName(patient);
