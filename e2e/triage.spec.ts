@@ -92,7 +92,11 @@ test.describe('with the default set published', () => {
     const heading = page.getByRole('heading', {name: /^Call the .* now$/});
     const {practice} = await gpApi.get('/me');
     const isOpen = (await heading.textContent()) === 'Call the practice now';
-    await pressButton(page, /^Call \d/);
+    // During opening hours the out-of-hours number follows the practice's.
+    await page
+      .getByRole('button', {name: /^Call \d/})
+      .first()
+      .click();
     await expect(
       page.getByText(
         `Calling ${isOpen ? practice.phone : practice.outOfHoursPhone}`,

@@ -1,4 +1,10 @@
-import {expect, goOffline, type Scene, type SceneContext} from '../support';
+import {
+  expect,
+  goOffline,
+  type Scene,
+  type SceneContext,
+  stubEmptyList,
+} from '../support';
 import {
   bookVideoConsult,
   cutMedia,
@@ -9,6 +15,8 @@ import {
   recordMedia,
   startCall,
 } from '../support/video';
+
+const PUSH_PATH = /\/dev\/push\//;
 
 function expectText({page}: SceneContext, text: string) {
   return expect(page.getByText(text)).toBeVisible();
@@ -24,13 +32,15 @@ async function openFromReminder(
     patientId: practice.patientIds.patient,
     targetId: appointmentId,
   };
+  const body = 'Video reminder';
+  // The server's own notification about the appointment must not replace this one.
+  await stubEmptyList(page, PUSH_PATH);
   await page.route(
-    /\/dev\/push\//,
-    route =>
-      route.fulfill({json: {results: [{title: 'Nabij', body: 'Video', data}]}}),
+    PUSH_PATH,
+    route => route.fulfill({json: {results: [{title: 'Nabij', body, data}]}}),
     {times: 1},
   );
-  await page.getByRole('status').filter({hasText: 'Nabij'}).click();
+  await page.getByRole('status').filter({hasText: body}).click();
 }
 
 async function enterWaitingRoom({page, t}: SceneContext) {

@@ -1,5 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {TriageOutcome} from '../../../api/triage';
@@ -38,7 +38,8 @@ interface OutcomeViewProps {
 
 function OutcomeCard({
   outcome,
-}: Pick<OutcomeViewProps, 'outcome'>): ReactElement {
+  children,
+}: PropsWithChildren<Pick<OutcomeViewProps, 'outcome'>>): ReactElement {
   const {t} = useTranslation('triage');
   const {isLargeText} = useLayout();
   const {practice} = useAccount();
@@ -58,6 +59,7 @@ function OutcomeCard({
       <AppText color="secondaryText" align="center">
         {t(`outcome.${key}.message`, {practice: practice.name})}
       </AppText>
+      {children}
     </Card>
   );
 }
@@ -70,7 +72,7 @@ function MainAction({flow, outcome}: OutcomeViewProps): ReactElement {
   const {threadParams, bookingParams} = useHandOver(flow);
   switch (outcome) {
     case 'callPractice':
-      return <CallButton phoneNumber={phoneNumber} />;
+      return <CallButton phoneNumber={phoneNumber} style={styles.callButton} />;
     case 'book':
       return (
         <Button
@@ -136,7 +138,10 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
   const localize = useTriageText();
   const returnHome = useReturnHome();
   const {practice} = useAccount();
+  const {isLargeText} = useLayout();
   const complaint = findComplaintFlow(flow.path);
+  // The advised number must be seen before the fallback. Large text would push it off screen.
+  const isActionInCard = outcome === 'callPractice' && !isLargeText;
   return (
     <ScrollScreen
       title={t('title')}
@@ -151,8 +156,10 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
         />
       }
       banner={<EmergencyCallBanner />}
-      footer={<MainAction {...props} />}>
-      <OutcomeCard outcome={outcome} />
+      footer={!isActionInCard && <MainAction {...props} />}>
+      <OutcomeCard outcome={outcome}>
+        {isActionInCard && <MainAction {...props} />}
+      </OutcomeCard>
       <SafetyNotes path={flow.path} />
       <SaveFailureNotice save={flow.save} />
       {outcome === 'selfcare' && <AdviceCards flow={getFlow(flow.path)} />}
@@ -174,4 +181,5 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   outcomeCard: {alignItems: 'center', paddingVertical: spacing.xl},
+  callButton: {alignSelf: 'stretch'},
 });
