@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test} from './support';
-import {findButton} from './support/chat';
+import {findButton} from './support/locators';
 
 test.beforeEach(async ({createApiClient, practice: {patientIds}}) => {
   const gp = await createApiClient('gp');

@@ -3,20 +3,19 @@ import {expect, test} from './support';
 import {
   choosePin,
   generateTotpCode,
-  getField,
   NEW_PASSWORD,
-  pressButton,
   readCode,
   submitActivation,
   submitCredentials,
   submitNewPassword,
 } from './support/accounts';
+import {findField, pressButton} from './support/locators';
 
 /** Completes the enrolment screen, and returns the secret. */
-async function enrol(page: Page) {
+async function enrolSecondFactor(page: Page) {
   const secret = await readCode(page, 'Or type this key');
   const totpCode = generateTotpCode(secret);
-  await getField(page, '6-digit code').fill(totpCode);
+  await findField(page, '6-digit code').fill(totpCode);
   await pressButton(page, 'Confirm and sign in');
   await choosePin(page);
   return {secret, totpCode};
@@ -31,14 +30,14 @@ test('staff enrol at their first sign-in, and need a new code at the next', asyn
   await api.patch('/practice', {requiresSecondFactor: true});
   const phone = await openApp(null);
   await submitCredentials(phone, practice.logins.gp);
-  const {secret, totpCode} = await enrol(phone);
+  const {secret, totpCode} = await enrolSecondFactor(phone);
   const tablet = await openApp(null);
 
   await submitCredentials(tablet, practice.logins.gp);
-  await getField(tablet, '6-digit code').fill(totpCode);
+  await findField(tablet, '6-digit code').fill(totpCode);
   await pressButton(tablet, 'Sign in');
   await expect(tablet.getByRole('alert')).toContainText('has been used');
-  await getField(tablet, '6-digit code').fill(generateTotpCode(secret, 1));
+  await findField(tablet, '6-digit code').fill(generateTotpCode(secret, 1));
   await pressButton(tablet, 'Sign in');
 
   await expect(
@@ -64,7 +63,7 @@ test('activation leads a new colleague to enrolment', async ({
     code: issuedCode.code,
   });
   await submitNewPassword(page);
-  await enrol(page);
+  await enrolSecondFactor(page);
 
   await expect(page.getByRole('tab', {name: 'More'})).toBeVisible();
 });
@@ -82,10 +81,10 @@ test('the admin turns the second factor on and resets that of a colleague', asyn
   await expect(admin.getByText('Your session has ended')).toBeVisible();
   const desk = await openApp(null);
   await submitCredentials(desk, practice.logins.admin);
-  await enrol(desk);
+  await enrolSecondFactor(desk);
   const gp = await openApp(null);
   await submitCredentials(gp, practice.logins.gp);
-  await enrol(gp);
+  await enrolSecondFactor(gp);
 
   await desk.getByRole('tab', {name: 'More'}).click();
   await desk.getByRole('button', {name: /^Staff/}).click();
@@ -108,7 +107,7 @@ test('a patient changes their password', async ({
   const page = await openApp('patient');
   await page.getByRole('tab', {name: 'Settings'}).click();
   await pressButton(page, 'Change password');
-  await getField(page, 'Current password').fill(password);
+  await findField(page, 'Current password').fill(password);
 
   await submitNewPassword(page, 'password123');
   await expect(page.getByRole('alert')).toContainText('easy to guess');

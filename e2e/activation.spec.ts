@@ -1,14 +1,13 @@
 import {expect, test} from './support';
 import {
   choosePin,
-  getField,
   invitePatient,
   NEW_PASSWORD,
-  pressButton,
   submitActivation,
   submitCredentials,
   submitNewPassword,
 } from './support/accounts';
+import {findField, pressButton} from './support/locators';
 
 test('a patient activates, sets a PIN and sees an empty Home', async ({
   openApp,
@@ -25,7 +24,7 @@ test('a patient activates, sets a PIN and sees an empty Home', async ({
     ...activation,
     code: activation.code.toLowerCase(),
   });
-  await expect(getField(page, 'Your username')).toHaveValue(/^t\.vanloon/);
+  await expect(findField(page, 'Your username')).toHaveValue(/^t\.vanloon/);
   await submitNewPassword(page);
   await choosePin(page);
 
@@ -53,7 +52,7 @@ test('three wrong tries lock the code', async ({
     await pressButton(page, 'Continue');
     await response;
   }
-  await getField(page, 'Activation code').fill(activation.code);
+  await findField(page, 'Activation code').fill(activation.code);
   await pressButton(page, 'Continue');
 
   await expect(page.getByRole('alert')).toContainText('This code is locked');

@@ -2,13 +2,12 @@ import type {Page} from '@playwright/test';
 import {expect, test, VIEWPORTS} from './support';
 import {
   choosePin,
-  getField,
-  pressButton,
   readCode,
   submitActivation,
   submitCredentials,
   submitNewPassword,
 } from './support/accounts';
+import {findField, pressButton} from './support/locators';
 
 async function openRows(page: Page, ...names: string[]) {
   for (const name of names) {
@@ -26,7 +25,7 @@ test('the admin adds a colleague, who activates with the code on screen', async 
 }) => {
   const admin = await openApp('admin');
   await openFromMore(admin, 'Staff', 'Add colleague');
-  await getField(admin, 'Name').fill('Dr Eva Bos');
+  await findField(admin, 'Name').fill('Dr Eva Bos');
   await admin.getByRole('radio', {name: /^GP/}).click();
   await pressButton(admin, 'Add and show code');
   const practiceCode = await readCode(admin, 'Practice code');
@@ -103,7 +102,7 @@ test('patients see the practice details that the admin saved', async ({
 }) => {
   const admin = await openApp('admin');
   await openFromMore(admin, 'Edit practice details');
-  await getField(admin, 'Phone number').fill('030 555 0177');
+  await findField(admin, 'Phone number').fill('030 555 0177');
   await admin.getByRole('switch', {name: 'Saturday'}).click();
   await admin
     .getByRole('group', {name: 'Opening hours on Saturday'})

@@ -10,7 +10,6 @@ import {
 import {
   buildPdf,
   buildPhoto,
-  findButton,
   findComposer,
   findInThread,
   openThread,
@@ -19,6 +18,7 @@ import {
   sendText,
   startThread,
 } from './support/chat';
+import {findButton} from './support/locators';
 
 let page: Page;
 let patient: ApiClient;

@@ -2,7 +2,6 @@ import type {Page, Route} from '@playwright/test';
 import {expect, restartApp, test} from './support';
 import {
   closeThread,
-  findButton,
   findComposer,
   findInThread,
   listBodies,
@@ -13,6 +12,7 @@ import {
   sendText,
   startThread,
 } from './support/chat';
+import {findButton} from './support/locators';
 
 async function scrollUpTo(page: Page, text: string) {
   await page.getByRole('log').hover();

@@ -1,13 +1,13 @@
 import type {Page} from '@playwright/test';
 import {expect, restartApp, test} from './support';
 import {
-  findButton,
   findComposer,
   findInThread,
   openChatTab,
   sendReply,
   startThread,
 } from './support/chat';
+import {findButton} from './support/locators';
 
 async function grantParentAccess(createApiClient, {patientIds}) {
   const api = await createApiClient('assistant');

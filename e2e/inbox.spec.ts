@@ -1,7 +1,6 @@
 import {expect, goOffline, goOnline, test, VIEWPORTS} from './support';
 import {
   buildPdf,
-  findButton,
   findComposer,
   listBodies,
   pickFiles,
@@ -10,6 +9,7 @@ import {
   startThread,
 } from './support/chat';
 import {findInboxRow, openInboxThread} from './support/inbox';
+import {findButton} from './support/locators';
 
 test('an assistant clears the inbox without returning to the list', async ({
   openApp,

@@ -10,7 +10,6 @@ import {
 import {
   buildPhoto,
   closeThread,
-  findButton,
   findComposer,
   findInThread,
   interceptSocket,
@@ -22,6 +21,7 @@ import {
   sendText,
   startThread,
 } from './support/chat';
+import {findButton} from './support/locators';
 
 const FIRST_BODY = 'I have a question.';
 

@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test} from './support';
-import {pressButton} from './support/accounts';
+import {pressButton} from './support/locators';
 import {chooseCsvFile, CSV_HEADER, openImport} from './support/patients';
 
 const NOOR_FILE = [`\ufeff${CSV_HEADER}`, '00123;Çelik;Noor;01-03-1952'];

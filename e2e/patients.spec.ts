@@ -1,12 +1,7 @@
 import {expect, test, VIEWPORTS} from './support';
+import {readCode, submitActivation} from './support/accounts';
+import {findField, findRow, pressButton} from './support/locators';
 import {
-  getField,
-  pressButton,
-  readCode,
-  submitActivation,
-} from './support/accounts';
-import {
-  getRow,
   openPatient,
   openPatientsTab,
   searchPatients,
@@ -30,7 +25,7 @@ test('an assistant adds a patient whose code then activates', async ({
   const {practiceCode} = practice;
   await submitActivation(phone, {practiceCode, birthDate: '1951-04-09', code});
 
-  await expect(getField(phone, 'Your username')).toHaveValue(/^z\.vanloon/);
+  await expect(findField(phone, 'Your username')).toHaveValue(/^z\.vanloon/);
 });
 
 test('adding a registered patient again leads to their page', async ({
@@ -40,7 +35,7 @@ test('adding a registered patient again leads to their page', async ({
   await submitNewPatient(desk, ['Johannes', 'Berg', '1952-06-02']);
 
   await expect(desk.getByText('Already registered?')).toBeVisible();
-  await getRow(desk, JAN).click();
+  await findRow(desk, JAN).click();
 
   await expect(desk.getByRole('heading', {name: JAN})).toBeVisible();
 });
@@ -51,11 +46,11 @@ test('search finds a caller however the assistant types', async ({openApp}) => {
 
   for (const search of ['jan berg', 'van der berg', '2 juni 52', '102']) {
     await searchPatients(desk, 'CELIK noor');
-    await expect(getRow(desk, JAN)).toBeHidden();
-    await expect(getRow(desk, 'Noor Çelik')).toBeVisible();
+    await expect(findRow(desk, JAN)).toBeHidden();
+    await expect(findRow(desk, 'Noor Çelik')).toBeVisible();
     await searchPatients(desk, search);
-    await expect(getRow(desk, JAN)).toBeVisible();
-    await expect(getRow(desk, 'Noor Çelik')).toBeHidden();
+    await expect(findRow(desk, JAN)).toBeVisible();
+    await expect(findRow(desk, 'Noor Çelik')).toBeHidden();
   }
 });
 
@@ -70,10 +65,10 @@ test('a slow patient does not replace the one opened after them', async ({
     );
   });
   await openPatientsTab(desk);
-  await getRow(desk, JAN).click();
+  await findRow(desk, JAN).click();
   const releaseResponse = await slowRoute;
 
-  await getRow(desk, 'Anna de Vries').click();
+  await findRow(desk, 'Anna de Vries').click();
   const heading = desk.getByRole('heading', {name: 'Anna de Vries'});
   await expect(heading).toBeVisible();
   await releaseResponse();
@@ -87,12 +82,12 @@ test('an edited name shows on the page and in the list', async ({openApp}) => {
   const desk = await openApp('admin');
   await openPatient(desk, JAN);
   await pressButton(desk, 'Edit details');
-  await getField(desk, 'First name').fill('Jan Willem');
+  await findField(desk, 'First name').fill('Jan Willem');
   await pressButton(desk, 'Save');
 
   await expect(desk.getByRole('heading', {name: /^Jan Willem/})).toBeVisible();
   await pressButton(desk, 'Back');
-  await expect(getRow(desk, 'Jan Willem van der Berg')).toBeVisible();
+  await expect(findRow(desk, 'Jan Willem van der Berg')).toBeVisible();
 });
 
 for (const [row, confirmation] of [
@@ -104,9 +99,9 @@ for (const [row, confirmation] of [
     const desk = await openApp('admin');
     await openPatient(desk, JAN);
 
-    await getRow(desk, row).click();
+    await findRow(desk, row).click();
     await pressButton(desk, confirmation);
 
-    await expect(getField(phone, 'Username')).toBeVisible();
+    await expect(findField(phone, 'Username')).toBeVisible();
   });
 }

@@ -1,10 +1,8 @@
 import type {Page} from '@playwright/test';
 import {enterPin, expect, test} from './support';
+import {findHeading} from './support/locators';
 
 const WRONG_PIN = '11112';
-
-const getHeading = (page: Page, name: string) =>
-  page.getByRole('heading', {name, exact: true});
 
 async function setVisibility(page: Page, value: DocumentVisibilityState) {
   await page.evaluate(visibilityState => {
@@ -31,11 +29,11 @@ test('5 wrong PINs sign the patient out, also across a restart', async ({
   const logout = page.waitForResponse('/logout');
   await enterPin(page, WRONG_PIN);
 
-  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect(findHeading(page, 'Sign in')).toBeVisible();
   await expect(page.getByText('The PIN was wrong 5 times')).toBeVisible();
   expect((await logout).status()).toBe(204);
   await page.reload();
-  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect(findHeading(page, 'Sign in')).toBeVisible();
 });
 
 test('2 minutes in the background lock the app, and the PIN returns to the same screen', async ({
@@ -49,10 +47,10 @@ test('2 minutes in the background lock the app, and the PIN returns to the same 
   await page.clock.setSystemTime(Date.now() + 121_000);
   await setVisibility(page, 'visible');
 
-  await expect(getHeading(page, 'Enter your PIN')).toBeVisible();
-  await expect(getHeading(page, 'Opening hours')).toHaveCount(0);
+  await expect(findHeading(page, 'Enter your PIN')).toBeVisible();
+  await expect(findHeading(page, 'Opening hours')).toHaveCount(0);
   await enterPin(page);
-  await expect(getHeading(page, 'Opening hours')).toBeVisible();
+  await expect(findHeading(page, 'Opening hours')).toBeVisible();
 });
 
 test('an ended session leads to sign-in and then the same PIN', async ({
@@ -79,7 +77,7 @@ test('an ended session leads to sign-in and then the same PIN', async ({
   await page.getByLabel('Username', {exact: true}).fill(username);
   await page.getByLabel('Password', {exact: true}).fill(password);
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
-  await expect(getHeading(page, 'Enter your PIN')).toBeVisible();
+  await expect(findHeading(page, 'Enter your PIN')).toBeVisible();
   await enterPin(page);
   await expect(page.getByRole('tab', {name: 'Settings'})).toBeVisible();
 });

@@ -1,12 +1,7 @@
 import type {Page} from '@playwright/test';
 import {expect, goOffline, goOnline, test} from './support';
-import {
-  createMedication,
-  findButton,
-  openCard,
-  openTab,
-  submitRepeat,
-} from './support/record';
+import {findButton, openCard, openTab} from './support/locators';
+import {createMedication, submitRepeat} from './support/record';
 
 const PATIENT_NAME = 'Anna de Vries';
 

@@ -9,7 +9,8 @@ import {
   restoreRequests,
   test,
 } from './support';
-import {createEntry, findButton, openCard, openTab} from './support/record';
+import {findButton, openCard, openTab} from './support/locators';
+import {createEntry} from './support/record';
 
 const RECORD_PATH = /\/record$/;
 

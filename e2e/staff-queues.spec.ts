@@ -1,5 +1,5 @@
 import {expect, test, VIEWPORTS} from './support';
-import {findButton, openCard, openTab} from './support/record';
+import {findButton, openCard, openTab} from './support/locators';
 
 test.use({hasHistory: true});
 

@@ -16,6 +16,7 @@ import {
   VIEWPORTS,
 } from './support';
 import {createSlotIn} from './support/appointments';
+import {findHeading, pressButton} from './support/locators';
 import {
   ANSWERS,
   type Answers,
@@ -24,12 +25,6 @@ import {
   openTriage,
   publishDefaultSet,
 } from './support/triage';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-const locateHeading = (page: Page, name: string) =>
-  page.getByRole('heading', {name, exact: true});
 
 async function completeTriage(page: Page, api: ApiClient, answers: Answers) {
   await openTriage(page);
@@ -59,7 +54,7 @@ test.describe('with the default set published', () => {
     const page = await openApp('patient');
     await completeTriage(page, gpApi, ANSWERS.emergency);
 
-    await expect(locateHeading(page, 'Call 112 now')).toBeVisible();
+    await expect(findHeading(page, 'Call 112 now')).toBeVisible();
     await pressButton(page, 'Call 1 1 2');
     await expect(page.getByText('Calling 112')).toBeVisible();
     expect((await getOnlySession(gpApi)).outcome).toBe('emergency');
@@ -78,7 +73,7 @@ test.describe('with the default set published', () => {
     await goOffline(page);
     await completeTriage(page, gpApi, ANSWERS.emergency);
 
-    await expect(locateHeading(page, 'Call 112 now')).toBeVisible();
+    await expect(findHeading(page, 'Call 112 now')).toBeVisible();
     await expect(page.getByText('has not received your answers')).toBeVisible();
     await goOnline(page);
     await pressButton(page, 'Try again');
@@ -153,7 +148,7 @@ test.describe('with the default set published', () => {
     const saveResponse = page.waitForResponse(/\/triage-sessions$/);
     await completeTriage(page, gpApi, ANSWERS.selfcare);
 
-    await expect(locateHeading(page, 'When to get in touch')).toBeVisible();
+    await expect(findHeading(page, 'When to get in touch')).toBeVisible();
     expect((await (await saveResponse).json()).outcome).toBe('selfcare');
     expect((await gpApi.get('/triage/sessions')).results).toEqual([]);
     await pressButton(page, 'Write a message');
@@ -167,14 +162,14 @@ test.describe('with the default set published', () => {
   }) => {
     const desk = await openApp('assistant', {viewport: VIEWPORTS.tablet});
     await openFromMore(desk, 'Triage review');
-    await expect(locateHeading(desk, 'Nothing to review')).toBeVisible();
+    await expect(findHeading(desk, 'Nothing to review')).toBeVisible();
     await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
 
     await pressButton(desk, /^Emergency: 112, Anna de Vries/);
     await expect(desk.getByText('Advised to call 112')).toBeVisible();
     await pressButton(desk, 'Mark reviewed');
     await expect(desk.getByText('Reviewed by Sanne Bakker')).toBeVisible();
-    await expect(locateHeading(desk, 'Nothing to review')).toBeVisible();
+    await expect(findHeading(desk, 'Nothing to review')).toBeVisible();
   });
 
   test('staff message the patient from a session', async ({openApp}) => {
@@ -254,7 +249,7 @@ test('patients get only the contact routes until a GP publishes the set', async 
   const gpApi = await createApiClient('gp');
   const page = await openApp('patient');
   await completeTriage(page, gpApi, {contact_route: 'appointment'});
-  await expect(locateHeading(page, 'Book an appointment')).toBeVisible();
+  await expect(findHeading(page, 'Book an appointment')).toBeVisible();
 
   const desk = await openApp('gp');
   await openFromMore(desk, 'Triage questions');
@@ -268,5 +263,5 @@ test('patients get only the contact routes until a GP publishes the set', async 
   await openTriage(page);
   const questionSet = await (await setResponse).json();
   await answerQuestions(page, questionSet, ANSWERS.selfcare);
-  await expect(locateHeading(page, 'What you can do')).toBeVisible();
+  await expect(findHeading(page, 'What you can do')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import {expect, goOffline, goOnline, test} from './support';
+import {findButton} from './support/locators';
 import {
   bookVideoConsult,
   countLiveTracks,
   cutMedia,
   expectMediaToFlow,
-  getButton,
   joinAsPatient,
   openStartedCall,
   openWaitingAppointment,
@@ -20,15 +20,15 @@ test('the waiting room is unavailable at 30 minutes and opens by itself at 10', 
   await bookVideoConsult({practice, createApiClient}, 30);
   const page = await openApp('patient');
   await page.getByRole('tab', {name: 'Appointments'}).click();
-  await getButton(page, /Video consult/)
+  await findButton(page, /Video consult/)
     .last()
     .click();
-  await expect(getButton(page, 'Join waiting room').last()).toBeDisabled();
+  await expect(findButton(page, 'Join waiting room').last()).toBeDisabled();
   await expect(page.getByText(/^The waiting room opens/).last()).toBeVisible();
 
   await page.getByRole('button', {name: 'Back'}).click();
   await bookVideoConsult({practice, createApiClient}, 10.15);
-  await getButton(page, 'Join waiting room')
+  await findButton(page, 'Join waiting room')
     .and(page.locator(':not([aria-disabled="true"])'))
     .last()
     .click({timeout: 40_000});
@@ -53,26 +53,26 @@ test('a patient and their GP hold a call, which the GP marks completed', async (
 
   await openWaitingAppointment(gp);
   await expect(gp.getByText(/has been in the waiting room/)).toBeVisible();
-  await getButton(gp, 'Start video call').click();
+  await findButton(gp, 'Start video call').click();
   await expect(patient.getByText(/is ready for you$/)).toBeVisible();
   await expect(gp.getByRole('img', {name: /^Video of/})).toBeHidden();
 
-  await getButton(gp, 'Start call').click();
+  await findButton(gp, 'Start call').click();
   await expectMediaToFlow(patient, gp);
 
-  await getButton(patient, 'Mute').click();
-  await getButton(patient, 'Camera off').click();
+  await findButton(patient, 'Mute').click();
+  await findButton(patient, 'Camera off').click();
   await expect(gp.getByText('Anna de Vries is muted')).toBeVisible();
   await expect(gp.getByText('Anna de Vries has the camera off')).toBeVisible();
 
-  await getButton(gp, 'Hang up').click();
+  await findButton(gp, 'Hang up').click();
   await expect(patient.getByText('The call has ended')).toBeVisible();
   expect([await countLiveTracks(patient), await countLiveTracks(gp)]).toEqual([
     0, 0,
   ]);
 
-  await getButton(gp, /completed/).click();
-  await expect(getButton(patient, 'Join again')).toBeHidden();
+  await findButton(gp, /completed/).click();
+  await expect(findButton(patient, 'Join again')).toBeHidden();
 });
 
 test('a call recovers from a drop, and gives up after 30 seconds', async ({
@@ -101,12 +101,12 @@ test('a call recovers from a drop, and gives up after 30 seconds', async ({
     });
     expect(await countLiveTracks(page)).toBe(0);
   }
-  await expect(getButton(patient, /^Call /)).toBeVisible();
+  await expect(findButton(patient, /^Call /)).toBeVisible();
 
   await goOnline(patient);
-  await getButton(patient, 'Try again').click();
-  await getButton(gp, 'Try again').click();
-  await getButton(gp, 'Start call').click();
+  await findButton(patient, 'Try again').click();
+  await findButton(gp, 'Try again').click();
+  await findButton(gp, 'Start call').click();
   await expectMediaToFlow(patient, gp);
 });
 
@@ -147,7 +147,7 @@ test('a parent joins for their child, until the grant is revoked', async ({
   await bookVideoConsult({practice, createApiClient}, 8, child);
   const phone = await openApp('parent', {beforeLaunch: recordMedia});
   const gp = await openApp('gp', {beforeLaunch: recordMedia});
-  await getButton(phone, 'Switch profile').click();
+  await findButton(phone, 'Switch profile').click();
   await phone.getByRole('radio', {name: /^Noor/}).click();
   await joinAsPatient(phone);
   await startCall(gp);
@@ -159,7 +159,7 @@ test('a parent joins for their child, until the grant is revoked', async ({
   const [grant] = (await api.get(grantsPath)).proxies;
   await api.delete(`/proxy-grants/${grant.id}`);
 
-  await expect(getButton(gp, 'Hang up')).toBeHidden();
+  await expect(findButton(gp, 'Hang up')).toBeHidden();
   await expect.poll(() => countLiveTracks(phone)).toBe(0);
   expect(await countLiveTracks(gp)).toBe(0);
 });

@@ -9,13 +9,6 @@ export function getPermissionStatus(name: PermissionName): PermissionStatus {
   return (status as PermissionStatus | null) ?? 'granted';
 }
 
-export function setPermissionStatus(
-  name: PermissionName,
-  status: PermissionStatus,
-): void {
-  sessionStorage.setItem(`permission:${name}`, status);
-}
-
 export const permissions: PermissionsAdapter = {
   check: async name => getPermissionStatus(name),
   request: async name => getPermissionStatus(name),

@@ -7,11 +7,11 @@ import {
   stubRequests,
 } from '../support';
 import {
-  pressButton,
   submitActivation,
   submitCredentials,
   submitNewPassword,
 } from '../support/accounts';
+import {pressButton} from '../support/locators';
 
 const ACTIVATION = {
   practiceCode: '01054321',

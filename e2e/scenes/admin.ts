@@ -1,5 +1,5 @@
 import {expect, failRequests, type Scene, type SceneContext} from '../support';
-import {getField, pressButton} from '../support/accounts';
+import {findField, pressButton} from '../support/locators';
 
 async function openRows({page, t}: SceneContext, ...names: string[]) {
   await page.getByRole('tab', {name: t('settings:tabs.More')}).click();
@@ -88,7 +88,7 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       const {page, t} = context;
       await openStaffRows(context, t('admin:add.title'));
-      await expect(getField(page, t('admin:form.name'))).toBeVisible();
+      await expect(findField(page, t('admin:form.name'))).toBeVisible();
     },
   },
   {
@@ -96,7 +96,7 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       const {page, t} = context;
       await openStaffRows(context, t('admin:add.title'));
-      await getField(page, t('admin:form.name')).fill('Eva Bos');
+      await findField(page, t('admin:form.name')).fill('Eva Bos');
       await pressButton(page, t('admin:add.submit'));
       await expect(
         page.getByText(t('auth:issuedCode.shownOnce')),
@@ -109,7 +109,7 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       const {page, t} = context;
       await openRows(context, t('admin:practice.title'));
-      await expect(getField(page, t('admin:practice.name'))).toBeVisible();
+      await expect(findField(page, t('admin:practice.name'))).toBeVisible();
     },
   },
 ];

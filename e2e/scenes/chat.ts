@@ -9,13 +9,13 @@ import {
 import {
   buildPdf,
   buildPhoto,
-  findButton,
   findInThread,
   openChatTab,
   openThread,
   OVERSIZED_PDF,
   pickFiles,
 } from '../support/chat';
+import {findButton} from '../support/locators';
 
 const RASH_SUBJECT = 'Rash on my forearm';
 const LIST_PATH = /\/threads$/;

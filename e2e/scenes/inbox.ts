@@ -12,7 +12,7 @@ import {expandToolbar, findInboxRow, openInboxThread} from '../support/inbox';
 
 const REFERRAL = 'Referral for physiotherapy';
 
-function findButton({page, t}: SceneContext, key: string) {
+function findButtonByKey({page, t}: SceneContext, key: string) {
   return page.getByRole('button', {name: t(key), exact: true});
 }
 
@@ -22,8 +22,8 @@ async function expectText({page, t}: SceneContext, key: string) {
 
 /** For the buttons that only a phone has. */
 async function pressIfVisible(context: SceneContext, key: string) {
-  if (await findButton(context, key).isVisible()) {
-    await findButton(context, key).click();
+  if (await findButtonByKey(context, key).isVisible()) {
+    await findButtonByKey(context, key).click();
   }
 }
 
@@ -34,7 +34,7 @@ async function typeMessage({page, t}: SceneContext, text: string) {
 }
 
 async function openSearchResult(context: SceneContext, subject: string) {
-  await findButton(context, 'inbox:archive.search').click();
+  await findButtonByKey(context, 'inbox:archive.search').click();
   await context.page.getByRole('searchbox').fill(subject);
   await expect(
     context.page.getByRole('tab', {name: context.t('inbox:filters.closed')}),
@@ -56,7 +56,7 @@ function buildThreadScene(name: string, keys: string[], expectedKey: string) {
     await openInboxThread(context.page, REFERRAL);
     await expandToolbar(context.page, context.t('inbox:thread.showActions'));
     for (const key of keys) {
-      await findButton(context, key).click();
+      await findButtonByKey(context, key).click();
     }
     await expectText(context, expectedKey);
   });
@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     },
   ),
   buildScene('answered', async context => {
-    await findButton(context, 'inbox:archive.open').click();
+    await findButtonByKey(context, 'inbox:archive.open').click();
     await expect(findInboxRow(context.page, 'Rash')).toBeVisible();
   }),
   buildThreadScene('thread', [], 'inbox:thread.release'),
@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
   buildScene('thread-replied', async context => {
     await openInboxThread(context.page, REFERRAL);
     await typeMessage(context, 'I have sent the letter again.');
-    await findButton(context, 'common:actions.send').click();
+    await findButtonByKey(context, 'common:actions.send').click();
     await expect(
       context.page.getByRole('button', {name: /: Henk Oosterhuis$/}),
     ).toBeVisible();
@@ -112,7 +112,7 @@ export const scenes: Scene[] = [
     await openInboxThread(page, REFERRAL);
     await goOffline(page);
     await typeMessage(context, 'I have sent the letter again.');
-    await findButton(context, 'common:actions.send').click();
+    await findButtonByKey(context, 'common:actions.send').click();
     const body = 'They have just found it after all.';
     await sendMessage(await createApiClient('patient'), {
       threadId: results[0].id,
@@ -120,7 +120,9 @@ export const scenes: Scene[] = [
     });
     await goOnline(page);
     await expect(page.getByRole('log').getByText(body)).toBeVisible();
-    await expect(findButton(context, 'chat:message.sendAnyway')).toBeVisible();
+    await expect(
+      findButtonByKey(context, 'chat:message.sendAnyway'),
+    ).toBeVisible();
   }),
   buildScene('thread-closed', async context => {
     await openSearchResult(context, 'Flu vaccination');
@@ -145,7 +147,7 @@ export const scenes: Scene[] = [
   ),
   buildScene('new-thread', async context => {
     await openSearchResult(context, 'Flu vaccination');
-    await findButton(context, 'inbox:newThread.title').click();
+    await findButtonByKey(context, 'inbox:newThread.title').click();
     await expectText(context, 'inbox:templates.use');
   }),
   buildScene('list-draft', async context => {
@@ -160,7 +162,7 @@ export const scenes: Scene[] = [
     await expectText(context, 'common:offline');
   }),
   buildScene('search-empty', async context => {
-    await findButton(context, 'inbox:archive.search').click();
+    await findButtonByKey(context, 'inbox:archive.search').click();
     await context.page.getByRole('searchbox').fill('Zwart');
     await expectText(context, 'inbox:empty.search.title');
   }),
@@ -170,7 +172,7 @@ export const scenes: Scene[] = [
     await expectText(context, 'summary:nextAppointment');
   }),
   buildScene('patient-picker', async context => {
-    await findButton(context, 'inbox:newThread.choosePatient').click();
+    await findButtonByKey(context, 'inbox:newThread.choosePatient').click();
     await context.page.getByRole('searchbox').fill('celik');
     await expect(
       context.page.getByRole('button', {name: /^Elif/}),

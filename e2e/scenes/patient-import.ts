@@ -1,5 +1,5 @@
 import {expect, type Scene, type SceneContext} from '../support';
-import {pressButton} from '../support/accounts';
+import {pressButton} from '../support/locators';
 import {chooseCsvFile, openImport} from '../support/patients';
 
 const CLEAN_FILE = [

@@ -5,9 +5,8 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {pressButton} from '../support/accounts';
+import {findRow, pressButton} from '../support/locators';
 import {
-  getRow,
   openPatient,
   openPatientsTab,
   searchPatients,
@@ -33,7 +32,7 @@ export const scenes: Scene[] = [
     persona: 'admin',
     async navigate({page, t}) {
       await openPatientsTab(page, t);
-      await expect(getRow(page, 'Fatma')).toBeVisible();
+      await expect(findRow(page, 'Fatma')).toBeVisible();
     },
   },
   {
@@ -104,7 +103,7 @@ export const scenes: Scene[] = [
     async navigate(context) {
       const {page, t} = context;
       await openPatient(page, 'Wei Zhang', t);
-      await getRow(page, t('patients:actions.invite.label')).click();
+      await findRow(page, t('patients:actions.invite.label')).click();
       await pressButton(page, t('patients:actions.invite.confirm'));
       await expectText(context, t('patients:letters.printOne'));
     },

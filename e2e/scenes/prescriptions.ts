@@ -6,13 +6,8 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {
-  expectText,
-  findButton,
-  openCard,
-  openTab,
-  pressButton,
-} from '../support/record';
+import {findButton, openCard, openTab} from '../support/locators';
+import {expectText, pressButtonByKey} from '../support/record';
 
 const PATIENT_REPEATS = /^\/patients\/.*\/repeat-requests$/;
 
@@ -76,7 +71,7 @@ function buildReviewScene(
         context.t('prescriptions:queue.decide.label'),
       );
       await openCard(context.page, 'Jan van der Berg');
-      await pressButton(context, buttonKey);
+      await pressButtonByKey(context, buttonKey);
       await expectText(context, expectedKey);
     },
     options,
@@ -127,7 +122,7 @@ export const scenes: Scene[] = [
   ),
   buildPatientScene('withdraw', async context => {
     await openRequests(context);
-    await pressButton(context, 'prescriptions:requests.withdraw');
+    await pressButtonByKey(context, 'prescriptions:requests.withdraw');
     await expectText(context, 'prescriptions:requests.withdrawTitle');
   }),
   buildQueueScene('queue', ({page}) =>
@@ -181,7 +176,7 @@ export const scenes: Scene[] = [
   ),
   buildQueueScene('review-handled', async context => {
     await openCard(context.page, 'Omeprazole');
-    await pressButton(context, 'prescriptions:review.approve');
+    await pressButtonByKey(context, 'prescriptions:review.approve');
     await expect(
       context.page.getByRole('button', {name: /: Jan van der Berg$/}),
     ).toBeVisible();

@@ -6,13 +6,8 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {
-  expectText,
-  findButton,
-  openCard,
-  openTab,
-  pressButton,
-} from '../support/record';
+import {findButton, openCard, openTab} from '../support/locators';
+import {expectText, pressButtonByKey} from '../support/record';
 
 const RECORD_PATH = /\/record$/;
 const DRAFT_TITLE = 'LDL cholesterol';
@@ -69,7 +64,7 @@ function buildStaffScene(
     async navigate(context) {
       await openTab(context.page, context.t('settings:tabs.Repeats'));
       await openCard(context.page, 'Anna de Vries');
-      await pressButton(context, 'summary:openRecord');
+      await pressButtonByKey(context, 'summary:openRecord');
       await openSection(context, section);
       await navigate(context);
     },
@@ -101,7 +96,7 @@ export const scenes: Scene[] = [
     expectText(context, 'record:openLetter'),
   ),
   buildPatientScene('export', 'episode', async context => {
-    await pressButton(context, 'record:export.title');
+    await pressButtonByKey(context, 'record:export.title');
     await expectText(context, 'record:export.save');
   }),
   buildPatientScene(
@@ -140,7 +135,7 @@ export const scenes: Scene[] = [
     await expectData(entry.body)(context);
   }),
   buildStaffScene('staff-lab-form', 'lab', async context => {
-    await pressButton(context, 'record:sections.lab.add');
+    await pressButtonByKey(context, 'record:sections.lab.add');
     await context.page.getByRole('radio', {name: 'Haemoglobin'}).click();
     await expectText(context, 'record:form.valueHint');
   }),
@@ -169,7 +164,7 @@ export const scenes: Scene[] = [
     persona: 'gp',
     async navigate(context) {
       await openTab(context.page, context.t('settings:tabs.More'));
-      await pressButton(context, 'record:drafts.title');
+      await pressButtonByKey(context, 'record:drafts.title');
       await expectData(DRAFT_TITLE)(context);
     },
   },

@@ -5,13 +5,13 @@ async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
 }
 
-async function pressButton({page}: SceneContext, name: string | RegExp) {
+async function pressFirstButton({page}: SceneContext, name: string | RegExp) {
   await page.getByRole('button', {name}).first().click();
 }
 
 async function openNextWeek(context: SceneContext) {
   await openSchedule(context);
-  await pressButton(context, context.t('appointments:calendar.nextWeek'));
+  await pressFirstButton(context, context.t('appointments:calendar.nextWeek'));
   await expect(
     context.page.getByRole('button', {name: /^09:40/}).first(),
   ).toBeVisible();
@@ -20,19 +20,19 @@ async function openNextWeek(context: SceneContext) {
 async function openPatternForm(context: SceneContext) {
   const {page, t} = context;
   await openNextWeek(context);
-  await pressButton(context, t('schedule:add.title'));
+  await pressFirstButton(context, t('schedule:add.title'));
   await page.getByRole('tab', {name: t('schedule:add.weekly')}).click();
   await expect(page.getByRole('checkbox').first()).toBeChecked();
 }
 
 async function openPatientSearch(context: SceneContext) {
   await openSchedule(context);
-  await pressButton(context, context.t('schedule:booking.title'));
+  await pressFirstButton(context, context.t('schedule:booking.title'));
 }
 
 async function openRangeForm(context: SceneContext) {
   await openSchedule(context);
-  await pressButton(context, context.t('schedule:range.title'));
+  await pressFirstButton(context, context.t('schedule:range.title'));
   await expectText(context, context.t('schedule:range.explanations.block'));
 }
 
@@ -52,7 +52,7 @@ async function reviewRange(context: SceneContext) {
       )
       .fill(String(value));
   }
-  await pressButton(context, t('schedule:range.review'));
+  await pressFirstButton(context, t('schedule:range.review'));
 }
 
 const GP_NAME = 'Dr M. Visser';
@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openNextWeek(context);
-      await pressButton(
+      await pressFirstButton(
         context,
         new RegExp(`^09:40.*${context.t('schedule:states.free')}`),
       );
@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openSchedule(context);
       await expectText(context, GP_NAME);
-      await pressButton(context, context.t('schedule:add.title'));
+      await pressFirstButton(context, context.t('schedule:add.title'));
       await expectText(context, context.t('schedule:add.time'));
     },
   },
@@ -119,7 +119,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openPatternForm(context);
-      await pressButton(context, context.t('schedule:add.preview'));
+      await pressFirstButton(context, context.t('schedule:add.preview'));
       await expectText(
         context,
         context.t('schedule:preview.slotCount', {count: 24}),
@@ -146,7 +146,7 @@ export const scenes: Scene[] = [
     async navigate(context) {
       const {t} = context;
       await reviewRange(context);
-      await pressButton(
+      await pressFirstButton(
         context,
         new RegExp(
           t('schedule:range.confirm.cancel', {count: 99}).replace('99', '\\d+'),
@@ -170,8 +170,8 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openPatientSearch(context);
       await context.page.getByRole('searchbox').fill('vries');
-      await pressButton(context, /^Anna de Vries/);
-      await pressButton(context, /Blood pressure results/);
+      await pressFirstButton(context, /^Anna de Vries/);
+      await pressFirstButton(context, /Blood pressure results/);
       await expectText(context, context.t('schedule:appointment.outcome'));
     },
   },
@@ -190,7 +190,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openPatientSearch(context);
-      await pressButton(context, /^Jan van der Berg/);
+      await pressFirstButton(context, /^Jan van der Berg/);
       await expectText(context, context.t('schedule:booking.planned'));
     },
   },

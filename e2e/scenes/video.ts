@@ -5,10 +5,10 @@ import {
   type SceneContext,
   stubEmptyList,
 } from '../support';
+import {findButton} from '../support/locators';
 import {
   bookVideoConsult,
   cutMedia,
-  getButton,
   joinAsClinician,
   joinAsPatient,
   openWaitingAppointment,
@@ -95,8 +95,10 @@ const scenesWithConsult: Scene[] = [
     async navigate(context) {
       const {page, t} = context;
       await enterWaitingRoom(context);
-      await getButton(page, t('video:controls.cameraOff')).click();
-      await expect(getButton(page, t('video:controls.cameraOn'))).toBeVisible();
+      await findButton(page, t('video:controls.cameraOff')).click();
+      await expect(
+        findButton(page, t('video:controls.cameraOn')),
+      ).toBeVisible();
     },
   },
   {
@@ -115,7 +117,7 @@ const scenesWithConsult: Scene[] = [
     name: 'call',
     persona: 'patient',
     async navigate(context) {
-      await getButton(await enterCallAsPatient(context), 'Mute').click();
+      await findButton(await enterCallAsPatient(context), 'Mute').click();
       const name = context.practice.logins.gp.displayName;
       await expectText(
         context,
@@ -151,7 +153,7 @@ const scenesWithConsult: Scene[] = [
       await addWaitingPatient(context);
       await openWaitingAppointment(page, t);
       await expect(
-        getButton(page, t('appointments:video.start')),
+        findButton(page, t('appointments:video.start')),
       ).toBeVisible();
     },
   },
@@ -162,7 +164,7 @@ const scenesWithConsult: Scene[] = [
       const {page, t} = context;
       await addWaitingPatient(context);
       await joinAsClinician(page, t);
-      await expect(getButton(page, t('video:start'))).toBeEnabled();
+      await expect(findButton(page, t('video:start'))).toBeEnabled();
     },
   },
   {name: 'staff-call', persona: 'gp', navigate: enterCallAsClinician},
@@ -172,7 +174,7 @@ const scenesWithConsult: Scene[] = [
     async navigate(context) {
       const {page, t} = context;
       await enterCallAsClinician(context);
-      await getButton(page, t('video:controls.hangUp')).click();
+      await findButton(page, t('video:controls.hangUp')).click();
       await expectText(context, t('video:ended.hungUp.title'));
     },
   },

@@ -1,32 +1,21 @@
 import {createHmac} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
-import type {TFunction} from 'i18next';
 import type {Credentials} from '../../dev/preview/demoLogin';
-import {i18n} from '../../src/i18n';
 import type {ApiClient} from './ApiClient';
 import {enterPin} from './app';
+import {ENGLISH, fillDate, findField, pressButton} from './locators';
 import type {Practice} from './practice';
 
 export const NEW_PASSWORD = 'linden tree in june';
 
 const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
 const TOTP_STEP_MS = 30_000;
-const english: TFunction = i18n.getFixedT('en');
 
 /** Staff have no `birthDate`. */
 export interface Activation {
   practiceCode: string;
   birthDate?: string;
   code: string;
-}
-
-/** Matches the label exactly, and only on the screen that is on top of the stack. */
-export function getField(page: Page, label: string) {
-  return page.getByRole('textbox', {name: label, exact: true});
-}
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).click();
 }
 
 /** Creates a patient as the admin does, and returns what their letter would hold. */
@@ -47,10 +36,10 @@ export async function invitePatient(
 export async function submitCredentials(
   page: Page,
   {username, password}: Credentials,
-  t = english,
+  t = ENGLISH,
 ) {
-  await getField(page, t('auth:username')).fill(username);
-  await getField(page, t('auth:password')).fill(password);
+  await findField(page, t('auth:username')).fill(username);
+  await findField(page, t('auth:password')).fill(password);
   await pressButton(page, t('auth:signIn'));
 }
 
@@ -58,34 +47,28 @@ export async function submitCredentials(
 export async function submitActivation(
   page: Page,
   {practiceCode, birthDate, code}: Activation,
-  t = english,
+  t = ENGLISH,
 ) {
   await pressButton(page, t('auth:haveCode'));
-  await getField(page, t('auth:practiceCode')).fill(practiceCode);
+  await findField(page, t('auth:practiceCode')).fill(practiceCode);
   if (birthDate) {
-    const [year, month, day] = birthDate.split('-');
-    for (const [part, value] of Object.entries({day, month, year})) {
-      await getField(
-        page,
-        `${t('auth:activation.birthDate')}, ${t(`common:fields.${part}`)}`,
-      ).fill(value);
-    }
+    await fillDate(page, t('auth:activation.birthDate'), birthDate, t);
   } else {
     await page
       .getByRole('tab', {name: t('auth:activation.audiences.staff')})
       .click();
   }
-  await getField(page, t('auth:activationCode')).fill(code);
+  await findField(page, t('auth:activationCode')).fill(code);
   await pressButton(page, t('common:actions.continue'));
 }
 
 export async function submitNewPassword(
   page: Page,
   password = NEW_PASSWORD,
-  t = english,
+  t = ENGLISH,
 ) {
-  await getField(page, t('auth:newPassword.label')).fill(password);
-  await getField(page, t('auth:newPassword.repeat')).fill(password);
+  await findField(page, t('auth:newPassword.label')).fill(password);
+  await findField(page, t('auth:newPassword.repeat')).fill(password);
   await pressButton(page, t('auth:newPassword.save'));
 }
 
@@ -105,7 +88,7 @@ export async function readCode(page: Page, label: string) {
   return spokenLabel!.slice(label.length).replace(/\W/g, '');
 }
 
-/** Plays the authenticator app (RFC 6238). The server accepts a `stepOffset` of -1 to 1. */
+/** Computes an authenticator app's code (RFC 6238). The server accepts a `stepOffset` of -1 to 1. */
 export function generateTotpCode(secret: string, stepOffset = 0) {
   const bits = [...secret]
     .map(character =>

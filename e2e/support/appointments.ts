@@ -1,6 +1,8 @@
-import {expect} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
 import type {SceneContext} from './scenes';
+
+export const MINUTES_PER_DAY = 24 * 60;
 
 interface SlotOptions {
   staffId: string;
@@ -35,4 +37,17 @@ export async function bookAppointmentIn(
 /** Ignores the same text on the screens beneath the current one. */
 export function expectText({page}: SceneContext, text: string) {
   return expect(page.getByText(text).last()).toBeVisible();
+}
+
+/** Ignores a button of the same name on the screens beneath the current one. */
+export async function pressLastButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name}).last().click();
+}
+
+export async function chooseFirstSlot(page: Page) {
+  await page
+    .getByRole('radio', {name: /^\d\d:\d\d/})
+    .first()
+    .click();
+  await pressLastButton(page, 'Continue');
 }

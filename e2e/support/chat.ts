@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
 import {io} from 'socket.io-client';
 import type {ApiClient} from './ApiClient';
+import {findButton} from './locators';
 
 /** Sends a message over a socket of its own, and returns the acknowledgement's data. */
 export async function sendMessage(api: ApiClient, payload: object) {
@@ -55,10 +56,6 @@ export async function closeThread(api: ApiClient, threadId: string) {
 export async function listBodies(api: ApiClient, threadId: string) {
   const {results} = await api.get(`/threads/${threadId}/messages`);
   return results.map(({body}: {body: string}) => body).reverse();
-}
-
-export function findButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
 }
 
 export function findComposer(page: Page) {
@@ -150,7 +147,7 @@ export async function interceptSocket(page: Page) {
     });
     server.onMessage(async frame => {
       if (isMuted) {
-        // The server has answered, so it has stored the message; the app never hears of it.
+        // The server has stored the message, and the app receives no acknowledgement.
         faults.isLosingNextSend = false;
         await client.close();
       } else {

@@ -1,22 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {expect, type Page} from '@playwright/test';
+import {expect} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
+import {openCard} from './locators';
 import type {SceneContext} from './scenes';
 
-export function findButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', {name}).click();
-}
-
-/** Opens the card whose label contains `text`. */
-export async function openCard(page: Page, text: string) {
-  await page.getByRole('button', {name: text}).first().click();
-}
-
-export async function pressButton({page, t}: SceneContext, key: string) {
+export async function pressButtonByKey({page, t}: SceneContext, key: string) {
   await openCard(page, t(key));
 }
 

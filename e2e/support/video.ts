@@ -1,13 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
-import {i18n} from '../../src/i18n';
 import {bookAppointmentIn} from './appointments';
 import type {Fixtures} from './fixtures';
-
-const ENGLISH = i18n.getFixedT('en');
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
+import {ENGLISH, findButton} from './locators';
 
 export async function bookVideoConsult(
   {practice, createApiClient}: Pick<Fixtures, 'practice' | 'createApiClient'>,
@@ -25,7 +20,7 @@ export async function bookVideoConsult(
 
 export async function joinAsPatient(page: Page, t: TFunction = ENGLISH) {
   await page.getByRole('tab', {name: t('appointments:title')}).click();
-  await getButton(page, t('appointments:video.join')).last().click();
+  await findButton(page, t('appointments:video.join')).last().click();
 }
 
 /** Opens the appointment from the schedule's waiting list. */
@@ -35,19 +30,19 @@ export async function openWaitingAppointment(
 ) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
   await expect(page.getByText(t('video:waitingList.title'))).toBeVisible();
-  await getButton(page, /^(Anna de Vries|Elif Çelik)/)
+  await findButton(page, /^(Anna de Vries|Elif Çelik)/)
     .first()
     .click();
 }
 
 export async function joinAsClinician(page: Page, t: TFunction = ENGLISH) {
   await openWaitingAppointment(page, t);
-  await getButton(page, t('appointments:video.start')).click();
+  await findButton(page, t('appointments:video.start')).click();
 }
 
 export async function startCall(page: Page, t: TFunction = ENGLISH) {
   await joinAsClinician(page, t);
-  await getButton(page, t('video:start')).click();
+  await findButton(page, t('video:start')).click();
   await expect(page.getByRole('timer')).toBeVisible();
 }
 
