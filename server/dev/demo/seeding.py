@@ -1,8 +1,7 @@
-import secrets
 from collections.abc import Callable
 from dataclasses import replace
 
-from django.db import transaction
+from django.db import connection, transaction
 
 from accounts.models import Practice
 from core.types import Row
@@ -42,10 +41,17 @@ def seed_demo_practices() -> None:
     )
 
 
+def generate_practice_code() -> str:
+    """Uses the transaction id, because six random digits collide within a few hundred tests."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT txid_current()")
+        return f"09{cursor.fetchone()[0] % 10**6:06}"
+
+
 @transaction.atomic
 def create_scratch_practice(*, has_history: bool) -> Row:
     """Creates a copy of De Linde for one browser test, and returns its logins by persona."""
-    agb_code = f"09{secrets.randbelow(10**6):06}"
+    agb_code = generate_practice_code()
     demo = create_demo_practice(replace(DE_LINDE, agb_code=agb_code), f".{agb_code}")
     if has_history:
         seed_history(demo)
