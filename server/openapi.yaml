@@ -5489,7 +5489,6 @@ components:
           - account
           - appointments
           - patients
-          - practice
           - record
           - repeats
           - slots

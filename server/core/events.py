@@ -22,7 +22,6 @@ class Resource(models.TextChoices):
     ACCOUNT = "account"
     APPOINTMENTS = "appointments"
     PATIENTS = "patients"
-    PRACTICE = "practice"
     RECORD = "record"
     REPEATS = "repeats"
     SLOTS = "slots"

@@ -28,11 +28,7 @@ export function useQuerySync(): void {
   useEffect(
     () =>
       socket.subscribe('resource:update', ({resource}) => {
-        // The account holds the practice's details.
-        void refreshResources(
-          queryClient,
-          resource === 'practice' ? [resource, 'account'] : [resource],
-        );
+        void refreshResources(queryClient, [resource]);
       }),
     [socket, queryClient],
   );
