@@ -12,6 +12,7 @@ import {
   submitNewPassword,
 } from '../support/accounts';
 import {pressButton} from '../support/locators';
+import {openSettingsRow} from '../support/settings';
 
 const ACTIVATION = {
   practiceCode: '01054321',
@@ -24,11 +25,6 @@ const PENDING_ACCOUNT = {
   practiceName: 'De Linde',
   isPasswordReset: false,
 };
-
-async function openSecurityRow({page, t}: SceneContext, key: string) {
-  await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
-  await pressButton(page, t(key));
-}
 
 async function signInOtherDevices({createApiClient, practice}: SceneContext) {
   const api = await createApiClient('assistant');
@@ -119,7 +115,7 @@ const settingsScenes: Omit<Scene, 'persona'>[] = [
     name: 'change-password-invalid',
     async navigate(context) {
       const {page, t} = context;
-      await openSecurityRow(context, 'auth:changePassword.title');
+      await openSettingsRow(context, 'auth:changePassword.title');
       await submitNewPassword(page, 'tulip', t);
       await expect(
         page.getByText(t('auth:errors.password_too_short')),
@@ -130,7 +126,7 @@ const settingsScenes: Omit<Scene, 'persona'>[] = [
     name: 'devices',
     arrange: signInOtherDevices,
     async navigate(context) {
-      await openSecurityRow(context, 'auth:devices.title');
+      await openSettingsRow(context, 'auth:devices.title');
       await expect(context.page.getByText('iPad')).toBeVisible();
     },
   },
@@ -138,7 +134,7 @@ const settingsScenes: Omit<Scene, 'persona'>[] = [
     name: 'devices-loading',
     arrange: ({page}) => holdRequests(page, '/me/devices'),
     async navigate(context) {
-      await openSecurityRow(context, 'auth:devices.title');
+      await openSettingsRow(context, 'auth:devices.title');
       await expect(context.page.getByRole('progressbar')).toBeVisible();
     },
   },

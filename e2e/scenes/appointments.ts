@@ -1,12 +1,13 @@
 import {
   expect,
+  expectText,
   failRequests,
   goOffline,
   holdRequests,
   type Scene,
   type SceneContext,
 } from '../support';
-import {bookAppointmentIn, expectText} from '../support/appointments';
+import {bookAppointmentIn} from '../support/appointments';
 
 const LIST_PATH = /\/appointments$/;
 

@@ -14,6 +14,7 @@ import {
   openThread,
   OVERSIZED_PDF,
   pickFiles,
+  typeMessage,
 } from '../support/chat';
 import {findButton} from '../support/locators';
 
@@ -29,10 +30,6 @@ async function openUploadSheet(context: SceneContext) {
   await openRashThread(context);
   await findButton(context.page, context.t('attachments:attach')).click();
   await expect(context.page.getByRole('dialog')).toBeVisible();
-}
-
-async function typeMessage({page, t}: SceneContext, text: string) {
-  await page.getByRole('textbox', {name: t('chat:composer.label')}).fill(text);
 }
 
 async function sendMessageText(context: SceneContext, text: string) {

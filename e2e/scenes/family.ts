@@ -1,9 +1,5 @@
 import {expect, type Scene, type SceneContext, stubRequests} from '../support';
-
-async function openSettingsRow({page, t}: SceneContext, label: string) {
-  await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
-  await page.getByRole('button', {name: label}).click();
-}
+import {openSettingsRow} from '../support/settings';
 
 async function openAccessLog({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('settings:tabs.More')}).click();
@@ -61,7 +57,7 @@ export const scenes: Scene[] = [
     name: 'grants',
     persona: 'parent',
     async navigate(context) {
-      await openSettingsRow(context, context.t('family:title'));
+      await openSettingsRow(context, 'family:title');
       await expect(
         context.page.getByText(context.t('family:dependantsOfSelf')),
       ).toBeVisible();
@@ -72,7 +68,7 @@ export const scenes: Scene[] = [
     persona: 'parent',
     async navigate(context) {
       const {page, t} = context;
-      await openSettingsRow(context, t('family:title'));
+      await openSettingsRow(context, 'family:title');
       await page.getByRole('button', {name: t('family:grant.revoke')}).click();
       await expect(page.getByRole('dialog')).toBeVisible();
     },
@@ -82,7 +78,7 @@ export const scenes: Scene[] = [
     persona: 'senior',
     hasHistory: false,
     async navigate(context) {
-      await openSettingsRow(context, context.t('family:title'));
+      await openSettingsRow(context, 'family:title');
       await expect(
         context.page.getByText(context.t('family:empty.title')),
       ).toBeVisible();
@@ -107,7 +103,7 @@ export const scenes: Scene[] = [
     name: 'record-viewers',
     persona: 'patient',
     async navigate(context) {
-      await openSettingsRow(context, context.t('accessLog:viewers.title'));
+      await openSettingsRow(context, 'accessLog:viewers.title');
       await expect(
         context.page.getByText(context.t('accessLog:viewers.intro')),
       ).toBeVisible();

@@ -1,5 +1,6 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   goOffline,
   goOnline,
@@ -7,7 +8,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {sendMessage} from '../support/chat';
+import {sendMessage, typeMessage} from '../support/chat';
 import {expandToolbar, findInboxRow, openInboxThread} from '../support/inbox';
 
 const REFERRAL = 'Referral for physiotherapy';
@@ -16,21 +17,11 @@ function findButtonByKey({page, t}: SceneContext, key: string) {
   return page.getByRole('button', {name: t(key), exact: true});
 }
 
-async function expectText({page, t}: SceneContext, key: string) {
-  await expect(page.getByText(t(key), {exact: true})).toBeVisible();
-}
-
 /** For the buttons that only a phone has. */
 async function pressIfVisible(context: SceneContext, key: string) {
   if (await findButtonByKey(context, key).isVisible()) {
     await findButtonByKey(context, key).click();
   }
-}
-
-async function typeMessage({page, t}: SceneContext, text: string) {
-  await page
-    .getByRole('textbox', {name: t('chat:composer.label'), exact: true})
-    .fill(text);
 }
 
 async function openSearchResult(context: SceneContext, subject: string) {
@@ -58,7 +49,7 @@ function buildThreadScene(name: string, keys: string[], expectedKey: string) {
     for (const key of keys) {
       await findButtonByKey(context, key).click();
     }
-    await expectText(context, expectedKey);
+    await expectTranslation(context, expectedKey);
   });
 }
 
@@ -68,7 +59,7 @@ export const scenes: Scene[] = [
   ),
   buildScene(
     'list-empty',
-    context => expectText(context, 'inbox:empty.open.title'),
+    context => expectTranslation(context, 'inbox:empty.open.title'),
     {hasHistory: false},
   ),
   buildScene(
@@ -80,7 +71,7 @@ export const scenes: Scene[] = [
   ),
   buildScene(
     'list-failed',
-    context => expectText(context, 'inbox:loadFailed'),
+    context => expectTranslation(context, 'inbox:loadFailed'),
     {
       arrange: ({page}) => failRequests(page, '/inbox'),
     },
@@ -126,7 +117,7 @@ export const scenes: Scene[] = [
   }),
   buildScene('thread-closed', async context => {
     await openSearchResult(context, 'Flu vaccination');
-    await expectText(context, 'inbox:thread.closed');
+    await expectTranslation(context, 'inbox:thread.closed');
   }),
   buildThreadScene('forward', ['inbox:thread.forward'], 'inbox:forward.submit'),
   buildThreadScene('close', ['inbox:thread.close'], 'inbox:close.waitingTitle'),
@@ -148,28 +139,28 @@ export const scenes: Scene[] = [
   buildScene('new-thread', async context => {
     await openSearchResult(context, 'Flu vaccination');
     await findButtonByKey(context, 'inbox:newThread.title').click();
-    await expectText(context, 'inbox:templates.use');
+    await expectTranslation(context, 'inbox:templates.use');
   }),
   buildScene('list-draft', async context => {
     await openInboxThread(context.page, REFERRAL);
     await typeMessage(context, 'I will send the letter');
     await pressIfVisible(context, 'common:actions.back');
-    await expectText(context, 'inbox:tags.draft');
+    await expectTranslation(context, 'inbox:tags.draft');
   }),
   buildScene('list-offline', async context => {
     await expect(findInboxRow(context.page, REFERRAL)).toBeVisible();
     await goOffline(context.page);
-    await expectText(context, 'common:offline');
+    await expectTranslation(context, 'common:offline');
   }),
   buildScene('search-empty', async context => {
     await findButtonByKey(context, 'inbox:archive.search').click();
     await context.page.getByRole('searchbox').fill('Zwart');
-    await expectText(context, 'inbox:empty.search.title');
+    await expectTranslation(context, 'inbox:empty.search.title');
   }),
   buildScene('patient-summary', async context => {
     await openInboxThread(context.page, REFERRAL);
     await pressIfVisible(context, 'inbox:thread.summary');
-    await expectText(context, 'summary:nextAppointment');
+    await expectTranslation(context, 'summary:nextAppointment');
   }),
   buildScene('patient-picker', async context => {
     await findButtonByKey(context, 'inbox:newThread.choosePatient').click();

@@ -1,5 +1,6 @@
 import {
   expect,
+  expectText,
   failRequests,
   holdRequests,
   type Scene,
@@ -14,12 +15,6 @@ import {
 } from '../support/patients';
 
 const ANNA = 'Anna de Vries';
-
-async function expectText({page}: SceneContext, text: string) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-}
 
 async function openLetters({page, t}: SceneContext) {
   await openPatientsTab(page, t);

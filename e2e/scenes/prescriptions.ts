@@ -1,5 +1,6 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   goOffline,
   holdRequests,
@@ -7,7 +8,7 @@ import {
   type SceneContext,
 } from '../support';
 import {findButton, openCard, openTab} from '../support/locators';
-import {expectText, pressButtonByKey} from '../support/record';
+import {pressButtonByKey} from '../support/record';
 
 const PATIENT_REPEATS = /^\/patients\/.*\/repeat-requests$/;
 
@@ -72,7 +73,7 @@ function buildReviewScene(
       );
       await openCard(context.page, 'Jan van der Berg');
       await pressButtonByKey(context, buttonKey);
-      await expectText(context, expectedKey);
+      await expectTranslation(context, expectedKey);
     },
     options,
   );
@@ -83,11 +84,11 @@ export const scenes: Scene[] = [
   buildPatientScene('medicines-offline', async context => {
     await selectMedicines(context);
     await goOffline(context.page);
-    await expectText(context, 'common:needsConnection');
+    await expectTranslation(context, 'common:needsConnection');
   }),
   buildPatientScene(
     'medicines-empty',
-    context => expectText(context, 'prescriptions:medicines.emptyTitle'),
+    context => expectTranslation(context, 'prescriptions:medicines.emptyTitle'),
     {hasHistory: false},
   ),
   buildPatientScene(
@@ -99,7 +100,7 @@ export const scenes: Scene[] = [
   ),
   buildPatientScene(
     'medicines-error',
-    context => expectText(context, 'common:loadFailed'),
+    context => expectTranslation(context, 'common:loadFailed'),
     {
       arrange: ({page}) => failRequests(page, PATIENT_REPEATS),
     },
@@ -108,7 +109,7 @@ export const scenes: Scene[] = [
     'requests',
     async context => {
       await openRequests(context);
-      await expectText(context, 'prescriptions:requests.withdraw');
+      await expectTranslation(context, 'prescriptions:requests.withdraw');
     },
     {viewportHeight: 1250},
   ),
@@ -116,28 +117,29 @@ export const scenes: Scene[] = [
     'requests-empty',
     async context => {
       await openRequests(context);
-      await expectText(context, 'prescriptions:requests.emptyTitle');
+      await expectTranslation(context, 'prescriptions:requests.emptyTitle');
     },
     {hasHistory: false},
   ),
   buildPatientScene('withdraw', async context => {
     await openRequests(context);
     await pressButtonByKey(context, 'prescriptions:requests.withdraw');
-    await expectText(context, 'prescriptions:requests.withdrawTitle');
+    await expectTranslation(context, 'prescriptions:requests.withdrawTitle');
   }),
   buildQueueScene('queue', ({page}) =>
     expect(page.getByRole('button', {name: 'Furosemide'})).toBeVisible(),
   ),
   buildQueueScene(
     'queue-empty',
-    context => expectText(context, 'prescriptions:queue.decide.emptyTitle'),
+    context =>
+      expectTranslation(context, 'prescriptions:queue.decide.emptyTitle'),
     {hasHistory: false},
   ),
   buildQueueScene(
     'review',
     async context => {
       await openCard(context.page, 'Jan van der Berg');
-      await expectText(context, 'summary:allergies');
+      await expectTranslation(context, 'summary:allergies');
     },
     {viewportHeight: 1250},
   ),
@@ -149,7 +151,7 @@ export const scenes: Scene[] = [
         context.t('prescriptions:queue.prepare.label'),
       );
       await openCard(context.page, 'Levothyroxine');
-      await expectText(context, 'prescriptions:review.markReady');
+      await expectTranslation(context, 'prescriptions:review.markReady');
     },
     {persona: 'assistant'},
   ),
@@ -171,7 +173,7 @@ export const scenes: Scene[] = [
   ),
   buildQueueScene(
     'queue-error',
-    context => expectText(context, 'common:loadFailed'),
+    context => expectTranslation(context, 'common:loadFailed'),
     {arrange: ({page}) => failRequests(page, '/repeat-requests')},
   ),
   buildQueueScene('review-handled', async context => {

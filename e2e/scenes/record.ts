@@ -1,5 +1,7 @@
 import {
   expect,
+  expectText,
+  expectTranslation,
   failRequests,
   goOffline,
   holdRequests,
@@ -7,18 +9,13 @@ import {
   type SceneContext,
 } from '../support';
 import {findButton, openCard, openTab} from '../support/locators';
-import {expectText, pressButtonByKey} from '../support/record';
+import {pressButtonByKey} from '../support/record';
 
 const RECORD_PATH = /\/record$/;
 const DRAFT_TITLE = 'LDL cholesterol';
 
 function openSection({page, t}: SceneContext, section: string) {
   return openTab(page, t(`record:sections.${section}.tab`));
-}
-
-function expectData(text: string) {
-  return ({page}: SceneContext) =>
-    expect(page.getByText(text).last()).toBeVisible();
 }
 
 async function findEntry(
@@ -72,32 +69,36 @@ function buildStaffScene(
 }
 
 export const scenes: Scene[] = [
-  buildPatientScene('episodes', 'episode', expectData('Sinus infection')),
-  buildPatientScene('medications', 'medication', expectData('Metformin')),
+  buildPatientScene('episodes', 'episode', context =>
+    expectText(context, 'Sinus infection'),
+  ),
+  buildPatientScene('medications', 'medication', context =>
+    expectText(context, 'Metformin'),
+  ),
   buildPatientScene('allergies-offline', 'allergy', async context => {
-    await expectData('Sulfa')(context);
+    await expectText(context, 'Sulfa');
     await goOffline(context.page);
-    await expectText(context, 'common:offline');
+    await expectTranslation(context, 'common:offline');
   }),
   buildPatientScene(
     'allergies-empty',
     'allergy',
-    context => expectText(context, 'record:sections.allergy.emptyTitle'),
+    context => expectTranslation(context, 'record:sections.allergy.emptyTitle'),
     {hasHistory: false},
   ),
   buildPatientScene('lab', 'lab', context =>
-    expectText(context, 'record:lab.legend'),
+    expectTranslation(context, 'record:lab.legend'),
   ),
   buildPatientScene('lab-earlier', 'lab', async ({page, t}) => {
     await findButton(page, t('record:lab.earlier', {count: 3})).click();
     await expect(page.getByRole('dialog')).toBeVisible();
   }),
   buildPatientScene('letters', 'letter', context =>
-    expectText(context, 'record:openLetter'),
+    expectTranslation(context, 'record:openLetter'),
   ),
   buildPatientScene('export', 'episode', async context => {
     await pressButtonByKey(context, 'record:export.title');
-    await expectText(context, 'record:export.save');
+    await expectTranslation(context, 'record:export.save');
   }),
   buildPatientScene(
     'loading',
@@ -110,19 +111,21 @@ export const scenes: Scene[] = [
   buildPatientScene(
     'error',
     'episode',
-    context => expectText(context, 'common:loadFailed'),
+    context => expectTranslation(context, 'common:loadFailed'),
     {
       arrange: ({page}) => failRequests(page, RECORD_PATH),
     },
   ),
-  buildStaffScene('staff-lab', 'lab', expectData(DRAFT_TITLE)),
+  buildStaffScene('staff-lab', 'lab', context =>
+    expectText(context, DRAFT_TITLE),
+  ),
   buildStaffScene('staff-publish', 'lab', async context => {
     await openCard(context.page, DRAFT_TITLE);
     await findButton(
       context.page,
       context.t('record:actions.publish.label'),
     ).click();
-    await expectText(context, 'record:actions.publish.confirm');
+    await expectTranslation(context, 'record:actions.publish.confirm');
   }),
   buildStaffScene('staff-corrected', 'allergy', async context => {
     const {api, entry} = await findEntry(context, 'Sulfa antibiotics');
@@ -131,33 +134,33 @@ export const scenes: Scene[] = [
       content: {...entry, body: 'Blistering rash. Never prescribe again.'},
     });
     await openCard(context.page, entry.title);
-    await expectText(context, 'record:staff.revisions');
-    await expectData(entry.body)(context);
+    await expectTranslation(context, 'record:staff.revisions');
+    await expectText(context, entry.body);
   }),
   buildStaffScene('staff-lab-form', 'lab', async context => {
     await pressButtonByKey(context, 'record:sections.lab.add');
     await context.page.getByRole('radio', {name: 'Haemoglobin'}).click();
-    await expectText(context, 'record:form.valueHint');
+    await expectTranslation(context, 'record:form.valueHint');
   }),
   buildStaffScene('staff-letter-form', 'letter', async context => {
     await openCard(context.page, 'Eye clinic');
     await findButton(context.page, context.t('record:staff.correct')).click();
-    await expectText(context, 'record:form.correctNotice');
+    await expectTranslation(context, 'record:form.correctNotice');
   }),
   buildStaffScene('staff-conflict', 'lab', async context => {
     await openCard(context.page, DRAFT_TITLE);
     await findButton(context.page, context.t('common:actions.edit')).click();
-    await expectText(context, 'record:form.valueHint');
+    await expectTranslation(context, 'record:form.valueHint');
     const {api, entry} = await findEntry(context, DRAFT_TITLE);
     await api.put(`/record-entries/${entry.id}`, {
       version: entry.version,
       content: {...entry, labValue: '3.2'},
     });
-    await expectText(context, 'record:conflict.message');
+    await expectTranslation(context, 'record:conflict.message');
   }),
   buildStaffScene('staff-medication-form', 'medication', async context => {
     await openCard(context.page, 'Metformin');
-    await expectText(context, 'record:medicationForm.doseHint');
+    await expectTranslation(context, 'record:medicationForm.doseHint');
   }),
   {
     name: 'staff-drafts',
@@ -165,12 +168,14 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openTab(context.page, context.t('settings:tabs.More'));
       await pressButtonByKey(context, 'record:drafts.title');
-      await expectData(DRAFT_TITLE)(context);
+      await expectText(context, DRAFT_TITLE);
     },
   },
   buildStaffScene('staff-entry', 'lab', async context => {
     await openCard(context.page, DRAFT_TITLE);
-    await expectText(context, 'record:actions.discard.label');
+    await expectTranslation(context, 'record:actions.discard.label');
   }),
-  buildStaffScene('staff-medications', 'medication', expectData('Metformin')),
+  buildStaffScene('staff-medications', 'medication', context =>
+    expectText(context, 'Metformin'),
+  ),
 ];

@@ -1,5 +1,10 @@
-import {expect, failRequests, type Scene, type SceneContext} from '../support';
-import {expectText} from '../support/appointments';
+import {
+  expect,
+  expectText,
+  failRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
 
 async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();

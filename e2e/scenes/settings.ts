@@ -1,12 +1,8 @@
 import type {ParseKeys} from 'i18next';
-import {expect, type Scene, type SceneContext} from '../support';
+import {expect, type Scene} from '../support';
+import {openSettingsRow} from '../support/settings';
 
 type Label = ParseKeys<['settings', 'pin']>;
-
-async function openSettingsRow({page, t}: SceneContext, label: Label) {
-  await page.getByRole('tab', {name: t('settings:tabs.Settings')}).click();
-  await page.getByRole('button', {name: t(label)}).click();
-}
 
 function buildRowScene(
   name: string,

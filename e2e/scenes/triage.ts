@@ -1,5 +1,6 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   holdRequests,
   type Scene,
@@ -46,13 +47,9 @@ function buildOutcomeScene(
     persona: 'patient',
     async navigate(context) {
       await walkTriage(context, answers);
-      await expectText(context, expectedTextKey);
+      await expectTranslation(context, expectedTextKey);
     },
   };
-}
-
-async function expectText({page, t}: SceneContext, key: string) {
-  await expect(page.getByText(t(key), {exact: true})).toBeVisible();
 }
 
 async function openReview({page, t}: SceneContext) {
@@ -75,7 +72,7 @@ export const scenes: Scene[] = [
       await context.page
         .getByRole('button', {name: context.t('triage:stop.label')})
         .click();
-      await expectText(context, 'triage:stop.title');
+      await expectTranslation(context, 'triage:stop.title');
     },
   },
   buildOutcomeScene(
@@ -122,7 +119,7 @@ export const scenes: Scene[] = [
     arrange: ({page}) => failRequests(page, '/triage/question-set'),
     async navigate(context) {
       await openTriage(context.page, context.t);
-      await expectText(context, 'common:loadFailed');
+      await expectTranslation(context, 'common:loadFailed');
     },
   },
   {
@@ -132,7 +129,7 @@ export const scenes: Scene[] = [
       await context.page
         .getByRole('tab', {name: context.t('settings:tabs.More')})
         .click();
-      await expectText(context, 'triage:questionSet.menuDescription');
+      await expectTranslation(context, 'triage:questionSet.menuDescription');
     },
   },
   {
@@ -140,7 +137,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openReview(context);
-      await expectText(context, 'triage:levels.emergency');
+      await expectTranslation(context, 'triage:levels.emergency');
     },
   },
   {
@@ -149,7 +146,7 @@ export const scenes: Scene[] = [
     hasHistory: false,
     async navigate(context) {
       await openReview(context);
-      await expectText(context, 'triage:review.unreviewed.emptyTitle');
+      await expectTranslation(context, 'triage:review.unreviewed.emptyTitle');
     },
   },
   {
@@ -160,7 +157,7 @@ export const scenes: Scene[] = [
       await context.page
         .getByRole('button', {name: 'Jan van der Berg'})
         .click();
-      await expectText(context, 'triage:session.answers');
+      await expectTranslation(context, 'triage:session.answers');
     },
   },
   {
@@ -169,7 +166,7 @@ export const scenes: Scene[] = [
     hasHistory: false,
     async navigate(context) {
       await openQuestionSet(context);
-      await expectText(context, 'triage:questionSet.unpublished');
+      await expectTranslation(context, 'triage:questionSet.unpublished');
     },
   },
   {
@@ -180,7 +177,7 @@ export const scenes: Scene[] = [
       await context.page
         .getByRole('button', {name: /^(Cough|Hoesten)$/})
         .click();
-      await expectText(context, 'triage:questionSet.minimumOutcome');
+      await expectTranslation(context, 'triage:questionSet.minimumOutcome');
     },
   },
   {

@@ -1,5 +1,6 @@
 import {
   expect,
+  expectText,
   goOffline,
   type Scene,
   type SceneContext,
@@ -17,10 +18,6 @@ import {
 } from '../support/video';
 
 const PUSH_PATH = /\/dev\/push\//;
-
-function expectText({page}: SceneContext, text: string) {
-  return expect(page.getByText(text)).toBeVisible();
-}
 
 /** Delivers a video reminder through the push stand-in and taps it. */
 async function openFromReminder(

@@ -1,6 +1,5 @@
-import {expect, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
-import type {SceneContext} from './scenes';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -32,11 +31,6 @@ export async function bookAppointmentIn(
     slotId: slot.id,
     reason,
   });
-}
-
-/** Ignores the same text on the screens beneath the current one. */
-export function expectText({page}: SceneContext, text: string) {
-  return expect(page.getByText(text).last()).toBeVisible();
 }
 
 /** Ignores a button of the same name on the screens beneath the current one. */

@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
 import {io} from 'socket.io-client';
 import type {ApiClient} from './ApiClient';
-import {findButton} from './locators';
+import {findButton, findField} from './locators';
+import type {SceneContext} from './scenes';
 
 /** Sends a message over a socket of its own, and returns the acknowledgement's data. */
 export async function sendMessage(api: ApiClient, payload: object) {
@@ -64,6 +65,10 @@ export function findComposer(page: Page) {
 
 export function findInThread(page: Page, text: string | RegExp) {
   return page.getByRole('log').getByText(text, {exact: true});
+}
+
+export async function typeMessage({page, t}: SceneContext, text: string) {
+  await findField(page, t('chat:composer.label')).fill(text);
 }
 
 export async function sendText(page: Page, text: string) {

@@ -2,6 +2,7 @@ export {expect} from '@playwright/test';
 export {DEMO_PIN} from '../../dev/preview/demoLogin';
 export type {ApiClient} from './ApiClient';
 export {enterPin, restartApp, VIEWPORTS} from './app';
+export {expectText, expectTranslation} from './assertions';
 export {test} from './fixtures';
 export * from './network';
 export type {Persona, Practice} from './practice';

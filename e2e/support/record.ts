@@ -1,15 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {expect} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
 import {openCard} from './locators';
 import type {SceneContext} from './scenes';
 
 export async function pressButtonByKey({page, t}: SceneContext, key: string) {
   await openCard(page, t(key));
-}
-
-export async function expectText({page, t}: SceneContext, key: string) {
-  await expect(page.getByText(t(key), {exact: true}).last()).toBeVisible();
 }
 
 export function createMedication(
