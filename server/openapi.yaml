@@ -4789,12 +4789,15 @@ components:
         patientBirthDate:
           type: string
           format: date
+        isPatientActive:
+          type: boolean
         staffNote:
           type: string
       required:
       - canWithdraw
       - createdAt
       - id
+      - isPatientActive
       - items
       - note
       - patientBirthDate
@@ -5253,6 +5256,8 @@ components:
         patientBirthDate:
           type: string
           format: date
+        isPatientActive:
+          type: boolean
         staffNote:
           type: string
         pharmacyName:
@@ -5272,6 +5277,7 @@ components:
       - createdAt
       - id
       - isFromProxy
+      - isPatientActive
       - items
       - note
       - patientBirthDate
@@ -6862,6 +6868,7 @@ components:
       - repeat_already_decided
       - repeat_not_approved
       - repeat_note_conflict
+      - repeat_patient_deactivated
       - repeat_withdrawn
       - second_factor_blocked
       - second_factor_enrolment_required

@@ -85,6 +85,7 @@ export function buildReview(
     patientId: PATIENT.id,
     patientName: 'Anna de Vries',
     patientBirthDate: '1968-03-14',
+    isPatientActive: true,
     pharmacyName: '',
     requestedByName: 'Anna de Vries',
     isFromProxy: false,

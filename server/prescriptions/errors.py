@@ -20,6 +20,11 @@ class MedicationChangedError(ApiError):
     code = "medication_changed"
 
 
+class InactivePatientApprovalError(ApiError):
+    status = 409
+    code = "repeat_patient_deactivated"
+
+
 class RepeatDecidedError(ApiError):
     status = 409
     code = "repeat_already_decided"

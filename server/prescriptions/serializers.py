@@ -49,6 +49,7 @@ class PatientRepeatsPageSerializer(PageSerializer):
 class QueuedRepeatSerializer(RepeatRequestSerializer):
     patient_name = serializers.CharField()
     patient_birth_date = serializers.DateField()
+    is_patient_active = serializers.BooleanField()
     staff_note = serializers.CharField()
 
 

@@ -11,8 +11,8 @@ from accounts.models import AuthSession, Patient, ProxyGrant, User
 from accounts.services.activation_codes import issue_patient_codes
 from accounts.services.sessions import revoke_sessions
 from accounts.services.users import deactivate_user
-from core.events import disconnect_sockets
-from core.rooms import get_user_room
+from core.events import Resource, disconnect_sockets, publish_resource_update
+from core.rooms import get_clinical_room, get_user_room
 from core.types import Row
 from patients.selectors import get_list_item
 from patients.services.changes import propagate_details, publish_patient_change, refuse_taken_number
@@ -49,6 +49,9 @@ def update_patient(actor: Actor, patient_id: UUID, changes: Row) -> None:
     # First, because an activation also locks the code before the user.
     if patient.is_active != was_active:
         apply_access_change(patient)
+        publish_resource_update(
+            Resource.REPEATS, [get_clinical_room(actor.practice_id)], patient_id
+        )
     if was_active and not patient.is_active:
         cancel_future_appointments(actor, patient.id)
     propagate_details([patient])

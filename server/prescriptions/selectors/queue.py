@@ -32,6 +32,7 @@ def select_staff_rows(**expressions: Any) -> QuerySet[RepeatRequest, Any]:
         "staff_note",
         patient_name=PATIENT_NAME,
         patient_birth_date=F("patient__birth_date"),
+        is_patient_active=F("patient__is_active"),
         **expressions,
     )
 

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from accounts import permissions
 from accounts.actors import Actor
+from accounts.models import Patient
 from core.errors import NotFoundError
 from core.events import Resource, publish_resource_update
 from core.rooms import get_clinical_room
@@ -15,6 +16,7 @@ from core.types import Row
 from notifications.models import NotificationKind
 from notifications.services import notify_patient
 from prescriptions.errors import (
+    InactivePatientApprovalError,
     MedicationChangedError,
     RepeatDecidedError,
     RepeatNotApprovedError,
@@ -48,6 +50,11 @@ def is_decision_applied(item: RepeatRequestItem, decision: Row) -> bool:
     return item.status == RepeatStatus.REJECTED and item.reason == decision["reason"]
 
 
+def require_active_patient(patient: Patient) -> None:
+    if not patient.is_active:
+        raise InactivePatientApprovalError(f"patient_id={patient.id} is deactivated")
+
+
 def apply_approval(item: RepeatRequestItem, acknowledged_version: int | None) -> None:
     medication = item.medication
     change = find_medication_change(item, medication)
@@ -64,6 +71,7 @@ def apply_decision(actor: Actor, item: RepeatRequestItem, decision: Row) -> None
     if item.status != RepeatStatus.SUBMITTED:
         raise RepeatDecidedError(f"RepeatRequestItem id={item.id} has status={item.status}")
     if decision["status"] == RepeatStatus.APPROVED:
+        require_active_patient(item.request.patient)
         apply_approval(item, decision["acknowledged_version"])
     else:
         item.reason = decision["reason"]

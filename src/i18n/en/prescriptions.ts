@@ -50,6 +50,7 @@ export const prescriptions = {
     filter: 'Stage',
     hasStaffNote: 'Note for the GP',
     hasPatientNote: 'Note from patient',
+    deactivated: 'Patient deactivated',
     placeholderTitle: 'Choose a request',
     placeholderMessage: 'It opens here, with allergies and medications.',
     decide: {
@@ -72,6 +73,8 @@ export const prescriptions = {
     title: 'Repeat request',
     requestedBy: 'Requested by {{name}}, for this patient',
     noteFrom: 'Note from {{name}}',
+    deactivatedMessage:
+      'They may have left the practice or died. Nothing can be approved, and they get no messages. Tell the pharmacy about anything already approved.',
     requestedAs: 'Requested: {{name}}, {{dose}}',
     medications: 'Current medications',
     noMedications: 'No current medications',
@@ -86,6 +89,7 @@ export const prescriptions = {
     markReady: 'Mark ready',
     markAllReady: 'Mark all {{count}} ready',
     markedReady: 'The patient will be told that it is ready.',
+    markedReadySilently: 'Marked ready. The patient gets no message.',
     changes: {
       stopped: 'This medication has since been stopped.',
       changed: 'This medication has since changed to {{name}}, {{dose}}.',
@@ -114,6 +118,10 @@ export const prescriptions = {
       label: 'Stopped',
       text: 'This medicine has been stopped. Send us a message if you have questions.',
     },
+    deregistered: {
+      label: 'No longer registered',
+      text: 'No longer registered with this practice.',
+    },
   },
   staffNote: {
     title: 'Note for the GP',
@@ -141,6 +149,8 @@ export const prescriptions = {
     medication_changed:
       'A medication has just changed. Check it before you approve.',
     repeat_already_decided: 'The GP has already decided on this request.',
+    repeat_patient_deactivated:
+      'This patient has been deactivated, so nothing can be approved.',
     repeat_withdrawn: 'The patient has withdrawn this request.',
     repeat_not_approved: 'Only an approved medicine can be marked ready.',
     repeat_note_conflict: 'Your note has not been saved. Read theirs first.',

@@ -54,6 +54,7 @@ export const prescriptions: Translation<typeof english> = {
     filter: 'Fase',
     hasStaffNote: 'Notitie voor de huisarts',
     hasPatientNote: 'Opmerking patiënt',
+    deactivated: 'Patiënt gedeactiveerd',
     placeholderTitle: 'Kies een aanvraag',
     placeholderMessage:
       'De aanvraag verschijnt hier, met allergieën en medicatie.',
@@ -77,6 +78,8 @@ export const prescriptions: Translation<typeof english> = {
     title: 'Herhaalaanvraag',
     requestedBy: 'Aangevraagd door {{name}}, namens deze patiënt',
     noteFrom: 'Opmerking van {{name}}',
+    deactivatedMessage:
+      'De patiënt is mogelijk uitgeschreven of overleden en krijgt geen berichten. Goedkeuren kan niet. Is er al iets goedgekeurd? Licht dan de apotheek in.',
     requestedAs: 'Aangevraagd: {{name}}, {{dose}}',
     medications: 'Huidige medicatie',
     noMedications: 'Geen huidige medicatie',
@@ -91,6 +94,7 @@ export const prescriptions: Translation<typeof english> = {
     markReady: 'Klaar melden',
     markAllReady: 'Alle {{count}} klaar melden',
     markedReady: 'De patiënt krijgt bericht dat het klaarligt.',
+    markedReadySilently: 'Klaar gemeld. De patiënt krijgt geen bericht.',
     changes: {
       stopped: 'Dit medicijn is inmiddels gestopt.',
       changed: 'Dit medicijn is inmiddels gewijzigd in {{name}}, {{dose}}.',
@@ -120,6 +124,10 @@ export const prescriptions: Translation<typeof english> = {
       label: 'Gestopt',
       text: 'Dit medicijn is gestopt. Stuur ons een bericht als u vragen hebt.',
     },
+    deregistered: {
+      label: 'Uitgeschreven',
+      text: 'Niet meer ingeschreven bij deze praktijk.',
+    },
   },
   staffNote: {
     title: 'Notitie voor de huisarts',
@@ -147,6 +155,8 @@ export const prescriptions: Translation<typeof english> = {
     medication_changed:
       'Een medicijn is net gewijzigd. Controleer dit voordat u goedkeurt.',
     repeat_already_decided: 'De huisarts heeft deze aanvraag al beoordeeld.',
+    repeat_patient_deactivated:
+      'Deze patiënt is gedeactiveerd. Goedkeuren kan daarom niet.',
     repeat_withdrawn: 'De patiënt heeft deze aanvraag ingetrokken.',
     repeat_not_approved: 'U kunt alleen een goedgekeurd medicijn klaar melden.',
     repeat_note_conflict:

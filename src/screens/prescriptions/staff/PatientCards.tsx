@@ -8,6 +8,7 @@ import {
   ButtonRow,
   Card,
   CommentBox,
+  Notice,
   SectionCard,
   TitleRow,
 } from '../../../components';
@@ -33,6 +34,13 @@ export function RequesterCard({review}: {review: RepeatReview}): ReactElement {
         isHeading>
         <RepeatStatusPill status={review.status} />
       </TitleRow>
+      {!review.isPatientActive && (
+        <Notice
+          tone="danger"
+          title={t('queue.deactivated')}
+          message={t('review.deactivatedMessage')}
+        />
+      )}
       <AppText variant="small" color="secondaryText">
         {details.filter(Boolean).join('\n')}
       </AppText>

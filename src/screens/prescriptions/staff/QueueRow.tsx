@@ -33,12 +33,14 @@ export function QueueRow({
   const medications = joinLabels(...request.items.map(item => item.name));
   // In the other lists every request has the same status.
   const status = isDone && t(`status.${request.status}`);
+  const deactivation = !request.isPatientActive && t('queue.deactivated');
   const patientNote = request.note !== '' && t('queue.hasPatientNote');
   const staffNote = request.staffNote !== '' && t('queue.hasStaffNote');
   return (
     <Card
       label={joinLabels(
         name,
+        deactivation,
         time,
         medications,
         status,
@@ -57,6 +59,7 @@ export function QueueRow({
         {medications}
       </AppText>
       <View style={styles.pills}>
+        {deactivation && <Pill label={deactivation} tone="danger" />}
         {isDone && <RepeatStatusPill status={request.status} />}
         {patientNote && <Pill label={patientNote} />}
         {staffNote && <Pill label={staffNote} tone="warning" />}

@@ -1,7 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {MAX_REPEAT_NOTE_LENGTH, type RepeatItem} from '../../../api/repeats';
+import {
+  MAX_REPEAT_NOTE_LENGTH,
+  type RepeatItem,
+  type RepeatReview,
+} from '../../../api/repeats';
 import {
   BottomSheet,
   Button,
@@ -15,18 +19,17 @@ import {DraftTextField} from '../../chat/DraftTextField';
 import {getRejectionTarget} from './draftTargets';
 
 const COMMON_REASONS = ['checkUp', 'tooEarly', 'stopped'] as const;
+const DEACTIVATION_REASONS = ['deregistered'] as const;
 
 interface RejectButtonProps {
-  requestId: string;
-  patientId: string;
+  review: RepeatReview;
   item: RepeatItem;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The typed reason is kept as a draft until the item is decided. */
 export function RejectButton({
-  requestId,
-  patientId,
+  review: {id: requestId, patientId, isPatientActive},
   item,
   style,
 }: RejectButtonProps): ReactElement {
@@ -36,6 +39,7 @@ export function RejectButton({
   const drafts = useDrafts();
   const target = getRejectionTarget(item.id, patientId);
   const reason = useDraft(target).body;
+  const reasonKeys = isPatientActive ? COMMON_REASONS : DEACTIVATION_REASONS;
   const isReasonMissing = reason.trim() === '';
   const rejection = useRejectItem(requestId, item.id, () =>
     drafts.discard(target),
@@ -64,7 +68,7 @@ export function RejectButton({
         onClose={() => setIsOpen(false)}
         footer={
           <Button
-            label={t('rejection.confirm')}
+            label={t(isPatientActive ? 'rejection.confirm' : 'review.reject')}
             variant="danger"
             isLoading={rejection.isPending}
             onPress={rejectItem}
@@ -72,7 +76,7 @@ export function RejectButton({
         }>
         <ChoiceChips
           label={t('rejection.commonReasons')}
-          options={COMMON_REASONS.map(key => ({
+          options={reasonKeys.map(key => ({
             value: t(`rejection.${key}.text`) as string,
             label: t(`rejection.${key}.label`),
           }))}
@@ -85,7 +89,7 @@ export function RejectButton({
             isSubmitted && isReasonMissing ? t('rejection.required') : undefined
           }
           label={t('rejection.reason')}
-          hint={t('rejection.hint')}
+          hint={isPatientActive ? t('rejection.hint') : undefined}
           maxLength={MAX_REPEAT_NOTE_LENGTH}
         />
         <FailureNotice error={rejection.error} />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {RepeatReviewItem} from '../../../api/repeats';
+import type {RepeatReview, RepeatReviewItem} from '../../../api/repeats';
 import {
   AppText,
   Button,
@@ -17,8 +17,7 @@ import {MedicationChangeNotice} from './MedicationChangeNotice';
 import {RejectButton} from './RejectButton';
 
 interface ReviewItemCardProps {
-  requestId: string;
-  patientId: string;
+  review: RepeatReview;
   item: RepeatReviewItem;
   canDecide: boolean;
   isPending: boolean;
@@ -27,8 +26,7 @@ interface ReviewItemCardProps {
 }
 
 export function ReviewItemCard({
-  requestId,
-  patientId,
+  review,
   item,
   canDecide,
   isPending,
@@ -69,20 +67,17 @@ export function ReviewItemCard({
       )}
       {status === 'submitted' && canDecide && (
         <View style={styles.actions}>
-          <RejectButton
-            requestId={requestId}
-            patientId={patientId}
-            item={item}
-            style={styles.action}
-          />
-          <Button
-            label={t('review.approve')}
-            accessibilityLabel={joinLabels(t('review.approve'), name)}
-            isCompact
-            isLoading={isPending}
-            onPress={onApprove}
-            style={styles.action}
-          />
+          <RejectButton review={review} item={item} style={styles.action} />
+          {review.isPatientActive && (
+            <Button
+              label={t('review.approve')}
+              accessibilityLabel={joinLabels(t('review.approve'), name)}
+              isCompact
+              isLoading={isPending}
+              onPress={onApprove}
+              style={styles.action}
+            />
+          )}
         </View>
       )}
       {status === 'approved' && (

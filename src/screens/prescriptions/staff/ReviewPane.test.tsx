@@ -83,6 +83,28 @@ it('acknowledges only the change that the confirmation showed', async () => {
   ]);
 });
 
+it('warns of a deactivated patient and offers no approval', async () => {
+  await renderReview('gp', {
+    isPatientActive: false,
+    items: [
+      buildReviewItem(),
+      buildReviewItem({id: 'item-2', name: 'Oxazepam'}),
+    ],
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Patient deactivated/);
+  expect(screen.queryByRole('button', {name: /Approve/})).toBeNull();
+});
+
+it('does not promise to tell a deactivated patient of a rejection', async () => {
+  await renderReview('gp', {isPatientActive: false});
+
+  await pressButton('Reject, Metformin');
+
+  expect(await screen.findByRole('button', {name: 'Reject'})).toBeVisible();
+  expect(screen.queryByText('The patient reads this.')).toBeNull();
+});
+
 it('sends no rejection without a reason', async () => {
   const backend = await renderReview('gp');
   await pressButton('Reject, Metformin');

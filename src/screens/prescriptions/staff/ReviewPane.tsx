@@ -76,7 +76,14 @@ export function ReviewPane({
 
   function markItemsReady(selectedItems: RepeatReviewItem[]): void {
     preparation.mutate(selectedItems, {
-      onSuccess: () => showSuccessToast(t('review.markedReady')),
+      onSuccess: ({isPatientActive}) =>
+        showSuccessToast(
+          t(
+            isPatientActive
+              ? 'review.markedReady'
+              : 'review.markedReadySilently',
+          ),
+        ),
     });
   }
 
@@ -88,7 +95,7 @@ export function ReviewPane({
   }
 
   function renderBulkAction(): ReactElement | null {
-    if (canDecide && undecidedItems.length > 1) {
+    if (canDecide && query.data?.isPatientActive && undecidedItems.length > 1) {
       return (
         <Button
           label={t('review.approveAll', {count: undecidedItems.length})}
@@ -130,8 +137,7 @@ export function ReviewPane({
               {items.map(item => (
                 <ReviewItemCard
                   key={item.id}
-                  requestId={requestId}
-                  patientId={review.patientId}
+                  review={review}
                   item={item}
                   canDecide={canDecide}
                   isPending={isItemPending(item.id)}
