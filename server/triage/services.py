@@ -15,7 +15,7 @@ from core.rooms import get_clinical_room
 from core.types import Row
 from triage.errors import InvalidTriageAnswersError, TriageSetOutdatedError
 from triage.models import TriagePublication, TriageQuestionSet, TriageSession
-from triage.rules.definition import START_FLOW_ID, QuestionSet
+from triage.rules.definition import START_FLOW_ID, QuestionSet, dump_question_set
 from triage.rules.files import load_latest_question_set
 from triage.rules.paths import InvalidPathError, Path, follow_answers, start_path
 from triage.selectors.question_sets import load_stored_question_set
@@ -30,7 +30,7 @@ def count_age_months(birth_date: date, today: date) -> int:
 
 def store_question_set(question_set: QuestionSet) -> None:
     if not TriageQuestionSet.objects.filter(id=question_set.id).exists():
-        definition = question_set.model_dump(mode="json", exclude_defaults=True)
+        definition = dump_question_set(question_set)
         TriageQuestionSet.objects.get_or_create(
             id=question_set.id, defaults={"definition": definition}
         )

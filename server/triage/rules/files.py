@@ -5,7 +5,7 @@ from pathlib import Path
 
 import yaml
 
-from triage.rules.definition import QuestionSet
+from triage.rules.definition import QuestionSet, parse_question_set
 from triage.rules.validation import InvalidQuestionSetError, validate_question_set
 
 QUESTION_SET_DIRECTORY = Path(__file__).parent.parent / "question_sets"
@@ -14,7 +14,7 @@ QUESTION_SET_DIRECTORY = Path(__file__).parent.parent / "question_sets"
 @cache
 def load_question_set_file(path: Path) -> QuestionSet:
     definition = yaml.load(path.read_text(encoding="utf-8"), Loader=yaml.CSafeLoader)
-    question_set = QuestionSet.model_validate(definition)
+    question_set = parse_question_set(definition)
     if question_set.id != path.stem:
         raise InvalidQuestionSetError(f"id={question_set.id} differs from file name {path.name}")
     validate_question_set(question_set)

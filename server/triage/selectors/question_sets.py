@@ -23,6 +23,7 @@ from triage.rules.definition import (
     Option,
     Question,
     QuestionSet,
+    parse_question_set,
 )
 from triage.rules.files import load_latest_question_set
 
@@ -32,7 +33,7 @@ encoding_lock = Lock()
 @cache
 def load_stored_question_set(set_id: str) -> QuestionSet:
     """Stored sets never change, so each process parses one once."""
-    return QuestionSet.model_validate(TriageQuestionSet.objects.get(id=set_id).definition)
+    return parse_question_set(TriageQuestionSet.objects.get(id=set_id).definition)
 
 
 def describe_age_limited_text(item: AgeLimitedText) -> Row:

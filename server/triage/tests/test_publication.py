@@ -42,7 +42,7 @@ def test_stored_set_equals_its_file(gp_api):
 
     stored_set = load_stored_question_set("default-1")
 
-    assert stored_set.model_dump() == load_latest_question_set().model_dump()
+    assert stored_set == load_latest_question_set()
 
 
 def test_publishing_twice_records_one_publication(gp_api):

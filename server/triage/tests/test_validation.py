@@ -3,9 +3,9 @@ from io import StringIO
 import pytest
 import yaml
 from django.core.management import CommandError, call_command
-from pydantic import ValidationError
+from msgspec import ValidationError
 
-from triage.rules.definition import QuestionSet
+from triage.rules.definition import parse_question_set
 from triage.rules.validation import InvalidQuestionSetError, validate_question_set
 
 TEXT = {"en": "Text", "nl": "Tekst"}
@@ -33,7 +33,7 @@ def definition():
 
 def assert_refused(definition, message):
     with pytest.raises(InvalidQuestionSetError, match=message):
-        validate_question_set(QuestionSet.model_validate(definition))
+        validate_question_set(parse_question_set(definition))
 
 
 def test_command_reports_path_lengths_of_a_valid_file(definition, tmp_path):
@@ -59,7 +59,7 @@ def test_missing_translation_or_unknown_key_is_refused(definition, change):
     definition["questions"][0]["options"][0].update(change)
 
     with pytest.raises(ValidationError):
-        QuestionSet.model_validate(definition)
+        parse_question_set(definition)
 
 
 def test_path_without_outcome_is_refused(definition):
@@ -121,3 +121,9 @@ def test_path_of_11_questions_is_refused(definition):
     definition["flows"][0]["questions"] = question_ids
 
     assert_refused(definition, "MAX_PATH_LENGTH=10")
+
+
+def test_whitespace_around_a_text_is_removed(definition):
+    definition["questions"][0]["nl"] = " Hebt u koorts?\n"
+
+    assert parse_question_set(definition).questions[0].nl == "Hebt u koorts?"
