@@ -6,7 +6,7 @@ from accounts import permissions
 from accounts.access import authorize_patient
 from accounts.actors import Actor
 from accounts.selectors import get_patient_identity
-from chat.selectors import count_unread_messages
+from chat.selectors.threads import count_unread_messages
 from core.types import Row
 from prescriptions.selectors.requests import count_ready_medications
 from records.selectors import get_record_brief
@@ -15,12 +15,13 @@ from scheduling.selectors.appointments import find_next_appointment
 
 def get_home(actor: Actor, patient_id: UUID) -> Row:
     authorize_patient(actor, permissions.READ_HOME, patient_id)
+    unread_counts = count_unread_messages(actor.patient_ids)
     return {
-        "unread_message_count": count_unread_messages(patient_id),
+        "unread_message_count": unread_counts[patient_id],
         "ready_medicine_count": count_ready_medications(patient_id),
         "next_appointment": find_next_appointment(patient_id),
         "other_profiles": [
-            {"patient_id": other_id, "unread_message_count": count_unread_messages(other_id)}
+            {"patient_id": other_id, "unread_message_count": unread_counts[other_id]}
             for other_id in sorted(actor.patient_ids - {patient_id})
         ],
     }

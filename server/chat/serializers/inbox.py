@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
-from chat.inbox import InboxFilter
 from chat.models import (
     MAX_BODY_LENGTH,
     MAX_CLIENT_ID_LENGTH,
     MAX_TEMPLATE_TITLE_LENGTH,
     RecipientRole,
 )
+from chat.selectors.inbox import InboxFilter
 from chat.serializers.threads import ThreadSerializer, ThreadStaffDetailsSerializer
 from core.pagination import PageQuerySerializer, PageSerializer
 from core.serializers import InputSerializer

@@ -14,7 +14,8 @@ from attachments.services import claim_attachments
 from chat.errors import PatientUnreachableError
 from chat.models import PREVIEW_LENGTH, Message, RecipientRole, Thread, ThreadStatus
 from chat.payloads import build_thread_payload
-from chat.selectors import STAFF_MESSAGE_ROWS, describe_recipient
+from chat.selectors.recipients import describe_recipient
+from chat.selectors.threads import STAFF_MESSAGE_ROWS
 from chat.services.threads import (
     LOCKED_THREAD_ROWS,
     get_change_time,

@@ -13,7 +13,7 @@ from accounts.models import Role
 from chat.errors import ThreadClosedError, UnseenMessagesError
 from chat.models import Message, Thread, ThreadStatus
 from chat.payloads import THREAD_FIELDS, build_patient_payload, build_staff_payload
-from chat.selectors import STAFF_THREAD_ROWS
+from chat.selectors.threads import STAFF_THREAD_ROWS
 from core.events import publish_event
 from core.prepared import update_row
 from core.rooms import get_clinical_room, get_patient_room

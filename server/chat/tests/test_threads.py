@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from attachments.tests.factories import create_attachment
-from chat.selectors import count_unread_messages
+from chat.selectors.threads import count_unread_messages
 from chat.tasks import close_answered_threads
 from chat.tests.factories import create_thread, emit_message, forward_thread
 from core.pagination import PAGE_SIZE
@@ -57,7 +57,7 @@ def test_reading_clears_the_count_and_the_next_reply_makes_it_one(thread, patien
 
     assert mark_read(patient_api, thread, reply["createdAt"])["unreadForPatient"] == 0
     emit_message(gp_api, thread)
-    assert count_unread_messages(thread.patient_id) == 1
+    assert count_unread_messages([thread.patient_id]) == {thread.patient_id: 1}
 
 
 def test_reply_that_arrives_while_reading_stays_unread(thread, patient_api, gp_api):

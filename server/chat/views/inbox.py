@@ -5,8 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.views import ActorView
-from chat.inbox import list_inbox, search_inbox
-from chat.selectors import get_recipient
+from chat.selectors.inbox import list_inbox, search_inbox
+from chat.selectors.recipients import get_recipient
 from chat.serializers.inbox import (
     ClaimThreadSerializer,
     CloseThreadSerializer,

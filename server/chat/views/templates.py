@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.views import ActorView
-from chat.selectors import list_templates
+from chat.selectors.templates import list_templates
 from chat.serializers.inbox import (
     ReplyTemplateFieldsSerializer,
     ReplyTemplateListSerializer,

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.views import ActorView
-from chat.selectors import get_thread, list_messages, list_threads
+from chat.selectors.threads import get_thread, list_messages, list_threads
 from chat.serializers.messages import MessagePageSerializer
 from chat.serializers.threads import ReadThreadSerializer, ThreadPageSerializer, ThreadSerializer
 from chat.services.threads import mark_thread_read

@@ -14,7 +14,7 @@ from accounts.actors import Actor
 from accounts.models import Patient
 from accounts.search.conditions import build_search_conditions
 from chat.models import RecipientRole, Thread, ThreadStatus
-from chat.selectors import NEWEST_FIRST, STAFF_THREAD_ROWS, build_thread_page
+from chat.selectors.threads import NEWEST_FIRST, STAFF_THREAD_ROWS, build_thread_page
 from core.pagination import paginate_rows, prepare_pages
 from core.prepared import prepare_query, select_totals
 from core.types import Row

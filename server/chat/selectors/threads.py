@@ -1,17 +1,14 @@
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery, Sum
 
 from accounts import permissions
-from accounts.access import (
-    authorize_patient,
-    prepare_accessible,
-    require_permission,
-)
+from accounts.access import authorize_patient, prepare_accessible
 from accounts.actors import Actor
-from accounts.models import Patient, ProxyGrant, User
-from chat.models import Message, ReplyTemplate, Thread
+from accounts.models import User
+from chat.models import Message, Thread
 from chat.payloads import MESSAGE_FIELDS, STAFF_FIELDS, THREAD_FIELDS, build_thread_payload
 from core.pagination import prepare_pages
 from core.prepared import prepare_query
@@ -71,43 +68,12 @@ def list_messages(actor: Actor, thread_id: UUID, cursor: str | None = None) -> R
 
 
 @prepare_query
-def fetch_unread_counts(patient_id: UUID) -> QuerySet[Thread, Any]:
-    threads = Thread.objects.filter(patient_id=patient_id, unread_for_patient__gt=0)
-    return threads.values("unread_for_patient")
+def fetch_unread_counts(patient_ids: list[UUID]) -> QuerySet[Thread, Any]:
+    threads = Thread.objects.filter(patient_id__in=patient_ids, unread_for_patient__gt=0)
+    return threads.values("patient_id").annotate(unread_count=Sum("unread_for_patient"))
 
 
-def count_unread_messages(patient_id: UUID) -> int:
-    """The caller authorizes access to `patient_id`."""
-    return sum(row["unread_for_patient"] for row in fetch_unread_counts(patient_id))
-
-
-def can_sign_in(user: User | None) -> bool:
-    return user is not None and user.is_active and user.has_usable_password()
-
-
-def describe_recipient(patient_id: UUID) -> Row:
-    """A patient is reachable if they or a proxy can sign in to read a message."""
-    patient = Patient.objects.select_related("user").get(id=patient_id)
-    grants = ProxyGrant.objects.filter_live().filter(patient_id=patient_id).select_related("user")
-    return {
-        "given_name": patient.given_name,
-        "family_name": patient.family_name,
-        "birth_date": patient.birth_date,
-        "is_reachable": can_sign_in(patient.user) or any(can_sign_in(g.user) for g in grants),
-    }
-
-
-def get_recipient(actor: Actor, patient_id: UUID) -> Row:
-    authorize_patient(actor, permissions.READ_PATIENTS, patient_id)
-    return describe_recipient(patient_id)
-
-
-@prepare_query
-def fetch_templates(practice_id: UUID) -> QuerySet[ReplyTemplate, Any]:
-    templates = ReplyTemplate.objects.filter(practice_id=practice_id)
-    return templates.order_by("title", "id").values("id", "title", "body")
-
-
-def list_templates(actor: Actor) -> Row:
-    require_permission(actor, permissions.USE_INBOX)
-    return {"results": fetch_templates(actor.practice_id)}
+def count_unread_messages(patient_ids: Collection[UUID]) -> dict[UUID, int]:
+    """Returns a count for each of `patient_ids`. The caller has checked access."""
+    rows = fetch_unread_counts(list(patient_ids))
+    return dict.fromkeys(patient_ids, 0) | {row["patient_id"]: row["unread_count"] for row in rows}
