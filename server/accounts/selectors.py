@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
+from accounts import permissions
 from accounts.actors import Actor
 from accounts.models import AuthSession, Patient, Practice, User
 from accounts.models.patient import FULL_NAME
@@ -42,6 +43,10 @@ def fetch_practice(practice_id: UUID) -> QuerySet[Practice, Any]:
 
 def get_practice(actor: Actor) -> Row:
     return fetch_practice(actor.practice_id)[0]
+
+
+def filter_staff(practice_id: UUID) -> QuerySet[User]:
+    return User.objects.filter(practice_id=practice_id, role__in=permissions.STAFF)
 
 
 @prepare_query

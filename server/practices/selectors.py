@@ -10,22 +10,22 @@ from accounts.access import require_permission
 from accounts.activation_state import build_activation_annotations
 from accounts.actors import Actor
 from accounts.models import User
-from core.pagination import paginate_rows, prepare_pages
+from accounts.selectors import filter_staff
+from core.pagination import prepare_pages
 from core.types import Row
 
 # Active staff always fit on one page.
 MAX_ACTIVE_STAFF_COUNT = 200
 
 
-def filter_staff(practice_id: UUID) -> QuerySet[User]:
-    return User.objects.filter(practice_id=practice_id, role__in=permissions.STAFF)
+@prepare_pages(["display_name", "id"], MAX_ACTIVE_STAFF_COUNT)
+def fetch_colleague_page(practice_id: UUID) -> QuerySet[User, Any]:
+    return filter_staff(practice_id).filter(is_active=True).values("id", "display_name", "role")
 
 
 def list_colleagues(actor: Actor, cursor: str | None = None) -> Row:
     require_permission(actor, permissions.LIST_COLLEAGUES)
-    colleagues = filter_staff(actor.practice_id).filter(is_active=True)
-    rows = colleagues.values("id", "display_name", "role")
-    return paginate_rows(rows, ["display_name", "id"], cursor, MAX_ACTIVE_STAFF_COUNT)
+    return fetch_colleague_page(cursor, actor.practice_id)
 
 
 def select_staff_accounts(practice_id: UUID, now: datetime) -> QuerySet[Any, Any]:

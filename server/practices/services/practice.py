@@ -5,13 +5,13 @@ from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.locks import lock_practice
 from accounts.models import AuthSession, Practice, Role
+from accounts.selectors import filter_staff
 from accounts.services.activation_codes import issue_code
 from accounts.services.sessions import revoke_sessions
 from accounts.services.users import create_staff_user
 from core.events import Resource, publish_resource_update
 from core.rooms import get_staff_room
 from core.types import Row
-from practices.selectors import filter_staff
 
 
 @transaction.atomic

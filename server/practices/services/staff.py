@@ -3,15 +3,15 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.db import transaction
-from django.db.models import Q
 
 from accounts import permissions
 from accounts.access import require_permission
+from accounts.activation_state import HAS_NO_PASSWORD
 from accounts.actors import Actor
 from accounts.locks import lock_practice
 from accounts.models import Role, User
+from accounts.selectors import filter_staff
 from accounts.services.activation_codes import issue_code
 from accounts.services.second_factor import reset_second_factor
 from accounts.services.users import create_staff_user, deactivate_user
@@ -21,9 +21,7 @@ from core.events import Resource, disconnect_sockets, publish_resource_update
 from core.rooms import get_staff_room, get_user_room
 from core.types import Row
 from practices.errors import LastAdminError, StaffLimitReachedError
-from practices.selectors import MAX_ACTIVE_STAFF_COUNT, filter_staff, get_staff_account
-
-HAS_NO_PASSWORD = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
+from practices.selectors import MAX_ACTIVE_STAFF_COUNT, get_staff_account
 
 
 def begin_staff_change(actor: Actor) -> None:

@@ -13,6 +13,7 @@ from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import AuthSession, ProxyGrant, Role, User
 from accounts.models.patient import PATIENT_NAME
+from accounts.selectors import filter_staff
 from core.errors import NotFoundError
 from core.prepared import prepare_query
 from core.types import Row
@@ -26,11 +27,7 @@ from scheduling.periods import (
 )
 
 SLOT_FIELDS = ("id", "staff_id", "start", "end", "duration_min", "type", "state")
-
-
-def select_staff(actor: Actor) -> QuerySet[User]:
-    require_permission(actor, permissions.MANAGE_SLOTS)
-    return User.objects.filter(practice_id=actor.practice_id, role__in=permissions.STAFF)
+IS_ACTIVE_CLINICIAN = Q(is_active=True, role__in=permissions.CLINICAL_STAFF)
 
 
 def select_overlapping_slots(staff_id: UUID, period: Period) -> QuerySet[Slot]:
@@ -43,7 +40,8 @@ def select_overlapping_slots(staff_id: UUID, period: Period) -> QuerySet[Slot]:
 
 def select_range_slots(actor: Actor, staff_id: UUID, period: Period) -> QuerySet[Slot]:
     """Returns the slots on which a range operation acts: those in `period` that have not ended."""
-    if not select_staff(actor).filter(id=staff_id).exists():
+    require_permission(actor, permissions.MANAGE_SLOTS)
+    if not filter_staff(actor.practice_id).filter(id=staff_id).exists():
         raise NotFoundError(f"staff_id={staff_id} does not exist")
     return select_overlapping_slots(staff_id, period).filter(end__gt=timezone.now())
 
@@ -54,16 +52,15 @@ def may_see_patients(actor: Actor) -> bool:
 
 @prepare_query
 def fetch_clinicians(practice_id: UUID, now: datetime) -> QuerySet[User, Any]:
-    is_clinician = Q(is_active=True, role__in=permissions.CLINICAL_STAFF)
     booked_slots = Slot.objects.filter(
         staff_id=OuterRef("id"), start__gt=now, state=SlotState.BOOKED
     )
     return (
-        User.objects.filter(practice_id=practice_id, role__in=permissions.STAFF)
+        filter_staff(practice_id)
         # PostgreSQL can turn EXISTS into one scan of all slots; LIMIT 1 keeps it on the index.
         .alias(next_booking_start=Subquery(booked_slots.order_by("start").values("start")[:1]))
-        .filter(is_clinician | Q(next_booking_start__isnull=False))
-        .values("id", "role", name=F("display_name"), is_bookable=is_clinician)
+        .filter(IS_ACTIVE_CLINICIAN | Q(next_booking_start__isnull=False))
+        .values("id", "role", name=F("display_name"), is_bookable=IS_ACTIVE_CLINICIAN)
     )
 
 

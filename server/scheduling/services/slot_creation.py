@@ -8,14 +8,16 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts import permissions
+from accounts.access import require_permission
 from accounts.actors import Actor
+from accounts.selectors import filter_staff
 from core.errors import NotFoundError
 from core.types import Row
 from scheduling.errors import SlotInPastError, SlotOverlapError, TooManySlotsError
 from scheduling.events import publish_schedule_change
 from scheduling.models import Slot
 from scheduling.periods import Period, WeeklyPattern, generate_periods, get_local_date, overlaps_any
-from scheduling.selectors.schedule import SLOT_FIELDS, select_overlapping_slots, select_staff
+from scheduling.selectors.schedule import IS_ACTIVE_CLINICIAN, SLOT_FIELDS, select_overlapping_slots
 
 MAX_PATTERN_SLOT_COUNT = 5000
 
@@ -29,8 +31,9 @@ class SlotPlan:
 
 def lock_clinician(actor: Actor, staff_id: UUID) -> None:
     """Serializes slot creation for one clinician, so that a plan is still valid when inserted."""
-    clinicians = select_staff(actor).filter(is_active=True, role__in=permissions.CLINICAL_STAFF)
-    if not clinicians.filter(id=staff_id).select_for_update(no_key=True).values_list("id"):
+    require_permission(actor, permissions.MANAGE_SLOTS)
+    clinicians = filter_staff(actor.practice_id).filter(IS_ACTIVE_CLINICIAN, id=staff_id)
+    if not clinicians.select_for_update(no_key=True).values_list("id"):
         raise NotFoundError(f"staff_id={staff_id} is not an active clinician")
 
 
