@@ -172,6 +172,17 @@ test.describe('with the default set published', () => {
     await expect(findHeading(desk, 'Nothing to review')).toBeVisible();
   });
 
+  test('staff call the patient from a session', async ({openApp}) => {
+    await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
+    const desk = await openApp('assistant');
+    await openFromMore(desk, 'Triage review');
+    await pressButton(desk, /Anna de Vries/);
+
+    await pressButton(desk, /^Call 0 6/);
+
+    await expect(desk.getByText('Calling 06 5550 0101')).toBeVisible();
+  });
+
   test('staff message the patient from a session', async ({openApp}) => {
     await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
     const desk = await openApp('assistant');

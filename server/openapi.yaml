@@ -3684,6 +3684,7 @@ components:
           - familyNamePrefix
           - familyName
           - birthDate
+          - phone
           - email
           - pharmacyName
           type: string
@@ -3736,6 +3737,7 @@ components:
             - familyNamePrefix
             - familyName
             - birthDate
+            - phone
             - email
             - pharmacyName
             type: string
@@ -3834,6 +3836,7 @@ components:
           - familyNamePrefix
           - familyName
           - birthDate
+          - phone
           - email
           - pharmacyName
           - null
@@ -4172,6 +4175,13 @@ components:
             pattern: ^[A-Za-z0-9][A-Za-z0-9./-]{0,31}$
           - type: string
             maxLength: 0
+        phone:
+          oneOf:
+          - type: string
+            maxLength: 20
+            pattern: ^\+?[ ()-]*([0-9][ ()-]*){6,15}$
+          - type: string
+            maxLength: 0
         email:
           oneOf:
           - type: string
@@ -4355,6 +4365,13 @@ components:
           oneOf:
           - type: string
             pattern: ^[A-Za-z0-9][A-Za-z0-9./-]{0,31}$
+          - type: string
+            maxLength: 0
+        phone:
+          oneOf:
+          - type: string
+            maxLength: 20
+            pattern: ^\+?[ ()-]*([0-9][ ()-]*){6,15}$
           - type: string
             maxLength: 0
         email:
@@ -4544,6 +4561,8 @@ components:
           - string
           - 'null'
           format: date-time
+        phone:
+          type: string
         email:
           type: string
         pharmacyName:
@@ -4573,6 +4592,7 @@ components:
       - isActive
       - patientNumber
       - pharmacyName
+      - phone
       - username
     PatientRepeatsPage:
       type: object
@@ -4618,6 +4638,8 @@ components:
         birthDate:
           type: string
           format: date
+        phone:
+          type: string
         nextAppointment:
           oneOf:
           - $ref: '#/components/schemas/Appointment'
@@ -4631,6 +4653,7 @@ components:
       - id
       - medications
       - nextAppointment
+      - phone
     PendingAccount:
       type: object
       properties:
@@ -6548,6 +6571,9 @@ components:
           oneOf:
           - $ref: '#/components/schemas/TriageAppointment'
           - type: 'null'
+        patientPhone:
+          type: string
+          description: Empty unless the caller is staff
         proxyName:
           type:
           - string
@@ -6567,6 +6593,7 @@ components:
       - patientBirthDate
       - patientId
       - patientName
+      - patientPhone
       - proxyName
       - questionSetId
       - reviewedAt

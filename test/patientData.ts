@@ -36,6 +36,7 @@ export const LETTER_FILE = {
 export function buildProfile(overrides = {}) {
   return {
     ...JAN,
+    phone: '06 5550 0102',
     email: '',
     pharmacyName: 'Apotheek Het Plein',
     username: 'j.vanderberg',

@@ -51,7 +51,8 @@ def filter_staff(practice_id: UUID) -> QuerySet[User]:
 
 @prepare_query
 def fetch_patient_identity(patient_id: UUID) -> QuerySet[Patient, Any]:
-    rows: QuerySet[Patient, Any] = Patient.objects.filter(id=patient_id).values(*IDENTITY_FIELDS)
+    patients = Patient.objects.filter(id=patient_id)
+    rows: QuerySet[Patient, Any] = patients.values(*IDENTITY_FIELDS, "phone")
     return rows
 
 

@@ -21,4 +21,5 @@ class PatientSummarySerializer(RecordBriefSerializer):
     given_name = serializers.CharField()
     family_name = serializers.CharField()
     birth_date = serializers.DateField()
+    phone = serializers.CharField()
     next_appointment = AppointmentSerializer(allow_null=True)

@@ -63,6 +63,7 @@ def get_list_item(patient_id: UUID) -> Row:
 def fetch_profile(patient_id: UUID, now: datetime) -> QuerySet[Patient, Any]:
     rows: QuerySet[Patient, Any] = Patient.objects.filter(id=patient_id).values(
         *LIST_FIELDS,
+        "phone",
         "email",
         "pharmacy_name",
         username=F("user__username"),

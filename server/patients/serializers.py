@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.activation_state import ActivationState
+from accounts.phone_numbers import MAX_PHONE_LENGTH, PHONE_PATTERN
 from accounts.serializers.activation import ActivationStatusSerializer, IssuedCodeSerializer
 from core.pagination import PageQuerySerializer, PageSerializer
 from core.serializers import InputSerializer
@@ -45,6 +46,9 @@ class PatientIdentitySerializer(InputSerializer):
 
 class PatientDetailsSerializer(PatientIdentitySerializer):
     patient_number = serializers.RegexField(rules.NUMBER_PATTERN, allow_blank=True, required=False)
+    phone = serializers.RegexField(
+        PHONE_PATTERN, max_length=MAX_PHONE_LENGTH, allow_blank=True, required=False
+    )
     email = serializers.EmailField(max_length=254, allow_blank=True, required=False)
     pharmacy_name = NameField(allow_blank=True, required=False)
 
@@ -84,6 +88,7 @@ class ClinicalBriefSerializer(RecordBriefSerializer):
 
 
 class PatientProfileSerializer(PatientListItemSerializer, ActivationStatusSerializer):
+    phone = serializers.CharField()
     email = serializers.CharField()
     pharmacy_name = serializers.CharField()
     username = serializers.CharField(allow_null=True)

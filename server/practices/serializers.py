@@ -4,6 +4,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from accounts.models import Role
+from accounts.phone_numbers import MAX_PHONE_LENGTH, PHONE_PATTERN
 from accounts.serializers.account import OpeningPeriodSerializer
 from accounts.serializers.activation import (
     PRACTICE_CODE_PATTERN,
@@ -15,8 +16,6 @@ from core.serializers import InputSerializer
 from core.types import Row
 
 STAFF_ROLE_CHOICES = [choice for choice in Role.choices if choice[0] != Role.PATIENT]
-# 6 to 15 digits, with the separators that people write in phone numbers.
-PHONE_PATTERN = r"^\+?[ ()-]*([0-9][ ()-]*){6,15}$"
 MAX_OPENING_PERIOD_COUNT = 21
 MAX_REPLY_TIME_WORKING_DAYS = 5
 
@@ -61,7 +60,7 @@ class StaffChangeSerializer(InputSerializer):
 class NewPracticeSerializer(InputSerializer):
     name = serializers.CharField(max_length=100)
     agb_code = serializers.RegexField(PRACTICE_CODE_PATTERN)
-    phone = serializers.RegexField(PHONE_PATTERN, max_length=20)
+    phone = serializers.RegexField(PHONE_PATTERN, max_length=MAX_PHONE_LENGTH)
     admin_name = serializers.CharField(max_length=100)
     timezone = serializers.CharField()
 
@@ -73,9 +72,9 @@ class NewPracticeSerializer(InputSerializer):
 
 class PracticeChangeSerializer(InputSerializer):
     name = serializers.CharField(max_length=100, required=False)
-    phone = serializers.RegexField(PHONE_PATTERN, max_length=20, required=False)
+    phone = serializers.RegexField(PHONE_PATTERN, max_length=MAX_PHONE_LENGTH, required=False)
     out_of_hours_phone = serializers.RegexField(
-        PHONE_PATTERN, max_length=20, required=False, allow_blank=True
+        PHONE_PATTERN, max_length=MAX_PHONE_LENGTH, required=False, allow_blank=True
     )
     address = serializers.CharField(max_length=200, required=False, allow_blank=True)
     opening_hours = serializers.ListField(

@@ -120,6 +120,7 @@ class TriageSessionSerializer(TriageSessionSummarySerializer):
     answers = TriageSessionAnswerSerializer(many=True)
     thread_id = serializers.UUIDField(allow_null=True)
     appointment = TriageAppointmentSerializer(allow_null=True)
+    patient_phone = serializers.CharField(help_text="Empty unless the caller is staff")
     proxy_name = serializers.CharField(allow_null=True)
     reviewed_by_name = serializers.CharField(allow_null=True)
 

@@ -57,6 +57,7 @@ class Patient(UuidModel):
     family_name = models.CharField(max_length=100)
     birth_date = models.DateField()
     patient_number = models.CharField(max_length=32, blank=True)
+    phone = models.CharField(max_length=20, blank=True)
     email = models.EmailField(blank=True)
     pharmacy_name = models.CharField(max_length=100, blank=True)
     is_active = models.BooleanField(default=True)

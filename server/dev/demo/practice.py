@@ -69,6 +69,7 @@ def create_demo_practice(profile: PracticeProfile, username_suffix: str = "") ->
             family_name=person.family_name,
             birth_date=person.birth_date,
             patient_number=f"{number:05}",
+            phone=f"06 5550 {number:04}",
             pharmacy_name=profile.pharmacy_name,
         )
     return DemoPractice(practice, staff, patients)

@@ -16,6 +16,7 @@ DETAIL_FIELDS = [
     "given_name",
     "family_name",
     "birth_date",
+    "phone",
     "email",
     "pharmacy_name",
 ]

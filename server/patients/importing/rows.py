@@ -9,6 +9,7 @@ from functools import partial
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 
+from accounts.phone_numbers import MAX_PHONE_LENGTH, PHONE_PATTERN
 from accounts.search.keys import FAMILY_NAME_PREFIXES, split_words
 from core.types import Row
 from patients import rules
@@ -22,6 +23,8 @@ EMPTY_MARKERS = frozenset({"-", "–", "NULL", "N/A", "n/a", "NA", "#N/A", "#N/B
 GARBLED_PATTERN = re.compile("[?\ufffd]|Ã[^A-Za-z ]")
 # The ways in which a spreadsheet keeps leading zeros: ="00123" and '00123.
 TEXT_GUARD_PATTERN = re.compile("""^="(.*)"$|^'(.*)$""")
+# A Dutch number that a spreadsheet stored as an integer: 612345678.
+PHONE_WITHOUT_ZERO_PATTERN = re.compile("[1-9][0-9]{8}")
 
 
 @dataclass
@@ -45,6 +48,13 @@ def parse_name(text: str) -> str:
     if len(text) > rules.MAX_NAME_LENGTH or not rules.is_valid_name(text):
         raise CellProblemError(RowProblemKind.INVALID)
     return unicodedata.normalize("NFC", text)
+
+
+def parse_phone(text: str) -> str:
+    phone = TEXT_GUARD_PATTERN.sub(r"\1\2", text)
+    if len(phone) > MAX_PHONE_LENGTH or not re.fullmatch(PHONE_PATTERN, phone):
+        raise CellProblemError(RowProblemKind.INVALID)
+    return f"0{phone}" if PHONE_WITHOUT_ZERO_PATTERN.fullmatch(phone) else phone
 
 
 def parse_email(text: str) -> str:
@@ -95,6 +105,7 @@ def parse_rows(rows: list[TableRow], date_order: DateOrder | None) -> list[Impor
         "given_name": parse_name,
         "family_name": parse_name,
         "birth_date": partial(parse_birth_date, order=order),
+        "phone": parse_phone,
         "email": parse_email,
         "pharmacy_name": parse_name,
     }

@@ -15,6 +15,8 @@ MAX_HEADER_SEARCH_LINES = 30
 MAX_HEADER_LENGTH = 10_000
 DELIMITERS = ";,\t|"
 REQUIRED_FIELDS = ["patient_number", "given_name", "family_name", "birth_date"]
+# Exports leave `roepnaam` or `mobiel` empty in some rows, so these fall back to further columns.
+FALLBACK_FIELDS = ["given_name", "phone"]
 # Without case, accents, spaces and punctuation. The first that the file has is used.
 HEADER_NAMES = {
     "patient_number": "patientnummer patientnumber patientennummer patientnr patientno patnr "
@@ -25,6 +27,8 @@ HEADER_NAMES = {
     "surnameprefix lastnameprefix familynameprefix infix prefix",
     "family_name": "achternaam familienaam geslachtsnaam familyname lastname surname",
     "birth_date": "geboortedatum gebdatum gebdat geboren birthdate dateofbirth dob",
+    "phone": "mobiel mobielnummer mobielenummer mobile mobilenumber mobilephone "
+    "telefoon telefoonnummer telefoon1 telefoon2 telnr tel phone phonenumber telephone",
     "email": "email emailadres emailaddress",
     "pharmacy_name": "apotheek apotheeknaam pharmacy pharmacyname",
 }
@@ -100,13 +104,12 @@ def read_records(lines: list[str], start: int, delimiter: str) -> Iterator[tuple
 
 
 def choose_columns(header: list[str]) -> dict[str, list[int]]:
-    """A given name falls back to further columns, because exports leave `roepnaam` empty."""
     columns = match_columns(header)
     for field, indexes in columns.items():
         if len({"".join(split_words(header[index])) for index in indexes}) < len(indexes):
             raise FileProblemError(FileProblemKind.REPEATED_COLUMN, fields=[field])
     return {
-        field: indexes if field == "given_name" else indexes[:1]
+        field: indexes if field in FALLBACK_FIELDS else indexes[:1]
         for field, indexes in columns.items()
     }
 

@@ -190,3 +190,24 @@ def test_file_problem_names_its_cause(content, kind, line, fields):
         read_table(content)
 
     assert (raised.value.kind, raised.value.line, raised.value.fields) == (kind, line, fields)
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_phone"),
+    [
+        ("030 555 0100;06-12345678", "06-12345678"),
+        ("030 555 0100;", "030 555 0100"),
+        (";612345678", "0612345678"),
+        (";'+31612345678", "+31612345678"),
+    ],
+)
+def test_phone_is_the_mobile_number_or_else_the_landline(cells, expected_phone):
+    [row] = read_rows(f"{HEADER};Telefoon;Mobiel\n{NOOR};{cells}".encode())
+
+    assert row.details["phone"] == expected_phone
+
+
+def test_phone_with_letters_is_a_problem():
+    [row] = read_rows(f"{HEADER};Telefoon\n{NOOR};6,12E+08".encode())
+
+    assert [(problem.field, problem.kind) for problem in row.problems] == [("phone", "invalid")]

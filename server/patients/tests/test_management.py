@@ -54,11 +54,18 @@ def test_id_from_another_practice_changes_nothing(admin_api):
         ("birthDate", "2999-01-01"),
         ("birthDate", "1899-12-31"),
         ("patientNumber", "=1+1"),
+        ("phone", "ask her son"),
         ("email", "truus"),
     ],
 )
 def test_invalid_detail_is_refused(admin_api, name, value):
     assert list(admin_api.post("/patients", {**TRUUS, name: value}).json()["fields"]) == [name]
+
+
+def test_saved_phone_is_in_the_profile(admin_api, patient):
+    admin_api.patch(f"/patients/{patient.id}", {"phone": "+31 6 1234 5678"})
+
+    assert admin_api.get(f"/patients/{patient.id}").json()["phone"] == "+31 6 1234 5678"
 
 
 def test_number_is_unique_whatever_its_leading_zeros(admin_api, patient):

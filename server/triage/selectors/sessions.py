@@ -159,6 +159,7 @@ def find_links(session_id: UUID, patient_id: UUID) -> Row:
 
 get_accessible_session = prepare_accessible(
     select_summary_values(TriageSession.objects.all()).annotate(
+        patient_phone=F("patient__phone"),
         reviewed_by_name=F("reviewed_by__display_name"),
         proxy_name=Case(
             When(created_by=F("patient__user"), then=None), default="created_by__display_name"
@@ -173,5 +174,7 @@ def get_session(actor: Actor, session_id: UUID) -> Row:
     return {
         **summarize_session(row),
         **find_links(session_id, row["patient_id"]),
+        # A child's number is often one parent's, which another proxy must not learn.
+        "patient_phone": row["patient_phone"] if actor.is_staff else "",
         "answers": [describe_step(step, row["age_months"]) for step in steps],
     }

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
 from django.utils import timezone
 
 from chat.tests.factories import create_thread
@@ -90,6 +91,19 @@ def test_detail_names_the_proxy_who_answered(patient, gp_api):
     session = TriageSessionFactory(patient=patient, created_by=proxy)
 
     assert gp_api.get(f"/triage/sessions/{session.id}").json()["proxyName"] == proxy.display_name
+
+
+@pytest.mark.parametrize(
+    ("api_fixture", "expected_phone"), [("assistant_api", "06 1234 5678"), ("patient_api", "")]
+)
+def test_detail_has_the_patient_phone_for_staff_only(request, patient, api_fixture, expected_phone):
+    patient.phone = "06 1234 5678"
+    patient.save()
+    session = TriageSessionFactory(patient=patient)
+
+    detail = request.getfixturevalue(api_fixture).get(f"/triage/sessions/{session.id}").json()
+
+    assert detail["patientPhone"] == expected_phone
 
 
 def test_detail_lists_the_other_options_that_the_patient_saw(patient, gp_api):

@@ -21,7 +21,7 @@ export const patientImport = {
     },
     optional: {
       label: 'Optional columns',
-      value: 'Prefix (tussenvoegsel), email, pharmacy',
+      value: 'Prefix (tussenvoegsel), phone number, email, pharmacy',
     },
     limit: {label: 'Limit', value: '30,000 patients and 10 MB'},
     repeatTitle: 'You can import again',
@@ -61,6 +61,7 @@ export const patientImport = {
     familyNamePrefix: 'Prefix',
     familyName: 'Last name',
     birthDate: 'Date of birth',
+    phone: 'Phone number',
     email: 'Email',
     pharmacyName: 'Pharmacy',
   },

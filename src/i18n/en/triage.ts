@@ -109,6 +109,8 @@ export const triage = {
     },
     callUnknown:
       'The app cannot tell whether they called. Check that they got help.',
+    noPhone:
+      'Nabij has no phone number for this patient. Look it up in your own system.',
     noFollowUp: 'No message or appointment has followed from this yet.',
     openThread: 'Linked conversation',
     openAppointment: 'Linked appointment',

@@ -25,7 +25,7 @@ export const patientImport: Translation<typeof english> = {
     },
     optional: {
       label: 'Optionele kolommen',
-      value: 'Tussenvoegsel, e-mailadres, apotheek',
+      value: 'Tussenvoegsel, telefoonnummer, e-mailadres, apotheek',
     },
     limit: {label: 'Maximum', value: '30.000 patiënten en 10 MB'},
     repeatTitle: 'Opnieuw importeren kan altijd',
@@ -66,6 +66,7 @@ export const patientImport: Translation<typeof english> = {
     familyNamePrefix: 'Tussenvoegsel',
     familyName: 'Achternaam',
     birthDate: 'Geboortedatum',
+    phone: 'Telefoonnummer',
     email: 'E-mailadres',
     pharmacyName: 'Apotheek',
   },

@@ -28,12 +28,14 @@ export const patients: Translation<typeof english> = {
     familyName: 'Achternaam',
     birthDate: 'Geboortedatum',
     patientNumber: 'Patiëntnummer',
+    phone: 'Telefoonnummer',
     email: 'E-mailadres',
     pharmacyName: 'Apotheek',
   },
   form: {
     familyNameHint: 'Met tussenvoegsel, zoals van der Berg.',
     numberHint: 'Uit uw eigen systeem. Niet het burgerservicenummer (BSN).',
+    phoneHint: 'Bij een kind: het nummer van een ouder.',
     birthDateOutOfRange: 'Vul een datum in tussen 1900 en vandaag.',
     invalidNumber:
       'Gebruik alleen letters, cijfers, punten, streepjes en schuine strepen.',

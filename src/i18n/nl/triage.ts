@@ -114,6 +114,8 @@ export const triage: Translation<typeof english> = {
     },
     callUnknown:
       'De app weet niet of er gebeld is. Ga na of de patiënt hulp heeft gekregen.',
+    noPhone:
+      'In Nabij staat geen telefoonnummer van deze patiënt. Zoek het op in uw eigen systeem.',
     noFollowUp: 'Hier is nog geen bericht of afspraak uit gekomen.',
     openThread: 'Gekoppeld gesprek',
     openAppointment: 'Gekoppelde afspraak',

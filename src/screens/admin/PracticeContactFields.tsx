@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormTextField, SectionCard} from '../../components';
+import {usePhoneFieldProps} from '../../hooks/usePhoneFieldProps';
 import type {PracticeValues} from './practiceForm';
-
-const PHONE_PATTERN = /^\s*\+?[ ()-]*(\d[ ()-]*){6,15}$/;
 
 export function PracticeContactFields({
   control,
@@ -12,13 +11,7 @@ export function PracticeContactFields({
   control: Control<PracticeValues>;
 }): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
-  const pattern = {value: PHONE_PATTERN, message: t('practice.phoneInvalid')};
-  const phoneProps = {
-    control,
-    inputMode: 'tel',
-    autoComplete: 'off',
-    maxLength: 20,
-  } as const;
+  const phoneProps = usePhoneFieldProps();
   return (
     <SectionCard icon="hospital-building" title={t('practice.contact')}>
       <FormTextField
@@ -37,15 +30,16 @@ export function PracticeContactFields({
       />
       <FormTextField
         {...phoneProps}
+        control={control}
         name="phone"
-        rules={{required: true, pattern}}
+        rules={{...phoneProps.rules, required: true}}
         label={t('practice.phone')}
         icon="phone-outline"
       />
       <FormTextField
         {...phoneProps}
+        control={control}
         name="outOfHoursPhone"
-        rules={{pattern}}
         label={t('common:fields.optional', {
           label: t('practice.outOfHoursPhone'),
         })}

@@ -7,13 +7,14 @@ import {usePatientSummary} from '../../hooks/summary';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import {formatPatientName} from '../../utils/formatText';
+import {CallButton} from '../emergency/CallButton';
 import {ClinicalSummary} from './ClinicalSummary';
 
 /** A scrolling pane with the patient's identity, clinical summary and next steps. */
 export function PatientSummary({patientId}: {patientId: string}): ReactElement {
   const {t} = useTranslation('summary');
   const navigation = useNavigation();
-  const {formatLongDate, getAge} = useDateFormatter();
+  const {formatBirthDate} = useDateFormatter();
   const query = usePatientSummary(patientId);
   return (
     <ScrollBody>
@@ -27,7 +28,7 @@ export function PatientSummary({patientId}: {patientId: string}): ReactElement {
                 <View accessible style={styles.texts}>
                   <AppText variant="bodyStrong">{name}</AppText>
                   <AppText variant="small" color="secondaryText">
-                    {`${formatLongDate(summary.birthDate)} · ${getAge(summary.birthDate)}`}
+                    {formatBirthDate(summary.birthDate)}
                   </AppText>
                 </View>
               </View>
@@ -37,6 +38,9 @@ export function PatientSummary({patientId}: {patientId: string}): ReactElement {
                 label={t('book', {name: summary.givenName})}
                 onPress={() => navigation.navigate('StaffBooking', {patientId})}
               />
+              {summary.phone ? (
+                <CallButton variant="outline" phoneNumber={summary.phone} />
+              ) : null}
               <Button
                 variant="outline"
                 label={t('openRecord')}

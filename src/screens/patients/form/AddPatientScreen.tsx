@@ -19,9 +19,8 @@ export function AddPatientScreen({
   const {getAge} = useDateFormatter();
   const creation = useCreatePatient();
   const {patient, duplicates = []} = creation.data ?? {};
-  const {control, handleSubmit, formState} = useForm({
-    defaultValues: EMPTY_VALUES,
-  });
+  const form = useForm({defaultValues: EMPTY_VALUES});
+  const {control, handleSubmit, formState} = form;
   const {discardDialog, allowLeave} = useUnsavedChangesGuard(
     formState.isDirty && !patient,
   );
@@ -48,7 +47,7 @@ export function AddPatientScreen({
     <PatientForm
       title={t('add.title')}
       submitLabel={t('add.title')}
-      control={control}
+      form={form}
       mutation={creation}
       onSubmit={() => submitForm(false)}>
       <CheckboxRow

@@ -14,12 +14,12 @@ function EditForm({patient}: {patient: PatientProfile}): ReactElement {
   const {t} = useTranslation(['patients', 'common']);
   const navigation = useNavigation();
   const update = useUpdatePatient(patient.id);
-  const {control, handleSubmit, formState} = useForm<PatientFormValues>({
+  const form = useForm<PatientFormValues>({
     defaultValues: Object.fromEntries(
       FIELD_NAMES.map(name => [name, patient[name]]),
     ),
   });
-  const {isDirty, dirtyFields} = formState;
+  const {isDirty, dirtyFields} = form.formState;
   const {discardDialog, allowLeave} = useUnsavedChangesGuard(isDirty);
 
   /** Sends only the edited fields, so that a colleague's change to another one survives. */
@@ -41,9 +41,9 @@ function EditForm({patient}: {patient: PatientProfile}): ReactElement {
     <PatientForm
       title={t('edit.title')}
       submitLabel={t('common:actions.save')}
-      control={control}
+      form={form}
       mutation={update}
-      onSubmit={handleSubmit(saveChanges)}>
+      onSubmit={form.handleSubmit(saveChanges)}>
       {discardDialog}
     </PatientForm>
   );

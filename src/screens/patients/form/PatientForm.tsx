@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseMutationResult} from '@tanstack/react-query';
-import type {ReactElement, ReactNode} from 'react';
-import type {Control} from 'react-hook-form';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {hasErrorCode} from '../../../api/ApiError';
 import {
   Button,
   Card,
@@ -14,6 +15,7 @@ import {
 } from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useNow} from '../../../hooks/useNow';
+import {usePhoneFieldProps} from '../../../hooks/usePhoneFieldProps';
 import {spacing} from '../../../theme';
 import {
   EARLIEST_BIRTH_DATE,
@@ -33,7 +35,7 @@ const NAME_INPUT_PROPS = {
 interface PatientFormProps {
   title: string;
   submitLabel: string;
-  control: Control<PatientFormValues>;
+  form: UseFormReturn<PatientFormValues>;
   mutation: Pick<UseMutationResult, 'error' | 'isPending'>;
   onSubmit: () => Promise<void>;
   /** Shown below the fields. */
@@ -43,7 +45,7 @@ interface PatientFormProps {
 export function PatientForm({
   title,
   submitLabel,
-  control,
+  form: {control, setError},
   mutation,
   onSubmit,
   children,
@@ -51,6 +53,16 @@ export function PatientForm({
   const {t} = useTranslation(['patients', 'common']);
   const navigation = useNavigation();
   const today = useDateFormatter().formatIsoDate(useNow());
+  const phoneProps = usePhoneFieldProps();
+  const isNumberTaken = hasErrorCode(mutation.error, 'patient_number_taken');
+
+  useEffect(() => {
+    if (isNumberTaken) {
+      const message = t('errors.patient_number_taken');
+      setError('patientNumber', {message}, {shouldFocus: true});
+    }
+  }, [isNumberTaken, mutation.error, setError, t]);
+
   const formatOptional = (label: string): string =>
     t('common:fields.optional', {label});
   return (
@@ -59,7 +71,7 @@ export function PatientForm({
       onBack={navigation.goBack}
       footer={
         <>
-          <FailureNotice error={mutation.error} />
+          {!isNumberTaken && <FailureNotice error={mutation.error} />}
           <Button
             label={submitLabel}
             isLoading={mutation.isPending}
@@ -110,6 +122,14 @@ export function PatientForm({
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={32}
+        />
+        <FormTextField
+          {...phoneProps}
+          control={control}
+          name="phone"
+          label={formatOptional(t('fields.phone'))}
+          hint={t('form.phoneHint')}
+          icon="phone-outline"
         />
         <FormTextField
           control={control}

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitForElementToBeRemoved} from '@testing-library/react-native';
 import {fillField, findHeading, pressButton} from '../../../../test/forms';
 import {
   buildProfile,
@@ -51,6 +51,29 @@ it('refuses a birth date in the future', async () => {
 
   expect(screen.getByText(/between 1900 and today/)).toBeOnTheScreen();
   expect(http.getRequests('post', '/patients')).toEqual([]);
+});
+
+it('refuses a phone number with letters', async () => {
+  const http = await fillNewPatient();
+  fillField('Phone number (optional)', 'ask his son');
+  await pressButton('Add patient');
+
+  expect(screen.getByText(/Enter a phone number/)).toBeOnTheScreen();
+  expect(http.getRequests('post', '/patients')).toEqual([]);
+});
+
+it('shows a taken number as the error of its field, until it is edited', async () => {
+  const http = await fillNewPatient();
+  http.refuse('post', '/patients', 409, 'patient_number_taken');
+  fillField('Patient number (optional)', '101');
+  await pressButton('Add patient');
+  await screen.findByText(/already has this patient number/);
+
+  fillField('Patient number (optional)', '102');
+
+  await waitForElementToBeRemoved(() =>
+    screen.queryByText(/already has this patient number/),
+  );
 });
 
 it('adds a likely duplicate only after a second confirmation', async () => {

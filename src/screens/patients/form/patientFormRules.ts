@@ -6,6 +6,7 @@ export type PatientFormValues = Pick<
   | 'familyName'
   | 'birthDate'
   | 'patientNumber'
+  | 'phone'
   | 'email'
   | 'pharmacyName'
 >;
@@ -15,6 +16,7 @@ export const EMPTY_VALUES: PatientFormValues = {
   familyName: '',
   birthDate: '',
   patientNumber: '',
+  phone: '',
   email: '',
   pharmacyName: '',
 };

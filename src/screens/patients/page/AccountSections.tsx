@@ -20,7 +20,7 @@ interface SectionProps {
 function DetailsSection({patient}: SectionProps): ReactElement {
   const {t} = useTranslation(['patients', 'common']);
   const navigation = useNavigation();
-  const {id, patientNumber, email, pharmacyName} = patient;
+  const {id, patientNumber, phone, email, pharmacyName} = patient;
   const missingText = t('page.notRecorded');
   return (
     <SectionCard
@@ -41,6 +41,12 @@ function DetailsSection({patient}: SectionProps): ReactElement {
         label={t('fields.patientNumber')}
         value={patientNumber || missingText}
         spokenValue={formatDigitsForSpeech(patientNumber) || missingText}
+      />
+      <FactRow
+        icon="phone-outline"
+        label={t('fields.phone')}
+        value={phone || missingText}
+        spokenValue={formatDigitsForSpeech(phone) || missingText}
       />
       <FactRow
         icon="email-outline"

@@ -4,6 +4,7 @@ import type {PatientProfile} from '../../../api/patients';
 import {AppText, Avatar, Card, Divider} from '../../../components';
 import {spacing, useLayout} from '../../../theme';
 import {formatPatientName} from '../../../utils/formatText';
+import {CallButton} from '../../emergency/CallButton';
 import {PatientStatusPill} from '../PatientStatusPill';
 import {useIdentityFormatter} from '../patientTexts';
 import {QuickActions} from './QuickActions';
@@ -30,6 +31,9 @@ export function IdentityCard({
           <PatientStatusPill patient={patient} />
         </View>
       </View>
+      {patient.phone ? (
+        <CallButton variant="outline" phoneNumber={patient.phone} />
+      ) : null}
       {patient.clinical && (
         <>
           <Divider />

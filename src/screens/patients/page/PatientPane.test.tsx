@@ -23,7 +23,7 @@ async function renderPage(role, overrides?) {
   http.handle('get', '/patients/{patientId}', () => buildProfile(overrides));
   await renderRoute(device, 'PatientDetail', {patientId: JAN.id});
   await findHeading('Jan van der Berg');
-  return {http, files: device.adapters.files};
+  return {http, ...device.adapters};
 }
 
 it('shows a GP the summary and loads conversations on demand', async () => {
@@ -43,6 +43,14 @@ it('shows an admin the account and no care', async () => {
   expect(screen.getByText('2 devices')).toBeOnTheScreen();
   expect(screen.queryByRole('tab', {name: 'Care'})).toBeNull();
   expect(screen.queryByRole('button', {name: 'Record'})).toBeNull();
+});
+
+it('dials the phone number', async () => {
+  const {device} = await renderPage('assistant');
+
+  await pressButton(/^Call 0 6/);
+
+  expect(device.dialNumber).toHaveBeenCalledWith('06 5550 0102');
 });
 
 it('prints the code that is on screen', async () => {

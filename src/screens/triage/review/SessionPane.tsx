@@ -20,6 +20,7 @@ import {
 } from '../../../hooks/triageReview';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {CallButton} from '../../emergency/CallButton';
 import {NextPatientBanner} from '../../queue/NextPatientBanner';
 import {OutcomePill} from '../OutcomePill';
 import {isUrgentOutcome, OUTCOME_STYLES} from '../outcomeStyles';
@@ -88,6 +89,18 @@ function ReviewNotice({session}: SessionProps): ReactElement | null {
   ) : null;
 }
 
+function PatientCallButton({session}: SessionProps): ReactElement | null {
+  const {t} = useTranslation('triage');
+  if (session.patientPhone) {
+    return <CallButton variant="outline" phoneNumber={session.patientPhone} />;
+  }
+  return isUrgentOutcome(session.outcome) ? (
+    <AppText variant="small" color="secondaryText">
+      {t('session.noPhone')}
+    </AppText>
+  ) : null;
+}
+
 function SessionActions({session}: SessionProps): ReactElement {
   const {t} = useTranslation('triage');
   const navigation = useNavigation();
@@ -142,6 +155,7 @@ export function SessionPane({
             <>
               <PatientCard session={session} />
               <ReviewNotice session={session} />
+              <PatientCallButton session={session} />
               <SessionLinks session={session} />
               <SessionAnswers session={session} />
             </>
