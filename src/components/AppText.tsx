@@ -1,7 +1,7 @@
 import type {ReactElement, Ref} from 'react';
 import {Text} from 'react-native';
 import type {TextProps, TextStyle} from 'react-native';
-import {usePalette, useTypography} from '../theme';
+import {useLayout, usePalette, useTypography} from '../theme';
 import type {ColorName, TextVariant} from '../theme';
 
 export interface AppTextProps extends TextProps {
@@ -10,6 +10,8 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
   /** Limits the font scale of text whose container cannot grow. */
   maxScale?: number;
+  /** A file name or username: one line, truncated in the middle. */
+  isIdentifier?: boolean;
   ref?: Ref<Text>;
 }
 
@@ -30,16 +32,22 @@ export function AppText({
   color = 'text',
   align,
   maxScale = DEFAULT_MAX_SCALES[variant],
+  isIdentifier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const font = useTypography(variant, maxScale);
+  const {isLargeText} = useLayout();
+  // Selectable text can hold a code, in which an added hyphen would be misread.
+  const isHyphenated = isLargeText && !textProps.selectable;
   return (
     <Text
+      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       maxFontSizeMultiplier={font.maxFontSizeMultiplier}
       style={[font.style, {color: palette[color], textAlign: align}, style]}
       {...textProps}
+      {...(isIdentifier && {numberOfLines: 1, ellipsizeMode: 'middle'})}
     />
   );
 }

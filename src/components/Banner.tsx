@@ -46,7 +46,11 @@ export function Banner({
         <Touchable
           label={label}
           onPress={onPress}
-          style={[styles.row, styles.pressableRow]}>
+          style={[
+            styles.row,
+            styles.pressableRow,
+            isNarrow && styles.narrowRow,
+          ]}>
           {content}
           {!isNarrow && <Icon name="chevron-right" size={20} color={text} />}
         </Touchable>
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pressableRow: {minHeight: sizes.touchTarget},
+  narrowRow: {paddingRight: 0},
   label: {flex: 1},
 });

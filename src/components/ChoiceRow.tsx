@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette, Tone} from '../theme';
 import {joinLabels} from './accessibility';
-import {AppText, MAX_CONTROL_TEXT_SCALE} from './AppText';
 import {FieldFrame} from './FieldFrame';
 import type {FieldTexts} from './FieldFrame';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {Pill} from './Pill';
+import {RowTexts} from './RowTexts';
 import {Touchable} from './Touchable';
 import type {PressHandler} from './Touchable';
 
@@ -63,19 +63,11 @@ function ChoiceRow({
         <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} />
       )}
       <View style={styles.texts}>
-        <AppText
+        <RowTexts
+          label={label}
+          description={description}
           variant={isSelected || description ? 'bodyStrong' : 'body'}
-          maxScale={MAX_CONTROL_TEXT_SCALE}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText
-            variant="small"
-            color="secondaryText"
-            maxScale={MAX_CONTROL_TEXT_SCALE}>
-            {description}
-          </AppText>
-        ) : null}
+        />
         {disabledReason ? (
           <View style={styles.reason}>
             <Pill label={disabledReason} tone={disabledTone} />

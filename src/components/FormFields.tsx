@@ -15,13 +15,22 @@ type Binding<Values extends FieldValues, Name extends FieldPath<Values>> = Pick<
   'control' | 'name' | 'rules'
 >;
 
-/** Binds a string field. validateFormat runs on non-empty values, before rules.validate. */
+const DATE_FORMAT = {
+  parse: parseTypedDate,
+  errorKey: 'fields.invalidDate',
+} as const;
+const TIME_FORMAT = {
+  parse: parseTypedTime,
+  errorKey: 'fields.invalidTime',
+} as const;
+
+/** Binds a string field. format is checked on non-empty values, before rules.validate. */
 function useBoundField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
 >(
   {control, name, rules}: Binding<Values, Name>,
-  validateFormat?: (value: string) => true | string,
+  format?: typeof DATE_FORMAT | typeof TIME_FORMAT,
 ): Omit<ParsedFieldProps, 'label'> & {onBlur: () => void} {
   const {t} = useTranslation();
   const validate = rules?.validate;
@@ -31,7 +40,11 @@ function useBoundField<
     rules: {
       ...rules,
       validate: {
-        format: value => !value || validateFormat?.(value),
+        format: value =>
+          !value ||
+          !format ||
+          format.parse(value) === value ||
+          t(format.errorKey),
         ...(typeof validate === 'function' ? {validate} : validate),
       },
     },
@@ -60,34 +73,23 @@ export function FormTextField<
   return <TextField {...fieldProps} {...field} onChangeText={onChange} />;
 }
 
+type FormParsedFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> = Binding<Values, Name> & Omit<FieldTexts, 'error'>;
+
 export function FormDateField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
->({
-  label,
-  hint,
-  ...binding
-}: Binding<Values, Name> & Omit<FieldTexts, 'error'>): ReactElement {
-  const {t} = useTranslation();
-  const field = useBoundField(
-    binding,
-    value => parseTypedDate(value) === value || t('fields.invalidDate'),
-  );
-  return <DateField {...field} label={label} hint={hint} />;
+>(props: FormParsedFieldProps<Values, Name>): ReactElement {
+  const field = useBoundField(props, DATE_FORMAT);
+  return <DateField {...field} label={props.label} hint={props.hint} />;
 }
 
 export function FormTimeField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
->({
-  label,
-  hint,
-  ...binding
-}: Binding<Values, Name> & Omit<FieldTexts, 'error'>): ReactElement {
-  const {t} = useTranslation();
-  const field = useBoundField(
-    binding,
-    value => parseTypedTime(value) === value || t('fields.invalidTime'),
-  );
-  return <TimeField {...field} label={label} hint={hint} />;
+>(props: FormParsedFieldProps<Values, Name>): ReactElement {
+  const field = useBoundField(props, TIME_FORMAT);
+  return <TimeField {...field} label={props.label} hint={props.hint} />;
 }

@@ -10,6 +10,8 @@ import {IconButton} from './IconButton';
 
 export interface HeaderProps {
   title: string;
+  /** See isIdentifier of AppText. */
+  isTitleIdentifier?: boolean;
   subtitle?: string;
   onBack?: () => void;
   /** Shown before the title, such as the BrandMark on Home. */
@@ -20,6 +22,7 @@ export interface HeaderProps {
 
 export function Header({
   title,
+  isTitleIdentifier,
   subtitle,
   onBack,
   leading,
@@ -46,6 +49,7 @@ export function Header({
             variant="headerTitle"
             color="onBrand"
             numberOfLines={2}
+            isIdentifier={isTitleIdentifier}
           />
           {subtitle ? (
             <AppText

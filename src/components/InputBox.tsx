@@ -6,6 +6,7 @@ import {
   radii,
   sizes,
   spacing,
+  typography,
   useLayout,
   usePalette,
   useThemedStyles,
@@ -15,13 +16,24 @@ import type {Palette} from '../theme';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 
+const INPUT_PADDING = 14;
+/** The average width of a capital letter at font scale 1. */
+const CHARACTER_WIDTH = 11;
+
 export interface InputBoxProps extends TextInputProps {
   label: string;
   icon?: IconName;
   trailing?: ReactNode;
   isInvalid?: boolean;
   isRounded?: boolean;
+  /** Scales enlarged text down, at most to its standard size, to keep value in view. */
+  shrinksToFit?: boolean;
   ref?: Ref<TextInput>;
+}
+
+function getFittingScale(inputWidth: number, value = ''): number {
+  const textWidth = Math.max(1, value.length) * CHARACTER_WIDTH;
+  return Math.max(1, (inputWidth - 2 * INPUT_PADDING) / textWidth);
 }
 
 /** The outlined input shared by all fields. label is spoken, not shown. */
@@ -31,6 +43,7 @@ export function InputBox({
   trailing,
   isInvalid,
   isRounded,
+  shrinksToFit,
   onFocus,
   onBlur,
   style,
@@ -38,8 +51,12 @@ export function InputBox({
 }: InputBoxProps): ReactElement {
   const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
-  const font = useTypography('body');
-  const {isLargeText} = useLayout();
+  const {isLargeText, fontScale} = useLayout();
+  const [inputWidth, setInputWidth] = useState<number>();
+  const font = useTypography(
+    'body',
+    inputWidth && getFittingScale(inputWidth, inputProps.value),
+  );
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -58,6 +75,12 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.primary}
+        maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+        onLayout={
+          shrinksToFit
+            ? event => setInputWidth(event.nativeEvent.layout.width)
+            : undefined
+        }
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -70,6 +93,10 @@ export function InputBox({
           styles.input,
           // A lineHeight shifts single-line text off centre on iOS.
           inputProps.multiline ? font.style : {fontSize: font.style.fontSize},
+          // The box keeps its height while the text shrinks.
+          shrinksToFit && {
+            minHeight: typography.body.lineHeight * fontScale + 2 * spacing.md,
+          },
           style,
         ]}
         {...inputProps}
@@ -99,12 +126,12 @@ const buildStyles = (palette: Palette) =>
       borderColor: palette.dangerText,
       boxShadow: `inset 0 0 0 1px ${palette.dangerText}`,
     },
-    icon: {marginLeft: 14, marginRight: -spacing.xs},
+    icon: {marginLeft: INPUT_PADDING, marginRight: -spacing.xs},
     input: {
       flex: 1,
       minWidth: 0,
       alignSelf: 'stretch',
-      paddingHorizontal: 14,
+      paddingHorizontal: INPUT_PADDING,
       paddingVertical: spacing.md,
       color: palette.text,
       // The box draws the focus ring.

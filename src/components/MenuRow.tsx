@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {radii, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette} from '../theme';
 import {joinLabels} from './accessibility';
-import {AppText, MAX_CONTROL_TEXT_SCALE} from './AppText';
+import {AppText} from './AppText';
 import {CountBadge} from './CountBadge';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {RowTexts} from './RowTexts';
 import {Touchable} from './Touchable';
 import type {PressHandler} from './Touchable';
 
@@ -36,19 +37,11 @@ function RowContent({
         />
       )}
       <View style={styles.texts}>
-        <AppText
+        <RowTexts
+          label={label}
+          description={description}
           color={isDestructive ? 'dangerText' : 'text'}
-          maxScale={MAX_CONTROL_TEXT_SCALE}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText
-            variant="small"
-            color="secondaryText"
-            maxScale={MAX_CONTROL_TEXT_SCALE}>
-            {description}
-          </AppText>
-        ) : null}
+        />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLayout} from '../theme';
 import {IconButton} from './IconButton';
 import {InputBox} from './InputBox';
 
@@ -13,17 +14,21 @@ interface SearchFieldProps {
 }
 
 export function SearchField({
-  placeholder,
+  label,
+  placeholder = label,
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
+  const {isLargeText} = useLayout();
   return (
     <InputBox
       {...inputProps}
+      label={label}
       role="searchbox"
       icon="magnify"
       isRounded
-      placeholder={placeholder ?? inputProps.label}
+      // A placeholder cannot wrap, and large text leaves room for one word.
+      placeholder={isLargeText ? t('fields.search') : placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

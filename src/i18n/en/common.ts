@@ -26,7 +26,7 @@ export const common = {
   refreshFailed: 'This may be out of date.',
   offline: 'You are offline',
   needsConnection: 'This needs an internet connection.',
-  emergency: 'Emergency? Call your practice or 112',
+  emergency: 'Emergency? Call your practice\u00A0or\u00A0112',
   tabWithBadge: '{{label}}, {{badge}} new',
   discard: {
     title: 'Discard your changes?',
@@ -39,6 +39,7 @@ export const common = {
     required: 'Please fill this in.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
+    search: 'Search',
     clearSearch: 'Clear search',
     characterCount: '{{length}} of {{maxLength}}',
     day: 'Day',

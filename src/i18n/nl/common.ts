@@ -29,7 +29,7 @@ export const common: Translation<typeof english> = {
   refreshFailed: 'Dit is mogelijk niet actueel.',
   offline: 'Geen internetverbinding',
   needsConnection: 'Hiervoor is internet nodig.',
-  emergency: 'Spoed? Bel uw praktijk of 112',
+  emergency: 'Spoed? Bel uw praktijk\u00A0of\u00A0112',
   tabWithBadge: '{{label}}, {{badge}} nieuw',
   discard: {
     title: 'Stoppen zonder opslaan?',
@@ -42,6 +42,7 @@ export const common: Translation<typeof english> = {
     required: 'Vul dit in.',
     showPassword: 'Wachtwoord tonen',
     hidePassword: 'Wachtwoord verbergen',
+    search: 'Zoeken',
     clearSearch: 'Zoekopdracht wissen',
     characterCount: '{{length}} van {{maxLength}}',
     day: 'Dag',

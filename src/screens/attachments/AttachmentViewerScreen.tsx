@@ -77,6 +77,7 @@ export function AttachmentViewerScreen({
   return (
     <Screen
       title={fileName}
+      isTitleIdentifier
       subtitle={
         pageCount ? t('viewer.pageCount', {count: pageCount}) : undefined
       }

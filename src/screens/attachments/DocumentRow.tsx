@@ -28,7 +28,7 @@ export function DocumentRow({
     <>
       <Icon name="file-pdf-box" size={30} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" isIdentifier>
           {name}
         </AppText>
         <AppText variant="caption" color="secondaryText">

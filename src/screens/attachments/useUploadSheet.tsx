@@ -1,5 +1,4 @@
 import {type ReactNode, useState} from 'react';
-import {Keyboard} from 'react-native';
 import type {DraftTarget} from '../../services/Drafts';
 import {UploadSheet} from './UploadSheet';
 
@@ -9,10 +8,7 @@ export function useUploadSheet(target: DraftTarget): {
 } {
   const [isOpen, setIsOpen] = useState(false);
   return {
-    openUploadSheet() {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
+    openUploadSheet: () => setIsOpen(true),
     uploadSheet: isOpen && (
       <UploadSheet target={target} onClose={() => setIsOpen(false)} />
     ),

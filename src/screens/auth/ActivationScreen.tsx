@@ -102,6 +102,7 @@ export function ActivationScreen({
           label={t('activationCode')}
           hint={t('activation.codeHint')}
           icon="key-outline"
+          shrinksToFit
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

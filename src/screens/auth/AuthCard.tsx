@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card} from '../../components';
-import {radii, spacing} from '../../theme';
+import {radii, spacing, useLayout} from '../../theme';
 
 const MAX_WIDTH = 440;
 
@@ -15,8 +15,9 @@ export function AuthCard({
   message,
   children,
 }: PropsWithChildren<AuthCardProps>): ReactElement {
+  const {isLargeText} = useLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.compactCard]}>
       <View style={styles.texts}>
         <AppText role="heading" variant="title">
           {title}
@@ -37,5 +38,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg + spacing.xs,
     borderRadius: radii.xl,
   },
+  compactCard: {paddingHorizontal: spacing.md},
   texts: {gap: spacing.xs},
 });

@@ -68,6 +68,7 @@ export function ChoosePasswordScreen({
           label={t('choosePassword.username')}
           hint={t('choosePassword.usernameHint')}
           icon="account-outline"
+          shrinksToFit
           value={account.username}
           onChangeText={() => undefined}
           autoComplete="username"

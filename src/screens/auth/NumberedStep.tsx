@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components';
-import {type Palette, radii, spacing, useThemedStyles} from '../../theme';
+import {
+  type Palette,
+  radii,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../../theme';
 
 const BADGE_SIZE = 28;
 
@@ -13,6 +19,10 @@ export function NumberedStep({
   text: string;
 }): ReactElement {
   const styles = useThemedStyles(buildStyles);
+  const {isLargeText} = useLayout();
+  if (isLargeText) {
+    return <AppText>{`${number}. ${text}`}</AppText>;
+  }
   return (
     <View accessible style={styles.row}>
       <View style={styles.badge}>

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {PasswordCredentials} from '../../api/security';
 import {
   AppText,
@@ -45,11 +45,6 @@ export function SignInScreen({
     });
   });
 
-  function openHelp(): void {
-    Keyboard.dismiss();
-    setIsHelpVisible(true);
-  }
-
   function openActivation(): void {
     setIsHelpVisible(false);
     navigation.navigate('Activation');
@@ -75,6 +70,7 @@ export function SignInScreen({
             rules={{required: true}}
             label={t('username')}
             icon="account-outline"
+            shrinksToFit
             autoComplete="username"
             autoCapitalize="none"
             autoCorrect={false}
@@ -109,7 +105,7 @@ export function SignInScreen({
             label={t('forgot.title')}
             variant="text"
             isCompact
-            onPress={openHelp}
+            onPress={() => setIsHelpVisible(true)}
             style={styles.help}
           />
         </AuthCard>

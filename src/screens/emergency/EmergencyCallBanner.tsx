@@ -1,6 +1,5 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {AppText, BottomSheet, EmergencyBanner} from '../../components';
 import {useAuth} from '../../hooks/useAuth';
 import {EMERGENCY_PHONE_NUMBER} from '../../hooks/useDial';
@@ -44,14 +43,12 @@ export function EmergencyCallBanner({
   const practice = getKnownPractice(useAuth().state);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
-      <EmergencyBanner isAtBottom={isAtBottom} onPress={openSheet} />
+      <EmergencyBanner
+        isAtBottom={isAtBottom}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('emergency.title')}
