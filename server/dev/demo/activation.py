@@ -17,8 +17,8 @@ def issue_newcomer_code() -> Row:
         "family_name": profile.family_name,
         "birth_date": profile.birth_date,
     }
-    namesakes = Patient.objects.filter(**details).select_related("user")
-    unactivated = (p for p in namesakes if not (p.user and p.user.has_usable_password()))
+    matching_patients = Patient.objects.filter(**details).select_related("user")
+    unactivated = (p for p in matching_patients if not (p.user and p.user.has_usable_password()))
     patient = next(unactivated, None) or Patient.objects.create(**details)
     return {
         "practice_code": practice.agb_code,

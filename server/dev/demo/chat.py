@@ -2,19 +2,18 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from accounts.models import Patient, Role, User
-from attachments.models import Attachment
 from attachments.selectors import describe_attachment
-from attachments.services import store_attachment
 from chat.models import Message, ReplyTemplate, Thread, ThreadStatus
 from chat.services.messages import build_preview_changes
 from chat.services.threads import get_current_time
 from core.types import Row
-from dev.demo.chat_scripts import CORRESPONDENTS, TEMPLATES, THREADS, MessageScript, ThreadScript
+from dev.demo.attachments import create_visible_attachment
+from dev.demo.chat_scripts import CHAT_PATIENTS, TEMPLATES, THREADS, MessageScript, ThreadScript
 from dev.demo.practice import DemoPractice, hash_demo_password
 from triage.models import TriageSession
 
 
-def create_correspondents(demo: DemoPractice) -> dict[str, Patient]:
+def create_chat_patients(demo: DemoPractice) -> dict[str, Patient]:
     return {
         persona: Patient.objects.create(
             practice=demo.practice,
@@ -30,7 +29,7 @@ def create_correspondents(demo: DemoPractice) -> dict[str, Patient]:
             birth_date=profile.birth_date,
             patient_number=f"{number:05}",
         )
-        for number, (persona, profile) in enumerate(CORRESPONDENTS.items(), start=151)
+        for number, (persona, profile) in enumerate(CHAT_PATIENTS.items(), start=151)
     }
 
 
@@ -38,14 +37,7 @@ def create_attachments(script: MessageScript, patient: Patient, sender: User) ->
     if script.file is None:
         return []
     file_name, draw_file = script.file
-    attachment = Attachment(
-        practice_id=patient.practice_id,
-        patient=patient,
-        uploaded_by=sender,
-        is_in_use=True,
-        is_visible_to_patient=True,
-    )
-    return [describe_attachment(store_attachment(attachment, draw_file(), file_name))]
+    return [describe_attachment(create_visible_attachment(patient, sender, draw_file(), file_name))]
 
 
 def build_message(script: MessageScript, patient: Patient, sender: User) -> Row:
@@ -94,7 +86,7 @@ def build_thread(
 
 def seed_chat(demo: DemoPractice) -> None:
     """Runs after the triage seeder, because one thread refers to a triage session."""
-    patients = demo.patients | create_correspondents(demo)
+    patients = demo.patients | create_chat_patients(demo)
     users = demo.staff | {persona: p.user for persona, p in patients.items() if p.user}
     threads, messages = [], []
     for script in THREADS:

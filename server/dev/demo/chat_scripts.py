@@ -1,4 +1,4 @@
-"""What the demo threads and reply templates say. Names are personas from profiles.py."""
+"""The texts of the demo threads and reply templates. Senders are personas from profiles.py."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -8,8 +8,8 @@ from attachments.content import PreparedFile
 from dev.demo.chat_files import draw_rash_photo, draw_skin_care_leaflet
 from dev.demo.profiles import PatientProfile
 
-HOUR = 60
-DAY = 24 * HOUR
+HOUR_MINUTES = 60
+DAY_MINUTES = 24 * HOUR_MINUTES
 
 
 @dataclass(frozen=True)
@@ -35,7 +35,7 @@ class ThreadScript:
 
 
 # Patients who only write to the practice.
-CORRESPONDENTS = {
+CHAT_PATIENTS = {
     "teacher": PatientProfile("Fatima", "el Idrissi", date(1979, 4, 17), "f.elidrissi"),
     "widower": PatientProfile("Henk", "Oosterhuis", date(1944, 10, 8), "h.oosterhuis"),
     "student": PatientProfile("Lisa", "Vermeulen", date(2004, 8, 26), "l.vermeulen"),
@@ -49,7 +49,7 @@ THREADS = [
         [
             MessageScript(
                 "senior",
-                19 * HOUR,
+                19 * HOUR_MINUTES,
                 "My ankles are swollen since the new tablets. I weigh 1 kg more than last "
                 "week. Should I keep taking them?",
             ),
@@ -63,7 +63,7 @@ THREADS = [
         [
             MessageScript(
                 "patient",
-                16 * HOUR,
+                16 * HOUR_MINUTES,
                 "My physiotherapist did not get the referral. Could you send the letter again?",
             ),
             MessageScript(
@@ -78,7 +78,7 @@ THREADS = [
         [
             MessageScript(
                 "teacher",
-                14 * HOUR,
+                14 * HOUR_MINUTES,
                 "I had blood taken on Thursday for my thyroid. Are the results in?",
             ),
             MessageScript(
@@ -96,15 +96,19 @@ THREADS = [
         "Ear syringing",
         [
             MessageScript(
-                "widower", 4 * DAY, "I can hardly hear with my left ear. Can it be syringed?"
+                "widower",
+                4 * DAY_MINUTES,
+                "I can hardly hear with my left ear. Can it be syringed?",
             ),
             MessageScript(
                 "assistant",
-                4 * DAY - 2 * HOUR,
+                4 * DAY_MINUTES - 2 * HOUR_MINUTES,
                 "Please use a few drops of olive oil for three days first, and then let us know.",
             ),
             MessageScript(
-                "widower", 11 * HOUR, "I have used the oil for three days now. When can I come?"
+                "widower",
+                11 * HOUR_MINUTES,
+                "I have used the oil for three days now. When can I come?",
             ),
         ],
         assignee="assistant",
@@ -184,10 +188,12 @@ THREADS = [
         "senior",
         "Blood pressure readings",
         [
-            MessageScript("senior", 6 * DAY, "This week I measured 138/82, 134/80 and 140/84."),
+            MessageScript(
+                "senior", 6 * DAY_MINUTES, "This week I measured 138/82, 134/80 and 140/84."
+            ),
             MessageScript(
                 "assistant",
-                6 * DAY - 3 * HOUR,
+                6 * DAY_MINUTES - 3 * HOUR_MINUTES,
                 "Thank you, I have added them to your record. These readings are fine.",
             ),
         ],
@@ -199,12 +205,12 @@ THREADS = [
         [
             MessageScript(
                 "parent",
-                9 * DAY,
+                9 * DAY_MINUTES,
                 "We have moved. Can our prescriptions go to the pharmacy on the square?",
             ),
             MessageScript(
                 "colleague",
-                9 * DAY - HOUR,
+                9 * DAY_MINUTES - HOUR_MINUTES,
                 "Certainly. I have changed it for you and your daughter.",
             ),
         ],
@@ -215,9 +221,13 @@ THREADS = [
         "Flu vaccination",
         [
             MessageScript(
-                "patient", 54 * DAY, "I missed the flu vaccination evening. Can I still get one?"
+                "patient",
+                54 * DAY_MINUTES,
+                "I missed the flu vaccination evening. Can I still get one?",
             ),
-            MessageScript("assistant", 54 * DAY - HOUR, "You are welcome on Thursday."),
+            MessageScript(
+                "assistant", 54 * DAY_MINUTES - HOUR_MINUTES, "You are welcome on Thursday."
+            ),
         ],
         assignee="assistant",
         is_closed=True,

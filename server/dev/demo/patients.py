@@ -1,4 +1,4 @@
-"""The rest of the practice's list: people who do not use the app yet."""
+"""Patients without an activated account."""
 
 import random
 from datetime import date, timedelta
@@ -9,9 +9,9 @@ from accounts.models import ActivationCode, CodeStatus, Patient
 from accounts.services.activation_codes import issue_patient_codes
 from dev.demo.practice import DemoPractice
 
-FIRST_NUMBER = 201
+FIRST_PATIENT_NUMBER = 201
 # Names that repeat none of the personas', so that a test can search for a persona by name.
-PEOPLE = [
+PATIENT_NAMES = [
     "Fatma Aydın",
     "Cornelis Blom",
     "Saskia Brouwer",
@@ -60,7 +60,7 @@ def seed_patients(demo: DemoPractice) -> None:
             patient_number=f"{number:05}",
             is_active=name != "Gerrit Maas",
         )
-        for number, name in enumerate(PEOPLE, start=FIRST_NUMBER)
+        for number, name in enumerate(PATIENT_NAMES, start=FIRST_PATIENT_NUMBER)
     )
     _, expired, locked = invited = patients[1:4]
     issue_patient_codes([patient.id for patient in invited])

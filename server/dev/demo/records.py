@@ -6,8 +6,8 @@ from functools import cache
 from django.utils import timezone
 
 from attachments.content import PreparedFile, prepare_file
-from attachments.models import Attachment
-from attachments.services import store_attachment
+from core.pdf import Document
+from dev.demo.attachments import create_visible_attachment
 from dev.demo.practice import DemoPractice
 from records.models import EntryKind, EntryStatus, Medication, RecordEntry
 
@@ -69,8 +69,6 @@ LETTER_TEXT = "No damage from diabetes in either eye. The next check is in 2 yea
 
 @cache
 def prepare_letter_file() -> PreparedFile:
-    from core.pdf import Document
-
     document = Document(LETTER_TITLE)
     document.add_page()
     document.write_paragraph(LETTER_TITLE, size=18, is_bold=True)
@@ -116,12 +114,8 @@ def build_lab_entries(demo: DemoPractice) -> list[RecordEntry]:
 
 
 def build_letter(demo: DemoPractice) -> RecordEntry:
-    attachment = Attachment(
-        practice=demo.practice,
-        patient=demo.patients["patient"],
-        uploaded_by=demo.staff["assistant"],
-        is_in_use=True,
-        is_visible_to_patient=True,
+    attachment = create_visible_attachment(
+        demo.patients["patient"], demo.staff["assistant"], prepare_letter_file(), "eye-clinic.pdf"
     )
     return build_entry(
         demo,
@@ -130,7 +124,7 @@ def build_letter(demo: DemoPractice) -> RecordEntry:
         kind=EntryKind.LETTER,
         title=LETTER_TITLE,
         body=LETTER_TEXT,
-        attachment=store_attachment(attachment, prepare_letter_file(), "eye-clinic.pdf"),
+        attachment=attachment,
     )
 
 

@@ -22,7 +22,7 @@ BLOCKED_DAY_OFFSET = 7
 VIDEO_CONSULT_LEAD_TIME = timedelta(minutes=8)
 
 
-class Visit(NamedTuple):
+class DemoAppointment(NamedTuple):
     patient: str
     clinician: str
     working_day_offset: int
@@ -31,21 +31,21 @@ class Visit(NamedTuple):
     outcome: str = AppointmentState.COMPLETED
 
 
-VISITS = [
-    Visit("patient", "gp", -60, "09:00", "Yearly diabetes check"),
-    Visit("patient", "locum", -14, "10:00", "Dizzy when standing up"),
-    Visit("patient", "locum", 3, "09:10", "Painful left knee"),
-    Visit("senior", "gp", -20, "11:00", "Short of breath on the stairs"),
-    Visit("senior", "gp", 1, "08:30", "Swollen ankles"),
-    Visit("senior", "gp", 4, "14:20", "Talk about my water tablets"),
-    Visit("senior", "gp", 12, "10:20", "Heart check-up"),
-    Visit("child", "gp", 0, "09:00", "Earache since the weekend"),
-    Visit("parent", "gp", 0, "10:20", "Headaches in the morning"),
-    Visit("parent", "gp", 2, "12:00", "Blood test results"),
-    Visit("traveller", "gp", -1, "08:00", "Sore shoulder", AppointmentState.NO_SHOW),
-    Visit("traveller", "gp", 0, "13:30", "Vaccinations for a trip to Kenya"),
-    Visit("newcomer", "gp", 1, "11:00", "First visit as a new patient"),
-    Visit("newcomer", "locum", 2, "16:10", "Have a mole checked"),
+APPOINTMENTS = [
+    DemoAppointment("patient", "gp", -60, "09:00", "Yearly diabetes check"),
+    DemoAppointment("patient", "locum", -14, "10:00", "Dizzy when standing up"),
+    DemoAppointment("patient", "locum", 3, "09:10", "Painful left knee"),
+    DemoAppointment("senior", "gp", -20, "11:00", "Short of breath on the stairs"),
+    DemoAppointment("senior", "gp", 1, "08:30", "Swollen ankles"),
+    DemoAppointment("senior", "gp", 4, "14:20", "Talk about my water tablets"),
+    DemoAppointment("senior", "gp", 12, "10:20", "Heart check-up"),
+    DemoAppointment("child", "gp", 0, "09:00", "Earache since the weekend"),
+    DemoAppointment("parent", "gp", 0, "10:20", "Headaches in the morning"),
+    DemoAppointment("parent", "gp", 2, "12:00", "Blood test results"),
+    DemoAppointment("traveller", "gp", -1, "08:00", "Sore shoulder", AppointmentState.NO_SHOW),
+    DemoAppointment("traveller", "gp", 0, "13:30", "Vaccinations for a trip to Peru"),
+    DemoAppointment("newcomer", "gp", 1, "11:00", "First spec as a new patient"),
+    DemoAppointment("newcomer", "locum", 2, "16:10", "Have a mole checked"),
 ]
 
 
@@ -90,7 +90,7 @@ def build_regular_slots(demo: DemoPractice, now: datetime) -> dict[tuple[str, in
     """Returns the slots by clinician, working day offset and wall-clock time."""
     zone = ZoneInfo(demo.practice.timezone)
     slots = {}
-    for offset in {*WORKING_DAY_OFFSETS, *(visit.working_day_offset for visit in VISITS)}:
+    for offset in {*WORKING_DAY_OFFSETS, *(spec.working_day_offset for spec in APPOINTMENTS)}:
         day = add_working_days(get_local_date(now, zone), offset)
         for (clinician, consult_type), wall_times in SLOT_TIMES.items():
             for wall_time in wall_times.split():
@@ -115,9 +115,9 @@ def seed_scheduling(demo: DemoPractice) -> None:
             demo, video_slot, "patient", "Blood pressure results", AppointmentState.BOOKED
         )
     ]
-    for visit in VISITS:
-        if slot := slots.get((visit.clinician, visit.working_day_offset, visit.wall_time)):
-            state = visit.outcome if slot.end < now else AppointmentState.BOOKED
-            appointments.append(build_appointment(demo, slot, visit.patient, visit.reason, state))
+    for spec in APPOINTMENTS:
+        if slot := slots.get((spec.clinician, spec.working_day_offset, spec.wall_time)):
+            state = spec.outcome if slot.end < now else AppointmentState.BOOKED
+            appointments.append(build_appointment(demo, slot, spec.patient, spec.reason, state))
     Slot.objects.bulk_create([video_slot, *slots.values()])
     Appointment.objects.bulk_create(appointments)

@@ -34,13 +34,13 @@ DEMO_SESSIONS = [
 ]
 
 
-def build_session(demo: DemoPractice, story: DemoSession) -> TriageSession:
-    patient = demo.patients[story.patient]
-    created_at = timezone.now() - timedelta(minutes=story.minutes_ago)
+def build_session(demo: DemoPractice, spec: DemoSession) -> TriageSession:
+    patient = demo.patients[spec.patient]
+    created_at = timezone.now() - timedelta(minutes=spec.minutes_ago)
     age_months = count_age_months(patient.birth_date, created_at.date())
     path = start_path(load_latest_question_set(), START_FLOW_ID, age_months)
     while question := path.find_next_question():
-        option_id = story.answers.get(question.id, NONE_OPTION_ID)
+        option_id = spec.answers.get(question.id, NONE_OPTION_ID)
         path = path.add_step(question, next(o for o in question.options if o.id == option_id))
     return TriageSession(
         practice=demo.practice,
@@ -49,15 +49,13 @@ def build_session(demo: DemoPractice, story: DemoSession) -> TriageSession:
         answers=[{"question_id": s.question.id, "value": s.option.id} for s in path.steps],
         age_months=age_months,
         outcome=str(path.outcome),
-        created_by_id=demo.patients[story.proxy or story.patient].user_id,
+        created_by_id=demo.patients[spec.proxy or spec.patient].user_id,
         created_at=created_at,
-        reviewed_by=demo.staff["assistant"] if story.is_reviewed else None,
-        reviewed_at=created_at + timedelta(minutes=25) if story.is_reviewed else None,
+        reviewed_by=demo.staff["assistant"] if spec.is_reviewed else None,
+        reviewed_at=created_at + timedelta(minutes=25) if spec.is_reviewed else None,
     )
 
 
 def seed_triage(demo: DemoPractice) -> None:
     record_publication(demo.practice.id, demo.staff["gp"].id, load_latest_question_set())
-    TriageSession.objects.bulk_create(
-        build_session(demo, story) for story in DEMO_SESSIONS if story.patient in demo.patients
-    )
+    TriageSession.objects.bulk_create(build_session(demo, spec) for spec in DEMO_SESSIONS)
