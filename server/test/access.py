@@ -59,6 +59,13 @@ class AccessCase:
         return role in self.roles.split()
 
 
+def build_patient_case(roles, body=None):
+    """Returns the case of an operation whose path names only the patient."""
+    return AccessCase(
+        Scope.PATIENT, roles, lambda clinic: Call(path={"patientId": clinic.patient.id}, body=body)
+    )
+
+
 def load_access_cases():
     return {
         name: case

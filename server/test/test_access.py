@@ -1,4 +1,4 @@
-"""Walks every REST operation and socket event as each kind of caller."""
+"""Calls every REST operation and socket event as each kind of caller."""
 
 from datetime import timedelta
 from urllib.parse import urlencode
@@ -13,6 +13,7 @@ from test.access import Clinic, Scope, load_access_cases
 from test.client import ApiClient
 from test.contract import get_schema, list_operations
 from test.factories import PatientFactory, ProxyGrantFactory
+from test.responses import get_acknowledgement_code
 
 pytestmark = pytest.mark.django_db
 
@@ -32,7 +33,7 @@ def perform_call(name, clinic, user):
     client = ApiClient(user)
     if name in get_client_events():
         acknowledgement = client.emit(name, call.body)
-        return acknowledgement.get("error", {}).get("code"), str(acknowledgement)
+        return get_acknowledgement_code(acknowledgement), str(acknowledgement)
     method, path = list_operations()[name]
     url = f"{path.format(**call.path)}?{urlencode(call.query)}"
     send_request = getattr(client, method)

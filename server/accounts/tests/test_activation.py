@@ -43,13 +43,13 @@ def get_activation_status(patient):
 
 
 @pytest.fixture
-def newcomer(practice):
+def patient_without_user(practice):
     return PatientFactory(practice=practice, user=None, family_name="de Vries")
 
 
 @pytest.fixture
-def credentials(newcomer):
-    return issue_credentials(newcomer)
+def credentials(patient_without_user):
+    return issue_credentials(patient_without_user)
 
 
 def test_activation_returns_the_username(anonymous_api, credentials, practice):
@@ -95,9 +95,9 @@ def test_code_ignores_case_spaces_and_dashes(credentials, separator):
     assert post_activation({**credentials, "code": typed_code}) is None
 
 
-@pytest.mark.parametrize("mistake", [WRONG_CODE, WRONG_BIRTH_DATE])
-def test_third_failure_locks_the_code(credentials, mistake):
-    failures = [post_activation({**credentials, **mistake}) for _ in range(3)]
+@pytest.mark.parametrize("mismatch", [WRONG_CODE, WRONG_BIRTH_DATE])
+def test_third_failure_locks_the_code(credentials, mismatch):
+    failures = [post_activation({**credentials, **mismatch}) for _ in range(3)]
 
     assert failures == ["activation_code_invalid"] * 3
     assert post_activation(credentials) == "activation_code_locked"
@@ -141,29 +141,29 @@ def test_code_is_refused_and_not_counted_at_another_practice(credentials):
     assert post_activation(credentials) is None
 
 
-def test_success_does_not_count_against_a_twin(credentials, practice):
-    twin_credentials = issue_credentials(PatientFactory(practice=practice, user=None))
+def test_success_does_not_count_against_a_patient_with_the_same_birth_date(credentials, practice):
+    other_credentials = issue_credentials(PatientFactory(practice=practice, user=None))
     for _ in range(3):
         post_activation(credentials)
 
-    assert post_activation(twin_credentials) is None
+    assert post_activation(other_credentials) is None
 
 
-def test_locked_code_stays_locked_until_reissued(credentials, newcomer, time_machine):
+def test_locked_code_stays_locked_until_reissued(credentials, patient_without_user, time_machine):
     for _ in range(3):
         post_activation({**credentials, **WRONG_CODE})
     time_machine.move_to(timezone.now() + timedelta(days=2))
 
     assert post_activation(credentials) == "activation_code_locked"
-    assert post_activation(issue_credentials(newcomer)) is None
+    assert post_activation(issue_credentials(patient_without_user)) is None
 
 
 @pytest.mark.parametrize("status", [CodeStatus.LOCKED, CodeStatus.EXPIRED])
-@pytest.mark.parametrize("mistake", [WRONG_CODE, WRONG_BIRTH_DATE])
-def test_partial_match_does_not_learn_the_status(credentials, status, mistake):
+@pytest.mark.parametrize("mismatch", [WRONG_CODE, WRONG_BIRTH_DATE])
+def test_partial_match_does_not_disclose_the_status(credentials, status, mismatch):
     ActivationCode.objects.update(status=status)
 
-    assert post_activation({**credentials, **mistake}) == "activation_code_invalid"
+    assert post_activation({**credentials, **mismatch}) == "activation_code_invalid"
 
 
 @pytest.mark.parametrize(("minutes", "expected"), [(-1, None), (0, "activation_code_expired")])
@@ -183,8 +183,8 @@ def test_expiry_job_marks_only_overdue_codes(credentials, practice, time_machine
     assert post_activation(credentials) == "activation_code_expired"
 
 
-def test_new_code_replaces_the_previous_one(credentials, newcomer):
-    issue_credentials(newcomer)
+def test_new_code_replaces_the_previous_one(credentials, patient_without_user):
+    issue_credentials(patient_without_user)
 
     assert post_activation(credentials) == "activation_code_invalid"
 
@@ -212,7 +212,7 @@ def test_staff_code_needs_no_birth_date(gp, practice):
     assert post_activation({"practiceCode": practice.agb_code, "code": code}) is None
 
 
-def test_deactivation_voids_the_code(patient):
+def test_deactivation_invalidates_the_code(patient):
     credentials = issue_credentials(patient)
     deactivate_user(patient.user_id)
 
@@ -243,16 +243,16 @@ def test_address_is_throttled_after_its_failure_limit(credentials):
     assert post_activation(credentials, "192.0.2.2") is None
 
 
-def test_activation_status_follows_the_code(newcomer, time_machine):
-    statuses = [get_activation_status(newcomer)]
-    issue_credentials(newcomer)
-    statuses.append(get_activation_status(newcomer))
+def test_activation_status_follows_the_code(patient_without_user, time_machine):
+    statuses = [get_activation_status(patient_without_user)]
+    issue_credentials(patient_without_user)
+    statuses.append(get_activation_status(patient_without_user))
     time_machine.move_to(timezone.now() + timedelta(days=14))
-    statuses.append(get_activation_status(newcomer))
-    post_password(issue_credentials(newcomer))
-    statuses.append(get_activation_status(newcomer))
-    issue_credentials(newcomer)
-    statuses.append(get_activation_status(newcomer))
+    statuses.append(get_activation_status(patient_without_user))
+    post_password(issue_credentials(patient_without_user))
+    statuses.append(get_activation_status(patient_without_user))
+    issue_credentials(patient_without_user)
+    statuses.append(get_activation_status(patient_without_user))
 
     assert statuses == [
         ("notInvited", None),

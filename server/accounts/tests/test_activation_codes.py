@@ -23,12 +23,12 @@ from test.factories import PatientFactory
         ("?", "…", "user"),
     ],
 )
-def test_username_is_readable(given_name, family_name, expected):
+def test_username_is_the_transliterated_initial_and_family_name(given_name, family_name, expected):
     assert build_username_stem(given_name, family_name) == expected
 
 
 @given(st.text(max_size=100), st.text(max_size=100))
-def test_any_name_gives_a_username_that_any_keyboard_can_type(given_name, family_name):
+def test_any_name_gives_a_lower_case_ascii_username(given_name, family_name):
     assert re.fullmatch(r"([a-z]\.)?[a-z]{1,24}", build_username_stem(given_name, family_name))
 
 
@@ -38,7 +38,7 @@ def test_staff_username_omits_the_title(practice):
     assert user.username == "y.elamrani"
 
 
-def test_namesakes_get_distinct_usernames_in_few_queries(practice, django_assert_max_num_queries):
+def test_equal_names_get_distinct_usernames_in_few_queries(practice, django_assert_max_num_queries):
     patients = PatientFactory.create_batch(40, practice=practice, user=None, family_name="Jansen")
 
     with django_assert_max_num_queries(24):
@@ -50,11 +50,11 @@ def test_namesakes_get_distinct_usernames_in_few_queries(practice, django_assert
     assert all(re.fullmatch(r"a\.jansen[2-9]*", username) for username in usernames.values())
 
 
-def test_concurrent_namesakes_get_distinct_usernames(transactional_db, practice):
-    def create_namesake():
+def test_concurrent_creations_with_one_name_get_distinct_usernames(transactional_db, practice):
+    def create_user():
         return create_staff_user(practice_id=practice.id, display_name="Eva Bos", role="gp")
 
-    users = run_concurrently(*[create_namesake] * 4)
+    users = run_concurrently(*[create_user] * 4)
 
     assert len({user.username for user in users}) == 4
 

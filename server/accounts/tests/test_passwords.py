@@ -3,6 +3,7 @@ import pytest
 from accounts.services.throttles import PASSWORD_BY_ACCOUNT
 from accounts.tests.factories import NEW_PASSWORD, PASSWORD, assign_password
 from test.client import ApiClient
+from test.responses import get_refusal
 
 
 @pytest.fixture
@@ -35,7 +36,7 @@ def test_change_signs_out_only_the_other_devices(user, patient_api):
 def test_incorrect_current_password_is_not_an_expired_session(user):
     response = post_change(user, current_password="incorrect")
 
-    assert (response.status_code, response.json()["code"]) == (403, "incorrect_password")
+    assert get_refusal(response) == (403, "incorrect_password")
 
 
 def test_incorrect_current_passwords_are_throttled(user):

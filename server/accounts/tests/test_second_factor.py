@@ -9,6 +9,7 @@ from accounts.services.activation_codes import issue_code
 from accounts.services.second_factor import reset_second_factor
 from accounts.services.throttles import SECOND_FACTOR_BY_ACCOUNT
 from accounts.tests.factories import NEW_PASSWORD, PASSWORD, assign_password
+from accounts.tests.requests import post_login
 from test.client import ApiClient
 from test.concurrency import run_concurrently
 from test.factories import PracticeFactory
@@ -35,7 +36,7 @@ def user(gp):
 def enrolled_user(user, time_machine, monkeypatch):
     monkeypatch.setattr(pyotp, "random_base32", lambda: SECRET)
     post_enrolment(user)
-    post_login(user, totpCode=generate_code())
+    post_login(user.username, totpCode=generate_code())
     time_machine.shift(timedelta(minutes=5))
     return user
 
@@ -49,22 +50,16 @@ def post_enrolment(user, password=PASSWORD):
     return ApiClient().post("/login/enrolment", body).json()
 
 
-def post_login(user, address="192.0.2.1", **fields):
-    """Returns the error code, or None on success."""
-    body = {"username": user.username, "password": PASSWORD, **fields}
-    return ApiClient().post("/login", body, REMOTE_ADDR=address).json().get("code")
-
-
 def test_staff_must_enrol_before_a_session_starts(user):
-    assert post_login(user) == "second_factor_enrolment_required"
-    assert post_login(user, totpCode="123456") == "second_factor_enrolment_required"
+    assert post_login(user.username) == "second_factor_enrolment_required"
+    assert post_login(user.username, totpCode="123456") == "second_factor_enrolment_required"
     assert not AuthSession.objects.exists()
 
 
 def test_patient_needs_no_second_factor(patient):
     user = assign_password(patient.user)
 
-    assert post_login(user) is None
+    assert post_login(user.username) is None
     assert post_enrolment(user)["code"] == "forbidden"
 
 
@@ -72,7 +67,7 @@ def test_practice_can_turn_the_second_factor_off(enrolled_user, practice):
     practice.requires_second_factor = False
     practice.save()
 
-    assert post_login(enrolled_user) is None
+    assert post_login(enrolled_user.username) is None
 
 
 def test_enrolment_uri_holds_the_secret_and_the_username(user):
@@ -89,16 +84,16 @@ def test_enrolment_needs_the_password(user):
 
 def test_abandoned_enrolment_starts_again_with_another_secret(user):
     abandoned_secret = post_enrolment(user)["secret"]
-    assert post_login(user) == "second_factor_enrolment_required"
+    assert post_login(user.username) == "second_factor_enrolment_required"
 
     secret = post_enrolment(user)["secret"]
 
     assert secret != abandoned_secret
-    assert post_login(user, totpCode=generate_code(secret)) is None
+    assert post_login(user.username, totpCode=generate_code(secret)) is None
 
 
 def test_password_alone_neither_signs_in_nor_enrols_again(enrolled_user):
-    assert post_login(enrolled_user) == "second_factor_required"
+    assert post_login(enrolled_user.username) == "second_factor_required"
     assert post_enrolment(enrolled_user)["code"] == "second_factor_required"
 
 
@@ -107,22 +102,25 @@ def test_password_alone_neither_signs_in_nor_enrols_again(enrolled_user):
     [(-2, "second_factor_invalid"), (-1, None), (0, None), (1, None), (2, "second_factor_invalid")],
 )
 def test_clock_may_drift_one_step(enrolled_user, step_offset, expected):
-    assert post_login(enrolled_user, totpCode=generate_code(step_offset=step_offset)) == expected
+    assert (
+        post_login(enrolled_user.username, totpCode=generate_code(step_offset=step_offset))
+        == expected
+    )
 
 
 @pytest.mark.parametrize("step_offset", [0, -1])
 def test_used_or_earlier_code_is_refused(enrolled_user, step_offset):
-    post_login(enrolled_user, totpCode=generate_code())
+    post_login(enrolled_user.username, totpCode=generate_code())
 
     replayed_code = generate_code(step_offset=step_offset)
 
-    assert post_login(enrolled_user, totpCode=replayed_code) == "second_factor_invalid"
+    assert post_login(enrolled_user.username, totpCode=replayed_code) == "second_factor_invalid"
 
 
 def test_concurrent_sign_ins_use_a_code_once(transactional_db, enrolled_user):
     codes = run_concurrently(
-        lambda: post_login(enrolled_user, "192.0.2.1", totpCode=generate_code()),
-        lambda: post_login(enrolled_user, "192.0.2.2", totpCode=generate_code()),
+        lambda: post_login(enrolled_user.username, address="192.0.2.1", totpCode=generate_code()),
+        lambda: post_login(enrolled_user.username, address="192.0.2.2", totpCode=generate_code()),
     )
 
     assert set(codes) == {None, "second_factor_invalid"}
@@ -130,9 +128,9 @@ def test_concurrent_sign_ins_use_a_code_once(transactional_db, enrolled_user):
 
 def test_incorrect_codes_are_throttled(enrolled_user):
     for _ in range(SECOND_FACTOR_BY_ACCOUNT.max_failure_count):
-        post_login(enrolled_user, totpCode="000000")
+        post_login(enrolled_user.username, totpCode="000000")
 
-    assert post_login(enrolled_user, totpCode=generate_code()) == "second_factor_blocked"
+    assert post_login(enrolled_user.username, totpCode=generate_code()) == "second_factor_blocked"
 
 
 def test_password_reset_keeps_the_second_factor(enrolled_user, practice):
@@ -142,7 +140,7 @@ def test_password_reset_keeps_the_second_factor(enrolled_user, practice):
     ApiClient().post("/activate/password", body)
 
     assert not AuthSession.objects.filter_live().exists()
-    assert post_login(enrolled_user, password=NEW_PASSWORD) == "second_factor_required"
+    assert post_login(enrolled_user.username, password=NEW_PASSWORD) == "second_factor_required"
 
 
 def test_secret_is_encrypted_at_rest(enrolled_user):
@@ -152,14 +150,14 @@ def test_secret_is_encrypted_at_rest(enrolled_user):
 def test_sign_in_moves_the_secret_to_a_rotated_key(enrolled_user, settings):
     settings.SECRET_KEY_FALLBACKS = [settings.SECRET_KEY]
     settings.SECRET_KEY = "rotated-" + settings.SECRET_KEY
-    post_login(enrolled_user, totpCode=generate_code())
+    post_login(enrolled_user.username, totpCode=generate_code())
     settings.SECRET_KEY_FALLBACKS = []
 
-    assert post_login(enrolled_user, totpCode=generate_code(step_offset=1)) is None
+    assert post_login(enrolled_user.username, totpCode=generate_code(step_offset=1)) is None
 
 
 def test_reset_signs_out_and_requires_enrolment(enrolled_user):
     reset_second_factor(enrolled_user)
 
     assert not AuthSession.objects.filter_live().exists()
-    assert post_login(enrolled_user) == "second_factor_enrolment_required"
+    assert post_login(enrolled_user.username) == "second_factor_enrolment_required"

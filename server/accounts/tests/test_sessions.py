@@ -66,10 +66,20 @@ def test_tokens_are_not_interchangeable(tokens):
     assert get_account_status(tokens["refresh"]) == 401
 
 
-@pytest.mark.parametrize(("client", "expected"), [("patient_api", 200), ("gp_api", 401)])
-def test_staff_session_expires_after_14_idle_days(request, time_machine, client, expected):
-    tokens = request.getfixturevalue(client).tokens
-    time_machine.move_to(timezone.now() + timedelta(days=15))
+@pytest.mark.parametrize(
+    ("api_name", "idle_days", "expected"),
+    [
+        ("gp_api", 13, 200),
+        ("gp_api", 14, 401),
+        ("patient_api", 179, 200),
+        ("patient_api", 180, 401),
+    ],
+)
+def test_session_expires_after_the_idle_lifetime_of_its_role(
+    request, time_machine, api_name, idle_days, expected
+):
+    tokens = request.getfixturevalue(api_name).tokens
+    time_machine.move_to(timezone.now() + timedelta(days=idle_days))
 
     assert post_refresh(tokens).status_code == expected
 
@@ -133,7 +143,15 @@ def test_user_signs_out_another_device(patient, patient_api):
 
 
 def test_device_of_another_user_is_not_found(practice, patient_api):
-    neighbour = ApiClient(PatientFactory(practice=practice).user)
+    other_patient_api = ApiClient(PatientFactory(practice=practice).user)
 
-    assert patient_api.delete(f"/me/devices/{neighbour.auth_session.id}").status_code == 404
-    assert neighbour.get("/me").status_code == 200
+    assert patient_api.delete(f"/me/devices/{other_patient_api.auth_session.id}").status_code == 404
+    assert other_patient_api.get("/me").status_code == 200
+
+
+def test_disconnecting_the_practice_ends_its_sessions(practice, tokens):
+    practice.connected = False
+    practice.save()
+
+    assert get_account_status(tokens["access"]) == 401
+    assert post_refresh(tokens).status_code == 401

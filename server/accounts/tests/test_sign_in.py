@@ -9,17 +9,11 @@ from accounts.services.activation_codes import issue_code
 from accounts.services.throttles import PASSWORD_BY_ACCOUNT, PASSWORD_BY_ADDRESS
 from accounts.services.users import create_staff_user, deactivate_user
 from accounts.tasks import delete_expired_failure_counters
-from accounts.tests.factories import NEW_PASSWORD, PASSWORD, assign_password
-from test.client import ApiClient
+from accounts.tests.factories import NEW_PASSWORD, assign_password
+from accounts.tests.requests import post_login
 from test.concurrency import run_concurrently
 
 ACCOUNT_LIMIT = PASSWORD_BY_ACCOUNT.max_failure_count
-
-
-def post_login(username, password=PASSWORD, address="192.0.2.1", **fields):
-    """Returns the error code, or None on success."""
-    body = {"username": username, "password": password, **fields}
-    return ApiClient().post("/login", body, REMOTE_ADDR=address).json().get("code")
 
 
 def exhaust_account_limit(username):
@@ -71,7 +65,7 @@ def test_deactivated_user_is_refused(user):
     assert post_login(user.username) == "invalid_credentials"
 
 
-def test_only_the_right_password_learns_that_the_practice_is_disconnected(user, practice):
+def test_disconnected_practice_is_reported_only_for_the_correct_password(user, practice):
     practice.connected = False
     practice.save()
 
@@ -138,7 +132,9 @@ def test_concurrent_attempts_cannot_exceed_the_limit(transactional_db, user):
         ("::ffff:192.0.2.1", "::ffff:192.0.2.2", None),
     ],
 )
-def test_address_throttle_covers_one_subscriber(user, throttled_address, address, expected):
+def test_address_throttle_covers_one_ipv4_address_or_ipv6_prefix(
+    user, throttled_address, address, expected
+):
     exhaust_address_limit(throttled_address)
 
     assert post_login(user.username, address=address) == expected

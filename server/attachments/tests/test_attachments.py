@@ -17,6 +17,7 @@ from attachments.tests.factories import (
 )
 from core.limits import MAX_FILE_BYTES
 from test.factories import PatientFactory
+from test.responses import get_refusal
 
 
 def post_upload(api, patient, content=PDF_CONTENT, name="letter.pdf", **fields):
@@ -34,7 +35,7 @@ def test_upload_decides_the_type_by_content(patient, patient_api):
 def test_heic_named_jpg_gets_415(patient, patient_api):
     response = post_upload(patient_api, patient, b"\0\0\0\x18ftypheic" + bytes(64), "foto.jpg")
 
-    assert (response.status_code, response.json()["code"]) == (415, "unsupported_media_type")
+    assert get_refusal(response) == (415, "unsupported_media_type")
     assert not Attachment.objects.exists()
 
 

@@ -1,4 +1,4 @@
-from test.access import AccessCase, Call, Scope
+from test.access import AccessCase, Call, Scope, build_patient_case
 from test.client import ApiClient
 
 
@@ -8,9 +8,7 @@ def build_log_call(clinic):
 
 
 ACCESS_CASES = {
-    "listAccessDays": AccessCase(
-        Scope.PATIENT, "patient", lambda clinic: Call(path={"patientId": clinic.patient.id})
-    ),
+    "listAccessDays": build_patient_case("patient"),
     "listAccessLog": AccessCase(Scope.CALLER, "admin", build_log_call),
     "exportAccessLog": AccessCase(Scope.CALLER, "admin", build_log_call),
 }

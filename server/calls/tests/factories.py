@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from scheduling.tests.factories import AppointmentFactory
 from test.client import ApiClient
+from test.responses import get_acknowledgement_code
 
 SDP = "v=0\r\no=- 1 2 IN IP4 127.0.0.1\r\n"
 CANDIDATE = {
@@ -41,7 +42,7 @@ class CallDevice:
         return acknowledgement["data"]
 
     def get_error_code(self, signal_type, **fields):
-        return self.emit_signal(signal_type, **fields).get("error", {}).get("code")
+        return get_acknowledgement_code(self.emit_signal(signal_type, **fields))
 
     def build_offer(self):
         """Returns the fields of an offer that is addressed to this device."""

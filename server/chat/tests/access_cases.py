@@ -1,10 +1,17 @@
 from audit.models import AccessLogEntry
 from chat.models import ReplyTemplate
-from chat.tests.factories import build_message, create_thread
-from test.access import CARE_PARTIES, CLINICAL_STAFF, STAFF, AccessCase, Call, Scope
+from chat.tests.factories import TEMPLATE_FIELDS, build_message, create_thread
+from test.access import (
+    CARE_PARTIES,
+    CLINICAL_STAFF,
+    STAFF,
+    AccessCase,
+    Call,
+    Scope,
+    build_patient_case,
+)
 
 SEEN_UNTIL = "2100-01-01T00:00:00Z"
-TEMPLATE_FIELDS = {"title": "Results", "body": "Your results are normal."}
 
 
 def create_unlogged_thread(clinic):
@@ -40,9 +47,7 @@ def build_template_call(clinic):
 
 
 ACCESS_CASES = {
-    "listThreads": AccessCase(
-        Scope.PATIENT, CARE_PARTIES, lambda clinic: Call(path={"patientId": clinic.patient.id})
-    ),
+    "listThreads": build_patient_case(CARE_PARTIES),
     "getThread": build_thread_case(CARE_PARTIES),
     "listMessages": build_thread_case(CARE_PARTIES),
     "markThreadRead": build_thread_case("patient", {"seenUntil": SEEN_UNTIL}),
@@ -53,11 +58,7 @@ ACCESS_CASES = {
         CLINICAL_STAFF, {"clientId": "forward", "recipientRole": "gp", "note": "Please advise"}
     ),
     "closeThread": build_thread_case(CLINICAL_STAFF, {"seenUntil": SEEN_UNTIL}),
-    "getMessageRecipient": AccessCase(
-        Scope.PATIENT,
-        STAFF,
-        lambda clinic: Call(path={"patientId": clinic.patient.id}),
-    ),
+    "getMessageRecipient": build_patient_case(STAFF),
     "listInbox": build_inbox_case(),
     "searchInbox": build_inbox_case({"search": "anna"}),
     "listReplyTemplates": AccessCase(Scope.CALLER, CLINICAL_STAFF),

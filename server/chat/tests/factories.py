@@ -4,6 +4,8 @@ from chat.models import Thread
 from chat.services.messages import OutgoingMessage, send_message
 from test.client import create_actor
 
+TEMPLATE_FIELDS = {"title": "Results", "body": "Your results are normal."}
+
 
 def create_thread(patient, body="I have a question", **fields):
     """Creates an open thread with one message from `patient`."""

@@ -35,13 +35,16 @@ def test_reply_reaches_the_patient_and_a_note_reaches_only_staff(thread, gp, con
 
 
 def test_message_reaches_neither_an_admin_nor_another_patient(thread, gp, admin, connect_user):
-    outsiders = [connect_user(admin), connect_user(PatientFactory(practice=thread.practice).user)]
+    other_sockets = [
+        connect_user(admin),
+        connect_user(PatientFactory(practice=thread.practice).user),
+    ]
     gp_socket = connect_user(gp)
 
     send_over_socket(connect_user(thread.patient.user), build_message(thread.id))
 
     wait_until(lambda: "Hello" in list_bodies(gp_socket))
-    for socket in outsiders:
+    for socket in other_sockets:
         # An acknowledgement arrives after every event that was sent to the socket before it.
         assert not send_over_socket(socket, build_message(thread.id))["ok"]
         assert socket.received == []

@@ -10,7 +10,7 @@ from test.concurrency import run_concurrently
 from test.factories import PatientFactory, UserFactory
 
 
-def list_ids(api, inbox_filter):
+def list_inbox_ids(api, inbox_filter):
     return [row["id"] for row in api.get("/inbox", {"filter": inbox_filter}).json()["results"]]
 
 
@@ -23,35 +23,45 @@ def close_thread(api, thread, seen_until=None):
     return api.post(f"/threads/{thread.id}/close", body)
 
 
-def test_writing_again_keeps_the_patients_turn(thread, patient_api, assistant_api):
+def test_second_patient_message_keeps_the_threads_position(thread, patient_api, assistant_api):
     with time_machine.travel(thread.last_message_at + timedelta(minutes=1)):
         later_thread = create_thread(thread.patient)
         emit_message(patient_api, thread)
 
-    assert list_ids(assistant_api, "open") == [str(thread.id), str(later_thread.id)]
+    assert list_inbox_ids(assistant_api, "open") == [str(thread.id), str(later_thread.id)]
 
 
-def test_filters_and_counts(patient, assistant_api, django_assert_num_queries):
-    mine, answered, closed = [create_thread(patient) for _ in range(3)]
-    for_gp = create_thread(patient, recipient_role="gp")
-    claim_thread(assistant_api, mine)
+@pytest.fixture
+def threads_by_filter(patient, assistant_api):
+    claimed, answered, closed = [create_thread(patient) for _ in range(3)]
+    claim_thread(assistant_api, claimed)
     emit_message(assistant_api, answered)
     close_thread(assistant_api, closed)
+    for_gp = create_thread(patient, recipient_role="gp")
+    return {"mine": claimed, "gp": for_gp, "answered": answered, "closed": closed}
 
+
+def test_each_filter_lists_only_its_thread(threads_by_filter, assistant_api):
+    for inbox_filter, thread in threads_by_filter.items():
+        assert list_inbox_ids(assistant_api, inbox_filter) == [str(thread.id)]
+
+
+def test_counts_cover_only_waiting_threads(threads_by_filter, assistant_api):
+    assert assistant_api.get("/inbox").json()["counts"] == {"open": 2, "mine": 1, "gp": 1}
+
+
+def test_inbox_query_count_is_constant(threads_by_filter, assistant_api, django_assert_num_queries):
     with django_assert_num_queries(3):
-        counts = assistant_api.get("/inbox").json()["counts"]
-
-    assert counts == {"open": 2, "mine": 1, "gp": 1}
-    expected = {"mine": mine, "gp": for_gp, "answered": answered, "closed": closed}
-    for inbox_filter, thread in expected.items():
-        assert list_ids(assistant_api, inbox_filter) == [str(thread.id)]
+        assistant_api.get("/inbox")
 
 
 @pytest.mark.parametrize(
     ("search", "expected_count"),
     [("jan berg", 1), ("van der berg", 1), ("CAFE", 1), ("00123", 1), ("jan smit", 0), ("%", 0)],
 )
-def test_search_finds_closed_threads_too(thread, assistant_api, search, expected_count):
+def test_search_matches_the_patient_and_subject_of_a_closed_thread(
+    thread, assistant_api, search, expected_count
+):
     names = {"given_name": "Jan", "family_name": "van der Berg", "patient_number": "00123"}
     patient = PatientFactory(practice=thread.practice, **names)
     close_thread(assistant_api, create_thread(patient, subject="Café-au-lait spot"))
@@ -83,14 +93,14 @@ def test_unassign_returns_the_thread_to_the_shared_inbox(thread, assistant_api):
 
     assistant_api.post(f"/threads/{thread.id}/unassign")
 
-    assert list_ids(assistant_api, "mine") == []
+    assert list_inbox_ids(assistant_api, "mine") == []
 
 
 def test_forward_assigns_the_gp_and_stores_one_note_when_retried(thread, assistant_api, gp_api):
     for _ in range(2):
         forward_thread(assistant_api, thread, assigneeId=gp_api.user.id, note="Please advise")
 
-    assert list_ids(gp_api, "mine") == list_ids(gp_api, "gp") == [str(thread.id)]
+    assert list_inbox_ids(gp_api, "mine") == list_inbox_ids(gp_api, "gp") == [str(thread.id)]
     assert thread.messages.get(is_internal=True).body == "Please advise"
 
 
@@ -104,11 +114,17 @@ def test_forwarded_thread_waits_until_the_recipient_replies(
     ]
     for step in reversed(steps) if is_reply_first else steps:
         step()
-    assert (list_ids(gp_api, "gp"), list_ids(gp_api, "answered")) == ([str(thread.id)], [])
+    assert (list_inbox_ids(gp_api, "gp"), list_inbox_ids(gp_api, "answered")) == (
+        [str(thread.id)],
+        [],
+    )
 
     emit_message(gp_api, thread)
 
-    assert (list_ids(gp_api, "gp"), list_ids(gp_api, "answered")) == ([], [str(thread.id)])
+    assert (list_inbox_ids(gp_api, "gp"), list_inbox_ids(gp_api, "answered")) == (
+        [],
+        [str(thread.id)],
+    )
 
 
 @pytest.mark.parametrize("is_assigned", [True, False])
@@ -120,7 +136,7 @@ def test_reply_of_another_assistant_leaves_a_forward_waiting(
 
     emit_message(ApiClient(UserFactory(practice=thread.practice)), thread)
 
-    assert list_ids(gp_api, "gp") == [str(thread.id)]
+    assert list_inbox_ids(gp_api, "gp") == [str(thread.id)]
 
 
 @pytest.mark.parametrize("fields", [{"is_active": False}, {"role": "admin"}, {"role": "patient"}])
@@ -145,7 +161,7 @@ def test_release_unassigns_only_that_users_threads(thread, assistant_api, gp_api
 
     release_threads(thread.practice_id, assistant_api.user.id)
 
-    assert (list_ids(assistant_api, "mine"), list_ids(gp_api, "mine")) == (
+    assert (list_inbox_ids(assistant_api, "mine"), list_inbox_ids(gp_api, "mine")) == (
         [],
         [str(other_thread.id)],
     )

@@ -16,6 +16,7 @@ from notifications.models import PendingNotification
 from test.client import ApiClient
 from test.concurrency import run_concurrently
 from test.factories import PatientFactory, ProxyGrantFactory
+from test.responses import get_acknowledgement_code
 
 
 def build_first_message(patient, **fields):
@@ -23,7 +24,7 @@ def build_first_message(patient, **fields):
 
 
 def get_error_code(api, payload):
-    return api.emit("message:send", payload).get("error", {}).get("code")
+    return get_acknowledgement_code(api.emit("message:send", payload))
 
 
 def test_first_message_creates_its_thread(patient, patient_api):
@@ -197,6 +198,14 @@ def test_attachments_keep_their_order_and_need_no_text(thread, patient, patient_
 )
 def test_invalid_payload_is_refused(thread, gp_api, fields):
     assert get_error_code(gp_api, build_message(thread.id) | fields) == "invalid_input"
+
+
+def test_body_of_2000_characters_is_stored_unchanged(thread, patient_api):
+    body = "<b>%s & é😀".ljust(2000, "x")
+
+    emit_message(patient_api, thread, body)
+
+    assert patient_api.get(f"/threads/{thread.id}/messages").json()["results"][0]["body"] == body
 
 
 def test_patient_cannot_write_an_internal_note(thread, patient_api):

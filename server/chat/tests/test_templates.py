@@ -1,9 +1,8 @@
 from chat.services import templates
+from chat.tests.factories import TEMPLATE_FIELDS
 from core.rooms import get_clinical_room
 from test.client import ApiClient
 from test.factories import UserFactory
-
-FIELDS = {"title": "Results", "body": "Your results are normal."}
 
 
 def list_titles(api):
@@ -11,16 +10,16 @@ def list_titles(api):
 
 
 def test_templates_are_shared_within_the_practice_only(assistant_api, gp_api):
-    assistant_api.post("/reply-templates", FIELDS)
+    assistant_api.post("/reply-templates", TEMPLATE_FIELDS)
 
     assert list_titles(gp_api) == ["Results"]
     assert list_titles(ApiClient(UserFactory())) == []
 
 
 def test_each_change_is_stored_and_published(practice, gp_api, events):
-    url = f"/reply-templates/{gp_api.post('/reply-templates', FIELDS).json()['id']}"
+    url = f"/reply-templates/{gp_api.post('/reply-templates', TEMPLATE_FIELDS).json()['id']}"
 
-    gp_api.put(url, {**FIELDS, "title": "Lab results"})
+    gp_api.put(url, {**TEMPLATE_FIELDS, "title": "Lab results"})
     assert list_titles(gp_api) == ["Lab results"]
     gp_api.delete(url)
 
@@ -30,15 +29,15 @@ def test_each_change_is_stored_and_published(practice, gp_api, events):
 
 def test_retried_creation_stores_one_template(gp_api):
     for _ in range(2):
-        gp_api.post("/reply-templates", FIELDS)
+        gp_api.post("/reply-templates", TEMPLATE_FIELDS)
 
     assert list_titles(gp_api) == ["Results"]
 
 
 def test_template_count_is_limited(gp_api, monkeypatch):
     monkeypatch.setattr(templates, "MAX_TEMPLATE_COUNT", 1)
-    gp_api.post("/reply-templates", FIELDS)
+    gp_api.post("/reply-templates", TEMPLATE_FIELDS)
 
-    response = gp_api.post("/reply-templates", {**FIELDS, "title": "Other"})
+    response = gp_api.post("/reply-templates", {**TEMPLATE_FIELDS, "title": "Other"})
 
     assert response.json()["code"] == "template_limit_reached"

@@ -44,7 +44,9 @@ def test_messages_page_backwards(thread, patient_api):
     ("url", "query_count"),
     [("/patients/{thread.patient_id}/threads", 3), ("/threads/{thread.id}/messages", 4)],
 )
-def test_query_count(thread, patient_api, django_assert_num_queries, url, query_count):
+def test_list_query_count_is_constant(
+    thread, patient_api, django_assert_num_queries, url, query_count
+):
     emit_message(patient_api, thread)
     create_thread(thread.patient)
 
@@ -103,7 +105,7 @@ def test_thread_state_follows_from_its_history(patient, patient_api, gp_api, act
     assert thread.unread_for_patient == unread_count
 
 
-def test_internal_work_changes_nothing_for_the_patient(thread, patient_api, gp_api, events):
+def test_note_claim_and_forward_change_nothing_for_the_patient(thread, patient_api, gp_api, events):
     urls = [f"/patients/{thread.patient_id}/threads", f"/threads/{thread.id}/messages"]
     create_thread(thread.patient)
     responses_before = [patient_api.get(url).json() for url in urls]

@@ -1,5 +1,5 @@
 from accounts.models import ProxyGrant
-from test.access import EVERYONE, STAFF, AccessCase, Call, Scope
+from test.access import EVERYONE, STAFF, AccessCase, Call, Scope, build_patient_case
 from test.factories import PatientFactory, ProxyGrantFactory
 
 
@@ -15,9 +15,7 @@ def build_revoke_call(clinic):
 
 
 ACCESS_CASES = {
-    "getFamilyAccess": AccessCase(
-        Scope.PATIENT, EVERYONE, lambda clinic: Call(path={"patientId": clinic.patient.id})
-    ),
+    "getFamilyAccess": build_patient_case(EVERYONE),
     "grantAccess": AccessCase(Scope.PATIENT, STAFF, build_grant_call),
     "revokeAccess": AccessCase(Scope.PATIENT, EVERYONE, build_revoke_call),
 }

@@ -1,11 +1,6 @@
-from test.access import CLINICAL_STAFF, AccessCase, Call, Scope
-
-
-def build_patient_call(clinic):
-    return Call(path={"patientId": clinic.patient.id})
-
+from test.access import CLINICAL_STAFF, build_patient_case
 
 ACCESS_CASES = {
-    "getHome": AccessCase(Scope.PATIENT, "patient", build_patient_call),
-    "getPatientSummary": AccessCase(Scope.PATIENT, CLINICAL_STAFF, build_patient_call),
+    "getHome": build_patient_case("patient"),
+    "getPatientSummary": build_patient_case(CLINICAL_STAFF),
 }

@@ -1,10 +1,6 @@
 from accounts.services.activation_codes import issue_patient_codes
 from patients.tests.files import build_upload
-from test.access import STAFF, AccessCase, Call, Scope
-
-
-def build_patient_call(clinic, body=None):
-    return Call(path={"patientId": clinic.patient.id}, body=body)
+from test.access import STAFF, AccessCase, Call, Scope, build_patient_case
 
 
 def build_identity_call(clinic):
@@ -20,7 +16,7 @@ def build_identity_call(clinic):
 
 def build_letter_call(clinic):
     issued_code = issue_patient_codes([clinic.patient.id])[clinic.patient.id]
-    return build_patient_call(clinic, {"code": issued_code["code"]})
+    return Call(path={"patientId": clinic.patient.id}, body={"code": issued_code["code"]})
 
 
 def build_import_call(clinic):
@@ -38,10 +34,8 @@ ACCESS_CASES = {
     "searchPatients": AccessCase(Scope.CALLER, STAFF),
     "createPatient": AccessCase(Scope.CALLER, STAFF, build_identity_call),
     "findDuplicatePatients": AccessCase(Scope.CALLER, STAFF, build_identity_call),
-    "getPatient": AccessCase(Scope.PATIENT, STAFF, build_patient_call),
-    "updatePatient": AccessCase(
-        Scope.PATIENT, STAFF, lambda clinic: build_patient_call(clinic, {"givenName": "Anne"})
-    ),
-    "issuePatientCode": AccessCase(Scope.PATIENT, STAFF, build_patient_call),
-    "signOutPatient": AccessCase(Scope.PATIENT, STAFF, build_patient_call),
+    "getPatient": build_patient_case(STAFF),
+    "updatePatient": build_patient_case(STAFF, {"givenName": "Anne"}),
+    "issuePatientCode": build_patient_case(STAFF),
+    "signOutPatient": build_patient_case(STAFF),
 }

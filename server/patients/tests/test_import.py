@@ -33,7 +33,7 @@ def list_problems(preview):
 
 
 @pytest.fixture
-def noor(practice):
+def imported_patient(practice):
     return PatientFactory(practice=practice, patient_number="00123", **NOOR_DETAILS)
 
 
@@ -44,7 +44,7 @@ def test_second_import_adds_nobody(admin_api):
     assert Patient.objects.filter(patient_number="00123", **NOOR_DETAILS).count() == 1
 
 
-def test_number_that_lost_its_zeros_is_the_same_patient(admin_api, noor):
+def test_number_that_lost_its_zeros_is_the_same_patient(admin_api, imported_patient):
     assert import_rows(admin_api, "123;Çelik;Noor;1952-03-01")["unchanged"] == 1
     assert Patient.objects.get().patient_number == "00123"
 
@@ -55,20 +55,24 @@ def test_same_number_in_another_practice_is_another_patient(admin_api):
     assert import_rows(admin_api, NOOR)["added"] == 1
 
 
-def test_twins_with_one_initial_stay_two_people(admin_api):
+def test_equal_details_with_different_numbers_are_two_patients(admin_api):
     twins = ["1;Smit;J.;2-6-2015", "2;Smit;J.;2-6-2015"]
 
     assert import_rows(admin_api, *twins)["added"] == 2
     assert import_rows(admin_api, *twins)["unchanged"] == 2
 
 
-def test_update_reaches_user_and_search_and_erases_nothing(admin_api, noor):
+def test_update_reaches_user_and_search_and_erases_nothing(admin_api, imported_patient):
     Patient.objects.update(email="noor@example.nl", is_active=False)
 
     import_rows(admin_api, "00123;Bakker;Noor;01-03-1952;", header=f"{HEADER};email")
 
     saved = Patient.objects.get(search_keys__contains=["bakker"])
-    assert (saved.id, saved.email, saved.is_active) == (noor.id, "noor@example.nl", False)
+    assert (saved.id, saved.email, saved.is_active) == (
+        imported_patient.id,
+        "noor@example.nl",
+        False,
+    )
     assert saved.user.display_name == "Noor Bakker"
 
 
@@ -84,7 +88,7 @@ def test_corrected_birth_date_ends_a_parents_access(admin_api, practice):
     assert grant.expires_at <= timezone.now()
 
 
-def test_patient_added_by_hand_gets_the_number(admin_api, practice):
+def test_patient_without_a_number_gets_the_number_of_the_matching_row(admin_api, practice):
     PatientFactory(practice=practice, **NOOR_DETAILS)
 
     assert import_rows(admin_api, NOOR)["changed"] == 1
@@ -107,7 +111,7 @@ def test_two_rows_for_a_patient_without_number_are_problems(admin_api, practice)
         (["123.0;Çelik;Noor;01-03-1952"], ("otherNumber", "00123")),
     ],
 )
-def test_conflicting_number_is_a_problem(admin_api, noor, rows, expected):
+def test_conflicting_number_is_a_problem(admin_api, imported_patient, rows, expected):
     assert list_problems(preview_rows(admin_api, *rows)) == [expected]
 
 
@@ -116,7 +120,7 @@ def test_one_problem_saves_no_row(admin_api):
     assert not Patient.objects.exists()
 
 
-def test_preview_lists_problems_first_and_saves_nothing(admin_api, noor):
+def test_preview_lists_problems_first_and_saves_nothing(admin_api, imported_patient):
     rows = ["1;Smit;Jan;2-6-1952", "00123;Bakker;Noor;01-03-1952", "2;Vos;;2-6-1952"]
 
     preview = preview_rows(admin_api, *rows, header=f"{HEADER};BSN")
@@ -148,7 +152,7 @@ def test_ambiguous_date_imports_once_its_order_is_chosen(admin_api):
     assert Patient.objects.get().birth_date == date(1952, 1, 3)
 
 
-def test_each_added_or_changed_patient_is_logged(admin_api, noor):
+def test_each_added_or_changed_patient_is_logged(admin_api, imported_patient):
     import_rows(admin_api, NOOR, "1;Smit;Jan;2-6-1952")
 
     assert AccessLogEntry.objects.get().patient.given_name == "Jan"

@@ -32,7 +32,7 @@ def create_patient(practice, given_name, family_name, **details):
 
 
 @pytest.fixture
-def jan(practice):
+def searched_patient(practice):
     create_patient(practice, "Anna", "de Vries", patient_number="1230")
     return create_patient(
         practice, "Jan", "van der Berg", birth_date=date(1952, 3, 21), patient_number="00123"
@@ -49,12 +49,12 @@ def jan(practice):
         *["03/21/1952", "jan 21-3-1952", "21-3-1952 jan", "jan 21 maart 1952"],
     ],
 )
-def test_search_finds_the_patient(jan, assistant_api, search):
+def test_search_finds_the_patient(searched_patient, assistant_api, search):
     assert search_names(assistant_api, search) == ["Jan van der Berg"]
 
 
 @pytest.mark.parametrize("search", ["jan vries", "erg", "12", "berg 22-03-1952", "99-99-1952"])
-def test_search_requires_every_term(jan, assistant_api, search):
+def test_search_requires_every_term(searched_patient, assistant_api, search):
     assert search_names(assistant_api, search) == []
 
 

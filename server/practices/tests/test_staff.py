@@ -61,9 +61,9 @@ def test_retry_with_the_same_id_adds_no_colleague(practice, admin_api, anonymous
 
 
 def test_id_of_an_account_that_is_not_a_new_colleague_gets_no_code(admin_api, patient, gp):
-    outsider = UserFactory(password=UNUSABLE_PASSWORD_PREFIX)
+    other_practice_user = UserFactory(password=UNUSABLE_PASSWORD_PREFIX)
 
-    for user in (admin_api.user, gp, patient.user, outsider):
+    for user in (admin_api.user, gp, patient.user, other_practice_user):
         body = {"id": user.id, "displayName": "Eva Bos", "role": "gp"}
         assert admin_api.post("/staff", body).status_code == 404
 
@@ -82,10 +82,10 @@ def test_patient_cannot_be_changed_as_staff(admin_api, patient):
 
 def test_staff_limit_applies_to_adding_and_reactivating(practice, admin_api, monkeypatch):
     monkeypatch.setattr(staff, "MAX_ACTIVE_STAFF_COUNT", 1)
-    former = UserFactory(practice=practice, is_active=False)
+    deactivated_user = UserFactory(practice=practice, is_active=False)
 
     added = admin_api.post("/staff", {"displayName": "Eva Bos", "role": "gp"})
-    reactivated = admin_api.patch(f"/staff/{former.id}", {"isActive": True})
+    reactivated = admin_api.patch(f"/staff/{deactivated_user.id}", {"isActive": True})
 
     assert added.json()["code"] == reactivated.json()["code"] == "staff_limit_reached"
 
@@ -119,7 +119,7 @@ def test_threads_return_to_the_shared_inbox_when_their_assignee_cannot_answer(
     assert Thread.objects.filter(assignee=assistant).exists() == is_assigned
 
 
-def test_reactivation_does_not_revive_sessions(admin_api, gp, gp_api):
+def test_reactivation_does_not_restore_sessions(admin_api, gp, gp_api):
     admin_api.patch(f"/staff/{gp.id}", {"isActive": False})
 
     account = admin_api.patch(f"/staff/{gp.id}", {"isActive": True}).json()
@@ -129,20 +129,20 @@ def test_reactivation_does_not_revive_sessions(admin_api, gp, gp_api):
 
 
 def test_deactivated_colleague_gets_no_code(practice, admin_api):
-    former = UserFactory(practice=practice, is_active=False)
+    deactivated_user = UserFactory(practice=practice, is_active=False)
 
-    response = admin_api.post(f"/staff/{former.id}/activation-code")
+    response = admin_api.post(f"/staff/{deactivated_user.id}/activation-code")
 
     assert response.json()["code"] == "account_deactivated"
 
 
 @pytest.mark.parametrize("changes", ADMIN_REMOVALS)
-def test_last_admin_stays(admin, admin_api, changes):
+def test_last_admin_cannot_be_deactivated_or_get_another_role(admin, admin_api, changes):
     assert admin_api.patch(f"/staff/{admin.id}", changes).json()["code"] == "last_admin"
 
 
 @pytest.mark.parametrize("changes", ADMIN_REMOVALS)
-def test_admin_can_leave_when_another_remains(practice, admin, admin_api, changes):
+def test_admin_can_be_removed_when_another_remains(practice, admin, admin_api, changes):
     UserFactory(practice=practice, role=Role.ADMIN)
 
     assert admin_api.patch(f"/staff/{admin.id}", changes).status_code == 200

@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from prescriptions.tests.factories import RepeatItemFactory
 from records.tests.factories import MedicationFactory
-from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope, build_patient_case
 
 
 def build_request_case(roles, build_body=lambda item: None, **item_fields):
@@ -27,9 +27,7 @@ def build_queue_call(clinic):
 
 
 ACCESS_CASES = {
-    "listPatientRepeats": AccessCase(
-        Scope.PATIENT, CARE_PARTIES, lambda clinic: Call({"patientId": clinic.patient.id})
-    ),
+    "listPatientRepeats": build_patient_case(CARE_PARTIES),
     "submitRepeatRequest": AccessCase(Scope.PATIENT, "patient", build_submission_call),
     "withdrawRepeatRequest": build_request_case("patient"),
     "listRepeatQueue": AccessCase(Scope.CALLER, CLINICAL_STAFF, build_queue_call),

@@ -67,7 +67,7 @@ def test_database_refuses_a_second_open_item(patient):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_only_one_of_two_devices_gets_the_request(patient):
+def test_only_one_of_two_concurrent_requests_is_stored(patient):
     medications = MedicationFactory.create_batch(2, patient=patient)
     phone, tablet = ApiClient(patient.user), ApiClient(patient.user)
 
@@ -102,6 +102,13 @@ def test_approval_blocks_a_new_request_for_14_days(
     item = RepeatItemFactory(patient=patient, status="approved", decided_at=decided_at)
 
     assert post_request(patient_api, patient, item.medication).status_code == expected_status
+
+
+def test_withdrawn_medication_can_be_requested_again(patient, patient_api):
+    item = RepeatItemFactory(patient=patient)
+
+    assert post_withdrawal(patient_api, item).json()["status"] == "withdrawn"
+    assert post_request(patient_api, patient, item.medication).status_code == 201
 
 
 def test_partly_decided_request_cannot_be_withdrawn(patient, patient_api, gp_api):

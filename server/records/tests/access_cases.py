@@ -6,15 +6,9 @@ from records.tests.factories import (
     PublishedEntryFactory,
     build_content,
 )
-from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope
+from test.access import CARE_PARTIES, CLINICAL_STAFF, AccessCase, Call, Scope, build_patient_case
 
 MEDICATION = {"name": "Salbutamol", "dose": "As needed", "repeatable": True}
-
-
-def build_patient_case(roles, body=None):
-    return AccessCase(
-        Scope.PATIENT, roles, lambda clinic: Call({"patientId": clinic.patient.id}, body=body)
-    )
 
 
 def build_entry_case(roles, entry_factory, **body):

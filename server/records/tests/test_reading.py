@@ -1,17 +1,14 @@
-from io import BytesIO
-
-from pypdf import PdfReader
-
 from records.selectors import RECORD_PAGE_SIZE, get_record_brief
 from records.services.export import EXPORT_RATE_LIMIT
 from records.tests.factories import DraftFactory, MedicationFactory, PublishedEntryFactory
 from records.tests.requests import get_record
+from test.pdf import read_pdf_pages
 
 
 def read_pdf_text(api, patient, language="en"):
     response = api.get(f"/patients/{patient.id}/record/pdf", {"language": language})
     assert response["Content-Type"] == "application/pdf"
-    return "\n".join(page.extract_text() for page in PdfReader(BytesIO(response.getvalue())).pages)
+    return "\n".join(read_pdf_pages(response.getvalue()))
 
 
 def create_hidden_data(patient):

@@ -4,7 +4,15 @@ from django.utils import timezone
 
 from scheduling.tests.factories import AppointmentFactory, SlotFactory
 from scheduling.tests.requests import build_pattern, build_range
-from test.access import CARE_PARTIES, CLINICAL_STAFF, STAFF, AccessCase, Call, Scope
+from test.access import (
+    CARE_PARTIES,
+    CLINICAL_STAFF,
+    STAFF,
+    AccessCase,
+    Call,
+    Scope,
+    build_patient_case,
+)
 
 
 def build_appointment_call(clinic, body=None, **fields):
@@ -31,9 +39,7 @@ RANGE_CASE = AccessCase(Scope.PRACTICE, STAFF, lambda clinic: Call(body=build_ra
 PATTERN_CASE = AccessCase(Scope.PRACTICE, STAFF, lambda clinic: Call(body=build_pattern(clinic.gp)))
 
 ACCESS_CASES = {
-    "listAppointments": AccessCase(
-        Scope.PATIENT, CARE_PARTIES, lambda clinic: Call(path={"patientId": clinic.patient.id})
-    ),
+    "listAppointments": build_patient_case(CARE_PARTIES),
     "bookAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_booking_call),
     "getAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_appointment_call),
     "cancelAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_appointment_call),

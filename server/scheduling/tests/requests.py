@@ -12,10 +12,6 @@ def move_appointment(api, appointment, slot):
     return api.post(f"/appointments/{appointment.id}/reschedule", {"slotId": slot.id})
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 def build_range(staff, **fields):
     start = timezone.now()
     end = start + timedelta(days=30)

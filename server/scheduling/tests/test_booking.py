@@ -8,8 +8,9 @@ from accounts.models import Role
 from notifications.models import NotificationKind, PendingNotification
 from scheduling.models import Appointment, SlotState
 from scheduling.tests.factories import AppointmentFactory, SlotFactory
-from scheduling.tests.requests import book_slot, get_refusal
+from scheduling.tests.requests import book_slot
 from test.factories import UserFactory
+from test.responses import get_refusal
 
 
 def test_booking_takes_the_slot_and_returns_the_stored_appointment(patient_api, patient, slot):

@@ -6,8 +6,9 @@ import time_machine
 from notifications.models import PendingNotification
 from scheduling.models import Appointment, Slot, SlotState
 from scheduling.tests.factories import AppointmentFactory, SlotFactory
-from scheduling.tests.requests import book_slot, get_refusal, move_appointment, post_cancellation
+from scheduling.tests.requests import book_slot, move_appointment, post_cancellation
 from test.client import ApiClient
+from test.responses import get_refusal
 
 
 def get_slot_state(slot_id):

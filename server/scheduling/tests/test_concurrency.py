@@ -50,7 +50,7 @@ def test_concurrent_bookings_of_one_slot_give_one_success(practice, slot):
     assert_slots_match_appointments()
 
 
-def test_one_patient_cannot_race_past_the_limit(patient, gp):
+def test_one_patient_cannot_exceed_the_limit_concurrently(patient, gp):
     slots = SlotFactory.create_batch(THREAD_COUNT, staff=gp)
 
     statuses = count_statuses(

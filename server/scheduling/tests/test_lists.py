@@ -5,16 +5,13 @@ import pytest
 from scheduling.models import SlotState
 from scheduling.selectors.appointments import find_next_appointment
 from scheduling.tests.factories import AppointmentFactory, SlotFactory
+from test.responses import list_ids
 
 MONDAY = datetime(2035, 1, 15, 9, tzinfo=UTC)
 
 
 def get_page(api, patient, **query):
     return api.get(f"/patients/{patient.id}/appointments", query).json()
-
-
-def list_ids(rows):
-    return [row["id"] for row in rows]
 
 
 @pytest.mark.parametrize(

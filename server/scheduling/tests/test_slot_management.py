@@ -9,9 +9,10 @@ from audit.models import AccessLogEntry
 from notifications.models import PendingNotification
 from scheduling.models import Appointment, Slot, SlotState
 from scheduling.tests.factories import SlotFactory
-from scheduling.tests.requests import build_pattern, build_range, get_refusal, post_cancellation
+from scheduling.tests.requests import build_pattern, build_range, post_cancellation
 from test.client import ApiClient
 from test.factories import ProxyGrantFactory
+from test.responses import get_refusal
 
 
 def post_slot(api, staff, start):
@@ -148,7 +149,7 @@ def test_summary_tells_whether_the_patient_is_signed_in(
     assert row["isSignedIn"] is expected
 
 
-def test_range_of_one_slot_leaves_its_neighbours(gp_api, gp, slot):
+def test_range_of_one_slot_leaves_the_adjacent_slots(gp_api, gp, slot):
     SlotFactory(staff=gp, start=slot.start - timedelta(minutes=10))
     SlotFactory(staff=gp, start=slot.end)
 
@@ -170,7 +171,7 @@ def test_remove_keeps_booked_slots(gp_api, gp, appointment, slot):
     assert list_slot_states() == ["booked"]
 
 
-def test_cancelled_appointment_outlives_its_removed_slot(gp_api, gp, appointment):
+def test_cancelled_appointment_remains_after_its_slot_is_removed(gp_api, gp, appointment):
     post_cancellation(gp_api, appointment)
 
     assert gp_api.post("/slots/remove", build_range(gp)).json() == {"slotCount": 1}

@@ -5,6 +5,7 @@ import pytest
 from core.socket_registry import get_client_events
 from test.contract import assert_acknowledgement_matches_schema
 from test.fuzz.target import FAILURE_CODES, create_targets
+from test.responses import get_acknowledgement_code
 
 UNUSUAL_VALUES = [b"\xff\0", float("nan"), "\ud800", 10**90, [[[]]]]
 
@@ -21,4 +22,4 @@ def test_unusual_payload_is_acknowledged(server_url, connect_socket, name):
         acknowledgement = client.call(name, payload)
 
         assert_acknowledgement_matches_schema(name, acknowledgement)
-        assert acknowledgement.get("error", {}).get("code") not in FAILURE_CODES, ascii(payload)
+        assert get_acknowledgement_code(acknowledgement) not in FAILURE_CODES, ascii(payload)

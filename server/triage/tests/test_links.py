@@ -5,13 +5,14 @@ import pytest
 from chat.tests.factories import build_message
 from scheduling.tests.factories import SlotFactory
 from scheduling.tests.requests import book_slot
+from test.responses import get_acknowledgement_code
 from triage.tests.factories import TriageSessionFactory
 
 
 def link_thread(api, patient, session_id):
     new_thread = {"patientId": patient.id, "triageSessionId": session_id}
     acknowledgement = api.emit("message:send", build_message(uuid4(), newThread=new_thread))
-    return acknowledgement.get("error", {}).get("code")
+    return get_acknowledgement_code(acknowledgement)
 
 
 def link_appointment(api, patient, session_id):

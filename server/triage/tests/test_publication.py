@@ -1,11 +1,12 @@
 from test.client import ApiClient
 from test.factories import PatientFactory
+from test.responses import get_refusal
 from triage.models import TriagePublication
 from triage.rules.files import load_latest_question_set
 from triage.selectors.question_sets import load_stored_question_set
 
 
-def publish(gp_api, set_id="default-1"):
+def put_publication(gp_api, set_id="default-1"):
     return gp_api.put("/triage/publication", {"questionSetId": set_id})
 
 
@@ -28,7 +29,7 @@ def test_gp_reads_the_whole_set_before_publication(gp_api):
 
 
 def test_publication_gives_the_set_to_this_practice_only(gp, gp_api, patient_api):
-    publication = publish(gp_api).json()["publication"]
+    publication = put_publication(gp_api).json()["publication"]
 
     other_api = ApiClient(PatientFactory().user)
     assert publication["publishedByName"] == gp.display_name
@@ -37,7 +38,7 @@ def test_publication_gives_the_set_to_this_practice_only(gp, gp_api, patient_api
 
 
 def test_stored_set_equals_its_file(gp_api):
-    publish(gp_api)
+    put_publication(gp_api)
     load_stored_question_set.cache_clear()
 
     stored_set = load_stored_question_set("default-1")
@@ -46,13 +47,13 @@ def test_stored_set_equals_its_file(gp_api):
 
 
 def test_publishing_twice_records_one_publication(gp_api):
-    publish(gp_api)
-    publish(gp_api)
+    put_publication(gp_api)
+    put_publication(gp_api)
 
     assert TriagePublication.objects.count() == 1
 
 
 def test_set_other_than_the_latest_is_refused(gp_api):
-    response = publish(gp_api, "default-0")
+    response = put_publication(gp_api, "default-0")
 
-    assert (response.status_code, response.json()["code"]) == (409, "triage_set_outdated")
+    assert get_refusal(response) == (409, "triage_set_outdated")

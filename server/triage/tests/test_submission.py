@@ -8,6 +8,7 @@ from hypothesis import strategies as st
 from core.rooms import get_clinical_room
 from test.client import ApiClient
 from test.factories import PatientFactory, ProxyGrantFactory
+from test.responses import get_refusal
 from triage.models import TriageSession
 from triage.rules.files import load_latest_question_set
 from triage.rules.paths import InvalidPathError, follow_answers, start_path
@@ -22,11 +23,11 @@ from triage.tests.factories import (
 
 
 @pytest.fixture
-def published(gp):
+def publication(gp):
     publish_latest_set(gp)
 
 
-def submit(api, patient, submission):
+def post_session(api, patient, submission):
     return api.post(f"/patients/{patient.id}/triage-sessions", submission)
 
 
@@ -39,8 +40,8 @@ def submit(api, patient, submission):
         ({**COUGH_ANSWERS, "cough_duration": "days"}, "selfcare"),
     ],
 )
-def test_outcome_is_derived_from_the_answers(published, patient, patient_api, answers, expected):
-    response = submit(patient_api, patient, build_submission(answers, outcome="chat"))
+def test_outcome_is_derived_from_the_answers(publication, patient, patient_api, answers, expected):
+    response = post_session(patient_api, patient, build_submission(answers, outcome="chat"))
 
     session = TriageSession.objects.get()
     assert (response.status_code, response.json()["outcome"]) == (201, expected)
@@ -57,17 +58,17 @@ def test_outcome_is_derived_from_the_answers(published, patient, patient_api, an
         pytest.param({"red_flags_vital": "breathing_child"}, id="option for another age"),
     ],
 )
-def test_answers_that_are_not_a_path_are_refused(published, patient, patient_api, answers):
-    response = submit(patient_api, patient, build_submission(answers))
+def test_answers_that_are_not_a_path_are_refused(publication, patient, patient_api, answers):
+    response = post_session(patient_api, patient, build_submission(answers))
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_triage_answers")
+    assert get_refusal(response) == (400, "invalid_triage_answers")
     assert not TriageSession.objects.exists()
 
 
-def test_retry_saves_one_session_and_publishes_one_event(published, patient, patient_api, events):
+def test_retry_saves_one_session_and_publishes_one_event(publication, patient, patient_api, events):
     submission = build_submission(EMERGENCY_ANSWERS)
 
-    responses = [submit(patient_api, patient, submission).json() for _ in range(2)]
+    responses = [post_session(patient_api, patient, submission).json() for _ in range(2)]
 
     assert responses == [{"id": submission["id"], "outcome": "emergency"}] * 2
     assert TriageSession.objects.count() == 1
@@ -76,12 +77,12 @@ def test_retry_saves_one_session_and_publishes_one_event(published, patient, pat
     ]
 
 
-def test_id_of_another_patients_session_is_refused(published, patient, patient_api):
+def test_id_of_another_patients_session_is_refused(publication, patient, patient_api):
     other_patient = PatientFactory(practice=patient.practice)
     submission = build_submission(EMERGENCY_ANSWERS)
-    submit(ApiClient(other_patient.user), other_patient, submission)
+    post_session(ApiClient(other_patient.user), other_patient, submission)
 
-    response = submit(patient_api, patient, submission)
+    response = post_session(patient_api, patient, submission)
 
     assert response.json()["fields"] == {"id": ["unique"]}
     assert TriageSession.objects.get().patient == other_patient
@@ -90,35 +91,37 @@ def test_id_of_another_patients_session_is_refused(published, patient, patient_a
 def test_full_set_is_refused_until_it_is_published(patient, patient_api):
     submission = build_submission({**COUGH_ANSWERS, "cough_duration": "days"})
 
-    assert submit(patient_api, patient, submission).json()["code"] == "invalid_triage_answers"
+    assert post_session(patient_api, patient, submission).json()["code"] == "invalid_triage_answers"
 
 
 def test_contact_route_is_saved_before_publication(patient, patient_api):
     answers = {**NO_RED_FLAGS, "contact_route": "appointment"}
 
-    response = submit(patient_api, patient, build_submission(answers, startFlowId="unpublished"))
+    response = post_session(
+        patient_api, patient, build_submission(answers, startFlowId="unpublished")
+    )
 
     assert response.json()["outcome"] == "book"
 
 
 def test_red_flag_from_a_device_that_missed_the_publication_is_saved(
-    published, patient, patient_api
+    publication, patient, patient_api
 ):
     submission = build_submission(EMERGENCY_ANSWERS, startFlowId="unpublished")
 
-    assert submit(patient_api, patient, submission).json()["outcome"] == "emergency"
+    assert post_session(patient_api, patient, submission).json()["outcome"] == "emergency"
 
 
 @pytest.mark.parametrize(("utc_hour", "expected_status"), [(22, 201), (23, 400)])
 def test_age_of_the_child_is_taken_in_the_practice_timezone(
-    published, practice, utc_hour, expected_status
+    publication, practice, utc_hour, expected_status
 ):
     baby = PatientFactory(practice=practice, user=None, birth_date=date(2027, 1, 10))
     parent = ProxyGrantFactory(patient=baby).user
     answers = {"red_flags_vital": "none", "red_flags_other": "newborn_fever"}
 
     with time_machine.travel(datetime(2027, 2, 9, utc_hour, 30, tzinfo=UTC)):
-        response = submit(ApiClient(parent), baby, build_submission(answers))
+        response = post_session(ApiClient(parent), baby, build_submission(answers))
 
     assert response.status_code == expected_status
 
