@@ -1,7 +1,6 @@
 """The shared set-up of generated PDFs.
 
-Import this module inside the function that needs it: fpdf2 and fontTools add to the memory of
-every worker that loads them.
+Documents are rendered through `run_in_child_process`, so they take plain rows and import no model.
 """
 
 import unicodedata

@@ -2,13 +2,12 @@
 
 import re
 from decimal import Decimal
-
-from django.db import models
+from enum import StrEnum
 
 TYPED_NUMBER = re.compile(r"([<>]?)\s*(-?[0-9]{1,9})(?:[.,]([0-9]{1,4}))?")
 
 
-class RangeStatus(models.TextChoices):
+class RangeStatus(StrEnum):
     BELOW = "below"
     WITHIN = "within"
     ABOVE = "above"

@@ -6,7 +6,6 @@ A letter omits the birth date, which is the second thing that activation asks fo
 from typing import cast
 from zoneinfo import ZoneInfo
 
-from accounts.models import Practice
 from core.pdf import (
     ACCENT_COLOR,
     FONT_FAMILY,
@@ -25,7 +24,7 @@ BODY_SIZE = 12
 
 
 class LetterDocument(Document):
-    def __init__(self, practice: Practice) -> None:
+    def __init__(self, practice: Row) -> None:
         super().__init__(texts.TITLE)
         self.set_lang("nl")
         # Long names take the bottom margin, so that each letter stays one sheet.
@@ -48,8 +47,8 @@ class LetterDocument(Document):
 
     def write_heading(self, name: str) -> None:
         practice = self.practice
-        self.write_paragraph(practice.name, size=16, is_bold=True, color=ACCENT_COLOR)
-        contact = " · ".join(filter(None, [practice.address, practice.phone]))
+        self.write_paragraph(practice["name"], size=16, is_bold=True, color=ACCENT_COLOR)
+        contact = " · ".join(filter(None, [practice["address"], practice["phone"]]))
         self.write_paragraph(contact, size=10, color=SECONDARY_TEXT_COLOR)
         self.ln(7)
         self.set_style(10, color=SECONDARY_TEXT_COLOR)
@@ -86,8 +85,8 @@ class LetterDocument(Document):
             self.l_margin, top, self.epw, PANEL_HEIGHT_MM, "DF", round_corners=True, corner_radius=3
         )
         left, right = self.l_margin + PANEL_PADDING_MM, self.w / 2
-        agb_code = self.practice.agb_code
-        expiry = issued_code["expires_at"].astimezone(ZoneInfo(self.practice.timezone))
+        agb_code = self.practice["agb_code"]
+        expiry = issued_code["expires_at"].astimezone(ZoneInfo(self.practice["timezone"]))
         practice_code = f"{agb_code[:4]} {agb_code[4:]}"
         self.write_panel_field(left, top + 9, texts.PRACTICE_CODE_LABEL, practice_code, 22)
         self.write_panel_field(right, top + 9, texts.ACTIVATION_CODE_LABEL, issued_code["code"], 22)
@@ -103,7 +102,7 @@ class LetterDocument(Document):
         self.write_instructions("en")
 
 
-def render_letters(practice: Practice, issued_codes: list[Row]) -> bytes:
+def render_letters(practice: Row, issued_codes: list[Row]) -> bytes:
     document = LetterDocument(practice)
     for issued_code in issued_codes:
         document.add_letter(issued_code)

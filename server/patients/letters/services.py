@@ -8,6 +8,7 @@ from accounts.access import authorize_patient, log_access, require_permission
 from accounts.actors import Actor
 from accounts.models import ActivationCode, CodeStatus, Practice
 from accounts.services.activation_codes import hash_code, issue_patient_codes
+from core.child_process import run_in_child_process
 from core.errors import NotFoundError
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.types import Row
@@ -19,10 +20,9 @@ LETTER_RATE_LIMIT = RateLimit("activation_letters", max_count=60, window_seconds
 
 
 def render_practice_letters(actor: Actor, issued_codes: list[Row]) -> bytes:
-    # Imported on first use, to keep fpdf2 out of the memory of idle workers.
-    from patients.letters.document import render_letters
-
-    return render_letters(Practice.objects.get(id=actor.practice_id), issued_codes)
+    practices = Practice.objects.values("name", "address", "phone", "agb_code", "timezone")
+    practice = practices.get(id=actor.practice_id)
+    return run_in_child_process("patients.letters.document:render_letters", practice, issued_codes)
 
 
 def print_letter(actor: Actor, patient_id: UUID, code: str) -> bytes:

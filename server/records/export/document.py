@@ -2,13 +2,11 @@
 
 from datetime import date
 
-from accounts.models import Patient
 from core.pdf import ACCENT_COLOR, SECONDARY_TEXT_COLOR, Document
 from core.types import Row
 from records.export.texts import TEXTS
-from records.models import EntryKind
 
-SECTION_KINDS = (EntryKind.ALLERGY, EntryKind.EPISODE, EntryKind.LAB, EntryKind.LETTER)
+SECTION_KINDS = ("allergy", "episode", "lab", "letter")
 # The room that a heading or title needs below it, so that it does not end a page.
 MIN_SECTION_HEIGHT_MM = 40
 MIN_ITEM_HEIGHT_MM = 20
@@ -20,7 +18,7 @@ def join_details(*details: str | None) -> str:
 
 
 class RecordDocument(Document):
-    def __init__(self, patient: Patient, language: str) -> None:
+    def __init__(self, patient: Row, language: str) -> None:
         self.texts = TEXTS[language]
         self.patient = patient
         super().__init__(self.texts["title"])
@@ -47,8 +45,8 @@ class RecordDocument(Document):
     def footer(self) -> None:
         self.set_y(FOOTER_OFFSET_MM)
         page = self.texts["page"].format(number=self.page_no())
-        birth_date = self.format_date(self.patient.birth_date)
-        self.write_detail(join_details(page, birth_date, self.patient.full_name))
+        birth_date = self.format_date(self.patient["birth_date"])
+        self.write_detail(join_details(page, birth_date, self.patient["full_name"]))
 
     def reserve_height(self, height_mm: float) -> None:
         if self.will_page_break(height_mm):
@@ -71,14 +69,13 @@ class RecordDocument(Document):
         self.ln(3)
 
     def write_introduction(self, export_date: date) -> None:
-        practice = self.patient.practice
         self.write_paragraph(self.texts["title"], size=22, is_bold=True, color=ACCENT_COLOR)
         self.ln(2)
-        self.write_paragraph(self.patient.full_name, size=14, is_bold=True)
-        birth_date = self.format_date(self.patient.birth_date)
+        self.write_paragraph(self.patient["full_name"], size=14, is_bold=True)
+        birth_date = self.format_date(self.patient["birth_date"])
         self.write_paragraph(self.texts["born"].format(date=birth_date))
         self.ln(2)
-        self.write_detail(join_details(practice.name, practice.address, practice.phone))
+        self.write_detail(join_details(*self.patient["practice_details"]))
         self.write_detail(self.texts["scope"].format(date=self.format_date(export_date)))
 
     def write_medications(self, medications: list[Row]) -> None:
@@ -105,12 +102,12 @@ class RecordDocument(Document):
                 self.texts["attachment"].format(file_name=file_name) if file_name else "",
             )
         if not entries:
-            is_allergy = kind == EntryKind.ALLERGY
+            is_allergy = kind == "allergy"
             self.write_paragraph(self.texts["no_allergies" if is_allergy else "empty"])
 
 
 def render_record(
-    patient: Patient, medications: list[Row], entries: list[Row], language: str, export_date: date
+    patient: Row, medications: list[Row], entries: list[Row], language: str, export_date: date
 ) -> bytes:
     document = RecordDocument(patient, language)
     document.add_page()

@@ -1,7 +1,5 @@
-from accounts.models import Language
-
 TEXTS: dict[str, dict[str, str]] = {
-    Language.ENGLISH: {
+    "en": {
         "title": "Medical record",
         "born": "Born {date}",
         "scope": "What the practice had shared in Nabij on {date}. "
@@ -27,7 +25,7 @@ TEXTS: dict[str, dict[str, str]] = {
         "November December",
         "decimal_separator": ".",
     },
-    Language.DUTCH: {
+    "nl": {
         "title": "Medisch dossier",
         "born": "Geboren op {date}",
         "scope": "Wat de praktijk op {date} in Nabij had gedeeld. "

@@ -14,7 +14,7 @@ class EntryContentSerializer(serializers.Serializer):
     lab_unit = serializers.CharField()
     reference_low = serializers.CharField()
     reference_high = serializers.CharField()
-    range_status = serializers.ChoiceField(RangeStatus.choices, allow_null=True)
+    range_status = serializers.ChoiceField(list(RangeStatus), allow_null=True)
     attachment_id = serializers.UUIDField(allow_null=True)
     attachment_file_name = serializers.CharField(allow_null=True)
     published_at = serializers.DateTimeField(allow_null=True)
