@@ -46,4 +46,10 @@ class AccessLogEntry(models.Model):
             models.Index(fields=["patient", "created_at"], name="access_log_patient"),
             models.Index(fields=["practice", "created_at"], name="access_log_practice"),
             models.Index(fields=["actor", "created_at"], name="access_log_actor"),
+            # Omits the frequent subjects, for which `access_log_practice` soon fills a page.
+            models.Index(
+                fields=["practice", "subject", "created_at"],
+                condition=~models.Q(subject__in=[Subject.THREAD, Subject.PROFILE]),
+                name="access_log_subject",
+            ),
         ]
