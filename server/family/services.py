@@ -16,7 +16,7 @@ from core.errors import NotFoundError
 from core.events import Resource, disconnect_sockets, publish_resource_update
 from core.rooms import get_patient_room, get_staff_room, get_user_room
 from family import errors
-from family.selectors import build_visibility_filter
+from family.selectors import filter_visible_grants
 from family.terms import INDEPENDENCE_AGE, GrantTerms, get_birthday, get_grant_terms
 
 
@@ -62,7 +62,8 @@ def grant_access(
 ) -> None:
     """Replaces the proxy's earlier grant for this patient, which is how a grant is renewed."""
     authorize_patient(actor, permissions.MANAGE_PATIENTS, patient_id)
-    patient = lock_patient(patient_id)
+    lock_patient(patient_id)
+    patient = Patient.objects.get(id=patient_id)
     today = actor.get_local_date()
     user_id = get_proxy_user_id(patient, proxy_patient_id, today)
     terms = get_grant_terms(patient.birth_date, today)
@@ -83,7 +84,7 @@ def grant_access(
 
 @transaction.atomic
 def revoke_access(actor: Actor, grant_id: UUID) -> None:
-    grants = ProxyGrant.objects.filter(build_visibility_filter(actor)).select_for_update()
+    grants = filter_visible_grants(actor.user_id, actor.is_staff).select_for_update(of=["self"])
     grant = get_accessible(grants, actor, permissions.REVOKE_PROXY_GRANTS, grant_id)
     if grant.revoked_at is None:
         grant.revoked_at = timezone.now()

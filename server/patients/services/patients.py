@@ -40,7 +40,8 @@ def update_patient(actor: Actor, patient_id: UUID, changes: Row) -> None:
     publish_patient_change(actor, patient_id)
     if not changes:
         return
-    patient = lock_patient(patient_id)
+    lock_patient(patient_id)
+    patient = Patient.objects.get(id=patient_id)
     was_active = patient.is_active
     for name, value in changes.items():
         setattr(patient, name, value)

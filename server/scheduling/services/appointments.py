@@ -15,8 +15,7 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import authorize_patient, get_accessible
 from accounts.actors import Actor
-from accounts.models import Patient
-from accounts.models.patient import FULL_NAME
+from accounts.locks import lock_patient
 from core.errors import NotFoundError
 from core.prepared import insert_instance, prepare_query, update_row
 from core.rate_limits import RateLimit, enforce_rate_limit
@@ -44,13 +43,6 @@ from triage.links import require_linkable_session
 
 BOOKING_RATE_LIMIT = RateLimit("booking", max_count=60, window_seconds=60)
 COPIED_SLOT_FIELDS = ("staff_id", "start", "end", "duration_min", "type")
-
-
-@prepare_query
-def lock_patient(patient_id: UUID) -> QuerySet[Patient, Any]:
-    """Serializes one patient's bookings, so that the limit and the overlap check hold."""
-    patients = Patient.objects.filter(id=patient_id).select_for_update(no_key=True)
-    return patients.values("birth_date", "is_active", name=FULL_NAME)
 
 
 def lock_appointment(
@@ -149,6 +141,7 @@ def book_appointment(
     authorize_patient(actor, permissions.BOOK_APPOINTMENTS, patient_id)
     require_linkable_session(triage_session_id, patient_id)
     enforce_rate_limit(BOOKING_RATE_LIMIT, actor.user_id)
+    # Serializes one patient's bookings, so that the limit and the overlap check hold.
     [patient] = lock_patient(patient_id)
     if not patient["is_active"]:
         raise errors.InactivePatientBookingError(f"patient_id={patient_id} is deactivated")
