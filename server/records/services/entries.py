@@ -26,20 +26,17 @@ from records.models import (
     RecordEntry,
 )
 from records.selectors import get_staff_entry_row
-from records.services.versions import lock_version, save_next_version
+from records.services.versions import is_retry, lock_instance, require_version, save_next_version
 
 
 def get_write_permission(should_publish: bool) -> PatientPermission:
     return permissions.PUBLISH_RECORD if should_publish else permissions.DRAFT_RECORD
 
 
-def lock_entry(
-    actor: Actor, permission: PatientPermission, entry_id: UUID, version: int, status: EntryStatus
-) -> RecordEntry:
-    entry = lock_version(RecordEntry, actor, permission, entry_id, version)
+def require_state(entry: RecordEntry, version: int, status: EntryStatus) -> None:
+    require_version(entry, version)
     if entry.status != status:
         raise EntryStatusError(f"status={entry.status} is not the required status={status}")
-    return entry
 
 
 def validate_content(actor: Actor, kind: str, content: Row) -> None:
@@ -135,8 +132,11 @@ def create_entry(
 def update_draft(
     actor: Actor, entry_id: UUID, *, version: int, content: Row, should_publish: bool
 ) -> Row:
-    permission = get_write_permission(should_publish)
-    entry = lock_entry(actor, permission, entry_id, version, EntryStatus.DRAFT)
+    entry = lock_instance(RecordEntry, actor, get_write_permission(should_publish), entry_id)
+    next_status = EntryStatus.PUBLISHED if should_publish else EntryStatus.DRAFT
+    if is_retry(entry, actor, version, status=next_status, **content):
+        return get_staff_entry_row(entry_id)
+    require_state(entry, version, EntryStatus.DRAFT)
     apply_content(actor, entry, content)
     if should_publish:
         apply_publication(actor, entry)
@@ -145,7 +145,8 @@ def update_draft(
 
 @transaction.atomic
 def discard_draft(actor: Actor, entry_id: UUID, *, version: int) -> None:
-    entry = lock_entry(actor, permissions.DRAFT_RECORD, entry_id, version, EntryStatus.DRAFT)
+    entry = lock_instance(RecordEntry, actor, permissions.DRAFT_RECORD, entry_id)
+    require_state(entry, version, EntryStatus.DRAFT)
     if entry.attachment_id:
         release_attachment(entry.attachment_id)
     publish_entry_event(entry)
@@ -154,14 +155,20 @@ def discard_draft(actor: Actor, entry_id: UUID, *, version: int) -> None:
 
 @transaction.atomic
 def publish_draft(actor: Actor, entry_id: UUID, *, version: int) -> Row:
-    entry = lock_entry(actor, permissions.PUBLISH_RECORD, entry_id, version, EntryStatus.DRAFT)
+    entry = lock_instance(RecordEntry, actor, permissions.PUBLISH_RECORD, entry_id)
+    if is_retry(entry, actor, version, status=EntryStatus.PUBLISHED):
+        return get_staff_entry_row(entry_id)
+    require_state(entry, version, EntryStatus.DRAFT)
     apply_publication(actor, entry)
     return save_entry(actor, entry)
 
 
 @transaction.atomic
 def correct_entry(actor: Actor, entry_id: UUID, *, version: int, content: Row) -> Row:
-    entry = lock_entry(actor, permissions.PUBLISH_RECORD, entry_id, version, EntryStatus.PUBLISHED)
+    entry = lock_instance(RecordEntry, actor, permissions.PUBLISH_RECORD, entry_id)
+    if is_retry(entry, actor, version, status=EntryStatus.PUBLISHED, **content):
+        return get_staff_entry_row(entry_id)
+    require_state(entry, version, EntryStatus.PUBLISHED)
     previous_content = {name: getattr(entry, name) for name in CONTENT_FIELDS}
     if content == previous_content:
         return get_staff_entry_row(entry.id)
@@ -179,7 +186,10 @@ def correct_entry(actor: Actor, entry_id: UUID, *, version: int, content: Row) -
 
 @transaction.atomic
 def retract_entry(actor: Actor, entry_id: UUID, *, version: int, reason: str) -> Row:
-    entry = lock_entry(actor, permissions.PUBLISH_RECORD, entry_id, version, EntryStatus.PUBLISHED)
+    entry = lock_instance(RecordEntry, actor, permissions.PUBLISH_RECORD, entry_id)
+    if is_retry(entry, actor, version, status=EntryStatus.RETRACTED, retraction_reason=reason):
+        return get_staff_entry_row(entry_id)
+    require_state(entry, version, EntryStatus.PUBLISHED)
     entry.status = EntryStatus.RETRACTED
     entry.retraction_reason = reason
     if entry.attachment_id:

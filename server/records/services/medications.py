@@ -12,7 +12,7 @@ from core.types import Row
 from records.errors import MedicationLimitReachedError
 from records.models import Medication
 from records.selectors import select_staff_medications
-from records.services.versions import lock_version, save_next_version
+from records.services.versions import is_retry, lock_instance, require_version, save_next_version
 
 # Stopped medications count too: the staff's list is returned whole.
 MAX_MEDICATION_COUNT = 500
@@ -55,21 +55,11 @@ def create_medication(
 
 
 @transaction.atomic
-def update_medication(
-    actor: Actor,
-    medication_id: UUID,
-    *,
-    version: int,
-    name: str,
-    dose: str,
-    repeatable: bool,
-    is_active: bool,
-) -> Row:
-    medication = lock_version(
-        Medication, actor, permissions.EDIT_MEDICATIONS, medication_id, version
-    )
-    medication.name = name
-    medication.dose = dose
-    medication.repeatable = repeatable
-    medication.is_active = is_active
+def update_medication(actor: Actor, medication_id: UUID, *, version: int, **values: object) -> Row:
+    medication = lock_instance(Medication, actor, permissions.EDIT_MEDICATIONS, medication_id)
+    if is_retry(medication, actor, version, **values):
+        return get_medication_row(medication_id)
+    require_version(medication, version)
+    for name, value in values.items():
+        setattr(medication, name, value)
     return save_medication(actor, medication)

@@ -15,7 +15,7 @@ from core.errors import NotFoundError
 from core.types import Row
 from scheduling.errors import SlotInPastError, SlotOverlapError, TooManySlotsError
 from scheduling.events import publish_schedule_change
-from scheduling.models import Slot
+from scheduling.models import Slot, SlotState
 from scheduling.periods import Period, WeeklyPattern, generate_periods, get_local_date, overlaps_any
 from scheduling.selectors.schedule import IS_ACTIVE_CLINICIAN, SLOT_FIELDS, select_overlapping_slots
 
@@ -70,18 +70,27 @@ def insert_slots(actor: Actor, staff_id: UUID, consult_type: str, plan: SlotPlan
     )
 
 
+def describe_free_slot(slot: Slot) -> Row:
+    return {name: getattr(slot, name) for name in SLOT_FIELDS} | {"appointment": None}
+
+
 @transaction.atomic
 def create_slot(
     actor: Actor, staff_id: UUID, consult_type: str, start: datetime, duration_min: int
 ) -> Row:
+    """Idempotent: if the clinician already has this slot and it is free, returns that one."""
     lock_clinician(actor, staff_id)
+    identical_slots = Slot.objects.filter(
+        staff_id=staff_id, start=start, duration_min=duration_min, type=consult_type
+    )
+    if slot := identical_slots.filter(state=SlotState.FREE).first():
+        return describe_free_slot(slot)
     plan = plan_slots(staff_id, [Period(start, start + timedelta(minutes=duration_min))])
     if plan.past_count:
         raise SlotInPastError(f"start={start.isoformat()} is in the past")
     if plan.overlap_count:
         raise SlotOverlapError(f"start={start.isoformat()} overlaps a slot of staff_id={staff_id}")
-    [slot] = insert_slots(actor, staff_id, consult_type, plan)
-    return {name: getattr(slot, name) for name in SLOT_FIELDS} | {"appointment": None}
+    return describe_free_slot(insert_slots(actor, staff_id, consult_type, plan)[0])
 
 
 @transaction.atomic

@@ -31,6 +31,12 @@ def test_overlapping_slot_is_refused_and_adjacent_slot_is_accepted(gp_api, gp, s
     assert post_slot(gp_api, gp, slot.end).status_code == 201
 
 
+def test_retried_creation_returns_the_same_slot(gp_api, gp, slot):
+    first, retry = post_slot(gp_api, gp, slot.end), post_slot(gp_api, gp, slot.end)
+
+    assert (retry.status_code, retry.json()) == (201, first.json())
+
+
 def test_colleague_may_have_a_slot_at_the_same_time(gp_api, assistant, slot):
     assert post_slot(gp_api, assistant, slot.start).status_code == 201
 
