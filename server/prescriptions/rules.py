@@ -2,10 +2,9 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import Case, F, Q, Value, When
 
-from prescriptions.models import RepeatRequestItem, RepeatStatus
-from records.models import Medication
+from prescriptions.models import RepeatStatus
 
 APPROVAL_OPEN_PERIOD = timedelta(days=14)
 # The pharmacy does not report collection, so a medicine counts as waiting for this period.
@@ -16,6 +15,17 @@ class MedicationChange(models.TextChoices):
     STOPPED = "stopped"
     CHANGED = "changed"
     NOT_REPEATABLE = "notRepeatable"
+
+
+# On RepeatRequestItem: how its medication differs now, or null.
+MEDICATION_CHANGE = Case(
+    When(medication__is_active=False, then=Value(MedicationChange.STOPPED)),
+    When(
+        ~Q(name=F("medication__name"), dose=F("medication__dose")),
+        then=Value(MedicationChange.CHANGED),
+    ),
+    When(medication__repeatable=False, then=Value(MedicationChange.NOT_REPEATABLE)),
+)
 
 
 def derive_request_status(item_statuses: Collection[str]) -> RepeatStatus:
@@ -47,13 +57,3 @@ def build_awaiting_collection_filter(now: datetime) -> Q:
 def build_open_filter(now: datetime) -> Q:
     """Matches the items that prevent a new request for their medication."""
     return Q(status=RepeatStatus.SUBMITTED) | build_awaiting_preparation_filter(now)
-
-
-def find_medication_change(
-    item: RepeatRequestItem, medication: Medication
-) -> MedicationChange | None:
-    if not medication.is_active:
-        return MedicationChange.STOPPED
-    if (medication.name, medication.dose) != (item.name, item.dose):
-        return MedicationChange.CHANGED
-    return None if medication.repeatable else MedicationChange.NOT_REPEATABLE

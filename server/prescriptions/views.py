@@ -8,8 +8,9 @@ from accounts.views import ActorView
 from core.pagination import PageQuerySerializer
 from core.serializers import validate_input
 from prescriptions import serializers
-from prescriptions.selectors.queue import get_repeat_review, list_repeat_queue
+from prescriptions.selectors.queue import list_repeat_queue
 from prescriptions.selectors.requests import list_patient_repeats
+from prescriptions.selectors.review import get_repeat_review
 from prescriptions.services.requests import submit_request, withdraw_request
 from prescriptions.services.review import decide_items, mark_items_ready, update_staff_note
 

@@ -17,9 +17,16 @@ CANONICAL_NUMBER = Upper(
         "patient_number", models.Value("0"), function="LTRIM", output_field=models.CharField()
     )
 )
-# `Patient.full_name` in a query on Patient, and in one on a model that refers to it.
-FULL_NAME = Concat("given_name", models.Value(" "), "family_name")
-PATIENT_NAME = Concat("patient__given_name", models.Value(" "), "patient__family_name")
+
+
+def build_full_name(patient_path: str) -> Concat:
+    """Returns `Patient.full_name` as a query expression."""
+    return Concat(f"{patient_path}given_name", models.Value(" "), f"{patient_path}family_name")
+
+
+# In a query on Patient, and in one on a model that refers to it.
+FULL_NAME = build_full_name("")
+PATIENT_NAME = build_full_name("patient__")
 # save(update_fields=...) and upserts must name these when a name, birth date or number changes.
 DERIVED_FIELDS = ["sort_name", "search_keys"]
 

@@ -39,30 +39,34 @@ def select_request_rows(*fields: str, **expressions: Any) -> QuerySet[RepeatRequ
     return requests.values(*REQUEST_FIELDS, *fields, **expressions)
 
 
-@prepare_query
-def fetch_items(request_ids: list[UUID], now: datetime) -> QuerySet[RepeatRequestItem, Any]:
-    items = RepeatRequestItem.objects.filter(request_id__in=request_ids)
-    rows: QuerySet[RepeatRequestItem, Any] = items.order_by("requested_name", "id").values(
+def select_item_rows(
+    now: datetime, *fields: str, **expressions: Any
+) -> QuerySet[RepeatRequestItem, Any]:
+    items: QuerySet[Any] = RepeatRequestItem.objects.order_by("requested_name", "id")
+    return items.values(
         *ITEM_FIELDS,
-        "request_id",
+        *fields,
         decided_by_name=F("decided_by__display_name"),
         is_awaiting_collection=build_awaiting_collection_filter(now),
+        **expressions,
     )
-    return rows
+
+
+@prepare_query
+def fetch_items(request_ids: list[UUID], now: datetime) -> QuerySet[RepeatRequestItem, Any]:
+    return select_item_rows(now, "request_id").filter(request_id__in=request_ids)
+
+
+def describe_request(request: Row, items: list[Row]) -> Row:
+    statuses = [item["status"] for item in items]
+    return request | {"items": items, "can_withdraw": can_withdraw(statuses)}
 
 
 def add_items(requests: list[Row]) -> list[Row]:
     items_by_request: dict[UUID, list[Row]] = defaultdict(list)
     for item in fetch_items([row["id"] for row in requests], timezone.now()):
         items_by_request[item.pop("request_id")].append(item)
-    return [
-        row
-        | {
-            "items": items_by_request[row["id"]],
-            "can_withdraw": can_withdraw([item["status"] for item in items_by_request[row["id"]]]),
-        }
-        for row in requests
-    ]
+    return [describe_request(row, items_by_request[row["id"]]) for row in requests]
 
 
 def get_request_row(request_id: UUID) -> Row:

@@ -24,8 +24,8 @@ from prescriptions.errors import (
     StaffNoteConflictError,
 )
 from prescriptions.models import RepeatRequest, RepeatRequestItem, RepeatStatus
-from prescriptions.rules import find_medication_change
-from prescriptions.selectors.queue import get_review_row
+from prescriptions.rules import MEDICATION_CHANGE
+from prescriptions.selectors.review import get_review_row
 from prescriptions.services.changes import lock_request, save_request_status
 
 
@@ -57,7 +57,7 @@ def require_active_patient(patient: Patient) -> None:
 
 def apply_approval(item: RepeatRequestItem, acknowledged_version: int | None) -> None:
     medication = item.medication
-    change = find_medication_change(item, medication)
+    change = RepeatRequestItem.objects.values_list(MEDICATION_CHANGE, flat=True).get(id=item.id)
     if change and acknowledged_version != medication.version:
         raise MedicationChangedError(
             f"Medication id={medication.id} has change={change} at version={medication.version}, "

@@ -2,19 +2,24 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
+from accounts.models import User
 from core.prepared import prepare_query
 from core.types import Row
 from scheduling.deadlines import get_change_deadline
 from scheduling.models import Slot, SlotState
 from scheduling.periods import get_local_date, get_week_period, get_week_start
+from scheduling.selectors.schedule import IS_ACTIVE_CLINICIAN
 
-HAS_ACTIVE_CLINICIAN = Q(staff__is_active=True, staff__role__in=permissions.CLINICAL_STAFF)
+# On Slot. Not a join, with which PostgreSQL would sort every future slot to find the first.
+HAS_ACTIVE_CLINICIAN = Subquery(
+    User.objects.filter(id=OuterRef("staff_id")).values(is_clinician=IS_ACTIVE_CLINICIAN)
+)
 
 
 def select_bookable_slots(practice_id: UUID, consult_type: str, now: datetime) -> QuerySet[Slot]:

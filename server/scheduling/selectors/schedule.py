@@ -5,14 +5,14 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import AuthSession, ProxyGrant, Role, User
-from accounts.models.patient import PATIENT_NAME
+from accounts.models.patient import PATIENT_NAME, build_full_name
 from accounts.selectors import filter_staff
 from core.errors import NotFoundError
 from core.prepared import prepare_query
@@ -75,28 +75,33 @@ def list_clinicians(actor: Actor) -> list[Row]:
 
 @prepare_query
 def fetch_slots(staff_id: UUID, start: datetime, end: datetime) -> QuerySet[Slot, Any]:
+    is_live = ~Q(appointments__state=AppointmentState.CANCELLED)
     slots = Slot.objects.filter(staff_id=staff_id, start__gte=start, start__lt=end)
-    rows: QuerySet[Slot, Any] = slots.order_by("start").values(*SLOT_FIELDS)
-    return rows
-
-
-@prepare_query
-def fetch_slot_appointments(slot_ids: list[UUID]) -> QuerySet[Appointment, Any]:
-    return (
-        Appointment.objects.filter(slot_id__in=slot_ids)
-        .exclude(state=AppointmentState.CANCELLED)
-        .values("id", "slot_id", "state", patient_name=PATIENT_NAME)
+    rows: QuerySet[Slot, Any] = (
+        slots.annotate(live=FilteredRelation("appointments", condition=is_live))
+        .order_by("start")
+        .values(
+            *SLOT_FIELDS,
+            appointment_id=F("live__id"),
+            appointment_state=F("live__state"),
+            patient_name=build_full_name("live__patient__"),
+        )
     )
+    return rows
 
 
 def list_week_slots(actor: Actor, staff_id: UUID, week: Period) -> list[Row]:
     slots = fetch_slots(staff_id, week.start, week.end)
-    appointments_by_slot_id = {}
-    if may_see_patients(actor):
-        booked_slot_ids = [slot["id"] for slot in slots if slot["state"] == SlotState.BOOKED]
-        appointments = fetch_slot_appointments(booked_slot_ids)
-        appointments_by_slot_id = {row["slot_id"]: row for row in appointments}
-    return [{**slot, "appointment": appointments_by_slot_id.get(slot["id"])} for slot in slots]
+    shows_patients = may_see_patients(actor)
+    for slot in slots:
+        appointment = {
+            "id": slot.pop("appointment_id"),
+            "slot_id": slot["id"],
+            "state": slot.pop("appointment_state"),
+            "patient_name": slot.pop("patient_name"),
+        }
+        slot["appointment"] = appointment if appointment["id"] and shows_patients else None
+    return slots
 
 
 def choose_clinician_id(actor: Actor, clinician_ids: list[UUID]) -> UUID | None:
