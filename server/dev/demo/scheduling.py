@@ -44,7 +44,7 @@ APPOINTMENTS = [
     DemoAppointment("parent", "gp", 2, "12:00", "Blood test results"),
     DemoAppointment("traveller", "gp", -1, "08:00", "Sore shoulder", AppointmentState.NO_SHOW),
     DemoAppointment("traveller", "gp", 0, "13:30", "Vaccinations for a trip to Peru"),
-    DemoAppointment("newcomer", "gp", 1, "11:00", "First spec as a new patient"),
+    DemoAppointment("newcomer", "gp", 1, "11:00", "First visit as a new patient"),
     DemoAppointment("newcomer", "locum", 2, "16:10", "Have a mole checked"),
 ]
 
