@@ -1,7 +1,6 @@
 """Calls every REST operation and socket event as each kind of caller."""
 
 from datetime import timedelta
-from urllib.parse import urlencode
 
 import pytest
 from django.utils import timezone
@@ -9,37 +8,19 @@ from django.utils import timezone
 from accounts.models import Role
 from audit.models import AccessLogEntry
 from core.socket_registry import get_client_events
-from test.access import Clinic, Scope, load_access_cases
-from test.client import ApiClient
+from test.access import Clinic, Scope
+from test.calls import CASES, perform_call
 from test.contract import get_schema, list_operations
 from test.factories import PatientFactory, ProxyGrantFactory
-from test.responses import get_acknowledgement_code
 
 pytestmark = pytest.mark.django_db
 
-CASES = load_access_cases()
 PROTECTED = [name for name, case in CASES.items() if case.scope != Scope.PUBLIC]
 ALLOWED = [(name, role) for name in PROTECTED for role in Role if CASES[name].allows_role(role)]
 DENIED = [(name, role) for name in PROTECTED for role in Role if not CASES[name].allows_role(role)]
 OPEN_TO_PROXIES = [
     name for name, role in ALLOWED if role == Role.PATIENT and CASES[name].scope == Scope.PATIENT
 ]
-
-
-def perform_call(name, clinic, user):
-    """Returns the error code, or None on success, and the answer's text."""
-    clinic.caller = user
-    call = CASES[name].build_call(clinic)
-    client = ApiClient(user)
-    if name in get_client_events():
-        acknowledgement = client.emit(name, call.body)
-        return get_acknowledgement_code(acknowledgement), str(acknowledgement)
-    method, path = list_operations()[name]
-    url = f"{path.format(**call.path)}?{urlencode(call.query)}"
-    send_request = getattr(client, method)
-    response = send_request(url) if method == "get" else send_request(url, call.body, call.format)
-    error_code = response.json()["code"] if response.status_code >= 400 else None
-    return error_code, response.getvalue().decode("latin-1")
 
 
 @pytest.fixture

@@ -8,11 +8,9 @@ from django.utils import timezone
 from accounts.models import Patient
 from audit.models import AccessLogEntry
 from patients.importing.services import BATCH_SIZE
-from patients.tests.files import HEADER, NOOR, build_content, build_upload
+from patients.tests.files import HEADER, PATIENT_IDENTITY, PATIENT_ROW, build_content, build_upload
 from test.concurrency import run_concurrently
 from test.factories import PatientFactory, ProxyGrantFactory
-
-NOOR_DETAILS = {"given_name": "Noor", "family_name": "Çelik", "birth_date": date(1952, 3, 1)}
 
 
 def upload_rows(api, path, *rows, header=HEADER, **fields):
@@ -34,14 +32,14 @@ def list_problems(preview):
 
 @pytest.fixture
 def imported_patient(practice):
-    return PatientFactory(practice=practice, patient_number="00123", **NOOR_DETAILS)
+    return PatientFactory(practice=practice, patient_number="00123", **PATIENT_IDENTITY)
 
 
 def test_second_import_adds_nobody(admin_api):
-    first, second = import_rows(admin_api, NOOR), import_rows(admin_api, NOOR)
+    first, second = import_rows(admin_api, PATIENT_ROW), import_rows(admin_api, PATIENT_ROW)
 
     assert (first["added"], second["added"], second["unchanged"]) == (1, 0, 1)
-    assert Patient.objects.filter(patient_number="00123", **NOOR_DETAILS).count() == 1
+    assert Patient.objects.filter(patient_number="00123", **PATIENT_IDENTITY).count() == 1
 
 
 def test_number_that_lost_its_zeros_is_the_same_patient(admin_api, imported_patient):
@@ -50,9 +48,9 @@ def test_number_that_lost_its_zeros_is_the_same_patient(admin_api, imported_pati
 
 
 def test_same_number_in_another_practice_is_another_patient(admin_api):
-    PatientFactory(patient_number="00123", **NOOR_DETAILS)
+    PatientFactory(patient_number="00123", **PATIENT_IDENTITY)
 
-    assert import_rows(admin_api, NOOR)["added"] == 1
+    assert import_rows(admin_api, PATIENT_ROW)["added"] == 1
 
 
 def test_equal_details_with_different_numbers_are_two_patients(admin_api):
@@ -78,27 +76,27 @@ def test_update_reaches_user_and_search_and_erases_nothing(admin_api, imported_p
 
 def test_corrected_birth_date_ends_a_parents_access(admin_api, practice):
     birth_date = timezone.now().date() - timedelta(days=1000)
-    details = {**NOOR_DETAILS, "birth_date": birth_date}
+    details = {**PATIENT_IDENTITY, "birth_date": birth_date}
     child = PatientFactory(practice=practice, patient_number="00123", **details)
     grant = ProxyGrantFactory(patient=child, relationship="parent", has_consent=False)
 
-    import_rows(admin_api, NOOR)
+    import_rows(admin_api, PATIENT_ROW)
 
     grant.refresh_from_db()
     assert grant.expires_at <= timezone.now()
 
 
 def test_patient_without_a_number_gets_the_number_of_the_matching_row(admin_api, practice):
-    PatientFactory(practice=practice, **NOOR_DETAILS)
+    PatientFactory(practice=practice, **PATIENT_IDENTITY)
 
-    assert import_rows(admin_api, NOOR)["changed"] == 1
+    assert import_rows(admin_api, PATIENT_ROW)["changed"] == 1
     assert Patient.objects.get().patient_number == "00123"
 
 
 def test_two_rows_for_a_patient_without_number_are_problems(admin_api, practice):
-    PatientFactory(practice=practice, **NOOR_DETAILS)
+    PatientFactory(practice=practice, **PATIENT_IDENTITY)
 
-    preview = preview_rows(admin_api, NOOR, "124;Celik;Noor;01-03-1952")
+    preview = preview_rows(admin_api, PATIENT_ROW, "124;Celik;Noor;01-03-1952")
 
     assert [kind for kind, _ in list_problems(preview)] == ["ambiguousPatient"] * 2
 
@@ -106,7 +104,7 @@ def test_two_rows_for_a_patient_without_number_are_problems(admin_api, practice)
 @pytest.mark.parametrize(
     ("rows", "expected"),
     [
-        ([NOOR, "123;Çelik;Noor;01-03-1952"], ("repeatedNumber", "2")),
+        ([PATIENT_ROW, "123;Çelik;Noor;01-03-1952"], ("repeatedNumber", "2")),
         (["00123;Çelik;Elif;23-11-1990"], ("otherPerson", "Noor Çelik")),
         (["123.0;Çelik;Noor;01-03-1952"], ("otherNumber", "00123")),
     ],
@@ -116,7 +114,7 @@ def test_conflicting_number_is_a_problem(admin_api, imported_patient, rows, expe
 
 
 def test_one_problem_saves_no_row(admin_api):
-    assert import_rows(admin_api, NOOR, "2;Smit;Jan;")["code"] == "import_has_problems"
+    assert import_rows(admin_api, PATIENT_ROW, "2;Smit;Jan;")["code"] == "import_has_problems"
     assert not Patient.objects.exists()
 
 
@@ -135,7 +133,7 @@ def test_preview_lists_problems_first_and_saves_nothing(admin_api, imported_pati
 
 
 def test_preview_names_the_missing_columns(admin_api):
-    problem = preview_rows(admin_api, NOOR, header="achternaam;voornaam")["fileProblem"]
+    problem = preview_rows(admin_api, PATIENT_ROW, header="achternaam;voornaam")["fileProblem"]
 
     assert (problem["kind"], problem["columns"]) == (
         "missingColumns",
@@ -153,7 +151,7 @@ def test_ambiguous_date_imports_once_its_order_is_chosen(admin_api):
 
 
 def test_each_added_or_changed_patient_is_logged(admin_api, imported_patient):
-    import_rows(admin_api, NOOR, "1;Smit;Jan;2-6-1952")
+    import_rows(admin_api, PATIENT_ROW, "1;Smit;Jan;2-6-1952")
 
     assert AccessLogEntry.objects.get().patient.given_name == "Jan"
 
@@ -169,6 +167,6 @@ def test_one_batch_of_rows_needs_constant_queries(admin_api):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_imports_add_each_patient_once(admin_api):
-    results = run_concurrently(*[lambda: import_rows(admin_api, NOOR)] * 2)
+    results = run_concurrently(*[lambda: import_rows(admin_api, PATIENT_ROW)] * 2)
 
     assert sorted(result["added"] for result in results) == [0, 1]

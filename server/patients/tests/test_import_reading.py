@@ -10,14 +10,9 @@ from patients.importing.birth_dates import DateOrder
 from patients.importing.problems import FileProblemError
 from patients.importing.rows import parse_rows
 from patients.importing.table import MAX_ROW_COUNT, read_table
-from patients.tests.files import HEADER, NOOR, build_content
+from patients.tests.files import HEADER, PATIENT_IDENTITY, PATIENT_ROW, build_content
 
-NOOR_DETAILS = {
-    "patient_number": "00123",
-    "given_name": "Noor",
-    "family_name": "Çelik",
-    "birth_date": date(1952, 3, 1),
-}
+ROW_DETAILS = {"patient_number": "00123", **PATIENT_IDENTITY}
 NAMES = st.from_regex(r"[A-Zİ][a-zëç]{1,8}(( |-|, |; |\")[A-Z][a-z]{3,8})?", fullmatch=True)
 PEOPLE = st.fixed_dictionaries(
     {
@@ -47,20 +42,20 @@ def read_date(*texts, date_order=None):
 @pytest.mark.parametrize(
     "text",
     [
-        f"{HEADER}\n{NOOR}\n",
-        f"{HEADER}\r{NOOR}",
-        f'sep=;\nExport "De Linde, 2027\n;;;\n{HEADER}\n\n{NOOR}\n ; ;;\n{HEADER}',
-        f"{HEADER};;\n{NOOR};;;",
-        f"{HEADER};tussenvoegsel;e-mail\n{NOOR};-;NULL",
-        f"{HEADER};e-mail\n{NOOR}",
+        f"{HEADER}\n{PATIENT_ROW}\n",
+        f"{HEADER}\r{PATIENT_ROW}",
+        f'sep=;\nExport "De Linde, 2027\n;;;\n{HEADER}\n\n{PATIENT_ROW}\n ; ;;\n{HEADER}',
+        f"{HEADER};;\n{PATIENT_ROW};;;",
+        f"{HEADER};tussenvoegsel;e-mail\n{PATIENT_ROW};-;NULL",
+        f"{HEADER};e-mail\n{PATIENT_ROW}",
         f'{HEADER}\n="00123"; C\u0327elik ;Noor\u00a0;01-03-1952',
         f"{HEADER}\n'00123;Çelik;Noor;01-03-1952",
         "BSN|Pat.nr|Voorletters|Roepnaam|Achternaam|Geb.datum\n999999990|00123|N.|Noor|Çelik|1-3-1952",
         "patientnr,roepnaam,voornamen,achternaam,geboren\n00123,,Noor,Çelik,1952-03-01",
     ],
 )
-def test_saved_form_gives_the_clean_result(text):
-    assert [(row.details, row.problems) for row in read_rows(text.encode())] == [(NOOR_DETAILS, [])]
+def test_each_export_format_gives_the_same_row(text):
+    assert [(row.details, row.problems) for row in read_rows(text.encode())] == [(ROW_DETAILS, [])]
 
 
 @given(
@@ -94,7 +89,7 @@ def test_any_body_gives_valid_rows_or_problems(text):
     except FileProblemError:
         rows = []
 
-    assert all(row.problems or row.details.keys() == NOOR_DETAILS.keys() for row in rows)
+    assert all(row.problems or row.details.keys() == ROW_DETAILS.keys() for row in rows)
 
 
 @pytest.mark.parametrize(
@@ -156,7 +151,7 @@ def test_chosen_date_order_decides(date_order, expected):
     ],
 )
 def test_row_problem_names_line_and_field(row, kind, field):
-    parsed = read_rows(build_content(NOOR, "", row))[1]
+    parsed = read_rows(build_content(PATIENT_ROW, "", row))[1]
 
     assert (parsed.line, [(p.kind, p.field) for p in parsed.problems]) == (4, [(kind, field)])
 
@@ -164,24 +159,24 @@ def test_row_problem_names_line_and_field(row, kind, field):
 @pytest.mark.parametrize(
     ("content", "kind", "line", "fields"),
     [
-        (f"{HEADER}\n{NOOR}".encode("cp1252"), "encoding", 2, []),
-        (f"{HEADER}\n{NOOR}".encode("utf-16"), "encoding", 1, []),
-        (build_content('1;"Smit;Jan;2-6-1952', NOOR), "brokenQuotes", 2, []),
+        (f"{HEADER}\n{PATIENT_ROW}".encode("cp1252"), "encoding", 2, []),
+        (f"{HEADER}\n{PATIENT_ROW}".encode("utf-16"), "encoding", 1, []),
+        (build_content('1;"Smit;Jan;2-6-1952', PATIENT_ROW), "brokenQuotes", 2, []),
         (
-            build_content(NOOR, header="bsn;achternaam;voornaam;dob"),
+            build_content(PATIENT_ROW, header="bsn;achternaam;voornaam;dob"),
             "missingColumns",
             None,
             ["patient_number"],
         ),
         (
-            build_content(NOOR, header=f"{HEADER};Achternaam"),
+            build_content(PATIENT_ROW, header=f"{HEADER};Achternaam"),
             "repeatedColumn",
             None,
             ["family_name"],
         ),
         (b"", "noRows", None, []),
         (build_content(), "noRows", None, []),
-        (build_content(*[NOOR] * (MAX_ROW_COUNT + 1)), "tooManyRows", None, []),
+        (build_content(*[PATIENT_ROW] * (MAX_ROW_COUNT + 1)), "tooManyRows", None, []),
     ],
     ids=lambda value: value if isinstance(value, str) else "",
 )
@@ -202,12 +197,12 @@ def test_file_problem_names_its_cause(content, kind, line, fields):
     ],
 )
 def test_phone_is_the_mobile_number_or_else_the_landline(cells, expected_phone):
-    [row] = read_rows(f"{HEADER};Telefoon;Mobiel\n{NOOR};{cells}".encode())
+    [row] = read_rows(f"{HEADER};Telefoon;Mobiel\n{PATIENT_ROW};{cells}".encode())
 
     assert row.details["phone"] == expected_phone
 
 
 def test_phone_with_letters_is_a_problem():
-    [row] = read_rows(f"{HEADER};Telefoon\n{NOOR};6,12E+08".encode())
+    [row] = read_rows(f"{HEADER};Telefoon\n{PATIENT_ROW};6,12E+08".encode())
 
     assert [(problem.field, problem.kind) for problem in row.problems] == [("phone", "invalid")]

@@ -9,18 +9,20 @@ from records.tests.factories import MedicationFactory
 from test.client import ApiClient
 from test.factories import PatientFactory
 
-TRUUS = {"givenName": "Truus", "familyName": "van Loon", "birthDate": "1951-04-09"}
+PATIENT_BODY = {"givenName": "Truus", "familyName": "van Loon", "birthDate": "1951-04-09"}
 
 
 def test_created_patient_has_no_account_and_is_logged(assistant_api):
-    created = assistant_api.post("/patients", TRUUS).json()
+    created = assistant_api.post("/patients", PATIENT_BODY).json()
 
     assert (created["activationState"], created["issuedCode"]) == ("notInvited", None)
     assert AccessLogEntry.objects.get(patient=created["id"]).action == "changed"
 
 
 def test_code_issued_with_a_new_patient_activates(admin_api, anonymous_api, practice):
-    issued = admin_api.post("/patients", {**TRUUS, "shouldInvite": True}).json()["issuedCode"]
+    issued = admin_api.post("/patients", {**PATIENT_BODY, "shouldInvite": True}).json()[
+        "issuedCode"
+    ]
 
     activation = {"practiceCode": practice.agb_code, "birthDate": "1951-04-09"}
     response = anonymous_api.post("/activate", {**activation, "code": issued["code"]})
@@ -29,7 +31,7 @@ def test_code_issued_with_a_new_patient_activates(admin_api, anonymous_api, prac
 
 
 def test_retry_with_the_same_id_adds_no_patient(admin_api):
-    body = {**TRUUS, "id": uuid4(), "patientNumber": "7"}
+    body = {**PATIENT_BODY, "id": uuid4(), "patientNumber": "7"}
     admin_api.post("/patients", body)
 
     response = admin_api.post("/patients", {**body, "givenName": "Trudy"})
@@ -39,10 +41,13 @@ def test_retry_with_the_same_id_adds_no_patient(admin_api):
 
 
 def test_id_from_another_practice_changes_nothing(admin_api):
-    outsider = PatientFactory()
+    other_practice_patient = PatientFactory()
 
-    assert admin_api.post("/patients", {**TRUUS, "id": outsider.id}).status_code == 404
-    assert Patient.objects.get().given_name == outsider.given_name
+    assert (
+        admin_api.post("/patients", {**PATIENT_BODY, "id": other_practice_patient.id}).status_code
+        == 404
+    )
+    assert Patient.objects.get().given_name == other_practice_patient.given_name
 
 
 @pytest.mark.parametrize(
@@ -59,7 +64,9 @@ def test_id_from_another_practice_changes_nothing(admin_api):
     ],
 )
 def test_invalid_detail_is_refused(admin_api, name, value):
-    assert list(admin_api.post("/patients", {**TRUUS, name: value}).json()["fields"]) == [name]
+    assert list(admin_api.post("/patients", {**PATIENT_BODY, name: value}).json()["fields"]) == [
+        name
+    ]
 
 
 def test_saved_phone_is_in_the_profile(admin_api, patient):
@@ -69,9 +76,9 @@ def test_saved_phone_is_in_the_profile(admin_api, patient):
 
 
 def test_number_is_unique_whatever_its_leading_zeros(admin_api, patient):
-    admin_api.post("/patients", {**TRUUS, "patientNumber": "00123"})
+    admin_api.post("/patients", {**PATIENT_BODY, "patientNumber": "00123"})
 
-    creation = admin_api.post("/patients", {**TRUUS, "patientNumber": "123"})
+    creation = admin_api.post("/patients", {**PATIENT_BODY, "patientNumber": "123"})
     change = admin_api.patch(f"/patients/{patient.id}", {"patientNumber": "0123"})
 
     assert creation.json()["code"] == change.json()["code"] == "patient_number_taken"
@@ -95,7 +102,9 @@ def test_duplicate_shares_two_details(
         practice=practice, given_name=given_name, family_name=family_name, birth_date=birth_date
     )
 
-    assert len(gp_api.post("/patients/duplicates", TRUUS).json()["results"]) == expected_count
+    assert (
+        len(gp_api.post("/patients/duplicates", PATIENT_BODY).json()["results"]) == expected_count
+    )
 
 
 def test_rename_reaches_the_user_and_the_search(assistant_api, patient):

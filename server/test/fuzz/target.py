@@ -9,11 +9,11 @@ from django.db import connection, transaction
 
 from accounts.models import Role
 from core.socket_registry import get_client_events
-from test.access import Clinic, Scope, load_access_cases
+from test.access import Clinic, Scope
+from test.calls import CASES
 from test.client import ApiClient
 from test.contract import get_schema
 
-CASES = load_access_cases()
 FAILURE_CODES = {"server_error", "service_unavailable"}
 
 

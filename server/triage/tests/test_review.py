@@ -8,16 +8,13 @@ from chat.tests.factories import create_thread
 from core.pagination import PAGE_SIZE
 from scheduling.tests.factories import AppointmentFactory
 from test.factories import PatientFactory, ProxyGrantFactory
+from test.responses import list_ids
 from triage.tests.factories import TriageSessionFactory
 
 
 def create_session(patient, outcome, minutes_ago=0):
     created_at = timezone.now() - timedelta(minutes=minutes_ago)
     return TriageSessionFactory(patient=patient, outcome=outcome, created_at=created_at)
-
-
-def list_ids(page):
-    return [row["id"] for row in page["results"]]
 
 
 def test_list_has_urgent_sessions_first_and_omits_selfcare(patient, assistant_api):
@@ -29,7 +26,9 @@ def test_list_has_urgent_sessions_first_and_omits_selfcare(patient, assistant_ap
 
     page = assistant_api.get("/triage/sessions").json()
 
-    assert list_ids(page) == [str(s.id) for s in (emergency, call, old_booking, recent_chat)]
+    assert list_ids(page["results"]) == [
+        str(s.id) for s in (emergency, call, old_booking, recent_chat)
+    ]
     assert (page["unreviewedCount"], page["urgentCount"]) == (4, 2)
 
 
@@ -40,7 +39,7 @@ def test_pages_hold_each_session_once(patient, assistant_api):
     first_page = assistant_api.get("/triage/sessions").json()
     second_page = assistant_api.get("/triage/sessions", {"cursor": first_page["next"]}).json()
 
-    assert sorted(list_ids(first_page) + list_ids(second_page)) == sorted(
+    assert sorted(list_ids(first_page["results"]) + list_ids(second_page["results"])) == sorted(
         str(session.id) for session in sessions
     )
 
@@ -60,9 +59,9 @@ def test_reviewed_session_moves_to_the_reviewed_list(patient, assistant_api):
     assistant_api.post(f"/triage/sessions/{session.id}/review")
 
     page = assistant_api.get("/triage/sessions", {"status": "reviewed"}).json()
-    assert list_ids(page) == [str(session.id)]
+    assert list_ids(page["results"]) == [str(session.id)]
     assert page["unreviewedCount"] == 0
-    assert list_ids(assistant_api.get("/triage/sessions").json()) == []
+    assert assistant_api.get("/triage/sessions").json()["results"] == []
 
 
 def test_first_reviewer_stays_on_record(patient, assistant, assistant_api, gp_api):
