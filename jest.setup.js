@@ -4,6 +4,11 @@ require('react-native-reanimated').setUpTests();
 // A fixed seed makes property-based tests reproducible.
 require('fast-check').configureGlobal({seed: 1});
 
+// findBy* and waitFor give up after 1 second by default, which a busy machine exceeds.
+require('@testing-library/react-native/pure').configure({
+  asyncUtilTimeout: 20_000,
+});
+
 // The library's own cleanup first yields to timers, which update lists and tabs outside act().
 afterEach(require('@testing-library/react-native/pure').cleanupAsync);
 

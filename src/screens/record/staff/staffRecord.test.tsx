@@ -52,6 +52,14 @@ function editAsColleague(device, overrides) {
   );
 }
 
+it("stores nothing of a patient's record on a staff device", async () => {
+  const {adapters} = await renderAs('gp', 'RecordEntry', DRAFT_PARAMS);
+  await screen.findByRole('button', {name: 'Edit'});
+
+  const keys = await adapters.keyValueStorage.getAllKeys();
+  expect(keys.filter(key => key.includes(PATIENT.id))).toEqual([]);
+});
+
 it('offers an assistant editing and no publishing', async () => {
   await renderAs('assistant', 'RecordEntry', DRAFT_PARAMS);
 
