@@ -93,5 +93,6 @@ export function buildSchedule(weekStart: string, slots: Slot[]): Schedule {
     staffId: 'user-gp',
     weekStart,
     slots,
+    waitingPatients: [],
   };
 }

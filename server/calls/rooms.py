@@ -76,7 +76,9 @@ class LockedRoom:
             publish_event("call:room", state, [participant.socket_id])
 
     def publish_waiting_list_change(self) -> None:
+        """The schedule and the appointment both show who is waiting."""
         rooms = [get_clinical_room(self.appointment.practice_id)]
+        publish_resource_update(Resource.SLOTS, rooms)
         publish_resource_update(Resource.APPOINTMENTS, rooms, self.appointment.patient_id)
 
 

@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from calls.services import SignalType
-from core.pagination import PageSerializer
 from core.serializers import InputSerializer
 from core.types import Row
 
@@ -92,7 +91,3 @@ class WaitingPatientSerializer(serializers.Serializer):
     participant_name = serializers.CharField()
     is_proxy = serializers.BooleanField()
     joined_at = serializers.DateTimeField()
-
-
-class WaitingPatientPageSerializer(PageSerializer):
-    results = WaitingPatientSerializer(many=True)

@@ -1,5 +1,5 @@
-from django.urls import path
+"""A call uses only the socket. The schedule in `overview` lists who is waiting."""
 
-from calls.views import WaitingPatientsView
+from django.urls import URLPattern
 
-urlpatterns = [path("calls/waiting", WaitingPatientsView.as_view())]
+urlpatterns: list[URLPattern] = []

@@ -1,7 +1,9 @@
 from rest_framework import serializers
 
+from calls.serializers import WaitingPatientSerializer
 from records.serializers.outputs import RecordBriefSerializer
 from scheduling.serializers.appointments import AppointmentSerializer
+from scheduling.serializers.slots import ScheduleSerializer
 
 
 class OtherProfileSerializer(serializers.Serializer):
@@ -23,3 +25,11 @@ class PatientSummarySerializer(RecordBriefSerializer):
     birth_date = serializers.DateField()
     phone = serializers.CharField()
     next_appointment = AppointmentSerializer(allow_null=True)
+
+
+class ScheduleOverviewSerializer(ScheduleSerializer):
+    waiting_patients = WaitingPatientSerializer(many=True)
+
+
+class AppointmentOverviewSerializer(AppointmentSerializer):
+    waiting_patient = WaitingPatientSerializer(required=False)

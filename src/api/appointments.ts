@@ -2,6 +2,7 @@ import type {HttpClient} from './httpClient';
 import type {Schemas} from './schemaTypes';
 
 export type Appointment = Schemas['Appointment'];
+export type AppointmentOverview = Schemas['AppointmentOverview'];
 export type AppointmentPage = Schemas['AppointmentPage'];
 export type AppointmentOutcome = Schemas['AppointmentOutcomeRequest']['state'];
 export type AppointmentPeriod = 'upcoming' | 'past';
@@ -24,7 +25,7 @@ export function fetchAppointment(
   api: HttpClient,
   appointmentId: string,
   signal: AbortSignal,
-): Promise<Appointment> {
+): Promise<AppointmentOverview> {
   return api.get('/appointments/{appointmentId}', {
     path: {appointmentId},
     signal,

@@ -1,4 +1,3 @@
-import type {HttpClient} from './httpClient';
 import type {Schemas} from './schemaTypes';
 
 export type CallRoom = Schemas['CallRoom'];
@@ -9,10 +8,3 @@ export type CallSignal = Omit<
 >;
 export type RelayedSignal = Schemas['RelayedSignal'];
 export type WaitingPatient = Schemas['WaitingPatient'];
-
-export async function fetchWaitingPatients(
-  api: HttpClient,
-  signal: AbortSignal,
-): Promise<WaitingPatient[]> {
-  return (await api.get('/calls/waiting', {signal})).results;
-}

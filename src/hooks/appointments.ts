@@ -11,6 +11,7 @@ import {hasErrorCode} from '../api/ApiError';
 import {
   type Appointment,
   type AppointmentOutcome,
+  type AppointmentOverview,
   type AppointmentPage,
   type AppointmentPeriod,
   bookAppointment,
@@ -28,6 +29,9 @@ import {useApi} from './useApi';
 import {type PagedData, type PagedQuery, usePagedQuery} from './usePagedQuery';
 
 export const SCHEDULING_RESOURCES: Resource[] = ['appointments', 'slots'];
+
+/** The server sends no event when a waiting patient's presence expires. */
+export const PRESENCE_REFETCH_INTERVAL_MS = 15_000;
 
 /** `patientId` is undefined for staff, who open an appointment without knowing its patient. */
 function getDetailKey(
@@ -82,16 +86,18 @@ export function useAppointments(
 
 export function useAppointment(
   appointmentId: string,
-): UseQueryResult<Appointment> {
+): UseQueryResult<AppointmentOverview> {
   const api = useApi();
   const queryClient = useQueryClient();
   const {activePatient} = usePatientSelection();
-  return useQuery({
+  return useQuery<AppointmentOverview>({
     queryKey: getDetailKey(activePatient?.id, appointmentId),
     queryFn: ({signal}) => fetchAppointment(api, appointmentId, signal),
     // A listed row shows at once and, being stale from the start, is refetched.
     initialData: () => findListedAppointment(queryClient, appointmentId),
     initialDataUpdatedAt: 0,
+    refetchInterval: ({state}) =>
+      state.data?.waitingPatient ? PRESENCE_REFETCH_INTERVAL_MS : false,
   });
 }
 

@@ -1,17 +1,11 @@
-import {useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fetchWaitingPatients, type WaitingPatient} from '../api/calls';
 import {useServices} from '../context/ServicesProvider';
 import {useStore} from '../context/useStore';
 import {CallSession} from '../services/call/CallSession';
 import type {CallState} from '../services/call/callState';
 import {CALL_PERMISSIONS} from '../services/call/LocalMedia';
 import {useAccount} from './useAccount';
-import {useApi} from './useApi';
-
-/** The server sends no event when a presence expires. */
-const PRESENCE_REFETCH_INTERVAL_MS = 15_000;
 
 /** The stack can hold a second call screen, but the device has one camera. */
 let latestSession: CallSession | undefined;
@@ -56,16 +50,4 @@ export function useCallPermissionsGranted(onGranted: () => void): void {
       }),
     [adapters, isForeground, onGranted],
   );
-}
-
-export function useWaitingPatients(): WaitingPatient[] {
-  const api = useApi();
-  const {data = []} = useQuery({
-    queryKey: ['appointments', 'waiting'],
-    queryFn: ({signal}) => fetchWaitingPatients(api, signal),
-    enabled: useAccount().role !== 'admin',
-    refetchInterval: ({state}) =>
-      state.data?.length ? PRESENCE_REFETCH_INTERVAL_MS : false,
-  });
-  return data;
 }

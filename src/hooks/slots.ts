@@ -1,7 +1,9 @@
 import {
   keepPreviousData,
+  type QueryKey,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {ConsultType} from '../api/appointments';
@@ -25,9 +27,26 @@ import {
   type SlotRangeResult,
   type SlotRangeSummary,
 } from '../api/slots';
-import {SCHEDULING_RESOURCES} from './appointments';
+import {
+  PRESENCE_REFETCH_INTERVAL_MS,
+  SCHEDULING_RESOURCES,
+} from './appointments';
 import {useApi} from './useApi';
 import {useResourceMutation} from './useResourceMutation';
+
+function getFreeSlotsKey(
+  type: ConsultType,
+  weekStart: string | undefined,
+): QueryKey {
+  return ['slots', 'free', type, weekStart];
+}
+
+function getScheduleKey(
+  staffId: string | undefined,
+  weekStart: string,
+): QueryKey {
+  return ['slots', 'schedule', staffId, weekStart];
+}
 
 /** Without `weekStart`, the server returns the first week that has a free slot. */
 export function useFreeSlots(
@@ -35,25 +54,44 @@ export function useFreeSlots(
   weekStart: string | undefined,
 ): UseQueryResult<FreeSlotWeek> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
-    queryKey: ['slots', 'free', type, weekStart],
+    queryKey: getFreeSlotsKey(type, weekStart),
     queryFn: ({signal}) => fetchFreeSlots(api, {type, date: weekStart}, signal),
+    // The first week is cached without its date.
+    initialData() {
+      const week = queryClient.getQueryData<FreeSlotWeek>(
+        getFreeSlotsKey(type, undefined),
+      );
+      return week?.weekStart === weekStart ? week : undefined;
+    },
     // Patients get no event when someone else books.
     staleTime: 0,
   });
 }
 
-/** While `isPlaceholderData` is true, only `clinicians` applies to the requested week. */
+/** While `isPlaceholderData` is true, only `clinicians` and `waitingPatients` apply to the requested week. */
 export function useSchedule(
   staffId: string | undefined,
   weekStart: string,
 ): UseQueryResult<Schedule> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
-    queryKey: ['slots', 'schedule', staffId, weekStart],
+    queryKey: getScheduleKey(staffId, weekStart),
     queryFn: ({signal}) =>
       fetchSchedule(api, {staffId, date: weekStart}, signal),
+    // The default schedule is cached without the id of its clinician.
+    initialData() {
+      const schedule = queryClient.getQueryData<Schedule>(
+        getScheduleKey(undefined, weekStart),
+      );
+      return schedule?.staffId === staffId ? schedule : undefined;
+    },
+    initialDataUpdatedAt: 0,
     placeholderData: keepPreviousData,
+    refetchInterval: ({state}) =>
+      state.data?.waitingPatients.length ? PRESENCE_REFETCH_INTERVAL_MS : false,
   });
 }
 

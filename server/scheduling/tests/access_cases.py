@@ -41,7 +41,6 @@ PATTERN_CASE = AccessCase(Scope.PRACTICE, STAFF, lambda clinic: Call(body=build_
 ACCESS_CASES = {
     "listAppointments": build_patient_case(CARE_PARTIES),
     "bookAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_booking_call),
-    "getAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_appointment_call),
     "cancelAppointment": AccessCase(Scope.PATIENT, CARE_PARTIES, build_appointment_call),
     "rescheduleAppointment": AccessCase(
         Scope.PATIENT,
@@ -56,9 +55,6 @@ ACCESS_CASES = {
         ),
     ),
     "listFreeSlots": AccessCase(Scope.CALLER, CARE_PARTIES, build_free_slots_call),
-    "getSchedule": AccessCase(
-        Scope.CALLER, STAFF, lambda clinic: Call(query={"staffId": clinic.gp.id})
-    ),
     "createSlot": AccessCase(Scope.PRACTICE, STAFF, build_slot_call),
     "createSlotPattern": PATTERN_CASE,
     "previewSlotPattern": PATTERN_CASE,

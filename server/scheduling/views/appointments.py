@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from accounts.views import ActorView
 from core.serializers import validate_input
-from scheduling.selectors.appointments import get_appointment, list_appointments
+from scheduling.selectors.appointments import list_appointments
 from scheduling.serializers.appointments import (
     AppointmentOutcomeSerializer,
     AppointmentPageSerializer,
@@ -41,12 +41,6 @@ class PatientAppointmentsView(ActorView):
     def post(self, request: Request, patient_id: UUID) -> Response:
         booking = validate_input(BookingSerializer, request.data)
         return Response(book_appointment(self.actor, patient_id, **booking), status=201)
-
-
-class AppointmentView(ActorView):
-    @extend_schema(operation_id="getAppointment", responses=AppointmentSerializer)
-    def get(self, request: Request, appointment_id: UUID) -> Response:
-        return Response(get_appointment(self.actor, appointment_id))
 
 
 class RescheduleView(ActorView):

@@ -8,18 +8,16 @@ from core.serializers import validate_input
 from core.types import Row
 from scheduling.periods import Period, WeeklyPattern
 from scheduling.selectors.free_slots import list_free_slots
-from scheduling.selectors.schedule import get_schedule, summarize_range
+from scheduling.selectors.schedule import summarize_range
 from scheduling.serializers.slot_inputs import (
     FreeSlotQuerySerializer,
     NewSlotSerializer,
-    ScheduleQuerySerializer,
     SlotBlockSerializer,
     SlotPatternSerializer,
     SlotRangeSerializer,
 )
 from scheduling.serializers.slots import (
     FreeSlotWeekSerializer,
-    ScheduleSerializer,
     SlotPatternResultSerializer,
     SlotRangeResultSerializer,
     SlotRangeSummarySerializer,
@@ -50,17 +48,6 @@ class FreeSlotsView(ActorView):
     def get(self, request: Request) -> Response:
         query = validate_input(FreeSlotQuerySerializer, request.query_params)
         return Response(list_free_slots(self.actor, query["type"], query.get("date")))
-
-
-class ScheduleView(ActorView):
-    @extend_schema(
-        operation_id="getSchedule",
-        parameters=[ScheduleQuerySerializer],
-        responses=ScheduleSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        query = validate_input(ScheduleQuerySerializer, request.query_params)
-        return Response(get_schedule(self.actor, query.get("staff_id"), query.get("date")))
 
 
 class SlotsView(ActorView):

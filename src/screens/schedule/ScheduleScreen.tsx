@@ -105,7 +105,7 @@ export function ScheduleScreen({
           />
         )
       }>
-      <WaitingPatientList />
+      {schedule && <WaitingPatientList patients={schedule.waitingPatients} />}
       {schedule && clinician && (
         <ClinicianPicker
           clinicians={schedule.clinicians}

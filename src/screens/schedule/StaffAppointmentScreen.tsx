@@ -56,7 +56,9 @@ export function StaffAppointmentScreen({
                   }),
               }}
             />
-            <WaitingPatientNotice appointmentId={appointment.id} />
+            {appointment.waitingPatient && (
+              <WaitingPatientNotice patient={appointment.waitingPatient} />
+            )}
             <AppointmentSummary appointment={appointment} />
             {appointment.triageSessionId && (
               <TriageLink sessionId={appointment.triageSessionId} />

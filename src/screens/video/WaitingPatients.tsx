@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {WaitingPatient} from '../../api/calls';
 import {MenuGroup, MenuRow, Notice} from '../../components';
-import {useWaitingPatients} from '../../hooks/calls';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 
 function formatName(
@@ -17,11 +16,14 @@ function formatName(
 }
 
 /** Everyone in the practice's waiting rooms. Renders nothing when they are empty. */
-export function WaitingPatientList(): ReactElement | null {
+export function WaitingPatientList({
+  patients,
+}: {
+  patients: WaitingPatient[];
+}): ReactElement | null {
   const {t} = useTranslation('video');
   const navigation = useNavigation();
   const {formatTime} = useDateFormatter();
-  const patients = useWaitingPatients();
   return patients.length > 0 ? (
     <MenuGroup title={t('waitingList.title')}>
       {patients.map(patient => (
@@ -45,18 +47,14 @@ export function WaitingPatientList(): ReactElement | null {
   ) : null;
 }
 
-/** Renders nothing unless someone is in this appointment's waiting room. */
 export function WaitingPatientNotice({
-  appointmentId,
+  patient,
 }: {
-  appointmentId: string;
-}): ReactElement | null {
+  patient: WaitingPatient;
+}): ReactElement {
   const {t} = useTranslation('video');
   const {formatTime} = useDateFormatter();
-  const patient = useWaitingPatients().find(
-    row => row.appointmentId === appointmentId,
-  );
-  return patient ? (
+  return (
     <Notice
       tone="success"
       icon="video-account"
@@ -65,5 +63,5 @@ export function WaitingPatientNotice({
         since: formatTime(patient.joinedAt),
       })}
     />
-  ) : null;
+  );
 }
