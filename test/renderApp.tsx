@@ -16,7 +16,7 @@ export {createTestDevice, TEST_PIN};
 // TanStack Query notifies its observers from a timer, which is outside the test's own act().
 notifyManager.setNotifyFunction(notify => act(notify));
 
-// A request that settles after its test starts a 30-minute cache timer, which would keep Jest running.
+// A request that settles after its test starts a cache timer, which would keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),

@@ -5,6 +5,8 @@ import {QueryProvider} from './QueryProvider';
 import {useLanguageSync} from './useLanguageSync';
 import {useQuerySync} from './useQuerySync';
 
+const STAFF_CACHE_TIME_MS = 60 * 60_000;
+
 export const AccountContext = createContext<Account | null>(null);
 
 function ServerSync(): null {
@@ -18,9 +20,12 @@ export function AccountProvider({
   account,
   children,
 }: PropsWithChildren<{account: Account}>): ReactElement {
+  // A patient's screens and files stay readable offline. Staff open too many to keep them all.
+  const cacheTimeMs =
+    account.user.role === 'patient' ? Infinity : STAFF_CACHE_TIME_MS;
   return (
     <AccountContext value={account}>
-      <QueryProvider>
+      <QueryProvider cacheTimeMs={cacheTimeMs}>
         <ServerSync />
         <ActivePatientProvider patients={account.patients}>
           {children}

@@ -12,7 +12,6 @@ import {
 import {hasErrorCode, isTransientError} from '../api/ApiError';
 
 const STALE_TIME_MS = 30_000;
-const CACHE_TIME_MS = 30 * 60_000;
 const MAX_RETRY_COUNT = 1;
 
 // A timeout has already cost 15 s, so the user gets the retry button instead of a second wait.
@@ -25,15 +24,17 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   );
 }
 
-function createQueryClient(): QueryClient {
+function createQueryClient(cacheTimeMs: number): QueryClient {
   return new QueryClient({
     // With `always`, a request made offline fails instead of pausing behind a skeleton.
     defaultOptions: {
       queries: {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
-        gcTime: CACHE_TIME_MS,
+        gcTime: cacheTimeMs,
         retry: shouldRetry,
+        // Events and useQuerySync keep an observed query current, so a further observer needs no request.
+        refetchOnMount: query => query.getObserversCount() <= 1,
         refetchOnReconnect: true,
         // useQuerySync refetches on foreground, stale or not.
         refetchOnWindowFocus: false,
@@ -44,8 +45,11 @@ function createQueryClient(): QueryClient {
 }
 
 /** Each mount has a cache of its own, so no response reaches the device's next user. */
-export function QueryProvider({children}: PropsWithChildren): ReactElement {
-  const [client] = useState(createQueryClient);
+export function QueryProvider({
+  cacheTimeMs = 0,
+  children,
+}: PropsWithChildren<{cacheTimeMs?: number}>): ReactElement {
+  const [client] = useState(() => createQueryClient(cacheTimeMs));
   // Deferred until the observers below have unsubscribed, which starts their retention timers.
   useEffect(
     () => () => void Promise.resolve().then(() => client.clear()),

@@ -22,8 +22,6 @@ function useDownload(
     queryFn: download,
     // A file never changes, but a failed download is repeated at each resync.
     staleTime: ({state}) => (state.data ? 'static' : 0),
-    // A patient's files stay readable offline. Staff open too many to keep them all.
-    ...(activePatient && {gcTime: Infinity}),
   });
 }
 

@@ -62,7 +62,6 @@ export function useThreadList(): {
     fetchPage: (cursor, signal) => fetchThreads(api, patientId, cursor, signal),
     // An event marks the cached list as fresh, although earlier events may have been missed.
     staleTime: 0,
-    gcTime: Infinity,
   });
   const items = useMemo(
     () =>

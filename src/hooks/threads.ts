@@ -134,7 +134,6 @@ export function useThread(threadId: string): ThreadView {
       !isOpenedUnconfirmed || Boolean(queryClient.getQueryData(queryKey)),
     // An event marks the cached thread as fresh, although earlier events may have been missed.
     staleTime: 0,
-    gcTime: Infinity,
     // Structural sharing compares by index, so it would copy every message after an older page.
     structuralSharing: false,
   });
