@@ -9,6 +9,8 @@ const UNWATCHED_DIRECTORIES = [
   'test-results',
 ];
 
+const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+
 const escapeRegExp = text => text.replace(/[^\w/]/g, '\\$&');
 const defaultConfig = getDefaultConfig(__dirname);
 
@@ -21,5 +23,12 @@ module.exports = mergeConfig(defaultConfig, {
           new RegExp(`^${escapeRegExp(path.join(__dirname, name, path.sep))}`),
       ),
     ].flat(),
+    // react-native-paper imports the entry point that bundles the font, which the native projects already hold.
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        context,
+        moduleName === ICON_PACKAGE ? `${ICON_PACKAGE}/static` : moduleName,
+        platform,
+      ),
   },
 });

@@ -1,8 +1,6 @@
 import {createContext, useContext, useMemo} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
-import {MD3DarkTheme, MD3LightTheme, PaperProvider} from 'react-native-paper';
-import type {MD3Theme} from 'react-native-paper';
 import {computeLayout} from './layout';
 import type {Layout, TextSize} from './layout';
 import {darkPalette, lightPalette} from './palette';
@@ -10,28 +8,6 @@ import type {Palette} from './palette';
 
 const PaletteContext = createContext(lightPalette);
 const LayoutContext = createContext<Layout | null>(null);
-
-function buildPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
-  return {
-    ...baseTheme,
-    colors: {
-      ...baseTheme.colors,
-      primary: palette.primary,
-      onPrimary: palette.onPrimary,
-      background: palette.page,
-      surface: palette.card,
-      surfaceVariant: palette.divider,
-      onSurface: palette.text,
-      onSurfaceVariant: palette.secondaryText,
-      outline: palette.controlBorder,
-      error: palette.dangerText,
-      backdrop: palette.scrim,
-    },
-  };
-}
-
-const lightPaperTheme = buildPaperTheme(MD3LightTheme, lightPalette);
-const darkPaperTheme = buildPaperTheme(MD3DarkTheme, darkPalette);
 
 interface PaletteProviderProps {
   textSize?: TextSize;
@@ -50,11 +26,7 @@ export function PaletteProvider({
   );
   return (
     <PaletteContext value={isDark ? darkPalette : lightPalette}>
-      <LayoutContext value={layout}>
-        <PaperProvider theme={isDark ? darkPaperTheme : lightPaperTheme}>
-          {children}
-        </PaperProvider>
-      </LayoutContext>
+      <LayoutContext value={layout}>{children}</LayoutContext>
     </PaletteContext>
   );
 }
