@@ -230,7 +230,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Appointment'
+                $ref: '#/components/schemas/AppointmentOverview'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -390,22 +390,6 @@ paths:
               schema:
                 type: string
                 format: binary
-          description: ''
-        default:
-          $ref: '#/components/responses/Error'
-  /calls/waiting:
-    get:
-      operationId: listWaitingPatients
-      tags:
-      - calls
-      security:
-      - bearerAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/WaitingPatientPage'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1930,7 +1914,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Schedule'
+                $ref: '#/components/schemas/ScheduleOverview'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2922,6 +2906,106 @@ components:
           type: string
       required:
       - state
+    AppointmentOverview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientBirthDate:
+          type: string
+          format: date
+        slotId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        staffId:
+          type: string
+          format: uuid
+        staffName:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        type:
+          enum:
+          - inPerson
+          - video
+          type: string
+        reason:
+          type: string
+        state:
+          enum:
+          - booked
+          - cancelled
+          - completed
+          - noShow
+          type: string
+        cancelledBy:
+          enum:
+          - patient
+          - practice
+          - null
+          type:
+          - string
+          - 'null'
+        bookedByName:
+          type: string
+        triageSessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        changeDeadline:
+          type: string
+          format: date-time
+        completionOpensAt:
+          type: string
+          format: date-time
+        videoOpensAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        videoClosesAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        waitingPatient:
+          $ref: '#/components/schemas/WaitingPatient'
+      required:
+      - bookedByName
+      - cancelledBy
+      - changeDeadline
+      - completionOpensAt
+      - durationMin
+      - end
+      - id
+      - patientBirthDate
+      - patientId
+      - patientName
+      - reason
+      - slotId
+      - staffId
+      - staffName
+      - start
+      - state
+      - triageSessionId
+      - type
+      - videoClosesAt
+      - videoOpensAt
     AppointmentPage:
       type: object
       properties:
@@ -5566,7 +5650,7 @@ components:
       required:
       - id
       - outcome
-    Schedule:
+    ScheduleOverview:
       type: object
       properties:
         clinicians:
@@ -5585,10 +5669,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Slot'
+        waitingPatients:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitingPatient'
       required:
       - clinicians
       - slots
       - staffId
+      - waitingPatients
       - weekStart
     SendMessageRequest:
       type: object
@@ -6778,20 +6867,6 @@ components:
       - patientName
       - staffName
       - start
-    WaitingPatientPage:
-      type: object
-      properties:
-        next:
-          type:
-          - string
-          - 'null'
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/WaitingPatient'
-      required:
-      - next
-      - results
     ClientEvents:
       type: object
       properties:
