@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {useBottomInset} from './screenContext';
+import {ScreenBodyContext, useBottomInset} from './screenContext';
 import {ScreenFooter, ScreenFrame} from './ScreenFrame';
 import type {ScreenProps} from './ScreenFrame';
 
@@ -19,9 +19,11 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={styles.body}>
         <View style={[styles.body, !footer && {paddingBottom: bottomInset}]}>
-          {children}
+          <ScreenBodyContext value>{children}</ScreenBodyContext>
         </View>
-        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        {footer ? (
+          <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>
+        ) : null}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );

@@ -6,11 +6,7 @@ import {readableColumn, spacing, useThemedStyles} from '../theme';
 import type {Palette} from '../theme';
 import {Header} from './Header';
 import type {HeaderProps} from './Header';
-import {
-  BackgroundContext,
-  HeaderBannerContext,
-  useBottomInset,
-} from './screenContext';
+import {BackgroundContext, HeaderBannerContext} from './screenContext';
 import type {ScreenBackground} from './screenContext';
 
 interface ScreenFrameProps extends Partial<HeaderProps> {
@@ -63,15 +59,20 @@ export function ScreenFrame({
   );
 }
 
-export function ScreenFooter({children}: {children: ReactNode}): ReactElement {
+export function ScreenFooter({
+  bottomInset,
+  children,
+}: {
+  bottomInset: number;
+  children: ReactNode;
+}): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const isOnBrand = useContext(BackgroundContext) === 'brand';
-  const paddingBottom = useBottomInset();
   return (
     <View
       style={[
         isOnBrand ? styles.brandFooter : styles.pageFooter,
-        {paddingBottom},
+        {paddingBottom: bottomInset},
       ]}>
       <View style={styles.footerContent}>{children}</View>
     </View>

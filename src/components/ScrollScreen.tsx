@@ -8,7 +8,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {readableColumn, spacing} from '../theme';
-import {useBottomInset} from './screenContext';
+import {ScreenBodyContext, useBottomInset} from './screenContext';
 import {ScreenFooter, ScreenFrame} from './ScreenFrame';
 import type {ScreenProps} from './ScreenFrame';
 import {useRefreshControl} from './useRefreshControl';
@@ -35,7 +35,9 @@ export function ScrollBody({
   bottomBanner,
   children,
 }: ScrollBodyProps): ReactElement {
-  const bottomInset = useBottomInset();
+  const isInScreenBody = useContext(ScreenBodyContext);
+  const windowBottomInset = useBottomInset();
+  const bottomInset = isInScreenBody ? 0 : windowBottomInset;
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -57,9 +59,10 @@ export function ScrollBody({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
+          enabled={!isInScreenBody}
           offset={{opened: bottomInset + tabBarHeight}}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <ScreenFooter>{footer}</ScreenFooter>
+          <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       ) : null}
       {bottomBanner}

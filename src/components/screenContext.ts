@@ -10,6 +10,9 @@ export const BackgroundContext = createContext<ScreenBackground>('page');
 /** App-wide strips, such as the offline banner, shown under every header. */
 export const HeaderBannerContext = createContext<ReactNode>(null);
 
+/** True in the body of a Screen, which already clears the keyboard and the bottom inset. */
+export const ScreenBodyContext = createContext(false);
+
 /** Returns the bottom safe-area inset, or 0 when a tab bar already covers it. */
 export function useBottomInset(): number {
   const {bottom} = useSafeAreaInsets();
