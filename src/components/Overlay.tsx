@@ -1,4 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {
   BackHandler,
@@ -45,6 +46,24 @@ function useAndroidBack(onBack: () => void): void {
     );
     return () => subscription.remove();
   }, []);
+}
+
+/**
+ * Whether another screen, such as a notification's, has opened since the overlay did. This is not
+ * `!useIsFocused()`: a screen lower in the stack may ask to confirm its own removal.
+ */
+function useIsScreenCovered(): boolean {
+  const navigation = useContext(NavigationContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(
+    () => navigation?.addListener('blur', () => setIsCovered(true)),
+    [navigation],
+  );
+  useEffect(
+    () => navigation?.addListener('focus', () => setIsCovered(false)),
+    [navigation],
+  );
+  return isCovered;
 }
 
 function OverlayContent({
@@ -103,9 +122,9 @@ function OverlayContent({
 }
 
 /** The modal surface of ConfirmDialog and BottomSheet. It is open while mounted. */
-export function Overlay(props: OverlayProps): ReactElement {
+export function Overlay(props: OverlayProps): ReactElement | null {
   useEffect(() => Keyboard.dismiss(), []);
-  return (
+  return useIsScreenCovered() ? null : (
     <Portal>
       <OverlayContent {...props} />
     </Portal>

@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {CHILD, PATIENT} from '../../dev/fakeBackend';
 import {
   createTestDevice,
@@ -36,6 +36,8 @@ async function issueToken(device, token) {
   await callListener(subscribeToToken, {token, platform: 'ios'});
 }
 
+const getStackRouteNames = () =>
+  navigationRef.getRootState().routes.map(({name}) => name);
 const tapNotification = (device, data) =>
   callListener(device.adapters.notifications.subscribeToTaps, data);
 const receiveMessage = (device, data) =>
@@ -98,6 +100,29 @@ describe('a tap', () => {
     });
   });
 
+  it.each([
+    ['message', 'Thread'],
+    ['appointmentChanged', 'AppointmentDetail'],
+    ['videoReminder', 'VideoCall'],
+    ['callReady', 'VideoCall'],
+    ['repeatUpdated', 'Prescriptions'],
+    ['recordUpdated', 'Record'],
+  ])(
+    'of kind %s on a cold start opens %s above the tabs',
+    async (kind, expectedName) => {
+      const device = createDevice();
+      await device.launchSignedIn();
+      await renderApp(device);
+      await tapNotification(device, {...REMINDER, kind});
+
+      await enterPin();
+      await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+      await flushUpdates();
+
+      expect(getStackRouteNames()).toEqual(['Tabs', expectedName]);
+    },
+  );
+
   it("switches to the family member's profile", async () => {
     const device = createDevice();
     device.backend.account = {
@@ -120,6 +145,31 @@ describe('a tap', () => {
 
     expect(requestedPatientIds.at(-1)).toBe(CHILD.id);
     expect(navigationRef.getCurrentRoute().name).toBe('AppointmentDetail');
+  });
+
+  it('hides an open dialog until its screen returns', async () => {
+    const device = createDevice();
+    await renderRoute(device, 'Settings');
+    fireEvent.press(screen.getByRole('button', {name: 'Sign out'}));
+    await screen.findByRole('heading', {name: 'Sign out?'});
+
+    await tapNotification(device, REMINDER);
+    expect(screen.queryByRole('heading', {name: 'Sign out?'})).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+    expect(
+      await screen.findByRole('heading', {name: 'Sign out?'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to a call that is open beneath another screen', async () => {
+    const device = createDevice();
+    await renderRoute(device, 'VideoCall', {appointmentId: REMINDER.targetId});
+    await tapNotification(device, REMINDER);
+
+    await tapNotification(device, {...REMINDER, kind: 'callReady'});
+
+    expect(getStackRouteNames()).toEqual(['Tabs', 'VideoCall']);
   });
 
   it('is ignored for a patient to whom access has ended', async () => {

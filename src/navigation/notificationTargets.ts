@@ -16,7 +16,12 @@ export function getNotificationAction({
       });
     case 'videoReminder':
     case 'callReady':
-      return CommonActions.navigate('VideoCall', {appointmentId: targetId});
+      // `pop` returns to a call that is open beneath another screen, instead of joining it twice.
+      return CommonActions.navigate(
+        'VideoCall',
+        {appointmentId: targetId},
+        {pop: true},
+      );
     case 'repeatUpdated':
       return CommonActions.navigate('Prescriptions', {tab: 'requests'});
     case 'recordUpdated':

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {PRACTICE} from '../../../dev/fakeBackend';
 import {
   createTestDevice,
@@ -6,6 +6,7 @@ import {
   renderRoute,
 } from '../../../test/renderApp';
 import {buildAppointment} from '../../../test/schedulingData';
+import {navigationRef} from '../../navigation/navigationRef';
 
 const CANCEL_PATH = '/appointments/{appointmentId}/cancel';
 
@@ -57,6 +58,21 @@ it('keeps the dialog open with the error when cancelling fails', async () => {
   expect(
     screen.getByRole('button', {name: 'Keep appointment'}),
   ).toBeOnTheScreen();
+});
+
+it('closes the cancel dialog when the screen changes to another appointment', async () => {
+  const device = await renderDetail(buildAppointment(25 * 60));
+  device.backend.http.handle('get', '/appointments/{appointmentId}', () =>
+    buildAppointment(50 * 60, {id: 'appointment-2', reason: 'Cough'}),
+  );
+  act(() => navigationRef.setParams({appointmentId: 'appointment-2'}));
+  await screen.findByText('Cough');
+  await pressButton('Cancel appointment');
+
+  act(() => navigationRef.setParams({appointmentId: 'appointment-1'}));
+  await flushUpdates();
+
+  expect(screen.queryByRole('button', {name: 'Keep appointment'})).toBeNull();
 });
 
 it('offers a new time after a cancellation by the practice', async () => {

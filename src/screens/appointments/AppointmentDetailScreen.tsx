@@ -60,7 +60,8 @@ export function AppointmentDetailScreen({
         {appointment => (
           <>
             <AppointmentSummary appointment={appointment} />
-            <PatientActions appointment={appointment} />
+            {/* A tap on a notification can change the appointment while a dialog is open. */}
+            <PatientActions key={appointment.id} appointment={appointment} />
           </>
         )}
       </QueryView>
