@@ -2,7 +2,10 @@ import * as Keychain from 'react-native-keychain';
 import {secureStorage} from './secureStorage';
 
 jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly'},
+  ACCESSIBLE: {
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+  },
   STORAGE_TYPE: {AES_GCM_NO_AUTH: 'aesGcmNoAuth'},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
@@ -20,6 +23,19 @@ it('stores a secret in its own service, on this device only', async () => {
     accessible: 'thisDeviceOnly',
     storage: 'aesGcmNoAuth',
   });
+});
+
+it('keeps an item available on a locked device when asked to', async () => {
+  keychain.setGenericPassword.mockResolvedValue({
+    service: 'nl.nabij.app.session',
+  });
+  await secureStorage.setItem('session', 'tokens', {
+    isAvailableWhileLocked: true,
+  });
+
+  expect(keychain.setGenericPassword.mock.lastCall[2].accessible).toBe(
+    'afterFirstUnlockThisDeviceOnly',
+  );
 });
 
 it('rejects when the keychain returns false for a write', async () => {

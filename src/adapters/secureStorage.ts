@@ -19,10 +19,12 @@ export const secureStorage: SecureStorageAdapter = {
     return credentials ? credentials.password : null;
   },
 
-  async setItem(key, value) {
+  async setItem(key, value, options) {
     const result = await setGenericPassword(key, value, {
       service: SERVICE_PREFIX + key,
-      accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+      accessible: options?.isAvailableWhileLocked
+        ? ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
+        : ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
     if (!result) {

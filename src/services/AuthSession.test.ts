@@ -83,6 +83,16 @@ describe('launch', () => {
     expect(getStatus(services)).toBe('signedIn');
   });
 
+  it('stores refreshed tokens in an item that a locked device can write', async () => {
+    const device = createTestDevice();
+    const credentials = (await device.launchSignedIn()).auth.getCredentials()!;
+    const setItem = jest.spyOn(device.adapters.secureStorage, 'setItem');
+    await credentials.replaceAccessToken(credentials.getTokens().access);
+    expect(setItem).toHaveBeenCalledWith('session', expect.any(String), {
+      isAvailableWhileLocked: true,
+    });
+  });
+
   it('restores the tokens of the latest refresh', async () => {
     const device = createTestDevice();
     const {auth} = await device.launchSignedIn();

@@ -38,6 +38,8 @@ export class SessionStorage {
     return this.adapters.secureStorage.setItem(
       SESSION_KEY,
       JSON.stringify(session),
+      // The tokens are also refreshed during a call that continues on a locked device.
+      {isAvailableWhileLocked: true},
     );
   }
 

@@ -4,16 +4,25 @@ import type {VideoAdapter} from './video';
 
 export type Unsubscribe = () => void;
 
-/** The device keychain. On iOS its items survive a reinstall. */
-export interface SecureStorageAdapter {
+interface StorageAdapter {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   clear(): Promise<void>;
 }
 
+/** The device keychain. On iOS its items survive a reinstall. */
+export interface SecureStorageAdapter extends StorageAdapter {
+  /** Without `isAvailableWhileLocked`, a write on a locked iPhone rejects and deletes the item. */
+  setItem(
+    key: string,
+    value: string,
+    options?: {isAvailableWhileLocked: boolean},
+  ): Promise<void>;
+}
+
 /** Unencrypted storage: callers encrypt medical data before they write it. */
-export interface KeyValueStorageAdapter extends SecureStorageAdapter {
+export interface KeyValueStorageAdapter extends StorageAdapter {
   getAllKeys(): Promise<string[]>;
 }
 
@@ -34,6 +43,8 @@ export interface DeviceAdapter {
   dialNumber(phoneNumber: string): Promise<boolean>;
   /** Hands an otpauth URI to an authenticator app. Resolves to false when none is installed. */
   openAuthenticator(uri: string): Promise<boolean>;
+  /** Opens the operator's privacy statement. Rejects on a device that has no browser. */
+  openPrivacyStatement(): Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }
