@@ -10,12 +10,11 @@ import {createNotifications} from './src/adapters/notifications';
 // Android delivers notification events to a process that has no mounted component.
 const notifications = createNotifications();
 
-/** MainActivity.kt and SceneDelegate.swift pass `serverUrl` from the build settings. */
-function NativeApp({serverUrl}) {
+function NativeApp(buildSettings) {
   const [adapters] = useState(() =>
-    createNativeAdapters(serverUrl, notifications),
+    createNativeAdapters(buildSettings, notifications),
   );
-  return <App adapters={adapters} serverUrl={serverUrl} />;
+  return <App adapters={adapters} serverUrl={buildSettings.serverUrl} />;
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -58,6 +58,7 @@ export function createFakeAdapters() {
       getLanguageTags: jest.fn(() => ['en-GB']),
       dialNumber: jest.fn(async () => true),
       openAuthenticator: jest.fn(async () => true),
+      openPrivacyStatement: createAsyncMock(),
       openSettings: createAsyncMock(),
     },
     permissions: {

@@ -14,6 +14,9 @@ export const device: DeviceAdapter = {
   },
   // A browser has no authenticator app.
   openAuthenticator: async () => false,
+  async openPrivacyStatement() {
+    showBanner({title: 'Browser', body: 'Opening the privacy statement'});
+  },
   async openSettings() {
     showBanner({title: 'Settings', body: 'Opening system settings'});
   },

@@ -1,7 +1,10 @@
 import {Linking} from 'react-native';
-import {device} from './device';
+import {createDevice} from './device';
+
+const PRIVACY_URL = 'https://nabij.example.nl/privacy';
 
 const linking = jest.mocked(Linking);
+const device = createDevice(PRIVACY_URL);
 
 it.each([
   ['112', 'tel:112'],
@@ -29,4 +32,10 @@ it('reports whether an authenticator app took the otpauth URI', async () => {
 
   await expect(device.openAuthenticator(uri)).resolves.toBe(true);
   await expect(device.openAuthenticator(uri)).resolves.toBe(false);
+});
+
+it('opens the privacy statement at privacyUrl', async () => {
+  await device.openPrivacyStatement();
+
+  expect(linking.openURL).toHaveBeenCalledWith(PRIVACY_URL);
 });

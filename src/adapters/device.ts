@@ -24,15 +24,18 @@ async function dialNumber(phoneNumber: string): Promise<boolean> {
   }
 }
 
-export const device: DeviceAdapter = {
-  platform: Platform.OS === 'ios' ? 'ios' : 'android',
-  name: getDeviceName(),
-  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
-  dialNumber,
-  openAuthenticator: uri =>
-    Linking.openURL(uri).then(
-      () => true,
-      () => false,
-    ),
-  openSettings: () => Linking.openSettings(),
-};
+export function createDevice(privacyUrl: string): DeviceAdapter {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    name: getDeviceName(),
+    getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    dialNumber,
+    openAuthenticator: uri =>
+      Linking.openURL(uri).then(
+        () => true,
+        () => false,
+      ),
+    openPrivacyStatement: () => Linking.openURL(privacyUrl),
+    openSettings: () => Linking.openSettings(),
+  };
+}

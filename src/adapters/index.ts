@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Adapters, NotificationsAdapter} from '../types/adapters';
 import {createConnectivity} from './connectivity';
-import {device} from './device';
+import {createDevice} from './device';
 import {files} from './files';
 import {PdfView} from './PdfView';
 import {permissions} from './permissions';
@@ -9,8 +9,14 @@ import {picker} from './picker';
 import {secureStorage} from './secureStorage';
 import {createVideo} from './video';
 
+/** MainActivity.kt and SceneDelegate.swift pass these as the root component's props. */
+interface BuildSettings {
+  serverUrl: string;
+  privacyUrl: string;
+}
+
 export function createNativeAdapters(
-  serverUrl: string,
+  {serverUrl, privacyUrl}: BuildSettings,
   notifications: NotificationsAdapter,
 ): Adapters {
   // Downloads hold medical data, and nothing refers to those of an earlier launch.
@@ -20,7 +26,7 @@ export function createNativeAdapters(
     secureStorage,
     keyValueStorage: createAsyncStorage('nabij'),
     connectivity: createConnectivity(serverUrl),
-    device,
+    device: createDevice(privacyUrl),
     permissions,
     picker,
     files,

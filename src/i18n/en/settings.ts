@@ -34,6 +34,11 @@ export const settings = {
     large: 'Large',
     extraLarge: 'Extra large',
   },
+  privacyStatement: {
+    label: 'Privacy statement',
+    description: 'Opens in your browser.',
+    failed: 'This device has no browser to open the privacy statement.',
+  },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',

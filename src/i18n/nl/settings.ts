@@ -37,6 +37,12 @@ export const settings: Translation<typeof english> = {
     large: 'Groot',
     extraLarge: 'Extra groot',
   },
+  privacyStatement: {
+    label: 'Privacyverklaring',
+    description: 'Opent in uw browser.',
+    failed:
+      'Dit apparaat heeft geen browser om de privacyverklaring te openen.',
+  },
   signOut: {
     label: 'Uitloggen',
     title: 'Wilt u uitloggen?',

@@ -7,6 +7,7 @@ import {AccountCard} from './AccountCard';
 import {DisplayGroup} from './DisplayGroup';
 import {NotificationGroup} from './NotificationGroup';
 import {PrivacyGroup} from './PrivacyGroup';
+import {PrivacyStatementRow} from './PrivacyStatementRow';
 import {SecurityGroup} from './SecurityGroup';
 import {SignOutGroup} from './SignOutGroup';
 
@@ -14,7 +15,7 @@ import {SignOutGroup} from './SignOutGroup';
 export function AppSettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
-  const {t} = useTranslation('settings');
+  const {t} = useTranslation(['settings', 'accessLog']);
   const {isStaff, practice} = useAccount();
   return (
     <ScrollScreen
@@ -24,7 +25,13 @@ export function AppSettingsScreen({
       {!isStaff && <NotificationGroup />}
       <DisplayGroup />
       <SecurityGroup />
-      {!isStaff && <PrivacyGroup />}
+      {isStaff ? (
+        <MenuGroup title={t('accessLog:privacy')}>
+          <PrivacyStatementRow />
+        </MenuGroup>
+      ) : (
+        <PrivacyGroup />
+      )}
       {!isStaff && (
         <MenuGroup title={t('groups.yourPractice')}>
           <MenuRow

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MenuGroup, MenuRow} from '../../components';
 import {useActivePatient} from '../../hooks/useActivePatient';
+import {PrivacyStatementRow} from './PrivacyStatementRow';
 
 export function PrivacyGroup(): ReactElement {
   const {t} = useTranslation(['accessLog', 'family']);
@@ -20,6 +21,7 @@ export function PrivacyGroup(): ReactElement {
         label={t('viewers.title')}
         onPress={() => navigation.navigate('RecordViewers')}
       />
+      <PrivacyStatementRow />
     </MenuGroup>
   );
 }

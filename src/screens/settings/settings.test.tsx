@@ -42,6 +42,23 @@ describe('Settings', () => {
     );
   });
 
+  it('opens the privacy statement', async () => {
+    const device = createTestDevice();
+    await renderRoute(device, 'Settings');
+    await pressButton(/^Privacy statement/);
+    expect(device.adapters.device.openPrivacyStatement).toHaveBeenCalled();
+  });
+
+  it('reports a device that cannot open the privacy statement', async () => {
+    const device = createTestDevice();
+    device.adapters.device.openPrivacyStatement.mockRejectedValue(
+      new Error('Unable to open URL'),
+    );
+    await renderRoute(device, 'Settings');
+    await pressButton(/^Privacy statement/);
+    expect(await screen.findByText(/has no browser/)).toBeOnTheScreen();
+  });
+
   it('follows the first supported device language', async () => {
     const device = createTestDevice();
     device.adapters.device.getLanguageTags.mockReturnValue([
