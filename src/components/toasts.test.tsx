@@ -1,6 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {PaletteProvider} from '../theme';
-import {showFailureToast, showSuccessToast, ToastHost} from './toasts';
+import {showFailureToast, showConfirmationToast, ToastHost} from './toasts';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -9,7 +9,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 it('removes a success toast after its duration', () => {
-  act(() => showSuccessToast('Saved'));
+  act(() => showConfirmationToast('Saved'));
   expect(screen.getByText('Saved')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(4000));
   expect(screen.queryByText('Saved')).toBeNull();

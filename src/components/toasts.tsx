@@ -15,7 +15,7 @@ import {InlineAction} from './InlineAction';
 const SUCCESS_DURATION_MS = 3500;
 const FAILURE_DURATION_MS = 10000;
 
-export function showSuccessToast(message: string): void {
+export function showConfirmationToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'success',

@@ -9,7 +9,7 @@ import {
   fetchAccessLog,
 } from '../api/accessLog';
 import type {Page} from '../api/schemaTypes';
-import {showSuccessToast} from '../components';
+import {showConfirmationToast} from '../components';
 import {getLanguage} from '../i18n';
 import {useActionMutation} from './useActionMutation';
 import {useActivePatient} from './useActivePatient';
@@ -56,7 +56,7 @@ export function useExportAccessLog(): UseMutationResult<
         t('export.fileName'),
       );
       if ((await files.save(file)) === 'saved') {
-        showSuccessToast(t('export.done'));
+        showConfirmationToast(t('export.done'));
       }
     },
   });

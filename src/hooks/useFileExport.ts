@@ -1,4 +1,4 @@
-import {showFailureToast, showSuccessToast} from '../components';
+import {showFailureToast, showConfirmationToast} from '../components';
 import type {LocalFile} from '../types/adapters';
 import {useAdapters} from './useAdapters';
 
@@ -23,7 +23,7 @@ export function useFileExport(
     saveFile: () =>
       files.save(file).then(result => {
         if (result === 'saved') {
-          showSuccessToast(messages.saved);
+          showConfirmationToast(messages.saved);
         }
       }, showFailure),
     shareFile: () => files.share(file).catch(showFailure),

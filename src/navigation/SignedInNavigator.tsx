@@ -6,7 +6,7 @@ import type {RouteParams} from '../types/routes';
 import {navigationRef} from './navigationRef';
 import {NavigationRoot} from './NavigationRoot';
 import {SIGNED_IN_FEATURES} from './routes';
-import {TabNavigator} from './TabNavigator';
+import {RoleTabsNavigator} from './RoleTabsNavigator';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 const STACK_ROUTES = SIGNED_IN_FEATURES.flatMap(({screens = []}) => screens);
@@ -18,7 +18,7 @@ export function SignedInNavigator(): ReactElement {
   return (
     <NavigationRoot key={`${role}/${activePatient?.id}`} ref={navigationRef}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={RoleTabsNavigator} />
         {STACK_ROUTES.filter(({roles}) => roles.includes(role)).map(
           ({name, getComponent, options}) => (
             <Stack.Screen

@@ -10,7 +10,7 @@ import {
   MenuGroup,
   ScrollScreen,
   SectionCard,
-  showSuccessToast,
+  showConfirmationToast,
   SwitchRow,
 } from '../../components';
 import {useUpdatePractice} from '../../hooks/practice';
@@ -43,7 +43,7 @@ export function EditPracticeScreen({
     setUnconfirmedChanges(null);
     update.mutate(changes, {
       onSuccess: () => {
-        showSuccessToast(t('saved'));
+        showConfirmationToast(t('saved'));
         allowLeave();
         navigation.goBack();
       },

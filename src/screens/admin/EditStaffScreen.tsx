@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {NewStaff} from '../../api/staff';
-import {showSuccessToast} from '../../components';
+import {showConfirmationToast} from '../../components';
 import {useUpdateStaff} from '../../hooks/staff';
 import type {ScreenProps} from '../../types/routes';
 import {StaffForm} from './StaffForm';
@@ -17,7 +17,7 @@ export function EditStaffScreen({
   function saveChanges(values: NewStaff, allowLeave: () => void): void {
     update.mutate(values, {
       onSuccess: () => {
-        showSuccessToast(t('saved'));
+        showConfirmationToast(t('saved'));
         allowLeave();
         navigation.goBack();
       },

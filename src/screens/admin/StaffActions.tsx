@@ -4,7 +4,7 @@ import type {StaffAccount} from '../../api/staff';
 import {
   ConfirmedMenuRow,
   type IconName,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {
   useIssueStaffCode,
@@ -64,7 +64,7 @@ export function ResetSecondFactorAction({account}: ActionProps): ReactElement {
 
   async function resetFactor(): Promise<void> {
     await mutateAsync();
-    showSuccessToast(t('actions.resetSecondFactor.done'));
+    showConfirmationToast(t('actions.resetSecondFactor.done'));
   }
 
   return (
@@ -85,7 +85,7 @@ export function AccessAction({account}: ActionProps): ReactElement {
 
   async function toggleAccess(): Promise<void> {
     await mutateAsync({isActive: !isActive});
-    showSuccessToast(t(`actions.${action}.done`, {name: displayName}));
+    showConfirmationToast(t(`actions.${action}.done`, {name: displayName}));
   }
 
   return (

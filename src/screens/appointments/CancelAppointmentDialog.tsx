@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/ApiError';
 import type {Appointment} from '../../api/appointments';
-import {ConfirmDialog, showSuccessToast} from '../../components';
+import {ConfirmDialog, showConfirmationToast} from '../../components';
 import {useCancelAppointment} from '../../hooks/appointments';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -24,7 +24,7 @@ export function CancelAppointmentDialog({
   const {mutate, isPending, error} = useCancelAppointment(appointment.id);
 
   function finishCancellation(): void {
-    showSuccessToast(t('cancelDialog.done'));
+    showConfirmationToast(t('cancelDialog.done'));
     onClose();
   }
 

@@ -9,7 +9,7 @@ import {
   Notice,
   RadioGroup,
   ScrollBody,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useGrantAccess} from '../../hooks/family';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -46,7 +46,7 @@ export function GrantForm({
       },
       {
         onSuccess: () => {
-          showSuccessToast(t('add.done', {name: proxy.name}));
+          showConfirmationToast(t('add.done', {name: proxy.name}));
           onGranted();
         },
       },

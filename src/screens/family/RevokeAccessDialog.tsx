@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ProxyGrant} from '../../api/family';
-import {ConfirmDialog, showSuccessToast} from '../../components';
+import {ConfirmDialog, showConfirmationToast} from '../../components';
 import {useRevokeAccess} from '../../hooks/family';
 import {getFailureMessage} from '../../i18n';
 
@@ -17,7 +17,7 @@ export function RevokeAccessDialog({
 
   function handleSuccess(): void {
     onClose();
-    showSuccessToast(t('revoke.done'));
+    showConfirmationToast(t('revoke.done'));
   }
 
   return (

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScreenFrame, showSuccessToast} from '../../components';
+import {ScreenFrame, showConfirmationToast} from '../../components';
 import type {ScreenProps} from '../../types/routes';
 import {CurrentPinEntry} from './CurrentPinEntry';
 import {NewPinEntry} from './NewPinEntry';
@@ -12,7 +12,7 @@ export function ChangePinScreen({
   const [isVerified, setIsVerified] = useState(false);
 
   function handleSaved(): void {
-    showSuccessToast(t('change.saved'));
+    showConfirmationToast(t('change.saved'));
     navigation.goBack();
   }
 

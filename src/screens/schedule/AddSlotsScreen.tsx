@@ -10,7 +10,7 @@ import {
   FormTimeField,
   ScrollScreen,
   SegmentedControl,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useCreateSlot} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
@@ -54,7 +54,7 @@ export function AddSlotsScreen({
   const isSingle = mode === 'single';
 
   function finishCreation(slotCount: number): void {
-    showSuccessToast(t('add.done', {count: slotCount}));
+    showConfirmationToast(t('add.done', {count: slotCount}));
     setPreviewedPattern(undefined);
     allowLeave();
     navigation.goBack();

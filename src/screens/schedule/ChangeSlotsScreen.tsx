@@ -9,7 +9,7 @@ import {
   Notice,
   ScrollScreen,
   SegmentedControl,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
@@ -58,7 +58,7 @@ export function ChangeSlotsScreen({
     if (unnotified.length > 0) {
       setCallList(unnotified);
     } else {
-      showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
+      showConfirmationToast(t(`range.done.${action}`, {count: slotCount}));
       navigation.goBack();
     }
   }

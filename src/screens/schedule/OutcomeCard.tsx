@@ -5,7 +5,7 @@ import {
   Button,
   type IconName,
   SectionCard,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useConcludeAppointment} from '../../hooks/appointments';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -48,7 +48,7 @@ export function OutcomeCard({
             onPress={() =>
               mutate(outcome, {
                 onSuccess: () =>
-                  showSuccessToast(t(`appointment.marked.${outcome}`)),
+                  showConfirmationToast(t(`appointment.marked.${outcome}`)),
               })
             }
           />

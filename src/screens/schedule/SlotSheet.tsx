@@ -15,7 +15,7 @@ import {
   FailureNotice,
   Notice,
   showFailureToast,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useChangeSlots} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
@@ -77,7 +77,7 @@ export function SlotSheet({
     if (slotCount === 0) {
       showFailureToast(t('slot.unchanged'));
     } else {
-      showSuccessToast(t(`range.done.${action}`, {count: slotCount}));
+      showConfirmationToast(t(`range.done.${action}`, {count: slotCount}));
     }
     onClose();
   }

@@ -10,7 +10,7 @@ import {
   FormTextField,
   Notice,
   ScrollScreen,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useChangePassword} from '../../hooks/security';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
@@ -55,7 +55,7 @@ export function ChangePasswordScreen({
       {currentPassword, newPassword},
       {
         onSuccess: () => {
-          showSuccessToast(t('changePassword.saved'));
+          showConfirmationToast(t('changePassword.saved'));
           allowLeave();
           navigation.goBack();
         },

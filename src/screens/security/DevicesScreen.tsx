@@ -5,7 +5,7 @@ import {
   ConfirmDialog,
   ListScreen,
   Notice,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../components';
 import {useDevices, useSignOutDevice} from '../../hooks/security';
 import {getFailureMessage} from '../../i18n';
@@ -35,7 +35,7 @@ export function DevicesScreen({
     signOut.mutate(device.id, {
       onSuccess: () => {
         closeDialog();
-        showSuccessToast(t('devices.signedOut', {name: getName(device)}));
+        showConfirmationToast(t('devices.signedOut', {name: getName(device)}));
       },
     });
   }

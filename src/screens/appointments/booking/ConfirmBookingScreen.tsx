@@ -9,7 +9,7 @@ import {
   FactRow,
   Notice,
   ScrollScreen,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {isSlotRefusal, useSubmitBooking} from '../../../hooks/appointments';
 import {useIsOnline} from '../../../hooks/realtime';
@@ -45,7 +45,9 @@ export function ConfirmBookingScreen({
   const {mutate, isPending, error} = useSubmitBooking(draft);
 
   function showAppointment({id}: Appointment): void {
-    showSuccessToast(t(draft.current ? 'confirm.moved' : 'confirm.booked'));
+    showConfirmationToast(
+      t(draft.current ? 'confirm.moved' : 'confirm.booked'),
+    );
     const routes = [
       ...navigation
         .getState()

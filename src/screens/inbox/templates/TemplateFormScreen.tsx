@@ -12,7 +12,7 @@ import {
   FailureNotice,
   FormTextField,
   ScrollScreen,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {
   useDeleteTemplate,
@@ -39,7 +39,7 @@ export function TemplateFormScreen({
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
   function leaveScreen(message: string): void {
-    showSuccessToast(message);
+    showConfirmationToast(message);
     setIsDeleteOpen(false);
     allowLeave();
     navigation.goBack();

@@ -5,7 +5,7 @@ import type {StaffThread} from '../../../api/inbox';
 import {
   ConfirmDialog,
   showFailureToast,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {useCloseThread} from '../../../hooks/inboxActions';
 import type {ThreadView} from '../../../hooks/threads';
@@ -41,7 +41,7 @@ export function CloseDialog({
     }
     closing.mutate(seenUntil, {
       onSuccess() {
-        showSuccessToast(t('close.done', {name}));
+        showConfirmationToast(t('close.done', {name}));
         onDone();
       },
       onError(error) {

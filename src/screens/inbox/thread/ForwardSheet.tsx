@@ -8,7 +8,7 @@ import {
   ChoiceChips,
   FailureNotice,
   Notice,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {useDrafts} from '../../../hooks/drafts';
 import {useForwardThread} from '../../../hooks/inboxActions';
@@ -54,7 +54,7 @@ export function ForwardSheet({
       {
         onSuccess({staff, recipientRole: role}) {
           drafts.discard(noteTarget);
-          showSuccessToast(
+          showConfirmationToast(
             staff.assigneeName
               ? t('forward.doneNamed', {name: staff.assigneeName})
               : t(`forward.done.${role}`),

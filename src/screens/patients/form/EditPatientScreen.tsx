@@ -3,7 +3,11 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {PatientProfile} from '../../../api/patients';
-import {QueryView, ScrollScreen, showSuccessToast} from '../../../components';
+import {
+  QueryView,
+  ScrollScreen,
+  showConfirmationToast,
+} from '../../../components';
 import {usePatient, useUpdatePatient} from '../../../hooks/patients';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../../types/routes';
@@ -29,7 +33,7 @@ function EditForm({patient}: {patient: PatientProfile}): ReactElement {
       Object.fromEntries(changedNames.map(name => [name, values[name]])),
       {
         onSuccess: () => {
-          showSuccessToast(t('edit.done'));
+          showConfirmationToast(t('edit.done'));
           allowLeave();
           navigation.goBack();
         },

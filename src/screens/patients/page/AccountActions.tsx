@@ -4,7 +4,7 @@ import type {PatientProfile} from '../../../api/patients';
 import {
   ConfirmedMenuRow,
   type IconName,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {
   useIssuePatientCode,
@@ -84,7 +84,7 @@ export function SignOutAction({patient}: ActionProps): ReactElement {
 
   async function signOut(): Promise<void> {
     await mutateAsync();
-    showSuccessToast(t('actions.signOut.done'));
+    showConfirmationToast(t('actions.signOut.done'));
   }
 
   return (
@@ -99,7 +99,7 @@ export function AccessAction({patient}: ActionProps): ReactElement {
 
   async function toggleAccess(): Promise<void> {
     await mutateAsync({isActive: !patient.isActive});
-    showSuccessToast(t(`actions.${action}.done`));
+    showConfirmationToast(t(`actions.${action}.done`));
   }
 
   return (

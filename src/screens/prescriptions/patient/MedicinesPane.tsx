@@ -17,7 +17,7 @@ import {
   FormTextField,
   QueryView,
   ScrollBody,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {useIsOnline} from '../../../hooks/realtime';
 import {useSubmitRepeat} from '../../../hooks/repeats';
@@ -70,7 +70,7 @@ export function MedicinesPane({
       {
         onSuccess: () => {
           form.reset();
-          showSuccessToast(t('medicines.submitted'));
+          showConfirmationToast(t('medicines.submitted'));
           onSubmitted();
         },
       },

@@ -6,7 +6,7 @@ import {
   ConfirmDialog,
   EmptyState,
   PagedList,
-  showSuccessToast,
+  showConfirmationToast,
   useBottomInset,
 } from '../../../components';
 import {useWithdrawRepeat} from '../../../hooks/repeats';
@@ -37,7 +37,7 @@ export function RequestsPane({
     withdrawal.mutate(requestId, {
       onSuccess: () => {
         closeDialog();
-        showSuccessToast(t('requests.withdrawn'));
+        showConfirmationToast(t('requests.withdrawn'));
       },
     });
   }

@@ -6,7 +6,7 @@ import {
   ConfirmDialog,
   QueryView,
   ScrollBody,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {useDrafts} from '../../../hooks/drafts';
 import {
@@ -61,7 +61,7 @@ export function ReviewPane({
         selectedItems.forEach(({id}) =>
           drafts.discard(getRejectionTarget(id, patientId)),
         );
-        showSuccessToast(t('review.approved'));
+        showConfirmationToast(t('review.approved'));
       },
     });
   }
@@ -77,7 +77,7 @@ export function ReviewPane({
   function markItemsReady(selectedItems: RepeatReviewItem[]): void {
     preparation.mutate(selectedItems, {
       onSuccess: ({isPatientActive}) =>
-        showSuccessToast(
+        showConfirmationToast(
           t(
             isPatientActive
               ? 'review.markedReady'

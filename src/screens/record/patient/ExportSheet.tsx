@@ -5,7 +5,7 @@ import {
   BottomSheet,
   Button,
   FailureNotice,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {type ExportAction, useExportRecord} from '../../../hooks/record';
 import {useActivePatient} from '../../../hooks/useActivePatient';
@@ -24,7 +24,7 @@ export function ExportSheet({onClose}: {onClose: () => void}): ReactElement {
     mutate(action, {
       onSuccess: outcome => {
         if (outcome === 'saved') {
-          showSuccessToast(t('export.saved'));
+          showConfirmationToast(t('export.saved'));
         }
         if (outcome !== 'cancelled') {
           onClose();

@@ -6,7 +6,7 @@ import {
   ConfirmDialog,
   FormTextField,
   type IconName,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {type EntryAction, useEntryAction} from '../../../hooks/staffRecord';
 import {getFailureMessage} from '../../../i18n';
@@ -40,7 +40,7 @@ export function EntryActionDialog({
   function runAction({reason}: {reason: string}): void {
     mutate(reason, {
       onSuccess: () => {
-        showSuccessToast(t(`actions.${action}.done`));
+        showConfirmationToast(t(`actions.${action}.done`));
         onDone();
       },
     });

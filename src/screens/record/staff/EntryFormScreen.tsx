@@ -10,7 +10,7 @@ import {
   FailureNotice,
   Notice,
   ScrollScreen,
-  showSuccessToast,
+  showConfirmationToast,
 } from '../../../components';
 import {useSaveEntry, useStaffRecord} from '../../../hooks/staffRecord';
 import {useAccount} from '../../../hooks/useAccount';
@@ -63,7 +63,7 @@ function EntryForm({
       {content: buildEntryContent(values), shouldPublish},
       {
         onSuccess: () => {
-          showSuccessToast(
+          showConfirmationToast(
             t(shouldPublish ? 'actions.publish.done' : 'form.draftSaved'),
           );
           allowLeave();

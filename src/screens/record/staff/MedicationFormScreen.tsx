@@ -13,7 +13,7 @@ import {
   MenuGroup,
   Notice,
   ScrollScreen,
-  showSuccessToast,
+  showConfirmationToast,
   SwitchRow,
 } from '../../../components';
 import {
@@ -65,7 +65,7 @@ function MedicationForm({
   function saveMedication(input: MedicationInput): void {
     save.mutate(input, {
       onSuccess: () => {
-        showSuccessToast(t('medicationForm.saved'));
+        showConfirmationToast(t('medicationForm.saved'));
         allowLeave();
         navigation.goBack();
       },

@@ -1,13 +1,17 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ConfirmDialog, showSuccessToast} from '../../../components';
+import {
+  Button,
+  ConfirmDialog,
+  showConfirmationToast,
+} from '../../../components';
 import {usePublishQuestionSet} from '../../../hooks/triageReview';
 import {getFailureMessage} from '../../../i18n';
 
 export function PublishButton({setId}: {setId: string}): ReactElement {
   const {t} = useTranslation('triage');
   const publish = usePublishQuestionSet(() =>
-    showSuccessToast(t('publish.success')),
+    showConfirmationToast(t('publish.success')),
   );
   // Holds the set that was on screen, in case a newer one arrives while the dialog is open.
   const [confirmingSetId, setConfirmingSetId] = useState<string>();

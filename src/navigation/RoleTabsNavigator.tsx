@@ -30,7 +30,7 @@ function getTabsForRole(role: Role): TabRoute[] {
   );
 }
 
-export function TabNavigator(): ReactElement {
+export function RoleTabsNavigator(): ReactElement {
   const {t} = useTranslation('settings');
   const {role} = useAccount();
   // The list is fixed for this mount, so the badge hooks run in the same order on every render.
