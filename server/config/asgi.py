@@ -38,3 +38,6 @@ application = FrameLimitMiddleware(
 resolve(LIVENESS_PATH)
 gc.collect()
 gc.freeze()
+# Open sockets keep replacing their tasks and timers, so the young generation is large and a scan
+# of it takes tens of milliseconds. At the default threshold of 700, any short burst starts one.
+gc.set_threshold(10_000)

@@ -4,7 +4,9 @@ An event that is published while Redis is unavailable is lost. When Redis is bac
 its rooms are disconnected, which makes the apps reconnect and refetch.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from contextvars import ContextVar
 from uuid import UUID
 
 from django.db import models, transaction
@@ -14,6 +16,7 @@ from core.redis import build_redis_key, redis_breaker
 from core.types import Row
 
 rooms_with_lost_events: set[str] = set()
+current_batch: ContextVar[list[Row] | None] = ContextVar("current_batch", default=None)
 
 
 class Resource(models.TextChoices):
@@ -35,10 +38,31 @@ def get_event_channel() -> str:
     return build_redis_key("events")
 
 
-def send_to_workers(message: Row) -> None:
-    channel, data = get_event_channel(), encode_json(message)
+def publish_batch(messages: list[Row]) -> None:
+    channel, data = get_event_channel(), encode_json(messages)
     if redis_breaker.run_command(lambda redis: redis.publish(channel, data)) is None:
-        rooms_with_lost_events.update(message["rooms"])
+        rooms_with_lost_events.update(room for message in messages for room in message["rooms"])
+
+
+@contextmanager
+def batch_events() -> Iterator[None]:
+    """Publishes the events that commit inside the block at its end, in one Redis round trip."""
+    messages: list[Row] = []
+    token = current_batch.set(messages)
+    try:
+        yield
+    finally:
+        current_batch.reset(token)
+        if messages:
+            publish_batch(messages)
+
+
+def send_to_workers(message: Row) -> None:
+    batch = current_batch.get()
+    if batch is None:
+        publish_batch([message])
+    else:
+        batch.append(message)
 
 
 def disconnect_rooms_with_lost_events() -> None:

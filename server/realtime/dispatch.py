@@ -7,6 +7,7 @@ import orjson
 
 from accounts.actors import load_actor
 from core.errors import ApiError, NotFoundError
+from core.events import batch_events
 from core.exception_mapping import to_api_error
 from core.json import camelize_keys, encode_json
 from core.serializers import validate_input
@@ -25,7 +26,8 @@ def dispatch_event(name: object, payload: Any, session_id: UUID, socket_id: str)
         if event is None:
             raise NotFoundError("event name matches no handler")
         actor = load_actor(session_id)
-        data = event.handler(actor, validate_input(event.request, payload), socket_id)
-        return dict(orjson.loads(encode_json({"ok": True, "data": data})))
+        with batch_events():
+            data = event.handler(actor, validate_input(event.request, payload), socket_id)
+            return dict(orjson.loads(encode_json({"ok": True, "data": data})))
     except Exception as exception:
         return build_refusal(to_api_error(exception))

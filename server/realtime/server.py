@@ -20,6 +20,7 @@ from core.exception_mapping import to_api_error
 from core.types import Row
 from realtime.dispatch import build_refusal, dispatch_event
 from realtime.frame_limits import get_frame_guard
+from realtime.packets import TextPacket
 from realtime.subscriber import run_subscriber
 from realtime.threads import run_in_thread
 
@@ -29,6 +30,8 @@ library_logger = logging.getLogger("socketio")
 library_logger.setLevel(logging.ERROR)
 
 REVALIDATION_INTERVAL_SECONDS = 15
+# Building the actors of every socket at once would hold the GIL and delay events.
+REVALIDATION_BATCH_SIZE = 50
 LOST_EVENT_CHECK_INTERVAL_SECONDS = 1
 RESERVED_EVENT_ERROR = NotFoundError("event name is reserved")
 
@@ -59,6 +62,7 @@ class RealtimeServer:
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
             transports=["websocket"],
+            serializer=TextPacket,
             # One client's events run in order.
             async_handlers=False,
             # The handshake carries a token and no cookie, so Origin proves nothing.
@@ -159,15 +163,13 @@ class RealtimeServer:
 
     async def revalidate_sockets(self) -> None:
         """Closes sockets whose rights changed without an event, as when a proxy grant expires."""
-        connected = dict(self.actors_by_socket_id)
-        current = await run_in_thread(
-            load_actors, {actor.session_id for actor in connected.values()}
-        )
-        await self.disconnect_sockets(
-            socket_id
-            for socket_id, actor in connected.items()
-            if current.get(actor.session_id) != actor
-        )
+        connected = list(self.actors_by_socket_id.items())
+        for start in range(0, len(connected), REVALIDATION_BATCH_SIZE):
+            batch = connected[start : start + REVALIDATION_BATCH_SIZE]
+            current = await run_in_thread(load_actors, {actor.session_id for _, actor in batch})
+            await self.disconnect_sockets(
+                socket_id for socket_id, actor in batch if current.get(actor.session_id) != actor
+            )
 
     async def revalidate_periodically(self) -> None:
         while True:

@@ -1,4 +1,4 @@
-"""Receives what `core.events` publishes."""
+"""Receives the batches that `core.events` publishes, and delivers their messages in order."""
 
 import asyncio
 import logging
@@ -30,16 +30,17 @@ async def receive_messages(
         await subscription.subscribe(get_event_channel())
         is_awaiting_pong = False
         while True:
-            message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
-            if message is None and is_awaiting_pong:
+            reply = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
+            if reply is None and is_awaiting_pong:
                 raise TimeoutError(f"no reply in PING_INTERVAL_SECONDS={PING_INTERVAL_SECONDS}")
-            is_awaiting_pong = message is None
-            if message is None:
+            is_awaiting_pong = reply is None
+            if reply is None:
                 await subscription.ping()
-            elif message["type"] == "subscribe":
+            elif reply["type"] == "subscribe":
                 await on_subscribed()
-            elif message["type"] == "message":
-                await on_message(orjson.loads(message["data"]))
+            elif reply["type"] == "message":
+                for message in orjson.loads(reply["data"]):
+                    await on_message(message)
 
 
 async def run_subscriber(

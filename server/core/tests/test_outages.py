@@ -19,7 +19,7 @@ def published_messages(monkeypatch):
     messages = []
 
     def record_message(channel, data):
-        messages.append(orjson.loads(data))
+        messages.extend(orjson.loads(data))
         return 0
 
     def fail_once(channel, data):
@@ -37,6 +37,14 @@ def test_redis_is_skipped_after_a_failure(published_messages):
     events.send_to_workers({"event": "b", "rooms": ["second"]})
 
     assert published_messages == []
+    assert events.rooms_with_lost_events == {"first", "second"}
+
+
+def test_failed_batch_marks_the_rooms_of_all_its_events_as_lost(published_messages):
+    with events.batch_events():
+        events.send_to_workers({"event": "a", "rooms": ["first"]})
+        events.send_to_workers({"event": "b", "rooms": ["second"]})
+
     assert events.rooms_with_lost_events == {"first", "second"}
 
 

@@ -1,9 +1,14 @@
+import asyncio
+from unittest.mock import AsyncMock, call
+
 import pytest
 import socketio
 
+from accounts.actors import load_actor
 from accounts.services.sessions import revoke_session
 from core import rooms
-from core.events import Resource, publish_resource_update
+from core.events import Resource, batch_events, publish_resource_update
+from realtime.server import RealtimeServer
 from test.client import ApiClient
 from test.deployment import wait_until
 from test.factories import PatientFactory, ProxyGrantFactory
@@ -69,6 +74,33 @@ def test_revoked_session_is_disconnected_before_the_next_event(
 
     wait_until(lambda: not client.connected)
     assert client.received == []
+
+
+def test_batch_stops_at_a_revocation(server_url, connect_socket, assistant, assistant_api):
+    client = connect_socket(server_url, assistant_api.tokens["access"])
+    clinical_rooms = [rooms.get_clinical_room(assistant.practice_id)]
+
+    with batch_events():
+        publish_resource_update(Resource.TRIAGE, clinical_rooms)
+        revoke_session(assistant_api.auth_session.id)
+        publish_resource_update(Resource.RECORD, clinical_rooms)
+
+    wait_until(lambda: client.received and not client.connected)
+    assert [payload["resource"] for _, payload in client.received] == ["triage"]
+
+
+def test_revalidation_disconnects_the_ended_sessions_of_every_batch(patient, monkeypatch):
+    monkeypatch.setattr("realtime.server.REVALIDATION_BATCH_SIZE", 2)
+    server = RealtimeServer()
+    server.socket_server.disconnect = AsyncMock()
+    for socket_id in "abcde":
+        server.actors_by_socket_id[socket_id] = load_actor(ApiClient(patient.user).auth_session.id)
+    for socket_id in "bce":
+        revoke_session(server.actors_by_socket_id[socket_id].session_id)
+
+    asyncio.run(server.revalidate_sockets())
+
+    assert server.socket_server.disconnect.await_args_list == [call("b"), call("c"), call("e")]
 
 
 def test_unknown_event_is_acknowledged_with_an_error(server_url, connect_socket, patient_api):
