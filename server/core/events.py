@@ -20,7 +20,7 @@ current_batch: ContextVar[list[Row] | None] = ContextVar("current_batch", defaul
 
 
 class Resource(models.TextChoices):
-    """The first element of the app's query keys."""
+    """The first element of the app's query keys. Threads have events of their own."""
 
     ACCOUNT = "account"
     APPOINTMENTS = "appointments"
@@ -30,7 +30,6 @@ class Resource(models.TextChoices):
     SLOTS = "slots"
     STAFF = "staff"
     TEMPLATES = "templates"
-    THREADS = "threads"
     TRIAGE = "triage"
 
 

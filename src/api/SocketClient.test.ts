@@ -61,7 +61,7 @@ describe('reconnection', () => {
   it('keeps listeners across a network loss', async () => {
     const {socket, server, device} = await launchConnected();
     const listener = jest.fn();
-    const update = {resource: 'threads', patientId: null} as const;
+    const update = {resource: 'repeats', patientId: null} as const;
     socket.subscribe('resource:update', listener);
     device.setOnline(false);
     device.setOnline(true);

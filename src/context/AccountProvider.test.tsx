@@ -28,15 +28,15 @@ async function renderQuery(resource: string) {
 }
 
 it.each([
-  ['threads', 1],
+  ['repeats', 1],
   ['home', 1],
   ['record', 0],
 ])(
-  'after an update of threads, refetches %s %i times',
+  'after an update of repeats, refetches %s %i times',
   async (resource, expectedCount) => {
     const {device, queryFn} = await renderQuery(resource);
     device.backend.socket.emit('resource:update', {
-      resource: 'threads',
+      resource: 'repeats',
       patientId: null,
     });
     await flushUpdates();

@@ -50,7 +50,7 @@ def test_patient_receives_no_events_of_others(server_url, connect_socket, patien
 
     publish_resource_update(Resource.RECORD, [rooms.get_patient_room(other_patient.id)])
     publish_resource_update(Resource.SLOTS, [rooms.get_staff_room(patient.practice_id)])
-    publish_resource_update(Resource.THREADS, [])
+    publish_resource_update(Resource.TRIAGE, [])
 
     assert list_received_resources(client, patient.user) == []
 
@@ -58,7 +58,7 @@ def test_patient_receives_no_events_of_others(server_url, connect_socket, patien
 def test_admin_receives_no_clinical_events(server_url, connect_socket, admin, admin_api):
     client = connect_socket(server_url, admin_api.tokens["access"])
 
-    publish_resource_update(Resource.THREADS, [rooms.get_clinical_room(admin.practice_id)])
+    publish_resource_update(Resource.TRIAGE, [rooms.get_clinical_room(admin.practice_id)])
     publish_resource_update(Resource.SLOTS, [rooms.get_staff_room(admin.practice_id)])
 
     assert list_received_resources(client, admin) == ["slots"]
@@ -70,7 +70,7 @@ def test_revoked_session_is_disconnected_before_the_next_event(
     client = connect_socket(server_url, assistant_api.tokens["access"])
 
     revoke_session(assistant_api.auth_session.id)
-    publish_resource_update(Resource.THREADS, [rooms.get_clinical_room(assistant.practice_id)])
+    publish_resource_update(Resource.TRIAGE, [rooms.get_clinical_room(assistant.practice_id)])
 
     wait_until(lambda: not client.connected)
     assert client.received == []
