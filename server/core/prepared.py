@@ -9,7 +9,7 @@ from collections.abc import Callable, Sequence
 from datetime import date, datetime
 from enum import Enum
 from functools import cache, wraps
-from typing import Any, ParamSpec
+from typing import Any, ParamSpec, get_args, get_origin
 from uuid import UUID
 
 import psycopg
@@ -26,6 +26,7 @@ PARAMETER_TYPES: dict[object, tuple[type[models.Field], str]] = {
     str: (models.TextField, "%s"),
     datetime: (models.DateTimeField, "%s"),
     list[UUID]: (models.UUIDField, "(SELECT unnest(%s::uuid[]))"),
+    list[str]: (models.TextField, "%s"),
 }
 
 
@@ -67,6 +68,25 @@ def execute_statement(sql: str, values: Row | Sequence[object]) -> list[Row]:
         return [] if cursor.rownumber is None else cursor.fetchall()
 
 
+def build_item_parameters(name: str, item_type: Any, item_count: int) -> tuple[Any, ...]:
+    fields = item_type.__annotations__.items()
+    return tuple(
+        item_type(
+            *[Parameter(f"{name}.{index}.{field}", annotation) for field, annotation in fields]
+        )
+        for index in range(item_count)
+    )
+
+
+def flatten_items(name: str, items: Sequence[Any]) -> Row:
+    """Returns the values for the result of `build_item_parameters`."""
+    return {
+        f"{name}.{index}.{field}": value
+        for index, item in enumerate(items)
+        for field, value in item._asdict().items()
+    }
+
+
 def prepare_query(
     select_rows: Callable[Arguments, models.QuerySet[Any, Any]],
 ) -> Callable[Arguments, list[Row]]:
@@ -75,29 +95,40 @@ def prepare_query(
     An argument that is annotated with a key of PARAMETER_TYPES is bound on each call, and
     `select_rows` receives an expression for it. `select_rows` runs once for each combination of
     the other arguments, which are booleans or enums, so it must not read the clock.
+
+    A `tuple[SomeNamedTuple, ...]` is bound field by field, with one statement for each length.
     """
     annotations = {
         name: parameter.annotation
         for name, parameter in inspect.signature(select_rows).parameters.items()
     }
     parameters = {}
+    item_types = {}
     variant_names = []
     for name, annotation in annotations.items():
         if annotation in PARAMETER_TYPES:
             parameters[name] = Parameter(name, annotation)
+        elif get_origin(annotation) is tuple:
+            item_types[name] = get_args(annotation)[0]
+            variant_names.append(name)
         elif issubclass(annotation, bool | Enum):
             variant_names.append(name)
         else:
             raise TypeError(f"{name}: {annotation} is neither in PARAMETER_TYPES, bool nor an enum")
 
     @cache
-    def compile_variant(*variant: object) -> str:
-        arguments = parameters | dict(zip(variant_names, variant, strict=True))
-        return compile_queryset(select_rows(**arguments))  # type: ignore[arg-type,call-arg]
+    def compile_variant(*variant: Any) -> str:
+        arguments: Row = parameters | dict(zip(variant_names, variant, strict=True))
+        for name, item_type in item_types.items():
+            arguments[name] = build_item_parameters(name, item_type, arguments[name])
+        return compile_queryset(select_rows(**arguments))  # type: ignore[call-arg]
 
     @wraps(select_rows)
     def fetch_rows(*args: Arguments.args, **kwargs: Arguments.kwargs) -> list[Row]:
-        values = dict(zip(annotations, args, strict=False), **kwargs)
+        values: Row = dict(zip(annotations, args, strict=False), **kwargs)
+        for name in item_types:
+            values |= flatten_items(name, values[name])
+            values[name] = len(values[name])
         return execute_statement(compile_variant(*[values[name] for name in variant_names]), values)
 
     return fetch_rows

@@ -1,7 +1,6 @@
 """The keys by which a patient is found and sorted.
 
-Every prefix of a name is a key of its own. A search is then an exact look-up in one GIN index, and
-PostgreSQL's statistics tell a common prefix from a rare one.
+Every prefix of a name is a key of its own. A search is then an exact look-up in one GIN index.
 """
 
 import re

@@ -9,13 +9,13 @@ from django.db.models.functions import StrIndex, Upper
 from django.db.models.lookups import GreaterThan
 
 from accounts import permissions
-from accounts.access import filter_accessible, require_permission
+from accounts.access import require_permission
 from accounts.actors import Actor
 from accounts.models import Patient
-from accounts.search.conditions import build_search_conditions
+from accounts.search.terms import SearchTerm, parse_search
 from chat.models import RecipientRole, Thread, ThreadStatus
 from chat.selectors.threads import NEWEST_FIRST, STAFF_THREAD_ROWS, build_thread_page
-from core.pagination import paginate_rows, prepare_pages
+from core.pagination import prepare_pages
 from core.prepared import prepare_query, select_totals
 from core.types import Row
 
@@ -75,21 +75,26 @@ def list_inbox(actor: Actor, inbox_filter: str, cursor: str | None) -> Row:
     return {**build_thread_page(actor, page), "counts": count_waiting_threads(actor)}
 
 
-def build_subject_condition(term: str) -> Q:
-    """Ignores case and accents. The subquery normalises `term` once, not once for each row."""
-    normalized_term = Func(Value(term), template="(SELECT UPPER(UNACCENT(%(expressions)s)))")
-    return Q(GreaterThan(StrIndex(Upper("subject__unaccent"), normalized_term), 0))
+def build_term_filter(practice_id: UUID, term: SearchTerm) -> Q:
+    """Matches the patient, or the subject without its case and accents."""
+    # A subquery uses the patients' search index, where a join would read every patient.
+    patients = Patient.objects.filter(term.build_patient_filter(), practice_id=practice_id)
+    # This subquery normalises the text once, not once for each row.
+    normalized_text = Func(Value(term.text), template="(SELECT UPPER(UNACCENT(%(expressions)s)))")
+    is_in_subject = GreaterThan(StrIndex(Upper("subject__unaccent"), normalized_text), 0)
+    return Q(patient_id__in=patients.values("id")) | Q(is_in_subject)
+
+
+@prepare_pages(NEWEST_FIRST)
+def fetch_search_page(practice_id: UUID, terms: tuple[SearchTerm, ...]) -> QuerySet[Thread, Any]:
+    filters = [build_term_filter(practice_id, term) for term in terms]
+    return STAFF_THREAD_ROWS.filter(*filters, practice_id=practice_id)
 
 
 def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
     """Matches each word against the patient's name, number and birth date, and the subject."""
-    rows = filter_accessible(STAFF_THREAD_ROWS, actor, permissions.USE_INBOX)
-    patients = Patient.objects.filter(practice_id=actor.practice_id)
-    conditions = build_search_conditions(search)
-    for term, matches_patient in conditions.items():
-        # A subquery uses the patients' search index, where a join would read every patient.
-        has_patient = Q(patient_id__in=patients.filter(matches_patient).values("id"))
-        rows = rows.filter(has_patient | build_subject_condition(term))
-    if not conditions:
-        rows = rows.none()
-    return build_thread_page(actor, paginate_rows(rows, NEWEST_FIRST, cursor))
+    require_permission(actor, permissions.USE_INBOX)
+    terms = parse_search(search)
+    if not terms:
+        return {"results": [], "next": None}
+    return build_thread_page(actor, fetch_search_page(cursor, actor.practice_id, terms))

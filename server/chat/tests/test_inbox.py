@@ -5,6 +5,7 @@ import time_machine
 
 from chat.services.assignment import release_threads
 from chat.tests.factories import build_message, create_thread, emit_message, forward_thread
+from core.pagination import PAGE_SIZE
 from test.client import ApiClient
 from test.concurrency import run_concurrently
 from test.factories import PatientFactory, UserFactory
@@ -69,6 +70,17 @@ def test_search_matches_the_patient_and_subject_of_a_closed_thread(
     page = assistant_api.post("/inbox/search", {"search": search}).json()
 
     assert [row["patientId"] for row in page["results"]] == [str(patient.id)] * expected_count
+
+
+def test_search_pages_hold_each_thread_once(patient, assistant_api):
+    threads = [create_thread(patient, subject="Dry cough") for _ in range(PAGE_SIZE + 1)]
+    body = {"search": "cough dry"}
+
+    first = assistant_api.post("/inbox/search", body).json()
+    second = assistant_api.post("/inbox/search", {**body, "cursor": first["next"]}).json()
+
+    found_ids = [row["id"] for row in first["results"] + second["results"]]
+    assert found_ids == [str(thread.id) for thread in reversed(threads)]
 
 
 @pytest.mark.django_db(transaction=True)

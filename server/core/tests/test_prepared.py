@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import pytest
@@ -47,6 +48,23 @@ def test_each_call_binds_its_own_arguments():
 def test_enum_argument_selects_a_variant(practice, gp, assistant):
     assert fetch_user_ids(practice.id, Role.GP) == [{"id": gp.id}]
     assert fetch_user_ids(practice.id, role=Role.ASSISTANT) == [{"id": assistant.id}]
+
+
+def test_tuple_argument_binds_each_field_of_each_item(gp, assistant):
+    class Exclusion(NamedTuple):
+        user_id: UUID
+        role: str
+
+    @prepare_query
+    def fetch_roles(exclusions: tuple[Exclusion, ...]):
+        filters = [~Q(id=item.user_id, role=item.role) for item in exclusions]
+        return User.objects.filter(*filters).order_by("role").values("role")
+
+    without_gp, without_assistant = Exclusion(gp.id, "gp"), Exclusion(assistant.id, "assistant")
+    assert fetch_roles(()) == [{"role": "assistant"}, {"role": "gp"}]
+    assert fetch_roles((without_gp,)) == [{"role": "assistant"}]
+    assert fetch_roles((without_assistant,)) == [{"role": "gp"}]
+    assert fetch_roles((without_gp, without_assistant)) == []
 
 
 def test_queryset_is_built_once():

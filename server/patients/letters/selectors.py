@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from accounts.activation_state import ActivationState
 from accounts.actors import Actor
@@ -32,7 +33,9 @@ def list_recipients(actor: Actor, group: RecipientGroup, search: str) -> Row:
     patients = filter_patients(actor, search).filter(
         is_active=True, birth_date__lte=latest_birth_date
     )
-    rows = select_list_items(patients).filter(activation_state__in=GROUP_STATES[group])
+    rows = select_list_items(patients, timezone.now()).filter(
+        activation_state__in=GROUP_STATES[group]
+    )
     return {
         "results": list(rows.order_by(*BY_NAME)[:MAX_LETTER_COUNT]),
         "total_count": rows.count(),

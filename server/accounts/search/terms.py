@@ -1,6 +1,7 @@
-"""Turns what staff type into conditions on `Patient.search_keys`."""
+"""Turns what staff type into terms that are matched against `Patient.search_keys`."""
 
 import re
+from typing import NamedTuple
 
 from django.db.models import Q
 
@@ -15,6 +16,17 @@ from accounts.search.keys import MAX_PREFIX_LENGTH, build_birth_key, build_numbe
 
 MAX_TERM_COUNT = 8
 ABBREVIATIONS = {"vd": ["van", "de"], "vd.": ["van", "de"]}
+
+
+class SearchTerm(NamedTuple):
+    """A word or date. A patient matches who has all of `all_keys`, or one of `any_keys`."""
+
+    text: str
+    all_keys: list[str]
+    any_keys: list[str]
+
+    def build_patient_filter(self) -> Q:
+        return Q(search_keys__contains=self.all_keys) | Q(search_keys__overlap=self.any_keys)
 
 
 def list_birth_keys(match: re.Match[str]) -> list[str]:
@@ -43,29 +55,23 @@ def list_name_keys(term: str) -> list[str]:
     return [word[:MAX_PREFIX_LENGTH] for word in split_words(term)]
 
 
-def build_search_conditions(search: str, patient_path: str = "") -> dict[str, Q]:
-    """Returns a condition for each word or date in `search`. A patient has to meet them all.
+def parse_word(word: str) -> SearchTerm:
+    name_keys = list_name_keys(word)
+    if word in ABBREVIATIONS:
+        return SearchTerm(word, ABBREVIATIONS[word], name_keys)
+    return SearchTerm(word, name_keys, list_digit_keys(word) if re.search("[0-9]", word) else [])
 
-    `patient_path` is "patient__" on a model that refers to Patient.
-    """
-    has_any_key = f"{patient_path}search_keys__overlap"
-    has_all_keys = f"{patient_path}search_keys__contains"
-    conditions = {}
+
+def parse_search(search: str) -> tuple[SearchTerm, ...]:
+    """Returns the date and the words in `search`. A patient has to match them all."""
+    terms = []
     remainder = " ".join(search.lower().split())
     for pattern in DATE_PATTERNS + DAY_MONTH_PATTERNS:
         if match := pattern.search(remainder):
             # A patient number such as 12-03 has the shape of a date.
-            keys = [*list_birth_keys(match), build_number_key(match[0])]
-            conditions[match[0]] = Q(**{has_any_key: keys})
+            terms.append(SearchTerm(match[0], [build_number_key(match[0])], list_birth_keys(match)))
             remainder = remainder.replace(match[0], " ", 1)
             break
-    for term in remainder.split()[:MAX_TERM_COUNT]:
-        name_keys = list_name_keys(term)
-        if not name_keys:
-            continue
-        conditions[term] = Q(**{has_all_keys: name_keys})
-        if term in ABBREVIATIONS:
-            conditions[term] |= Q(**{has_all_keys: ABBREVIATIONS[term]})
-        if re.search("[0-9]", term):
-            conditions[term] |= Q(**{has_any_key: list_digit_keys(term)})
-    return conditions
+    words = remainder.split()[:MAX_TERM_COUNT]
+    terms += [term for term in map(parse_word, words) if term.all_keys]
+    return tuple(terms)
