@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import F, QuerySet
+from orjson import Fragment
 
 from accounts import permissions
 from accounts.access import require_permission
@@ -27,6 +28,7 @@ from triage.rules.definition import (
 )
 from triage.rules.files import load_latest_question_set
 
+# Threads that missed a cache together would each parse the set, at several megabytes each.
 encoding_lock = Lock()
 
 
@@ -109,25 +111,29 @@ def get_active_question_set_json(actor: Actor) -> bytes:
     """Returns encoded JSON, because the set is large and the same for every caller."""
     require_permission(actor, permissions.READ_TRIAGE)
     [practice] = fetch_published_set_id(actor.practice_id)
-    # Threads that missed the cache together would each parse the set, at several megabytes each.
     with encoding_lock:
         return encode_question_set(practice["triage_set_id"])
+
+
+@cache
+def encode_latest_question_set() -> bytes:
+    question_set = load_latest_question_set()
+    return encode_json(describe_question_set(question_set, START_FLOW_ID, question_set.flows))
+
+
+@prepare_query
+def fetch_publications_in_force(practice_id: UUID) -> QuerySet[TriagePublication, Any]:
+    publications = TriagePublication.objects.filter(
+        practice_id=practice_id, question_set_id=F("practice__triage_set_id")
+    )
+    return publications.values(
+        "question_set_id", "published_at", published_by_name=F("published_by__display_name")
+    )
 
 
 def get_publication_status(actor: Actor) -> Row:
     """Returns the latest set for a GP to read, and the publication that is in force."""
     require_permission(actor, permissions.PUBLISH_TRIAGE_SET)
-    question_set = load_latest_question_set()
-    publication = (
-        TriagePublication.objects.filter(
-            practice_id=actor.practice_id, question_set_id=F("practice__triage_set_id")
-        )
-        .values(
-            "question_set_id", "published_at", published_by_name=F("published_by__display_name")
-        )
-        .first()
-    )
-    return {
-        "latest_set": describe_question_set(question_set, START_FLOW_ID, question_set.flows),
-        "publication": publication,
-    }
+    publication = next(iter(fetch_publications_in_force(actor.practice_id)), None)
+    with encoding_lock:
+        return {"latest_set": Fragment(encode_latest_question_set()), "publication": publication}
