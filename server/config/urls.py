@@ -1,7 +1,13 @@
-from django.conf import settings
-from django.urls import include, path
+from importlib import import_module
 
-urlpatterns = [path("", include(f"{app}.urls")) for app in [*settings.FEATURE_APPS, "core"]]
+from django.conf import settings
+
+# One flat list, because each `include` that does not match costs a request an exception.
+urlpatterns = [
+    pattern
+    for app in [*settings.FEATURE_APPS, "core"]
+    for pattern in import_module(f"{app}.urls").urlpatterns
+]
 
 handler400 = "core.views.respond_bad_request"
 handler404 = "core.views.respond_not_found"

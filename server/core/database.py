@@ -13,6 +13,8 @@ ResultT = TypeVar("ResultT")
 # Lets PostgreSQL's own statement_timeout report first, which leaves the connection usable.
 REPLY_MARGIN_SECONDS = 1
 OUTAGE_POOL_TIMEOUT_SECONDS = 0.1
+# psycopg's default of 100 is below the number of the server's prepared queries and their variants.
+MAX_PREPARED_STATEMENT_COUNT = 300
 
 
 def set_pool_timeout(timeout_seconds: float) -> None:
@@ -34,6 +36,7 @@ class ReplyTimeoutConnection(psycopg.Connection[Any]):
             set_pool_timeout(OUTAGE_POOL_TIMEOUT_SECONDS)
             raise
         set_pool_timeout(connection.settings_dict["OPTIONS"]["pool"]["timeout"])
+        new_connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
         return new_connection
 
     def wait(self, gen: PQGen[ResultT], *args: Any, **kwargs: Any) -> ResultT:
