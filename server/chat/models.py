@@ -59,7 +59,11 @@ class Thread(PatientOwnedModel):
     class Meta:
         indexes = [
             models.Index(fields=["patient", "last_message_at", "id"], name="thread_patient"),
-            models.Index(fields=["practice", "last_message_at", "id"], name="thread_search"),
+            models.Index(
+                fields=["practice", "last_message_at", "id"],
+                include=["patient", "subject"],
+                name="thread_search",
+            ),
             models.Index(
                 fields=["practice", "status", "last_message_at", "id"], name="thread_status"
             ),

@@ -86,9 +86,15 @@ def build_term_filter(practice_id: UUID, term: SearchTerm) -> Q:
 
 
 @prepare_pages(NEWEST_FIRST)
-def fetch_search_page(practice_id: UUID, terms: tuple[SearchTerm, ...]) -> QuerySet[Thread, Any]:
+def fetch_match_page(practice_id: UUID, terms: tuple[SearchTerm, ...]) -> QuerySet[Thread, Any]:
+    """Names only columns of the `thread_search` index, so that the scan skips the table."""
     filters = [build_term_filter(practice_id, term) for term in terms]
-    return STAFF_THREAD_ROWS.filter(*filters, practice_id=practice_id)
+    return Thread.objects.filter(*filters, practice_id=practice_id).values("id", "last_message_at")
+
+
+@prepare_query
+def fetch_threads(thread_ids: list[UUID]) -> QuerySet[Thread, Any]:
+    return STAFF_THREAD_ROWS.filter(id__in=thread_ids).order_by(*NEWEST_FIRST)
 
 
 def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
@@ -97,4 +103,6 @@ def search_inbox(actor: Actor, search: str, cursor: str | None = None) -> Row:
     terms = parse_search(search)
     if not terms:
         return {"results": [], "next": None}
-    return build_thread_page(actor, fetch_search_page(cursor, actor.practice_id, terms))
+    page = fetch_match_page(cursor, actor.practice_id, terms)
+    threads = fetch_threads([match["id"] for match in page["results"]])
+    return build_thread_page(actor, page | {"results": threads})
