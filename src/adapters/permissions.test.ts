@@ -13,6 +13,7 @@ jest.mock('react-native-permissions', () =>
 
 it.each([
   ['granted', 'granted'],
+  ['limited', 'granted'],
   ['denied', 'denied'],
   ['blocked', 'denied'],
   ['unavailable', 'unavailable'],

@@ -38,6 +38,13 @@ it('opens a viewer with the decoded path on Android', async () => {
   );
 });
 
+it('rejects on Android when no app opens the type', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  fakeBlobUtil.android.actionViewIntent.mockRejectedValueOnce({code: 'ENOAPP'});
+
+  await expect(shareFile(FILE)).rejects.toMatchObject({code: 'ENOAPP'});
+});
+
 it('saves a copy, so that the original stays readable', async () => {
   saveDocuments.mockResolvedValue([{error: null}]);
 

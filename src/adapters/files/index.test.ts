@@ -50,6 +50,12 @@ it('stores a file of any name inside its own directory', async () => {
   );
 });
 
+it('rejects a picked file that the system has removed from the cache', async () => {
+  fileContents.clear();
+
+  await expect(files.store(PICKED_FILE)).rejects.toThrow('no longer exists');
+});
+
 it('removes one of two stored files with the same name', async () => {
   const removedFile = await files.store(PICKED_FILE);
   const keptFile = await files.store(PICKED_FILE);

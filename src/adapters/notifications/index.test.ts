@@ -47,6 +47,16 @@ it('does not report a dismissal as a tap', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+it('ignores a tap without data, such as on the call notification', async () => {
+  createAdapter().adapter.subscribeToTaps(listener);
+  await notifee.onForegroundEvent.mock.calls[0][0]({
+    type: EventType.PRESS,
+    detail: {notification: {id: 'call'}},
+  });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('maps empty and missing ids to null', () => {
   const {adapter, handlers} = createAdapter();
   adapter.subscribeToMessages(listener);

@@ -56,3 +56,25 @@ it('reads the text and the payload of an APNs message', () => {
     payload: expect.objectContaining({kind: 'message'}),
   });
 });
+
+it('reports a message that has no alert', () => {
+  DeviceEventEmitter.emit('remoteNotificationReceived', {
+    remote: true,
+    aps: {},
+    kind: 'message',
+  });
+
+  expect(handlers.onMessage).toHaveBeenCalledWith({
+    title: undefined,
+    body: undefined,
+    payload: expect.objectContaining({kind: 'message'}),
+  });
+});
+
+it('rejects when the authorization request fails', async () => {
+  nativeModule.requestPermissions.mockRejectedValueOnce(
+    new Error('Push authorization request failed'),
+  );
+
+  await expect(channel.requestToken()).rejects.toThrow('authorization');
+});

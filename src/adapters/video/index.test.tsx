@@ -23,7 +23,7 @@ jest.mock('react-native-webrtc', () => ({
   RTCPeerConnection: jest.fn(),
   RTCView: require('react-native').View,
 }));
-jest.mock('../headset', () => ({requestHeadsetPermission: jest.fn()}));
+jest.mock('./headset', () => ({requestHeadsetPermission: jest.fn()}));
 
 const CAMERA = {facingMode: 'user', width: 1280, height: 720, frameRate: 30};
 const NOTICE = {title: 'Video consult', body: 'Tap to return'};
@@ -98,6 +98,18 @@ it('stops the Android microphone service only after it has started', async () =>
       foregroundServiceTypes: [128],
     },
   });
+});
+
+it('logs a refused start of the Android service and still exits the call mode', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const error = new Error('ForegroundServiceStartNotAllowedException');
+  notifee.displayNotification.mockRejectedValueOnce(error);
+
+  createVideo().enterCallMode(NOTICE)();
+
+  await waitFor(() => expect(notifee.stopForegroundService).toHaveBeenCalled());
+  expect(warn).toHaveBeenCalledWith(error);
 });
 
 it('draws a local stream above a remote one and below the window', () => {

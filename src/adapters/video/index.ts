@@ -1,7 +1,7 @@
 import {mediaDevices, RTCPeerConnection} from 'react-native-webrtc';
 import type {VideoAdapter} from '../../types/video';
-import {requestHeadsetPermission} from '../headset';
 import {enterCallMode, registerCallService} from './callMode';
+import {requestHeadsetPermission} from './headset';
 import {VideoView} from './VideoView';
 
 export function createVideo(): VideoAdapter {

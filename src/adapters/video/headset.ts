@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {PERMISSIONS, request} from 'react-native-permissions';
-import AudioDevices from './specs/NativeAudioDevicesAndroid';
+import AudioDevices from '../specs/NativeAudioDevicesAndroid';
 
 const ANDROID_12_API_LEVEL = 31;
 

@@ -1,12 +1,12 @@
 import {Platform} from 'react-native';
 import {PERMISSIONS, request} from 'react-native-permissions';
 import {requestHeadsetPermission} from './headset';
-import AudioDevices from './specs/NativeAudioDevicesAndroid';
+import AudioDevices from '../specs/NativeAudioDevicesAndroid';
 
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
-jest.mock('./specs/NativeAudioDevicesAndroid', () => ({
+jest.mock('../specs/NativeAudioDevicesAndroid', () => ({
   isBluetoothHeadsetConnected: jest.fn(),
 }));
 
@@ -27,3 +27,12 @@ it.each([
     expect(request.mock.calls.flat()).toEqual(expectedPermissions);
   },
 );
+
+it('resolves when the permission is blocked, so that the call uses the speaker', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  AudioDevices.isBluetoothHeadsetConnected.mockReturnValue(true);
+  request.mockResolvedValueOnce('blocked');
+
+  await expect(requestHeadsetPermission()).resolves.toBeUndefined();
+});
