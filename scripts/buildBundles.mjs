@@ -10,11 +10,7 @@ const OUTPUT_DIRECTORY = 'dist/bundles';
 const MAX_BYTECODE_BYTES = 6_500_000;
 const FORBIDDEN_MODULE =
   /^(dev|test|e2e)\/|node_modules\/(react-native-web|react-dom)\//;
-const HERMESC_DIRECTORIES = {
-  linux: 'linux64-bin',
-  darwin: 'osx-bin',
-  win32: 'win64-bin',
-};
+const HERMESC_DIRECTORIES = {linux: 'linux64-bin', darwin: 'osx-bin'};
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
 const readJson = filePath => JSON.parse(readFileSync(filePath, 'utf8'));
@@ -52,20 +48,7 @@ function findDevelopmentContent(bundlePath) {
   ];
 }
 
-for (const platform of ['ios', 'android']) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
-  const bytecodePath = `${bundlePath}.hbc`;
-  mkdirSync(path.dirname(bundlePath), {recursive: true});
-  buildBundle(platform, bundlePath);
-
-  const developmentContent = findDevelopmentContent(bundlePath);
-  if (developmentContent.length > 0) {
-    console.error(
-      `The ${platform} bundle holds development code or logins:\n${developmentContent.join('\n')}`,
-    );
-    process.exit(1);
-  }
-
+function compileBytecode(bundlePath, bytecodePath) {
   execFileSync(
     HERMESC,
     [
@@ -74,13 +57,33 @@ for (const platform of ['ios', 'android']) {
     ],
     {stdio: 'inherit'},
   );
+}
+
+function exitWithError(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+for (const platform of ['ios', 'android']) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
+  const bytecodePath = `${bundlePath}.hbc`;
+  mkdirSync(path.dirname(bundlePath), {recursive: true});
+  buildBundle(platform, bundlePath);
+
+  const developmentContent = findDevelopmentContent(bundlePath);
+  if (developmentContent.length > 0) {
+    exitWithError(
+      `The ${platform} bundle holds development code or logins:\n${developmentContent.join('\n')}`,
+    );
+  }
+
+  compileBytecode(bundlePath, bytecodePath);
   console.log(
     `${platform}: ${formatSize(bundlePath)} of JavaScript, ${formatSize(bytecodePath)} of Hermes bytecode`,
   );
   if (statSync(bytecodePath).size > MAX_BYTECODE_BYTES) {
-    console.error(
+    exitWithError(
       `The ${platform} bytecode exceeds MAX_BYTECODE_BYTES=${MAX_BYTECODE_BYTES}`,
     );
-    process.exitCode = 1;
   }
 }

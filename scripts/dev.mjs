@@ -11,25 +11,28 @@ Object.assign(process.env, {
   PYTHONUNBUFFERED: '1',
 });
 
-function runOrExit(command, failureMessage) {
-  const {status} = spawnSync(command, {
-    shell: true,
-    stdio: failureMessage ? 'ignore' : 'inherit',
-  });
-  if (status !== 0) {
-    if (failureMessage) {
-      console.error(failureMessage);
-    }
+function assertServerInstalled() {
+  if (spawnSync(`${PYTHON} -c "import django"`, {shell: true}).status !== 0) {
+    console.error(
+      "Poetry or the server's packages are missing. Install Poetry, then run: poetry -C server install",
+    );
     process.exit(1);
   }
 }
 
-runOrExit(
-  `${PYTHON} -c "import django"`,
-  "Poetry or the server's packages are missing. Install Poetry, then run: poetry -C server install",
-);
-runOrExit(`${PYTHON} manage.py prepare_database`);
-runOrExit(`${PYTHON} manage.py seed_demo`);
+function runManagementCommand(name) {
+  const {status} = spawnSync(`${PYTHON} manage.py ${name}`, {
+    shell: true,
+    stdio: 'inherit',
+  });
+  if (status !== 0) {
+    process.exit(1);
+  }
+}
+
+assertServerInstalled();
+runManagementCommand('prepare_database');
+runManagementCommand('seed_demo');
 mkdirSync('server/var', {recursive: true});
 
 const {result} = concurrently(
