@@ -1,7 +1,11 @@
+import notifee from '@notifee/react-native';
 import {getApps} from '@react-native-firebase/app';
 import * as Messaging from '@react-native-firebase/messaging';
 import {openPushChannel} from './pushChannel.android';
 
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 jest.mock('@react-native-firebase/app', () => ({
   getApps: jest.fn(() => [{name: '[DEFAULT]'}]),
 }));
@@ -46,6 +50,38 @@ it('rejects when Firebase cannot delete the token', async () => {
   await expect(openPushChannel(handlers).deleteToken()).rejects.toThrow(
     'SERVICE_NOT_AVAILABLE',
   );
+});
+
+describe('a background message after a deletion has failed', () => {
+  async function failDeletion() {
+    messaging.deleteToken.mockRejectedValueOnce(new Error('No network'));
+    await expect(openPushChannel(handlers).deleteToken()).rejects.toThrow();
+    jest.clearAllMocks();
+  }
+
+  function receiveBackgroundMessage() {
+    return messaging.setBackgroundMessageHandler.mock.calls[0][1](MESSAGE);
+  }
+
+  it('deletes the token and the notification, also in a new process', async () => {
+    await failDeletion();
+    openPushChannel(handlers);
+
+    await receiveBackgroundMessage();
+
+    expect(messaging.deleteToken).toHaveBeenCalledTimes(1);
+    expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  it('is kept once a token has been requested again', async () => {
+    await failDeletion();
+    await openPushChannel(handlers).requestToken();
+
+    await receiveBackgroundMessage();
+
+    expect(messaging.deleteToken).not.toHaveBeenCalled();
+    expect(notifee.cancelDisplayedNotifications).not.toHaveBeenCalled();
+  });
 });
 
 it('reports a message that has no notification fields', () => {

@@ -1,3 +1,5 @@
+import notifee from '@notifee/react-native';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {getApps} from '@react-native-firebase/app';
 import {
   deleteToken,
@@ -12,6 +14,8 @@ import {
 } from '@react-native-firebase/messaging';
 import type {PushChannel, PushChannelHandlers} from './types';
 
+const PENDING_DELETION_KEY = 'isTokenDeletionPending';
+
 const ignoreCall = (): Promise<void> => Promise.resolve();
 
 /** Firebase Cloud Messaging. A build without google-services.json has no Firebase app and no push. */
@@ -24,10 +28,33 @@ export function openPushChannel(handlers: PushChannelHandlers): PushChannel {
     };
   }
   const messaging = getMessaging();
+  const storage = createAsyncStorage('push');
   let lastTappedMessageId: string | undefined;
 
   function reportToken(token: string): void {
     handlers.onToken({token, platform: 'android'});
+  }
+
+  async function requestToken(): Promise<void> {
+    await storage.removeItem(PENDING_DELETION_KEY);
+    reportToken(await getToken(messaging));
+  }
+
+  async function deleteDeviceToken(): Promise<void> {
+    await storage.setItem(PENDING_DELETION_KEY, 'true');
+    await deleteToken(messaging);
+    await storage.removeItem(PENDING_DELETION_KEY);
+  }
+
+  // Android has already displayed the message. It can be the first sign of a network after an
+  // offline sign-out, in a process that has no mounted app.
+  async function handleBackgroundMessage(): Promise<void> {
+    if (await storage.getItem(PENDING_DELETION_KEY)) {
+      await Promise.all([
+        notifee.cancelDisplayedNotifications(),
+        deleteDeviceToken(),
+      ]);
+    }
   }
 
   // getInitialNotification also returns a tap that onNotificationOpenedApp has already reported.
@@ -47,12 +74,11 @@ export function openPushChannel(handlers: PushChannelHandlers): PushChannel {
       payload: data,
     }),
   );
-  // Android displays background messages itself, but the library requires a handler.
-  setBackgroundMessageHandler(messaging, ignoreCall);
+  setBackgroundMessageHandler(messaging, handleBackgroundMessage);
 
   return {
-    requestToken: async () => reportToken(await getToken(messaging)),
-    deleteToken: () => deleteToken(messaging),
+    requestToken,
+    deleteToken: deleteDeviceToken,
     replayInitialTap: async () =>
       reportTap(await getInitialNotification(messaging)),
   };
