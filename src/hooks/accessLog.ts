@@ -11,6 +11,7 @@ import {
 import type {Page} from '../api/schemaTypes';
 import {showConfirmationToast} from '../components';
 import {getLanguage} from '../i18n';
+import {saveExport} from '../services/saveExport';
 import {useActionMutation} from './useActionMutation';
 import {useActivePatient} from './useActivePatient';
 import {useAdapters} from './useAdapters';
@@ -55,7 +56,7 @@ export function useExportAccessLog(): UseMutationResult<
         getLanguage(),
         t('export.fileName'),
       );
-      if ((await files.save(file)) === 'saved') {
+      if ((await saveExport(files, file)) === 'saved') {
         showConfirmationToast(t('export.done'));
       }
     },

@@ -11,6 +11,7 @@ import {
 import type {QueryState} from '../components';
 import {useLanguage} from '../i18n';
 import {readCachedRecord, writeCachedRecord} from '../services/recordCache';
+import {saveExport} from '../services/saveExport';
 import {useAdapters} from './useAdapters';
 import {useApi} from './useApi';
 import {useEncryptedStorage} from './useEncryptedStorage';
@@ -63,7 +64,7 @@ export function useExportRecord(
         fileName,
       );
       if (action === 'save') {
-        return files.save(file);
+        return saveExport(files, file);
       }
       await files.share(file);
       return 'shared';
