@@ -7,7 +7,7 @@ import type {
 
 const ANY_AGE = {fromMonths: null, underMonths: null};
 
-export const buildText = (en: string) => ({en, nl: `${en} (nl)`});
+const buildText = (en: string) => ({en, nl: `${en} (nl)`});
 
 /** The id of an option or question is also its English text. */
 function buildOption(id: string, fields: Partial<TriageOption> = {}) {

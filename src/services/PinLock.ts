@@ -7,7 +7,7 @@ import {isValidPin, PIN_LENGTH} from '../utils/pin';
 import {Store} from '../utils/Store';
 import {TaskQueue} from '../utils/TaskQueue';
 
-export const MAX_PIN_ATTEMPT_COUNT = 5;
+const MAX_PIN_ATTEMPT_COUNT = 5;
 export const BACKGROUND_LOCK_TIMEOUT_MS = 2 * 60_000;
 const KEYCHAIN_KEY = 'pin';
 const SALT_LENGTH_BYTES = 16;

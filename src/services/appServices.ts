@@ -30,7 +30,6 @@ export interface AppServices {
   pinLock: PinLock;
   encryptedStorage: EncryptedStorage;
   preferences: DevicePreferences;
-  teardown: Teardown;
   /** Whether the device has a network connection. */
   isOnline: Store<boolean>;
   isForeground: Store<boolean>;
@@ -84,7 +83,6 @@ export function createAppServices(
     pinLock,
     encryptedStorage,
     preferences: new DevicePreferences(keyValueStorage),
-    teardown,
     isOnline: new Store(true),
     isForeground: new Store(true),
     unsentMessageCount,

@@ -1,7 +1,6 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {Practice} from '../api/account';
-
-const DAYS_PER_WEEK = 7;
+import {DAYS_PER_WEEK} from './calendarDates';
 
 /** ISO weekdays: 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;

@@ -6,7 +6,7 @@ const SAMPLE_INTERVAL_MS = 200;
 const SILENCE_DECIBELS = -60;
 
 /** Maps an amplitude from 0 to 1 onto a loudness from 0 to 1. */
-export function convertToLoudness(amplitude: number): number {
+function convertToLoudness(amplitude: number): number {
   return Math.max(0, 1 - (20 * Math.log10(amplitude)) / SILENCE_DECIBELS);
 }
 

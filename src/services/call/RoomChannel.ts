@@ -4,7 +4,7 @@ import type {SocketClient} from '../../api/SocketClient';
 import {createUuid} from '../../utils/createUuid';
 import type {EndReason} from './callState';
 
-export const HEARTBEAT_INTERVAL_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 10_000;
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 const RETRY_INTERVAL_MS = 2_000;
 
