@@ -12,6 +12,10 @@ require('@testing-library/react-native/pure').configure({
 // The library's own cleanup first yields to timers, which update lists and tabs outside act().
 afterEach(require('@testing-library/react-native/pure').cleanupAsync);
 
+// The preset ends a native animation from a real timer, after which a tab view updates outside act().
+require('react-native').NativeModules.NativeAnimatedModule.startAnimatingNode =
+  jest.fn();
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
