@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {StaffAccount} from '../../api/staff';
 import {AppText, Avatar, Pill} from '../../components';
-import {useAccount} from '../../hooks/useAccount';
 import {spacing, useLayout} from '../../theme';
 import {ActivationPill} from '../activationCode/ActivationPill';
+import {useStaffName} from './useStaffName';
 
 interface StaffIdentityProps {
   account: StaffAccount;
@@ -19,7 +19,7 @@ export function StaffIdentity({
 }: StaffIdentityProps): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
   const {isLargeText} = useLayout();
-  const {user} = useAccount();
+  const name = useStaffName(account);
   const {displayName, role, isActive, activationState} = account;
   return (
     <View style={styles.row}>
@@ -32,9 +32,7 @@ export function StaffIdentity({
       )}
       <View style={styles.texts}>
         <AppText variant={isProminent ? 'heading' : 'bodyStrong'}>
-          {account.id === user.id
-            ? t('staff.self', {name: displayName})
-            : displayName}
+          {name}
         </AppText>
         <View style={styles.status}>
           <AppText variant="small" color="secondaryText">

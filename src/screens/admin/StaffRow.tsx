@@ -5,6 +5,7 @@ import type {StaffAccount} from '../../api/staff';
 import {Card, Icon, joinLabels} from '../../components';
 import {spacing} from '../../theme';
 import {StaffIdentity} from './StaffIdentity';
+import {useStaffName} from './useStaffName';
 
 interface StaffRowProps {
   account: StaffAccount;
@@ -18,16 +19,13 @@ export function StaffRow({
   onPress,
 }: StaffRowProps): ReactElement {
   const {t} = useTranslation(['admin', 'auth', 'common']);
+  const name = useStaffName(account);
   const status = account.isActive
     ? t(`auth:activationStates.${account.activationState}`)
     : t('staff.deactivated');
   return (
     <Card
-      label={joinLabels(
-        account.displayName,
-        t(`common:roles.${account.role}`),
-        status,
-      )}
+      label={joinLabels(name, t(`common:roles.${account.role}`), status)}
       isSelected={isSelected}
       onPress={onPress}
       style={styles.card}>
