@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {expect, test, VIEWPORTS} from './support';
 import {
   choosePin,
@@ -7,24 +6,14 @@ import {
   submitCredentials,
   submitNewPassword,
 } from './support/accounts';
-import {findField, pressButton} from './support/locators';
-
-async function openRows(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
-  }
-}
-
-async function openFromMore(page: Page, ...names: string[]) {
-  await page.getByRole('tab', {name: 'More'}).click();
-  await openRows(page, ...names);
-}
+import {findField, findRow, openTab, pressButton} from './support/locators';
+import {openMoreRows} from './support/more';
 
 test('the admin adds a colleague, who activates with the code on screen', async ({
   openApp,
 }) => {
   const admin = await openApp('admin');
-  await openFromMore(admin, 'Staff', 'Add colleague');
+  await openMoreRows(admin, ['Staff', 'Add colleague']);
   await findField(admin, 'Name').fill('Dr Eva Bos');
   await admin.getByRole('radio', {name: /^GP/}).click();
   await pressButton(admin, 'Add and show code');
@@ -45,6 +34,23 @@ test('the admin adds a colleague, who activates with the code on screen', async 
   ).toBeVisible();
 });
 
+test('the schedule lists a GP as soon as they are added', async ({openApp}) => {
+  const admin = await openApp('admin');
+  await expect(admin.getByText('Dr M. Visser')).toBeVisible();
+  await openMoreRows(admin, ['Staff', 'Add colleague']);
+  await findField(admin, 'Name').fill('Dr Eva Bos');
+  await admin.getByRole('radio', {name: /^GP/}).click();
+  await pressButton(admin, 'Add and show code');
+  await pressButton(admin, 'Done');
+  await pressButton(admin, 'Back');
+
+  await openTab(admin, 'Schedule');
+
+  await expect(
+    admin.getByText('Dr Eva Bos').filter({visible: true}),
+  ).toBeVisible();
+});
+
 test('a deactivated colleague is signed out until reactivated', async ({
   openApp,
   practice,
@@ -52,12 +58,12 @@ test('a deactivated colleague is signed out until reactivated', async ({
   const assistant = await openApp('assistant');
   const admin = await openApp('admin', {viewport: VIEWPORTS.tablet});
 
-  await openFromMore(admin, 'Staff', 'Sanne Bakker', 'Deactivate');
+  await openMoreRows(admin, ['Staff', 'Sanne Bakker', 'Deactivate']);
   await pressButton(admin, 'Deactivate account');
   await expect(assistant.getByText('Your session has ended')).toBeVisible();
   await submitCredentials(assistant, practice.logins.assistant);
   await expect(assistant.getByRole('alert')).toContainText('not right');
-  await openRows(admin, 'Reactivate');
+  await findRow(admin, 'Reactivate').click();
   await pressButton(admin, 'Reactivate account');
   await expect(admin.getByText('Sanne Bakker has access again')).toBeVisible();
   await pressButton(assistant, 'Sign in');
@@ -74,7 +80,7 @@ test('a changed role applies on the device of the colleague', async ({
   await assistant.getByRole('tab', {name: 'More'}).click();
   const admin = await openApp('admin');
 
-  await openFromMore(admin, 'Staff', 'Sanne Bakker', 'Change name or role');
+  await openMoreRows(admin, ['Staff', 'Sanne Bakker', 'Change name or role']);
   await admin.getByRole('radio', {name: /^Admin/}).click();
   await pressButton(admin, 'Save');
 
@@ -89,7 +95,7 @@ test('a changed role applies on the device of the colleague', async ({
 test('the last admin stays', async ({openApp}) => {
   const admin = await openApp('admin');
 
-  await openFromMore(admin, 'Staff', 'Ruben de Boer', 'Deactivate');
+  await openMoreRows(admin, ['Staff', 'Ruben de Boer', 'Deactivate']);
   await pressButton(admin, 'Deactivate account');
 
   await expect(admin.getByRole('alert')).toContainText(
@@ -101,7 +107,7 @@ test('patients see the practice details that the admin saved', async ({
   openApp,
 }) => {
   const admin = await openApp('admin');
-  await openFromMore(admin, 'Edit practice details');
+  await openMoreRows(admin, ['Edit practice details']);
   await findField(admin, 'Phone number').fill('030 555 0177');
   await admin.getByRole('switch', {name: 'Saturday'}).click();
   await admin
@@ -113,7 +119,7 @@ test('patients see the practice details that the admin saved', async ({
 
   const patient = await openApp('patient');
   await patient.getByRole('tab', {name: 'Settings'}).click();
-  await openRows(patient, 'Practice details');
+  await findRow(patient, 'Practice details').click();
 
   await expect(patient.getByText('Call 030 555 0177')).toBeVisible();
   await expect(patient.getByText('08:00 – 12:30')).toBeVisible();

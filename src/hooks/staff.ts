@@ -19,10 +19,14 @@ import {
   type StaffChanges,
   updateStaff,
 } from '../api/staff';
+import type {Resource} from '../services/refreshQueries';
 import {createUuid} from '../utils/createUuid';
 import {useApi} from './useApi';
 import {type PagedQuery, usePagedQuery} from './usePagedQuery';
 import {useResourceMutation} from './useResourceMutation';
+
+/** The schedule lists the clinicians. */
+const STAFF_CHANGE_RESOURCES: Resource[] = ['staff', 'slots'];
 
 /** The practice's active staff by name, the user included. */
 export function useColleagues(): UseQueryResult<Colleague[]> {
@@ -44,7 +48,7 @@ export function useStaffAccounts(): PagedQuery<Page<StaffAccount>> {
 export function useAddStaff(): UseMutationResult<AddedStaff, Error, NewStaff> {
   const api = useApi();
   const [id] = useState(() => createUuid());
-  return useResourceMutation(['staff'], (newStaff: NewStaff) =>
+  return useResourceMutation(STAFF_CHANGE_RESOURCES, (newStaff: NewStaff) =>
     addStaff(api, {...newStaff, id}),
   );
 }
@@ -53,7 +57,7 @@ export function useUpdateStaff(
   userId: string,
 ): UseMutationResult<StaffAccount, Error, StaffChanges> {
   const api = useApi();
-  return useResourceMutation(['staff'], (changes: StaffChanges) =>
+  return useResourceMutation(STAFF_CHANGE_RESOURCES, (changes: StaffChanges) =>
     updateStaff(api, userId, changes),
   );
 }
