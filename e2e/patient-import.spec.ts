@@ -10,17 +10,17 @@ test('a second import of the same file adds nobody', async ({
   openApp,
   createApiClient,
 }) => {
-  const desk = await openApp('admin');
-  await openImport(desk);
-  await chooseCsvFile(desk, NOOR_FILE);
-  await expect(desk.getByText(/Line 2 · 1 March 1952/)).toBeVisible();
-  await pressButton(desk, 'Import 1 patient');
-  await pressButton(desk, 'Done');
+  const page = await openApp('admin');
+  await openImport(page);
+  await chooseCsvFile(page, NOOR_FILE);
+  await expect(page.getByText(/Line 2 · 1 March 1952/)).toBeVisible();
+  await pressButton(page, 'Import 1 patient');
+  await pressButton(page, 'Done');
 
-  await openImport(desk);
-  await chooseCsvFile(desk, NOOR_FILE);
+  await openImport(page);
+  await chooseCsvFile(page, NOOR_FILE);
 
-  await expect(desk.getByText(/already up to date/)).toBeVisible();
+  await expect(page.getByText(/already up to date/)).toBeVisible();
   const api = await createApiClient('admin');
   const {results} = await api.get('/patients', {search: 'celik 1952'});
   expect(results).toMatchObject([
@@ -29,42 +29,42 @@ test('a second import of the same file adds nobody', async ({
 });
 
 test('each problem is explained until the file is right', async ({openApp}) => {
-  const desk = await openApp('admin');
-  await openImport(desk);
+  const page = await openApp('admin');
+  await openImport(page);
 
-  await chooseCsvFile(desk, [CSV_HEADER, '1;Bos;Zoë;1-3-1952'], {
+  await chooseCsvFile(page, [CSV_HEADER, '1;Bos;Zoë;1-3-1952'], {
     encoding: 'latin1',
   });
-  await expect(desk.getByText('This file is not CSV UTF-8')).toBeVisible();
+  await expect(page.getByText('We cannot read this file')).toBeVisible();
 
-  await chooseCsvFile(desk, [...NOOR_FILE, '2;Bos;;1-3-1952'], OTHER_FILE);
-  await expect(desk.getByText(/^First name is empty/)).toBeVisible();
-  await expect(desk.getByRole('button', {name: /^Import \d/})).toBeHidden();
+  await chooseCsvFile(page, [...NOOR_FILE, '2;Bos;;1-3-1952'], OTHER_FILE);
+  await expect(page.getByText(/^First name is empty/)).toBeVisible();
+  await expect(page.getByRole('button', {name: /^Import \d/})).toBeHidden();
 
-  await chooseCsvFile(desk, [CSV_HEADER, '1;Bos;Zoë;01/03/1952'], OTHER_FILE);
-  await desk.getByRole('radio', {name: /^Month first/}).click();
-  await expect(desk.getByText(/Line 2 · 3 January 1952/)).toBeVisible();
-  await pressButton(desk, 'Import 1 patient');
-  await expect(desk.getByText('Import complete')).toBeVisible();
+  await chooseCsvFile(page, [CSV_HEADER, '1;Bos;Zoë;01/03/1952'], OTHER_FILE);
+  await page.getByRole('radio', {name: /^Month first/}).click();
+  await expect(page.getByText(/Line 2 · 3 January 1952/)).toBeVisible();
+  await pressButton(page, 'Import 1 patient');
+  await expect(page.getByText('Import complete')).toBeVisible();
 });
 
 test('everyone without a code gets a letter after an import', async ({
   openApp,
 }) => {
-  const desk = await openApp('admin');
-  await openImport(desk);
-  await chooseCsvFile(desk, [...NOOR_FILE, '00124;Çelik;Nur;01-03-1952']);
-  await pressButton(desk, 'Import 2 patients');
-  await pressButton(desk, 'Activation letters');
+  const page = await openApp('admin');
+  await openImport(page);
+  await chooseCsvFile(page, [...NOOR_FILE, '00124;Çelik;Nur;01-03-1952']);
+  await pressButton(page, 'Import 2 patients');
+  await pressButton(page, 'Create letters');
 
   // The twins, and the demo patient who has no code yet.
-  await desk.getByRole('checkbox', {name: 'Select everyone (3)'}).click();
-  await pressButton(desk, 'Create 3 letters');
-  const download = desk.waitForEvent('download');
-  await pressButton(desk, 'Save PDF');
+  await page.getByRole('checkbox', {name: 'Select everyone (3)'}).click();
+  await pressButton(page, 'Create 3 letters');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Save PDF');
 
   const pdf = await readFile(await (await download).path(), 'latin1');
   expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(3);
-  await pressButton(desk, 'Create more letters');
-  await expect(desk.getByText('Nobody to write to')).toBeVisible();
+  await pressButton(page, 'Create more letters');
+  await expect(page.getByText('No patients in this group')).toBeVisible();
 });

@@ -14,43 +14,49 @@ test('an assistant adds a patient whose code then activates', async ({
   openApp,
   practice,
 }) => {
-  const desk = await openApp('assistant');
-  await submitNewPatient(desk, ['Zoë', 'van Loon', '1951-04-09']);
-  const code = await readCode(desk, 'Activation code');
-  const download = desk.waitForEvent('download');
-  await pressButton(desk, 'Print letter');
+  const page = await openApp('assistant');
+  await submitNewPatient(page, ['Zoë', 'van Loon', '1951-04-09']);
+  const code = await readCode(page, 'Activation code');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Print letter');
   expect((await download).suggestedFilename()).toBe('activation-letter.pdf');
 
-  const phone = await openApp(null);
+  const patientPage = await openApp(null);
   const {practiceCode} = practice;
-  await submitActivation(phone, {practiceCode, birthDate: '1951-04-09', code});
+  await submitActivation(patientPage, {
+    practiceCode,
+    birthDate: '1951-04-09',
+    code,
+  });
 
-  await expect(findField(phone, 'Your username')).toHaveValue(/^z\.vanloon/);
+  await expect(findField(patientPage, 'Your username')).toHaveValue(
+    /^z\.vanloon/,
+  );
 });
 
 test('adding a registered patient again leads to their page', async ({
   openApp,
 }) => {
-  const desk = await openApp('admin');
-  await submitNewPatient(desk, ['Johannes', 'Berg', '1952-06-02']);
+  const page = await openApp('admin');
+  await submitNewPatient(page, ['Johannes', 'Berg', '1952-06-02']);
 
-  await expect(desk.getByText('Already registered?')).toBeVisible();
-  await findRow(desk, JAN).click();
+  await expect(page.getByText('Already registered?')).toBeVisible();
+  await findRow(page, JAN).click();
 
-  await expect(desk.getByRole('heading', {name: JAN})).toBeVisible();
+  await expect(page.getByRole('heading', {name: JAN})).toBeVisible();
 });
 
 test('search finds a caller however the assistant types', async ({openApp}) => {
-  const desk = await openApp('assistant');
-  await openPatientsTab(desk);
+  const page = await openApp('assistant');
+  await openPatientsTab(page);
 
   for (const search of ['jan berg', 'van der berg', '2 juni 52', '102']) {
-    await searchPatients(desk, 'CELIK noor');
-    await expect(findRow(desk, JAN)).toBeHidden();
-    await expect(findRow(desk, 'Noor Çelik')).toBeVisible();
-    await searchPatients(desk, search);
-    await expect(findRow(desk, JAN)).toBeVisible();
-    await expect(findRow(desk, 'Noor Çelik')).toBeHidden();
+    await searchPatients(page, 'CELIK noor');
+    await expect(findRow(page, JAN)).toBeHidden();
+    await expect(findRow(page, 'Noor Çelik')).toBeVisible();
+    await searchPatients(page, search);
+    await expect(findRow(page, JAN)).toBeVisible();
+    await expect(findRow(page, 'Noor Çelik')).toBeHidden();
   }
 });
 
@@ -58,36 +64,36 @@ test('a slow patient does not replace the one opened after them', async ({
   openApp,
   practice,
 }) => {
-  const desk = await openApp('gp', {viewport: VIEWPORTS.tablet});
+  const page = await openApp('gp', {viewport: VIEWPORTS.tablet});
   const slowRoute = new Promise<() => Promise<void>>(resolve => {
-    void desk.route(`**/patients/${practice.patientIds.senior}`, route =>
+    void page.route(`**/patients/${practice.patientIds.senior}`, route =>
       resolve(async () => route.fulfill({response: await route.fetch()})),
     );
   });
-  await openPatientsTab(desk);
-  await findRow(desk, JAN).click();
+  await openPatientsTab(page);
+  await findRow(page, JAN).click();
   const releaseResponse = await slowRoute;
 
-  await findRow(desk, 'Anna de Vries').click();
-  const heading = desk.getByRole('heading', {name: 'Anna de Vries'});
+  await findRow(page, 'Anna de Vries').click();
+  const heading = page.getByRole('heading', {name: 'Anna de Vries'});
   await expect(heading).toBeVisible();
   await releaseResponse();
 
-  await desk.getByRole('tab', {name: 'Account'}).click();
-  await expect(desk.getByText(practice.logins.patient.username)).toBeVisible();
-  await expect(desk.getByRole('heading', {name: JAN})).toBeHidden();
+  await page.getByRole('tab', {name: 'Account'}).click();
+  await expect(page.getByText(practice.logins.patient.username)).toBeVisible();
+  await expect(page.getByRole('heading', {name: JAN})).toBeHidden();
 });
 
 test('an edited name shows on the page and in the list', async ({openApp}) => {
-  const desk = await openApp('admin');
-  await openPatient(desk, JAN);
-  await pressButton(desk, 'Edit details');
-  await findField(desk, 'First name').fill('Jan Willem');
-  await pressButton(desk, 'Save');
+  const page = await openApp('admin');
+  await openPatient(page, JAN);
+  await pressButton(page, 'Edit details');
+  await findField(page, 'First name').fill('Jan Willem');
+  await pressButton(page, 'Save');
 
-  await expect(desk.getByRole('heading', {name: /^Jan Willem/})).toBeVisible();
-  await pressButton(desk, 'Back');
-  await expect(findRow(desk, 'Jan Willem van der Berg')).toBeVisible();
+  await expect(page.getByRole('heading', {name: /^Jan Willem/})).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(findRow(page, 'Jan Willem van der Berg')).toBeVisible();
 });
 
 for (const [row, confirmation] of [
@@ -95,13 +101,13 @@ for (const [row, confirmation] of [
   ['Deactivate patient', 'Deactivate'],
 ]) {
   test(`"${row}" signs the patient out at once`, async ({openApp}) => {
-    const phone = await openApp('senior');
-    const desk = await openApp('admin');
-    await openPatient(desk, JAN);
+    const patientPage = await openApp('senior');
+    const page = await openApp('admin');
+    await openPatient(page, JAN);
 
-    await findRow(desk, row).click();
-    await pressButton(desk, confirmation);
+    await findRow(page, row).click();
+    await pressButton(page, confirmation);
 
-    await expect(findField(phone, 'Username')).toBeVisible();
+    await expect(findField(patientPage, 'Username')).toBeVisible();
   });
 }

@@ -14,9 +14,15 @@ interface UnsavedChangesGuard {
   allowLeave: () => void;
 }
 
+type DialogTexts = Record<
+  'title' | 'message' | 'confirmLabel' | 'cancelLabel',
+  string
+>;
+
 /** Asks before the screen is left by the back button, hardware back or a swipe. */
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,
+  dialogTexts?: DialogTexts,
 ): UnsavedChangesGuard {
   const {t} = useTranslation('common');
   const navigation = useNavigation();
@@ -51,6 +57,7 @@ export function useUnsavedChangesGuard(
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
+        {...dialogTexts}
         isDestructive
         onConfirm={discardChanges}
         onCancel={() => setPendingAction(null)}

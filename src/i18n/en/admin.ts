@@ -18,11 +18,6 @@ export const admin = {
       pending: 'To be set up at the next sign-in',
       notRequired: 'Off for this practice',
     },
-    code: {
-      pending: 'Valid until {{date}}',
-      locked: 'Locked after 3 wrong tries',
-      expired: 'Expired on {{date}}',
-    },
   },
   add: {
     title: 'Add colleague',
@@ -91,9 +86,12 @@ export const admin = {
     outOfHoursHint: 'Patients are offered this number while you are closed.',
     phoneInvalid: 'Enter a phone number, such as 030 555 0142.',
     replyTime: 'Reply time',
-    replyTimeLabel: 'Working days within which patients can expect a reply',
+    replyTimeLabel: 'Within how many working days do patients get a reply?',
     security: 'Security',
     secondFactorHint: 'Staff also enter a code from an authenticator app.',
+    noHours:
+      'Patients cannot see yet when you are open, or whom to call when you are closed.',
+    setHours: 'Set opening hours',
     dayHours: 'Opening hours on {{day}}',
     opens: 'From',
     closes: 'Until',
@@ -116,7 +114,7 @@ export const admin = {
   },
   errors: {
     last_admin:
-      'The practice needs an admin. First make a colleague with an activated account admin.',
+      'The practice needs an admin. First give the admin role to a colleague who has activated their account.',
     staff_limit_reached:
       'A practice can have 200 active staff. Deactivate someone first.',
   },

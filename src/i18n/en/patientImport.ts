@@ -1,6 +1,6 @@
 export const patientImport = {
   title: 'Import patients',
-  description: 'From a CSV file of your own system',
+  description: 'From a CSV export of your own system',
   chooseFile: 'Choose CSV file',
   chooseOtherFile: 'Choose another file',
   confirm_one: 'Import {{count}} patient',
@@ -42,6 +42,7 @@ export const patientImport = {
   },
   done: {
     title: 'Import complete',
+    createLetters: 'Create letters',
     message: 'New patients need an activation letter to start using Nabij.',
   },
   dateOrder: {
@@ -69,8 +70,12 @@ export const patientImport = {
   noName: 'No name',
   change: '{{column}}: {{oldValue}} becomes {{newValue}}',
   addition: '{{column}}: {{newValue}}',
-  invalidDate:
-    '“{{value}}” is not a date. Write it as 31-12-1952, or format the column as a date in your spreadsheet.',
+  invalidValues: {
+    birthDate:
+      '“{{value}}” is not a date. Write it as 31-12-1952, or format the column as a date in your spreadsheet.',
+    phone:
+      '“{{value}}” is not a phone number. Keep one number in digits, or empty the cell.',
+  },
   rowProblems: {
     extraCells:
       'This row has more cells than the header, from “{{value}}”. Remove the extra separator.',
@@ -96,9 +101,9 @@ export const patientImport = {
   },
   fileProblems: {
     encoding: {
-      title: 'This file is not CSV UTF-8',
+      title: 'We cannot read this file',
       message:
-        'We cannot read the characters on line {{line}}. Open the file in your spreadsheet, choose Save As and then “CSV UTF-8”.',
+        'Line {{line}} has characters that we do not recognise. Open the file in your spreadsheet, choose Save As and then “CSV UTF-8”.',
     },
     brokenQuotes: {
       title: 'A quotation mark is out of place',
@@ -116,7 +121,8 @@ export const patientImport = {
     },
     noRows: {
       title: 'This file has no patients',
-      message: 'Export the list again, with a header and one row a patient.',
+      message:
+        'Export the list again, with a header and one row for each patient.',
     },
     tooManyRows: {
       title: 'This file is too long',

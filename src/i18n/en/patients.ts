@@ -4,16 +4,16 @@ export const patients = {
   deactivated: 'Deactivated',
   search: {
     label: 'Search patients',
-    placeholder: 'Name, date of birth or number',
+    placeholder: 'Name, birth date, number',
     noMatch: {
       title: 'No patient found',
       message:
-        'Try the first letters of the name, or the date of birth, such as 1-3-1952.',
+        'Try the first letters of the name, or the date of birth, such as 1\u20113\u20111952.',
     },
     noPatients: {
       title: 'No patients yet',
       message:
-        'Add your first patient. An admin can also import everyone from a file.',
+        'Add your first patient. An admin can import everyone at once under More.',
     },
   },
   choose: {
@@ -152,10 +152,10 @@ export const patients = {
         'These patients have a valid code. It stops working when you create a new letter.',
     },
     selectAll: 'Select everyone ({{totalCount}})',
-    selectRun: 'Select the first {{size}} of {{totalCount}}',
+    selectFirst: 'Select the first {{size}} of {{totalCount}}',
     create_one: 'Create {{count}} letter',
     create_other: 'Create {{count}} letters',
-    emptyTitle: 'Nobody to write to',
+    emptyTitle: 'No patients in this group',
     emptyMessage: 'Choose another group, or change your search.',
     ready_one: '{{count}} letter is ready',
     ready_other: '{{count}} letters are ready',
@@ -166,6 +166,13 @@ export const patients = {
     saved: 'PDF saved',
     exportFailed: 'That did not work. Try again, or use the other button.',
     more: 'Create more letters',
+    leave: {
+      title: 'Leave without printing?',
+      message:
+        'You cannot open this PDF again. To create new letters for these patients, choose “{{group}}”.',
+      confirm: 'Leave without printing',
+      cancel: 'Back to the letters',
+    },
   },
   errors: {
     patient_number_taken: 'Another patient already has this patient number.',

@@ -22,11 +22,6 @@ export const admin: Translation<typeof english> = {
       pending: 'Wordt ingesteld bij het inloggen',
       notRequired: 'Staat uit voor deze praktijk',
     },
-    code: {
-      pending: 'Geldig tot {{date}}',
-      locked: 'Geblokkeerd na 3 foute pogingen',
-      expired: 'Verlopen op {{date}}',
-    },
   },
   add: {
     title: 'Collega toevoegen',
@@ -96,10 +91,13 @@ export const admin: Translation<typeof english> = {
     outOfHoursHint: 'Patiënten krijgen dit nummer te zien als u gesloten bent.',
     phoneInvalid: 'Vul een telefoonnummer in, zoals 030 555 0142.',
     replyTime: 'Reactietijd',
-    replyTimeLabel: 'Werkdagen waarbinnen patiënten antwoord kunnen verwachten',
+    replyTimeLabel: 'Binnen hoeveel werkdagen krijgen patiënten antwoord?',
     security: 'Beveiliging',
     secondFactorHint:
-      'Medewerkers vullen ook een code uit een authenticator-app in.',
+      'Medewerkers hebben ook een code uit een authenticator-app nodig.',
+    noHours:
+      'Patiënten zien nog niet wanneer u open bent, of wie ze buiten die tijden bellen.',
+    setHours: 'Openingstijden instellen',
     dayHours: 'Openingstijden op {{day}}',
     opens: 'Van',
     closes: 'Tot',
@@ -122,7 +120,7 @@ export const admin: Translation<typeof english> = {
   },
   errors: {
     last_admin:
-      'De praktijk heeft een beheerder nodig. Maak eerst een collega met een geactiveerd account beheerder.',
+      'De praktijk heeft een beheerder nodig. Geef die rol eerst aan een collega met een geactiveerd account.',
     staff_limit_reached:
       'Een praktijk kan 200 actieve medewerkers hebben. Deactiveer eerst iemand.',
   },

@@ -30,7 +30,7 @@ export const patientImport: Translation<typeof english> = {
     limit: {label: 'Maximum', value: '30.000 patiënten en 10 MB'},
     repeatTitle: 'Opnieuw importeren kan altijd',
     repeat:
-      'We herkennen patiënten aan hun nummer en werken hun gegevens bij. Niemand wordt dubbel toegevoegd of verwijderd.',
+      'We herkennen patiënten aan hun nummer en werken hun gegevens bij. Niemand komt er dubbel in en niemand wordt verwijderd.',
   },
   preview: {
     title: 'Import controleren',
@@ -46,11 +46,12 @@ export const patientImport: Translation<typeof english> = {
   },
   done: {
     title: 'Import gelukt',
+    createLetters: 'Brieven maken',
     message:
       'Nieuwe patiënten hebben een activatiebrief nodig om Nabij te gebruiken.',
   },
   dateOrder: {
-    label: 'Hoe schrijft dit bestand een datum?',
+    label: 'Hoe staan de datums in dit bestand?',
     dayFirst: {label: 'Dag eerst', example: '01/03/1952 is 1 maart 1952'},
     monthFirst: {label: 'Maand eerst', example: '01/03/1952 is 3 januari 1952'},
   },
@@ -74,8 +75,12 @@ export const patientImport: Translation<typeof english> = {
   noName: 'Geen naam',
   change: '{{column}}: {{oldValue}} wordt {{newValue}}',
   addition: '{{column}}: {{newValue}}',
-  invalidDate:
-    '‘{{value}}’ is geen datum. Schrijf hem als 31-12-1952, of maak de kolom in uw spreadsheet op als datum.',
+  invalidValues: {
+    birthDate:
+      '‘{{value}}’ is geen datum. Schrijf de datum als 31-12-1952, of maak de kolom in uw spreadsheet op als datum.',
+    phone:
+      '‘{{value}}’ is geen telefoonnummer. Laat één nummer in cijfers staan, of maak de cel leeg.',
+  },
   rowProblems: {
     extraCells:
       'Deze rij heeft meer cellen dan de koprij, vanaf ‘{{value}}’. Verwijder het extra scheidingsteken.',
@@ -97,13 +102,13 @@ export const patientImport: Translation<typeof english> = {
     otherNumber:
       'Deze patiënt staat al ingeschreven met nummer {{value}}. Gebruik dat nummer, of wijzig het op de pagina van de patiënt.',
     ambiguousPatient:
-      'Meer mensen hebben deze naam en geboortedatum. Vul nummer {{value}} eerst in op de pagina van de juiste patiënt.',
+      'Meerdere patiënten hebben deze naam en geboortedatum. Vul nummer {{value}} eerst in op de pagina van de juiste patiënt.',
   },
   fileProblems: {
     encoding: {
-      title: 'Dit bestand is geen CSV UTF-8',
+      title: 'We kunnen dit bestand niet lezen',
       message:
-        'We kunnen de tekens op regel {{line}} niet lezen. Open het bestand in uw spreadsheet, kies Opslaan als en dan ‘CSV UTF-8’.',
+        'Op regel {{line}} staan tekens die we niet herkennen. Open het bestand in uw spreadsheet, kies Opslaan als en dan ‘CSV UTF-8’.',
     },
     brokenQuotes: {
       title: 'Een aanhalingsteken staat verkeerd',
@@ -113,7 +118,7 @@ export const patientImport: Translation<typeof english> = {
     missingColumns: {
       title: 'Er ontbreekt een kolom',
       message:
-        'We vinden niet: {{columns}}. Zet deze naam boven de kolom, in het Nederlands of Engels.',
+        'Niet gevonden: {{columns}}. Zet die naam boven de kolom, in het Nederlands of Engels.',
     },
     repeatedColumn: {
       title: 'Een kolom staat er twee keer in',

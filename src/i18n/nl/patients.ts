@@ -7,16 +7,16 @@ export const patients: Translation<typeof english> = {
   deactivated: 'Gedeactiveerd',
   search: {
     label: 'Patiënten zoeken',
-    placeholder: 'Naam, geboortedatum of nummer',
+    placeholder: 'Naam, geboortedatum, nr.',
     noMatch: {
       title: 'Geen patiënt gevonden',
       message:
-        'Probeer de eerste letters van de naam, of de geboortedatum, zoals 1-3-1952.',
+        'Probeer de eerste letters van de naam, of de geboortedatum, zoals 1\u20113\u20111952.',
     },
     noPatients: {
       title: 'Nog geen patiënten',
       message:
-        'Voeg uw eerste patiënt toe. Een beheerder kan ook iedereen uit een bestand importeren.',
+        'Voeg uw eerste patiënt toe. Een beheerder kan onder Meer iedereen in één keer importeren.',
     },
   },
   choose: {
@@ -90,7 +90,7 @@ export const patients: Translation<typeof english> = {
   actions: {
     invite: {
       label: 'Activatiecode maken',
-      description: 'Lees de code voor of druk de brief af',
+      description: 'Om voor te lezen of af te drukken',
       title: 'Een code maken voor {{name}}?',
       message:
         'De code geeft toegang tot het medisch dossier. Controleer eerst aan wie u hem geeft.',
@@ -98,7 +98,7 @@ export const patients: Translation<typeof english> = {
     },
     replaceCode: {
       label: 'Nieuwe activatiecode maken',
-      description: 'Lees de code voor of druk de brief af',
+      description: 'Om voor te lezen of af te drukken',
       title: 'Een nieuwe code maken voor {{name}}?',
       message:
         'De vorige code werkt dan niet meer. Controleer eerst aan wie u de nieuwe geeft.',
@@ -109,7 +109,7 @@ export const patients: Translation<typeof english> = {
       description: 'Bij een vergeten wachtwoord',
       title: 'Een nieuwe code maken voor {{name}}?',
       message:
-        'Met de code kiest de patiënt een nieuw wachtwoord. Alle berichten blijven bewaard. Controleer eerst aan wie u hem geeft.',
+        'Met de code kiest de patiënt een nieuw wachtwoord. Alle berichten blijven bewaard. Controleer eerst aan wie u de code geeft.',
       confirm: 'Code maken',
     },
     signOut: {
@@ -158,22 +158,29 @@ export const patients: Translation<typeof english> = {
       pending:
         'Deze patiënten hebben een geldige code. Die vervalt als u een nieuwe brief maakt.',
     },
-    selectAll: 'Iedereen kiezen ({{totalCount}})',
-    selectRun: 'De eerste {{size}} van {{totalCount}} kiezen',
+    selectAll: 'Iedereen selecteren ({{totalCount}})',
+    selectFirst: 'De eerste {{size}} van {{totalCount}} selecteren',
     create_one: '{{count}} brief maken',
     create_other: '{{count}} brieven maken',
-    emptyTitle: 'Niemand om aan te schrijven',
+    emptyTitle: 'Geen patiënten in deze groep',
     emptyMessage: 'Kies een andere groep of pas uw zoekopdracht aan.',
     ready_one: '{{count}} brief staat klaar',
     ready_other: '{{count}} brieven staan klaar',
     readyMessage:
       'Druk de pdf nu af of sla hem op: we kunnen deze codes niet opnieuw tonen. Laat anderen de pdf niet zien.',
-    print: 'Delen of afdrukken',
+    print: 'Afdrukken of delen',
     save: 'Pdf opslaan',
     saved: 'Pdf opgeslagen',
     exportFailed:
       'Dat is niet gelukt. Probeer het opnieuw of gebruik de andere knop.',
     more: 'Meer brieven maken',
+    leave: {
+      title: 'Stoppen zonder af te drukken?',
+      message:
+        'U kunt deze pdf niet opnieuw openen. Kies ‘{{group}}’ om voor deze patiënten nieuwe brieven te maken.',
+      confirm: 'Stoppen zonder afdruk',
+      cancel: 'Terug naar de brieven',
+    },
   },
   errors: {
     patient_number_taken: 'Een andere patiënt heeft dit patiëntnummer al.',

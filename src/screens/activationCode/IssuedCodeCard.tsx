@@ -26,16 +26,16 @@ export function IssuedCodeCard({
   const {displayName, username, code, expiresAt} = issuedCode;
   return (
     <View style={styles.content}>
-      <AppText>
-        {t(isStaff ? 'issuedCode.staffIntro' : 'issuedCode.patientIntro', {
-          name: displayName,
-        })}
-      </AppText>
       <CodePanel
         label={t('practiceCode')}
         code={groupCharacters(practice.agbCode)}
       />
       <CodePanel label={t('activationCode')} code={code} />
+      <AppText>
+        {t(isStaff ? 'issuedCode.staffIntro' : 'issuedCode.patientIntro', {
+          name: displayName,
+        })}
+      </AppText>
       <FactRow icon="account-outline" label={t('username')} value={username} />
       <FactRow
         icon="calendar-clock-outline"

@@ -49,6 +49,19 @@ it('saves an added period and a closed day', async () => {
   ]);
 });
 
+it('opens a day with the hours of the previous open day', async () => {
+  const friday = within(screen.getByLabelText('Opening hours on Friday'));
+  fireEvent.changeText(friday.getByLabelText('Until'), '1230');
+  toggleSwitch('Sunday');
+  await pressButton('Save');
+
+  expect(listSavedChanges()[0].openingHours.at(-1)).toEqual({
+    weekday: 7,
+    opens: '08:00',
+    closes: '12:30',
+  });
+});
+
 it.each([
   ['16', '20', /after the previous period/],
   ['20', '18', /after opening/],

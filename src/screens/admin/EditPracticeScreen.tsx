@@ -30,7 +30,8 @@ export function EditPracticeScreen({
   const {t} = useTranslation(['admin', 'auth', 'settings', 'common']);
   const {practice} = useAccount();
   const [defaultValues] = useState(() => toPracticeValues(practice));
-  const {control, handleSubmit, formState} = useForm({defaultValues});
+  const form = useForm({defaultValues});
+  const {control, handleSubmit, formState} = form;
   const {discardDialog, allowLeave} = useUnsavedChangesGuard(formState.isDirty);
   const [unconfirmedChanges, setUnconfirmedChanges] =
     useState<PracticeChanges | null>(null);
@@ -74,6 +75,11 @@ export function EditPracticeScreen({
         </>
       }>
       <PracticeContactFields control={control} />
+      <MenuGroup title={t('settings:practice.openingHours')}>
+        {WEEKDAYS.map(weekday => (
+          <OpeningDayFields key={weekday} form={form} weekday={weekday} />
+        ))}
+      </MenuGroup>
       <SectionCard
         icon="message-text-clock-outline"
         title={t('practice.replyTime')}>
@@ -107,11 +113,6 @@ export function EditPracticeScreen({
             />
           )}
         />
-      </MenuGroup>
-      <MenuGroup title={t('settings:practice.openingHours')}>
-        {WEEKDAYS.map(weekday => (
-          <OpeningDayFields key={weekday} control={control} weekday={weekday} />
-        ))}
       </MenuGroup>
       {unconfirmedChanges && (
         <ConfirmDialog

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {type Control, useFieldArray} from 'react-hook-form';
+import {useFieldArray, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FormTimeField, InlineAction, SwitchRow} from '../../components';
@@ -11,12 +11,12 @@ const MAX_PERIOD_COUNT = 3;
 const DEFAULT_PERIOD = {opens: '08:00', closes: '17:00'};
 
 interface OpeningDayFieldsProps {
-  control: Control<PracticeValues>;
+  form: UseFormReturn<PracticeValues>;
   weekday: Weekday;
 }
 
 export function OpeningDayFields({
-  control,
+  form: {control, getValues},
   weekday,
 }: OpeningDayFieldsProps): ReactElement {
   const {t} = useTranslation(['admin', 'settings']);
@@ -26,6 +26,13 @@ export function OpeningDayFields({
   const {fields, append, remove, replace} = useFieldArray({control, name});
   const day = t(`settings:weekdays.${weekday}`);
   const isOpen = fields.length > 0;
+
+  /** Copies the hours of the nearest earlier open day, so that a week is typed once. */
+  function openDay(): void {
+    const earlierDays = getValues('days').slice(0, dayIndex);
+    const openDays = earlierDays.filter(({periods}) => periods.length > 0);
+    replace(openDays.at(-1)?.periods ?? [DEFAULT_PERIOD]);
+  }
 
   function getTime(
     values: PracticeValues,
@@ -41,7 +48,7 @@ export function OpeningDayFields({
         label={day.charAt(0).toUpperCase() + day.slice(1)}
         description={isOpen ? undefined : t('settings:practice.closed')}
         value={isOpen}
-        onChange={() => replace(isOpen ? [] : [DEFAULT_PERIOD])}
+        onChange={() => (isOpen ? replace([]) : openDay())}
       />
       {isOpen && (
         <View

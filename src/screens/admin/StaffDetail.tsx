@@ -12,8 +12,8 @@ import {
   ScrollBody,
 } from '../../components';
 import {useAccount} from '../../hooks/useAccount';
-import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
+import {CodeStatusFact} from '../activationCode/CodeStatusFact';
 import {
   AccessAction,
   IssueCodeAction,
@@ -25,9 +25,7 @@ export function StaffDetail({account}: {account: StaffAccount}): ReactElement {
   const {t} = useTranslation(['admin', 'auth']);
   const navigation = useNavigation();
   const {user, practice} = useAccount();
-  const {formatLongDate} = useDateFormatter();
-  const {id, displayName, role, codeStatus, codeExpiresAt, hasSecondFactor} =
-    account;
+  const {id, displayName, role, hasSecondFactor} = account;
   const canResetCredentials = account.isActive && id !== user.id;
   const unenrolledStatus = practice.requiresSecondFactor
     ? 'pending'
@@ -51,15 +49,7 @@ export function StaffDetail({account}: {account: StaffAccount}): ReactElement {
             `member.secondFactor.${hasSecondFactor ? 'enrolled' : unenrolledStatus}`,
           )}
         />
-        {codeStatus && codeExpiresAt && (
-          <FactRow
-            icon="key-outline"
-            label={t('auth:activationCode')}
-            value={t(`member.code.${codeStatus}`, {
-              date: formatLongDate(codeExpiresAt),
-            })}
-          />
-        )}
+        <CodeStatusFact account={account} />
       </Card>
       <MenuGroup>
         <MenuRow

@@ -24,8 +24,8 @@ export function ImportRowCard({row}: {row: ImportRow}): ReactElement {
   ];
 
   const problemTexts = row.problems.map(({kind, field, value}) =>
-    kind === 'invalid' && field === 'birthDate'
-      ? t('invalidDate', {value})
+    kind === 'invalid' && (field === 'birthDate' || field === 'phone')
+      ? t(`invalidValues.${field}`, {value})
       : t(`rowProblems.${kind}`, {
           value,
           column: field ? t(`columns.${field}`) : '',

@@ -97,7 +97,7 @@ it('names the cause and the fix of an unreadable encoding', async () => {
     {...CLEAN_PREVIEW, counts: NO_COUNTS, rows: [], fileProblem},
   ]);
 
-  expect(await screen.findByText(/line 7.*“CSV UTF-8”/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Line 7.*“CSV UTF-8”/)).toBeOnTheScreen();
 });
 
 it('refuses an oversized file without uploading it', async () => {

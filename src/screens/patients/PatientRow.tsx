@@ -6,7 +6,7 @@ import {AppText, Avatar, Card, Icon, joinLabels} from '../../components';
 import {spacing, useLayout} from '../../theme';
 import {formatPatientName} from '../../utils/formatText';
 import {PatientStatusPill} from './PatientStatusPill';
-import {useIdentityFormatter} from './patientTexts';
+import {useIdentityFormatter} from './useIdentityFormatter';
 
 interface PatientRowProps {
   patient: PatientListItem;

@@ -10,7 +10,8 @@ import {spacing, useLayout} from '../../../theme';
 import {arePropsDeepEqual} from '../../../utils/arePropsDeepEqual';
 import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {getPatientName} from '../staffThread';
-import {type ThreadTag, ThreadTags, useThreadTags} from '../ThreadTags';
+import {ThreadTags} from '../ThreadTags';
+import {type ThreadTag, useThreadTags} from '../useThreadTags';
 
 const LONG_WAIT_MS = 24 * 60 * 60_000;
 

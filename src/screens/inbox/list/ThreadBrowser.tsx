@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {StaffThread} from '../../../api/inbox';
 import {
   EmptyState,
@@ -90,26 +89,20 @@ export function ThreadBrowser({
         }
         placeholder={
           list.items.length > 0 && (
-            <View style={styles.placeholder}>
-              <EmptyState
-                icon="forum-outline"
-                title={t('placeholder.title')}
-                message={t('placeholder.message')}
-                action={
-                  firstThread && {
-                    label: t('placeholder.start'),
-                    onPress: () => openThread(firstThread),
-                  }
+            <EmptyState
+              icon="forum-outline"
+              title={t('placeholder.title')}
+              message={t('placeholder.message')}
+              action={
+                firstThread && {
+                  label: t('placeholder.start'),
+                  onPress: () => openThread(firstThread),
                 }
-              />
-            </View>
+              }
+            />
           )
         }
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: {flex: 1, justifyContent: 'center'},
-});

@@ -13,7 +13,8 @@ import {
   useLayout,
   useThemedStyles,
 } from '../../../theme';
-import {ThreadTags, useThreadTags} from '../ThreadTags';
+import {ThreadTags} from '../ThreadTags';
+import {useThreadTags} from '../useThreadTags';
 
 export type ThreadDialog = 'forward' | 'close';
 

@@ -32,6 +32,18 @@ it('prints letters for everyone except the patient who is unticked', async () =>
   expect(files.share).toHaveBeenCalledWith(LETTER_FILE);
 });
 
+it('asks before leaving letters that were not printed or saved', async () => {
+  const files = await renderLetters();
+  files.download.mockResolvedValue({isSuccess: true, file: LETTER_FILE});
+  await toggleCheckbox('Select everyone (2)');
+  await pressButton('Create 2 letters');
+  await findHeading('2 letters are ready');
+
+  await pressButton('Back');
+
+  expect(await findHeading('Leave without printing?')).toBeOnTheScreen();
+});
+
 it('keeps the selection when the download fails', async () => {
   const files = await renderLetters(900);
   files.download.mockRejectedValue(new Error('connection reset'));

@@ -18,7 +18,7 @@ import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import type {ScreenProps} from '../../../types/routes';
 import {formatPatientName} from '../../../utils/formatText';
 import {PatientSearchField} from '../PatientSearchField';
-import {useIdentityFormatter} from '../patientTexts';
+import {useIdentityFormatter} from '../useIdentityFormatter';
 import {LettersReadyView} from './LettersReadyView';
 import {useRecipientSelection} from './useRecipientSelection';
 
@@ -83,7 +83,10 @@ export function ActivationLettersScreen({
                 icon="account-multiple-outline"
                 label={
                   totalCount > results.length
-                    ? t('letters.selectRun', {size: results.length, totalCount})
+                    ? t('letters.selectFirst', {
+                        size: results.length,
+                        totalCount,
+                      })
                     : t('letters.selectAll', {totalCount})
                 }
                 isChecked={listedIds.every(id => selectedIds.has(id))}

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ScrollScreen} from '../../../components';
 import {useFileExport} from '../../../hooks/useFileExport';
+import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import type {LocalFile} from '../../../types/adapters';
 
 interface LettersReadyViewProps {
@@ -22,26 +23,48 @@ export function LettersReadyView({
     saved: t('letters.saved'),
     failed: t('letters.exportFailed'),
   });
+  const [isExported, setIsExported] = useState(false);
+  const {discardDialog} = useUnsavedChangesGuard(!isExported, {
+    title: t('letters.leave.title'),
+    message: t('letters.leave.message', {group: t('letters.groups.pending')}),
+    confirmLabel: t('letters.leave.confirm'),
+    cancelLabel: t('letters.leave.cancel'),
+  });
+
+  async function exportLetters(exportFile: () => Promise<void>): Promise<void> {
+    await exportFile();
+    setIsExported(true);
+  }
+
   return (
-    <ScrollScreen title={t('letters.title')} onBack={navigation.goBack}>
+    <ScrollScreen
+      title={t('letters.title')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Button
+            icon="printer-outline"
+            label={t('letters.print')}
+            onPress={() => exportLetters(shareFile)}
+          />
+          <Button
+            variant="outline"
+            icon="download-outline"
+            label={t('letters.save')}
+            onPress={() => exportLetters(saveFile)}
+          />
+        </>
+      }>
       <EmptyState
         icon="email-check-outline"
         tone="success"
         title={t('letters.ready', {count: letterCount})}
         message={t('letters.readyMessage')}
       />
-      <Button
-        icon="printer-outline"
-        label={t('letters.print')}
-        onPress={shareFile}
-      />
-      <Button
-        variant="outline"
-        icon="download-outline"
-        label={t('letters.save')}
-        onPress={saveFile}
-      />
-      <Button variant="text" label={t('letters.more')} onPress={onContinue} />
+      {isExported && (
+        <Button variant="text" label={t('letters.more')} onPress={onContinue} />
+      )}
+      {discardDialog}
     </ScrollScreen>
   );
 }

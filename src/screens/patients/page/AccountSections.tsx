@@ -9,8 +9,8 @@ import {
   MenuRow,
   SectionCard,
 } from '../../../components';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {formatDigitsForSpeech} from '../../../utils/formatText';
+import {CodeStatusFact} from '../../activationCode/CodeStatusFact';
 import {AccessAction, IssueCodeAction, SignOutAction} from './AccountActions';
 
 interface SectionProps {
@@ -64,8 +64,7 @@ function DetailsSection({patient}: SectionProps): ReactElement {
 
 function AppAccessSection({patient}: SectionProps): ReactElement {
   const {t} = useTranslation(['patients', 'auth']);
-  const {formatLongDate} = useDateFormatter();
-  const {username, deviceCount, codeStatus, codeExpiresAt} = patient;
+  const {username, deviceCount} = patient;
   return (
     <SectionCard title={t('page.appAccess')} icon="cellphone-key">
       <FactRow
@@ -73,15 +72,7 @@ function AppAccessSection({patient}: SectionProps): ReactElement {
         label={t('auth:username')}
         value={username ?? t('page.noAccount')}
       />
-      {codeStatus && codeExpiresAt && (
-        <FactRow
-          icon="key-outline"
-          label={t('auth:activationCode')}
-          value={t(`page.code.${codeStatus}`, {
-            date: formatLongDate(codeExpiresAt),
-          })}
-        />
-      )}
+      <CodeStatusFact account={patient} />
       {patient.activationState === 'activated' && (
         <FactRow
           icon="cellphone"

@@ -6,7 +6,7 @@ import {spacing, useLayout} from '../../../theme';
 import {formatPatientName} from '../../../utils/formatText';
 import {CallButton} from '../../emergency/CallButton';
 import {PatientStatusPill} from '../PatientStatusPill';
-import {useIdentityFormatter} from '../patientTexts';
+import {useIdentityFormatter} from '../useIdentityFormatter';
 import {QuickActions} from './QuickActions';
 
 export function IdentityCard({

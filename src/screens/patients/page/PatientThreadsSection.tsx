@@ -18,7 +18,8 @@ import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
 import {formatPreview} from '../../chat/threadTexts';
 import {toStaffThread} from '../../inbox/staffThread';
-import {ThreadTags, useThreadTags} from '../../inbox/ThreadTags';
+import {ThreadTags} from '../../inbox/ThreadTags';
+import {useThreadTags} from '../../inbox/useThreadTags';
 
 function ThreadRow({thread}: {thread: StaffThread}): ReactElement {
   const {t} = useTranslation('chat');
