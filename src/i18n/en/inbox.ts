@@ -92,6 +92,7 @@ export const inbox = {
   reply: {
     modeLabel: 'Type of message',
     modes: {reply: 'Reply', note: 'Internal note'},
+    shortModes: {reply: 'Reply', note: 'Note'},
     placeholder: 'Reply to {{name}}',
     notePlaceholder: 'Note for colleagues',
   },

@@ -18,7 +18,7 @@ export const inbox: Translation<typeof english> = {
     title: 'Gesprek zoeken',
     open: 'Beantwoord en gesloten',
     search: 'Gesprekken doorzoeken',
-    searchPlaceholder: 'Naam, nummer of onderwerp',
+    searchPlaceholder: 'Naam, nummer, onderwerp',
   },
   empty: {
     showOpen: 'Alle open gesprekken tonen',
@@ -95,6 +95,7 @@ export const inbox: Translation<typeof english> = {
   reply: {
     modeLabel: 'Soort bericht',
     modes: {reply: 'Antwoord', note: 'Interne notitie'},
+    shortModes: {reply: 'Antwoord', note: 'Notitie'},
     placeholder: 'Antwoord aan {{name}}',
     notePlaceholder: 'Notitie voor collega’s',
   },
@@ -150,12 +151,12 @@ export const inbox: Translation<typeof english> = {
     delete: 'Sjabloon verwijderen',
     deleteTitle: 'Dit sjabloon verwijderen?',
     deleteMessage: '‘{{title}}’ wordt voor de hele praktijk verwijderd.',
-    keep: 'Sjabloon houden',
+    keep: 'Sjabloon behouden',
     deleted: 'Sjabloon verwijderd',
   },
   errors: {
     unseen_messages:
-      'Er kwam een nieuw bericht voordat het uwe werd verstuurd. Lees dat eerst.',
+      'Er is intussen een nieuw bericht binnengekomen. Lees dat eerst.',
     assignee_changed:
       'Een collega heeft dit gesprek net opgepakt of doorgezet.',
     assignee_unavailable:

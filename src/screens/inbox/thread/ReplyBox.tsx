@@ -35,7 +35,8 @@ export function ReplyBox({
 }: ReplyBoxProps): ReactElement {
   const {t} = useTranslation('inbox');
   const styles = useThemedStyles(buildStyles);
-  const {isLargeText} = useLayout();
+  const {isLargeText, isNarrow} = useLayout();
+  const pillLabels = isLargeText || isNarrow ? 'shortModes' : 'modes';
   const bottomInset = useBottomInset();
   // Extends the background under the home indicator, which the screen keeps clear.
   const insetStyle = {
@@ -68,7 +69,7 @@ export function ReplyBox({
                 onPress={() => onChangeIsNote(mode.isNote)}
                 style={styles.mode}>
                 <Pill
-                  label={label}
+                  label={t(`reply.${pillLabels}.${mode.name}`)}
                   icon={isSelected && !isLargeText ? mode.icon : undefined}
                   tone={isSelected ? mode.tone : 'neutral'}
                 />
@@ -111,19 +112,19 @@ const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     toolbar: {
       flexDirection: 'row',
-      justifyContent: 'space-between',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       borderTopWidth: 1,
       borderTopColor: palette.divider,
       backgroundColor: palette.card,
     },
-    modes: {flexShrink: 1, flexDirection: 'row', gap: spacing.sm},
-    mode: {
-      flexShrink: 1,
-      minHeight: sizes.touchTarget,
-      justifyContent: 'center',
+    modes: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.sm,
     },
+    mode: {minHeight: sizes.touchTarget, justifyContent: 'center'},
     composer: {
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm,

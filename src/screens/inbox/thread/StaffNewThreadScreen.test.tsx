@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {FakeRefusal} from '../../../../dev/fakeBackend';
 import {createInboxDevice} from '../../../../test/inboxData';
 import {flushUpdates, renderRoute} from '../../../../test/renderApp';
+import {navigationRef} from '../../../navigation/navigationRef';
 
 async function openForm(isReachable: boolean) {
   const {device, http, socket} = createInboxDevice([]);
@@ -20,6 +21,20 @@ it('offers no form for a patient whom a message cannot reach', async () => {
 
   expect(await screen.findByText('Wei cannot get messages')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Send'})).toBeNull();
+});
+
+it('leads from an unreachable patient to their page', async () => {
+  await openForm(false);
+
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Open patient page'}),
+  );
+  await flushUpdates();
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'PatientDetail',
+    params: {patientId: 'patient-wei'},
+  });
 });
 
 it('returns to the form with the text when a refused first message is edited', async () => {

@@ -29,7 +29,7 @@ export function StaffNewThreadScreen({
   route,
 }: ScreenProps<'StaffNewThread'>): ReactElement {
   const {patientId, triageSessionId} = route.params;
-  const {t} = useTranslation(['inbox', 'chat', 'common']);
+  const {t} = useTranslation(['inbox', 'chat', 'summary', 'common']);
   const {formatBirthDate} = useDateFormatter();
   const recipient = useRecipient(patientId);
   const outbox = useOutbox();
@@ -104,6 +104,10 @@ export function StaffNewThreadScreen({
               icon="cellphone-off"
               title={t('newThread.unreachable', {name: patient.givenName})}
               message={t('errors.patient_unreachable')}
+              action={{
+                label: t('summary:openPatient'),
+                onPress: () => navigation.popTo('PatientDetail', {patientId}),
+              }}
             />
           )
         }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ThreadView} from '../../../hooks/threads';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {getPatientName, toStaffThread} from '../staffThread';
 
 export function useThreadHeading(view: ThreadView): {
@@ -12,7 +13,10 @@ export function useThreadHeading(view: ThreadView): {
   const thread = toStaffThread(view.thread);
   return thread
     ? {
-        title: `${getPatientName(thread)} · ${getAge(thread.staff.patientBirthDate)}`,
+        title: formatNameWithAge(
+          getPatientName(thread),
+          getAge(thread.staff.patientBirthDate),
+        ),
         subtitle: thread.subject,
       }
     : {title: t('thread.title'), subtitle: view.newThread?.subject};
