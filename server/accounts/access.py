@@ -9,13 +9,14 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import Model, QuerySet
+from django.utils import timezone
 
 from accounts.actors import Actor
 from accounts.models import Patient
 from accounts.permissions import PatientPermission, Permission
 from audit.models import AccessLogEntry
 from core.errors import ForbiddenError, NotFoundError
-from core.prepared import insert_instance, prepare_query
+from core.prepared import insert_row, prepare_query
 from core.types import Row
 
 ModelT = TypeVar("ModelT", bound=Model)
@@ -106,19 +107,17 @@ def log_access(
     object_id: UUID | None = None,
 ) -> None:
     """Appends to the access log. Only bulk operations call this from outside this module."""
-    entries = [
-        AccessLogEntry(
-            practice_id=actor.practice_id,
-            patient_id=patient_id,
-            actor_id=actor.user_id,
-            actor_role=actor.role,
-            subject=permission.subject,
-            action=permission.action,
-            object_id=object_id,
-        )
-        for patient_id in patient_ids
-    ]
-    if len(entries) == 1:
-        insert_instance(entries[0])
+    values = {
+        "practice_id": actor.practice_id,
+        "actor_id": actor.user_id,
+        "actor_role": actor.role,
+        "subject": str(permission.subject),
+        "action": str(permission.action),
+        "object_id": object_id,
+        "created_at": timezone.now(),
+    }
+    if len(patient_ids) == 1:
+        insert_row(AccessLogEntry, values | {"patient_id": patient_ids[0]})
     else:
+        entries = [AccessLogEntry(**values, patient_id=patient_id) for patient_id in patient_ids]
         AccessLogEntry.objects.bulk_create(entries)

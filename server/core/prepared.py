@@ -8,7 +8,7 @@ import inspect
 from collections.abc import Callable, Sequence
 from datetime import date, datetime
 from enum import Enum
-from functools import cache, wraps
+from functools import cache, lru_cache, wraps
 from typing import Any, ParamSpec, get_args, get_origin
 from uuid import UUID
 
@@ -19,6 +19,8 @@ from psycopg.rows import dict_row
 from core.types import Row
 
 Arguments = ParamSpec("Arguments")
+
+MAX_CACHED_CURSOR_COUNT = 512
 
 # By annotation: the field that types the expression, and the SQL that stands for the value.
 PARAMETER_TYPES: dict[object, tuple[type[models.Field], str]] = {
@@ -56,16 +58,27 @@ def compile_queryset(rows: models.QuerySet[Any, Any]) -> str:
     return sql.replace("%%", "%%%%") % tuple(map(render_value, values))
 
 
+@lru_cache(maxsize=MAX_CACHED_CURSOR_COUNT)
+def get_cursor(connection: psycopg.Connection[Any], sql: str) -> psycopg.Cursor[Row]:
+    """A cursor that repeats one statement keeps the adapters for its parameters and columns."""
+    # Django's own cursors bind values on the client, which rules out preparation.
+    cursor = psycopg.Cursor(connection, row_factory=dict_row)
+    cursor.format = psycopg.pq.Format.BINARY
+    return cursor
+
+
 def execute_statement(sql: str, values: Row | Sequence[object]) -> list[Row]:
     connection = connections[DEFAULT_DB_ALIAS]
     connection.ensure_connection()
     with connection.wrap_database_errors:
-        # Django's own cursors bind values on the client, which rules out preparation.
-        cursor = psycopg.Cursor(connection.connection, row_factory=dict_row)
-        cursor.format = psycopg.pq.Format.BINARY
+        cursor = get_cursor(connection.connection, sql)
         wrap = connection.make_debug_cursor if connection.queries_logged else connection.make_cursor
         wrap(cursor).execute(sql, values)  # type: ignore[arg-type]
-        return [] if cursor.rownumber is None else cursor.fetchall()
+        rows = [] if cursor.rownumber is None else cursor.fetchall()
+    if cursor.pgresult:
+        # The cached cursor would keep the result in memory until its next use.
+        cursor.pgresult.clear()
+    return rows
 
 
 def build_item_parameters(name: str, item_type: Any, item_count: int) -> tuple[Any, ...]:
@@ -144,21 +157,26 @@ def select_totals(rows: models.QuerySet[Any], **aggregates: Any) -> models.Query
 
 
 @cache
-def compile_insert(model: type[models.Model]) -> tuple[str, list[Any]]:
-    fields = [field for field in model._meta.concrete_fields if field is not model._meta.auto_field]
-    columns = ", ".join(f'"{field.column}"' for field in fields)
-    placeholders = ", ".join(["%s"] * len(fields))
-    return f'INSERT INTO "{model._meta.db_table}" ({columns}) VALUES ({placeholders})', fields
+def compile_insert(model: type[models.Model], columns: tuple[str, ...]) -> str:
+    names = ", ".join(f'"{column}"' for column in columns)
+    placeholders = ", ".join(f"%({column})s" for column in columns)
+    return f'INSERT INTO "{model._meta.db_table}" ({names}) VALUES ({placeholders})'
+
+
+def insert_row(model: type[models.Model], values: Row) -> None:
+    """Passes `values`, by column name, straight to psycopg. The model's defaults do not apply."""
+    execute_statement(compile_insert(model, tuple(values)), values)
 
 
 def insert_instance(instance: models.Model) -> None:
-    """Like `bulk_create([instance])`, except that an auto-incremented id is not read back."""
+    """Like `bulk_create([instance])`, for a model whose id is not auto-incremented."""
     connection = connections[DEFAULT_DB_ALIAS]
-    sql, fields = compile_insert(type(instance))
-    values = [
-        field.get_db_prep_save(field.pre_save(instance, True), connection) for field in fields
-    ]
-    execute_statement(sql, values)
+    fields: Sequence[Any] = instance._meta.concrete_fields
+    values = {
+        field.column: field.get_db_prep_save(field.pre_save(instance, True), connection)
+        for field in fields
+    }
+    insert_row(type(instance), values)
 
 
 def update_row(model: type[models.Model], row_id: UUID, changes: Row) -> None:

@@ -9,7 +9,14 @@ from django.utils import timezone
 
 from accounts.models import Practice, Role, User
 from core.pagination import prepare_pages
-from core.prepared import insert_instance, prepare_query, select_totals, update_row
+from core.prepared import (
+    execute_statement,
+    get_cursor,
+    insert_instance,
+    prepare_query,
+    select_totals,
+    update_row,
+)
 from test.factories import PracticeFactory
 
 pytestmark = pytest.mark.django_db
@@ -43,6 +50,22 @@ def test_rows_equal_those_of_the_queryset(patient):
 def test_each_call_binds_its_own_arguments():
     for practice in PracticeFactory.create_batch(2):
         assert [row["id"] for row in fetch_practice(practice.id)] == [practice.id]
+
+
+def test_repeated_statement_accepts_other_parameter_types():
+    sql = "SELECT %s::text AS value"
+
+    values = [execute_statement(sql, [value])[0]["value"] for value in [None, "a", 70_000, None]]
+
+    assert values == [None, "a", "70000", None]
+
+
+def test_cached_cursor_keeps_no_rows():
+    sql = "SELECT 'chest pain' AS body"
+
+    execute_statement(sql, [])
+
+    assert get_cursor(connection.connection, sql).pgresult.ntuples == 0
 
 
 def test_enum_argument_selects_a_variant(practice, gp, assistant):
