@@ -18,8 +18,42 @@ async function selectMedicines({page}: SceneContext) {
   await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(2);
 }
 
+/** By position, because the tab's label depends on the text size. */
 function openRequests({page, t}: SceneContext) {
-  return openTab(page, t('prescriptions:tabs.requests'));
+  return page
+    .getByRole('tablist', {name: t('prescriptions:title')})
+    .getByRole('tab')
+    .last()
+    .click();
+}
+
+/** The inbox, which stays mounted, can have a tab of the same name. */
+function openStage({page, t}: SceneContext, stage: string) {
+  return page
+    .getByRole('tablist', {name: t('prescriptions:queue.filter')})
+    .getByRole('tab', {name: t(`prescriptions:queue.${stage}.label`)})
+    .click();
+}
+
+async function deactivateSenior({createApiClient, practice}: SceneContext) {
+  const api = await createApiClient('admin');
+  await api.patch(`/patients/${practice.patientIds.senior}`, {isActive: false});
+}
+
+async function rejectOpenRequest({createApiClient, practice}: SceneContext) {
+  const api = await createApiClient('gp');
+  const {
+    results: [{id, items}],
+  } = await api.get(`/patients/${practice.patientIds.patient}/repeat-requests`);
+  await api.post(`/repeat-requests/${id}/decisions`, {
+    decisions: [
+      {
+        itemId: items[0].id,
+        status: 'rejected',
+        reason: 'Please book a check-up first.',
+      },
+    ],
+  });
 }
 
 function buildPatientScene(
@@ -67,10 +101,7 @@ function buildReviewScene(
   return buildQueueScene(
     name,
     async context => {
-      await openTab(
-        context.page,
-        context.t('prescriptions:queue.decide.label'),
-      );
+      await openStage(context, 'decide');
       await openCard(context.page, 'Jan van der Berg');
       await pressButtonByKey(context, buttonKey);
       await expectTranslation(context, expectedKey);
@@ -121,6 +152,14 @@ export const scenes: Scene[] = [
     },
     {hasHistory: false},
   ),
+  buildPatientScene(
+    'requests-rejected',
+    async context => {
+      await openRequests(context);
+      await expectTranslation(context, 'prescriptions:medicines.askPractice');
+    },
+    {arrange: rejectOpenRequest},
+  ),
   buildPatientScene('withdraw', async context => {
     await openRequests(context);
     await pressButtonByKey(context, 'prescriptions:requests.withdraw');
@@ -146,10 +185,7 @@ export const scenes: Scene[] = [
   buildQueueScene(
     'prepare',
     async context => {
-      await openTab(
-        context.page,
-        context.t('prescriptions:queue.prepare.label'),
-      );
+      await openStage(context, 'prepare');
       await openCard(context.page, 'Levothyroxine');
       await expectTranslation(context, 'prescriptions:review.markReady');
     },
@@ -175,6 +211,26 @@ export const scenes: Scene[] = [
     'queue-error',
     context => expectTranslation(context, 'common:loadFailed'),
     {arrange: ({page}) => failRequests(page, '/repeat-requests')},
+  ),
+  buildQueueScene('queue-done', async context => {
+    await openStage(context, 'done');
+    await expectTranslation(context, 'prescriptions:status.ready');
+  }),
+  buildQueueScene(
+    'queue-deactivated',
+    context => expectTranslation(context, 'prescriptions:queue.deactivated'),
+    {arrange: deactivateSenior},
+  ),
+  buildQueueScene(
+    'review-deactivated',
+    async context => {
+      await openCard(context.page, 'Jan van der Berg');
+      await expectTranslation(
+        context,
+        'prescriptions:review.deactivatedMessage',
+      );
+    },
+    {arrange: deactivateSenior},
   ),
   buildQueueScene('review-handled', async context => {
     await openCard(context.page, 'Omeprazole');

@@ -1,6 +1,7 @@
 export const prescriptions = {
   title: 'Prescriptions',
   tabs: {medicines: 'My medicines', requests: 'Requests'},
+  shortTabs: {medicines: 'Medicines', requests: 'Requests'},
   status: {
     submitted: 'Submitted',
     approved: 'Approved',
@@ -84,7 +85,7 @@ export const prescriptions = {
     reason: 'Reason',
     approve: 'Approve',
     approveAll: 'Approve all {{count}}',
-    approved: 'Approved. Issue the prescription in your own system.',
+    approved: 'Approved. Issue it in your own system.',
     reject: 'Reject',
     markReady: 'Mark ready',
     markAllReady: 'Mark all {{count}} ready',
@@ -105,6 +106,7 @@ export const prescriptions = {
     hint: 'The patient reads this.',
     required: 'Tell the patient why, and what to do next.',
     confirm: 'Reject and tell patient',
+    done: 'You rejected {{name}}.',
     commonReasons: 'Common reasons',
     checkUp: {
       label: 'Check-up first',

@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const prescriptions: Translation<typeof english> = {
   title: 'Recepten',
   tabs: {medicines: 'Mijn medicijnen', requests: 'Mijn aanvragen'},
+  shortTabs: {medicines: 'Medicijnen', requests: 'Status'},
   status: {
     submitted: 'Aangevraagd',
     approved: 'Goedgekeurd',
@@ -13,15 +14,15 @@ export const prescriptions: Translation<typeof english> = {
   },
   requestedOn: 'Aangevraagd op {{date}}',
   medicines: {
-    notRepeatable: 'Geen herhaalrecept · vraag uw huisarts',
+    notRepeatable: 'Niet te herhalen · vraag uw huisarts',
     note: 'Opmerking',
-    askPractice: 'Vraag stellen over een medicijn',
+    askPractice: 'Vraag over een medicijn',
     askSubject: 'Vraag over mijn medicijn',
     pharmacy: 'Ophalen bij {{name}}',
     submit: 'Aanvragen',
     submit_one: '{{count}} medicijn aanvragen',
     submit_other: '{{count}} medicijnen aanvragen',
-    selectFirst: 'Vink aan welke medicijnen u nodig hebt.',
+    selectFirst: 'Vink eerst een medicijn aan.',
     noneAvailable: 'U kunt op dit moment geen medicijn aanvragen.',
     submitted: 'Uw aanvraag is verstuurd. U krijgt bericht van ons.',
     emptyTitle: 'Geen medicijnen bekend',
@@ -66,7 +67,7 @@ export const prescriptions: Translation<typeof english> = {
     prepare: {
       label: 'Klaarzetten',
       emptyTitle: 'Niets klaar te zetten',
-      emptyMessage: 'Goedgekeurde medicijnen staan hier tot u ze klaar meldt.',
+      emptyMessage: 'Goedgekeurde medicijnen staan hier tot u ze klaarmeldt.',
     },
     done: {
       label: 'Afgerond',
@@ -89,12 +90,12 @@ export const prescriptions: Translation<typeof english> = {
     reason: 'Reden',
     approve: 'Goedkeuren',
     approveAll: 'Alle {{count}} goedkeuren',
-    approved: 'Goedgekeurd. Schrijf het recept uit in uw eigen systeem.',
+    approved: 'Goedgekeurd. Schrijf het voor in uw HIS.',
     reject: 'Afwijzen',
-    markReady: 'Klaar melden',
-    markAllReady: 'Alle {{count}} klaar melden',
+    markReady: 'Klaarmelden',
+    markAllReady: 'Alle {{count}} klaarmelden',
     markedReady: 'De patiënt krijgt bericht dat het klaarligt.',
-    markedReadySilently: 'Klaar gemeld. De patiënt krijgt geen bericht.',
+    markedReadySilently: 'Klaargemeld. De patiënt krijgt geen bericht.',
     changes: {
       stopped: 'Dit medicijn is inmiddels gestopt.',
       changed: 'Dit medicijn is inmiddels gewijzigd in {{name}}, {{dose}}.',
@@ -111,10 +112,11 @@ export const prescriptions: Translation<typeof english> = {
     hint: 'De patiënt leest dit.',
     required: 'Vertel de patiënt waarom, en wat die nu kan doen.',
     confirm: 'Afwijzen en patiënt inlichten',
+    done: 'U hebt {{name}} afgewezen.',
     commonReasons: 'Veelgebruikte redenen',
     checkUp: {
       label: 'Eerst controle',
-      text: 'Maak eerst een afspraak voor controle. Dan kijken we of dit nog bij u past.',
+      text: 'Maak eerst een afspraak voor controle. Dan kijken we of dit medicijn nog geschikt is.',
     },
     tooEarly: {
       label: 'Te vroeg',
@@ -158,7 +160,7 @@ export const prescriptions: Translation<typeof english> = {
     repeat_patient_deactivated:
       'Deze patiënt is gedeactiveerd. Goedkeuren kan daarom niet.',
     repeat_withdrawn: 'De patiënt heeft deze aanvraag ingetrokken.',
-    repeat_not_approved: 'U kunt alleen een goedgekeurd medicijn klaar melden.',
+    repeat_not_approved: 'U kunt alleen een goedgekeurd medicijn klaarmelden.',
     repeat_note_conflict:
       'Uw notitie is niet opgeslagen. Lees eerst die van uw collega.',
   },

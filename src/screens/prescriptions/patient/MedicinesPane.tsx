@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -25,6 +24,8 @@ import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
 import {spacing, useLayout} from '../../../theme';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
+import {useAskAction} from './useAskAction';
 
 export interface RepeatFormValues {
   medicationIds: string[];
@@ -47,7 +48,7 @@ export function MedicinesPane({
   onSubmitted,
 }: MedicinesPaneProps): ReactElement {
   const {t} = useTranslation(['prescriptions', 'common']);
-  const navigation = useNavigation();
+  const askAction = useAskAction();
   const {formatDayMonth} = useDateFormatter();
   const {isLargeText} = useLayout();
   const isOnline = useIsOnline();
@@ -99,11 +100,6 @@ export function MedicinesPane({
       : t('medicines.noneAvailable');
   }
 
-  const askAction = {
-    label: t('medicines.askPractice'),
-    onPress: () =>
-      navigation.navigate('NewThread', {subject: t('medicines.askSubject')}),
-  };
   const pharmacy = pharmacyName !== '' && (
     <AppText variant="small" color="secondaryText" align="center">
       {t('medicines.pharmacy', {name: pharmacyName})}
@@ -129,7 +125,7 @@ export function MedicinesPane({
       {medications.map(medication => (
         <CheckboxRow
           key={medication.id}
-          label={medication.name}
+          label={formatMedicationName(medication.name)}
           description={medication.dose}
           isChecked={selectedIds.includes(medication.id)}
           onChange={isChecked => toggleMedication(medication.id, isChecked)}

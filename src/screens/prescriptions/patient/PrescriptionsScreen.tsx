@@ -6,7 +6,7 @@ import {ScreenFrame, SegmentedControl} from '../../../components';
 import {usePatientRepeats} from '../../../hooks/repeats';
 import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
-import {readableColumn, spacing} from '../../../theme';
+import {readableColumn, spacing, useLayout} from '../../../theme';
 import type {ScreenProps} from '../../../types/routes';
 import {MedicinesPane, type RepeatFormValues} from './MedicinesPane';
 import {RequestsPane} from './RequestsPane';
@@ -23,6 +23,8 @@ export function PrescriptionsScreen({
   });
   const {discardDialog} = useUnsavedChangesGuard(form.formState.isDirty);
   const tab = route.params?.tab ?? 'medicines';
+  // The full labels would need two lines, and the control does not scroll away.
+  const labelGroup = useLayout().isLargeText ? 'shortTabs' : 'tabs';
 
   return (
     <ScreenFrame title={t('title')} onBack={navigation.goBack}>
@@ -32,8 +34,8 @@ export function PrescriptionsScreen({
           value={tab}
           onChange={value => navigation.setParams({tab: value})}
           options={[
-            {value: 'medicines', label: t('tabs.medicines')},
-            {value: 'requests', label: t('tabs.requests')},
+            {value: 'medicines', label: t(`${labelGroup}.medicines`)},
+            {value: 'requests', label: t(`${labelGroup}.requests`)},
           ]}
         />
       </View>

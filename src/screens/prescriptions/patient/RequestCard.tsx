@@ -14,7 +14,9 @@ import {
 import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
 import {RepeatStatusPill} from '../RepeatStatusPill';
+import {RejectionActions} from './RejectionActions';
 import {RequestProgress} from './RequestProgress';
 
 function RequestItem({item}: {item: RepeatItem}): ReactElement {
@@ -23,7 +25,7 @@ function RequestItem({item}: {item: RepeatItem}): ReactElement {
   const {name, dose, requestedName, requestedDose, isAwaitingCollection} = item;
   return (
     <View accessible style={styles.item}>
-      <TitleRow title={name} subtitle={dose}>
+      <TitleRow title={formatMedicationName(name)} subtitle={dose}>
         <RepeatStatusPill status={item.status} />
       </TitleRow>
       {(name !== requestedName || dose !== requestedDose) && (
@@ -58,11 +60,13 @@ function RequestItem({item}: {item: RepeatItem}): ReactElement {
 
 interface RequestCardProps {
   request: RepeatRequest;
+  isLatest: boolean;
   onWithdraw: () => void;
 }
 
 export function RequestCard({
   request,
+  isLatest,
   onWithdraw,
 }: RequestCardProps): ReactElement {
   const {t} = useTranslation('prescriptions');
@@ -97,6 +101,7 @@ export function RequestCard({
           {t('requests.note', {note: request.note})}
         </AppText>
       )}
+      {isLatest && request.items.some(item => item.status === 'rejected') && <RejectionActions />}
       {request.canWithdraw && (
         <Button
           label={t('requests.withdraw')}

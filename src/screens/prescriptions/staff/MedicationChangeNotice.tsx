@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RepeatReviewItem} from '../../../api/repeats';
 import {Notice} from '../../../components';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
 
 interface MedicationChangeNoticeProps {
   item: RepeatReviewItem;
@@ -21,11 +22,11 @@ export function MedicationChangeNotice({
       tone="warning"
       title={
         hasTitle
-          ? t('review.requestedAs', {name: item.name, dose: item.dose})
+          ? t('review.requestedAs', {name: formatMedicationName(item.name), dose: item.dose})
           : undefined
       }
       message={t(`review.changes.${item.medicationChange}`, {
-        name: item.currentName,
+        name: formatMedicationName(item.currentName),
         dose: item.currentDose,
       })}
     />

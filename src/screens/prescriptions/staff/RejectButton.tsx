@@ -12,9 +12,11 @@ import {
   ChoiceChips,
   FailureNotice,
   joinLabels,
+  showConfirmationToast,
 } from '../../../components';
 import {useDraft, useDrafts} from '../../../hooks/drafts';
 import {useRejectItem} from '../../../hooks/repeatQueue';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
 import {DraftTextField} from '../../chat/DraftTextField';
 import {getRejectionTarget} from './draftTargets';
 
@@ -41,9 +43,10 @@ export function RejectButton({
   const reason = useDraft(target).body;
   const reasonKeys = isPatientActive ? COMMON_REASONS : DEACTIVATION_REASONS;
   const isReasonMissing = reason.trim() === '';
-  const rejection = useRejectItem(requestId, item.id, () =>
-    drafts.discard(target),
-  );
+  const rejection = useRejectItem(requestId, item.id, () => {
+    drafts.discard(target);
+    showConfirmationToast(t('rejection.done', {name: item.name}));
+  });
 
   function rejectItem(): void {
     setIsSubmitted(true);
@@ -64,7 +67,7 @@ export function RejectButton({
       />
       <BottomSheet
         isVisible={isOpen}
-        title={t('rejection.title', {name: item.name})}
+        title={t('rejection.title', {name: formatMedicationName(item.name)})}
         onClose={() => setIsOpen(false)}
         footer={
           <Button

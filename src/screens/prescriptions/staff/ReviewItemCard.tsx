@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 import {MedicationChangeNotice} from './MedicationChangeNotice';
 import {RejectButton} from './RejectButton';
@@ -38,7 +39,7 @@ export function ReviewItemCard({
   const {name, status, previousRequestAt, previousStatus} = item;
   return (
     <Card style={styles.card}>
-      <TitleRow title={name} subtitle={item.dose}>
+      <TitleRow title={formatMedicationName(name)} subtitle={item.dose}>
         <RepeatStatusPill status={status} />
       </TitleRow>
       <View accessible>
@@ -84,7 +85,7 @@ export function ReviewItemCard({
         <Button
           label={t('review.markReady')}
           accessibilityLabel={joinLabels(t('review.markReady'), name)}
-          variant="outline"
+          variant={canDecide ? 'outline' : 'primary'}
           icon="shopping-outline"
           isCompact
           isLoading={isPending}

@@ -30,7 +30,7 @@ function updateReview(backend, overrides) {
   );
 }
 
-it('shows an assistant the allergies and previous request, and no decision', async () => {
+it('shows the allergies and the previous request', async () => {
   await renderReview('assistant', {
     items: [
       buildReviewItem({
@@ -49,7 +49,22 @@ it('shows an assistant the allergies and previous request, and no decision', asy
   expect(
     screen.getByText('Previous request: 1 October 2024 (ready)'),
   ).toBeVisible();
+});
+
+it('offers an assistant no decision', async () => {
+  await renderReview('assistant');
+
   expect(screen.queryByRole('button', {name: /Approve|Reject/})).toBeNull();
+});
+
+it('confirms a rejection', async () => {
+  await renderReview('gp');
+  await pressButton('Reject, Metformin');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Too early');
+
+  await pressButton('Reject and tell patient');
+
+  expect(await screen.findByText('You rejected Metformin.')).toBeVisible();
 });
 
 it('acknowledges only the change that the confirmation showed', async () => {

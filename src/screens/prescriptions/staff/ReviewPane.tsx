@@ -15,10 +15,11 @@ import {
   useRepeatReview,
 } from '../../../hooks/repeatQueue';
 import {useAccount} from '../../../hooks/useAccount';
+import {CurrentMedicationsCard} from './CurrentMedicationsCard';
 import {getRejectionTarget} from './draftTargets';
 import {MedicationChangeNotice} from './MedicationChangeNotice';
 import {NextRequestBanner} from './NextRequestBanner';
-import {CurrentMedicationsCard, RequesterCard} from './PatientCards';
+import {RequesterCard} from './RequesterCard';
 import {ReviewItemCard} from './ReviewItemCard';
 import {StaffNote} from './StaffNote';
 
