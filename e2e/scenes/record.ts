@@ -7,12 +7,20 @@ import {
   holdRequests,
   type Scene,
   type SceneContext,
+  stubRequests,
 } from '../support';
 import {findButton, openCard, openTab} from '../support/locators';
 import {pressButtonByKey} from '../support/record';
 
 const RECORD_PATH = /\/record$/;
 const DRAFT_TITLE = 'LDL cholesterol';
+const EMPTY_STAFF_RECORD = {
+  results: [],
+  next: null,
+  medications: [],
+  patientName: 'Anna de Vries',
+  patientBirthDate: '1968-03-14',
+};
 
 function openSection({page, t}: SceneContext, section: string) {
   return openTab(page, t(`record:sections.${section}.tab`));
@@ -54,6 +62,7 @@ function buildStaffScene(
   name: string,
   section: string,
   navigate: Scene['navigate'],
+  options: Partial<Scene> = {},
 ): Scene {
   return {
     name,
@@ -65,6 +74,7 @@ function buildStaffScene(
       await openSection(context, section);
       await navigate(context);
     },
+    ...options,
   };
 }
 
@@ -136,6 +146,25 @@ export const scenes: Scene[] = [
     await openCard(context.page, entry.title);
     await expectTranslation(context, 'record:staff.revisions');
     await expectText(context, entry.body);
+  }),
+  buildStaffScene('staff-retract', 'allergy', async context => {
+    await openCard(context.page, 'Sulfa antibiotics');
+    await pressButtonByKey(context, 'record:actions.retract.label');
+    await expectTranslation(context, 'record:actions.retract.confirm');
+  }),
+  buildStaffScene(
+    'staff-empty',
+    'allergy',
+    context => expectTranslation(context, 'record:staff.emptyMessage'),
+    {
+      arrange: ({page}) =>
+        stubRequests(page, /\/record-entries$/, EMPTY_STAFF_RECORD),
+    },
+  ),
+  buildStaffScene('staff-form-errors', 'lab', async context => {
+    await pressButtonByKey(context, 'record:sections.lab.add');
+    await pressButtonByKey(context, 'record:form.saveDraft');
+    await expectTranslation(context, 'record:form.resultRequired');
   }),
   buildStaffScene('staff-lab-form', 'lab', async context => {
     await pressButtonByKey(context, 'record:sections.lab.add');

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const record: Translation<typeof english> = {
   title: 'Dossier',
   lastUpdated: 'Bijgewerkt op {{date}}, {{time}}',
-  lastUpdatedToday: 'Vandaag bijgewerkt, {{time}}',
+  lastUpdatedToday: 'Bijgewerkt om {{time}}',
   isNew: 'Nieuw',
   corrected: 'Gecorrigeerd op {{date}}',
   openLetter: 'Brief openen',
@@ -34,7 +34,7 @@ export const record: Translation<typeof english> = {
       name: 'Allergie',
       emptyTitle: 'Geen allergieën vastgelegd',
       emptyMessage:
-        'Dat betekent niet dat u er geen hebt. Hebt u een allergie? Geef het door aan uw praktijk.',
+        'Dat betekent niet dat u er geen hebt. Bent u ergens allergisch voor? Geef het door aan uw praktijk.',
       add: 'Allergie toevoegen',
       titleLabel: 'Allergisch voor',
       dateLabel: 'Vastgesteld op',
@@ -75,6 +75,8 @@ export const record: Translation<typeof english> = {
     rangeTo: 'normaal tot {{high}}',
     trend: 'Verloop van de uitslagen: {{points}}',
     trendPoint: '{{value}} op {{date}}',
+    ask: 'Vraag over deze uitslag',
+    askSubject: 'Vraag over mijn uitslag',
     legend: 'Normaalwaarden',
     earlier_one: '{{count}} eerdere uitslag tonen',
     earlier_other: '{{count}} eerdere uitslagen tonen',
@@ -149,11 +151,13 @@ export const record: Translation<typeof english> = {
     earlierTests: 'Eerder onderzocht',
     value: 'Waarde',
     valueHint:
-      'Zoals 8,4 of 8.4 of <5. Zet een uitslag in woorden in de toelichting.',
+      'Bijvoorbeeld 8,4 of <5. Is het geen getal? Gebruik dan de toelichting.',
     unit: 'Eenheid',
     referenceLow: 'Normaal vanaf',
     referenceHigh: 'Normaal tot',
     invalidNumber: 'Vul een getal in, zoals 8,4 of 8.4.',
+    resultRequired:
+      'Vul een waarde in, of beschrijf de uitslag in de toelichting.',
     reversedRange: 'Dit mag niet lager zijn dan de ondergrens.',
     file: 'Pdf',
     chooseFile: 'Pdf kiezen',
@@ -175,7 +179,7 @@ export const record: Translation<typeof english> = {
   conflict: {
     title: '{{name}} heeft dit gewijzigd terwijl u bezig was',
     message: 'Die versie staat hieronder. Kies met welke u verdergaat.',
-    keepMine: 'Mijn versie houden',
+    keepMine: 'Mijn versie behouden',
     useTheirs: 'Die versie gebruiken',
     chooseFirst: 'Kies eerst bovenaan een versie.',
     closedMessage:

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {EntryContent, EntryKind} from '../../api/record';
 import {AppText, Button, CommentBox, joinLabels} from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {IconRow} from './IconRow';
 import {LabValue, RangePill} from './LabValue';
 import {useOpenLetter} from './useOpenLetter';
@@ -35,6 +35,7 @@ export function EntryContentView({
   entry,
 }: EntryContentViewProps): ReactElement {
   const {formatLongDate} = useDateFormatter();
+  const {isLargeText} = useLayout();
   const {body, publishedByName} = entry;
   return (
     <View style={styles.content}>
@@ -47,7 +48,7 @@ export function EntryContentView({
             kind !== 'lab' && publishedByName,
           ]
             .filter(Boolean)
-            .join(' · ')}>
+            .join(isLargeText ? '\n' : ' · ')}>
           <RangePill entry={entry} />
         </IconRow>
       </View>

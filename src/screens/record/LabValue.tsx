@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {EntryContent} from '../../api/record';
 import {AppText, Pill} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {useLabFormatter} from './useLabFormatter';
 
 export function RangePill({entry}: {entry: EntryContent}): ReactElement | null {
@@ -19,8 +19,10 @@ export function RangePill({entry}: {entry: EntryContent}): ReactElement | null {
 
 export function LabValue({entry}: {entry: EntryContent}): ReactElement | null {
   const {formatNumber, formatRange} = useLabFormatter();
-  const details = [entry.labUnit, formatRange(entry)].filter(Boolean);
-  if (entry.labValue === '' && details.length === 0) {
+  const {isLargeText} = useLayout();
+  const range = formatRange(entry);
+  const details = [entry.labUnit, !isLargeText && range].filter(Boolean);
+  if (!entry.labValue && !entry.labUnit && !range) {
     return null;
   }
   return (
@@ -29,6 +31,7 @@ export function LabValue({entry}: {entry: EntryContent}): ReactElement | null {
       <AppText variant="small" color="secondaryText" style={styles.details}>
         {details.join(' · ')}
       </AppText>
+      {isLargeText && range !== '' && (<AppText variant="small" color="secondaryText" style={styles.ownLine}>{range}</AppText>)}
     </View>
   );
 }
@@ -41,4 +44,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   details: {flexShrink: 1},
+  ownLine: {width: '100%'},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Medication} from '../../api/record';
 import {Card, joinLabels, Pill} from '../../components';
+import {formatMedicationName} from '../../utils/formatMedicationName';
 import {IconRow} from './IconRow';
 
 interface MedicationCardProps {
@@ -19,7 +20,7 @@ export function MedicationCard({
     : t('medication.stopped');
   return (
     <Card label={joinLabels(name, dose, status)} onPress={onPress}>
-      <IconRow section="medication" title={name} subtitle={dose}>
+      <IconRow section="medication" title={formatMedicationName(name)} subtitle={dose}>
         {status && <Pill label={status} tone={isActive ? 'info' : 'neutral'} />}
       </IconRow>
     </Card>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -36,6 +37,7 @@ export function LabCard({
   onShowEarlier,
 }: LabCardProps): ReactElement {
   const {t} = useTranslation('record');
+  const navigation = useNavigation();
   const {formatLongDate, formatPattern} = useDateFormatter();
   const {formatResult, formatStatus} = useLabFormatter();
   const subtitle = isExpanded
@@ -76,15 +78,10 @@ export function LabCard({
             <CommentBox author={latest.publishedByName} text={latest.body} />
           )}
           <EntryFlags entry={latest} isNew={isNew} />
-          {earlier.length > 0 && (
-            <Button
-              label={t('lab.earlier', {count: earlier.length})}
-              variant="text"
-              isCompact
-              onPress={onShowEarlier}
-              style={styles.lastAction}
-            />
-          )}
+          <View style={styles.actions}>
+{earlier.length > 0 && (<Button label={t('lab.earlier', {count: earlier.length})} variant="text" isCompact onPress={onShowEarlier} />)}
+<Button label={t('lab.ask')} variant="text" icon="chat-outline" isCompact onPress={() => navigation.navigate('NewThread', {subject: t('lab.askSubject')})} />
+</View>
         </>
       )}
     </Card>
@@ -103,5 +100,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   title: {flex: 1},
-  lastAction: {marginBottom: -spacing.sm},
+  actions: {marginBottom: -spacing.sm},
 });

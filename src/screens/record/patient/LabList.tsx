@@ -1,15 +1,11 @@
-import {Fragment, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactElement, useState} from 'react';
 import type {RecordEntry} from '../../../api/record';
 import {
-  BottomSheet,
-  Divider,
   PagedList,
   type PagedListProps,
 } from '../../../components';
 import {groupLabSeries, type LabSeries} from '../../../services/labResults';
-import {EntryContentView} from '../EntryContentView';
-import {EntryFlags} from './EntryFlags';
+import {EarlierResultsSheet} from './EarlierResultsSheet';
 import {LabCard} from './LabCard';
 import {moveMatchToFront} from './moveMatchToFront';
 
@@ -26,7 +22,6 @@ export function LabList({
   newEntryId,
   ...listProps
 }: LabListProps): ReactElement {
-  const {t} = useTranslation('record');
   const [expandedByKey, setExpandedByKey] = useState<Record<string, boolean>>(
     {},
   );
@@ -60,18 +55,7 @@ export function LabList({
         renderItem={renderSeries}
       />
       {history && (
-        <BottomSheet
-          isVisible
-          title={t('lab.earlierTitle', {title: history.latest.title})}
-          onClose={() => setHistoryKey(undefined)}>
-          {history.earlier.map((entry, index) => (
-            <Fragment key={entry.id}>
-              {index > 0 && <Divider />}
-              <EntryContentView kind="lab" entry={entry} />
-              <EntryFlags entry={entry} isNew={entry.id === newEntryId} />
-            </Fragment>
-          ))}
-        </BottomSheet>
+        <EarlierResultsSheet series={history} newEntryId={newEntryId} onClose={() => setHistoryKey(undefined)} />
       )}
     </>
   );

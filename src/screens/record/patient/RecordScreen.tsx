@@ -6,8 +6,9 @@ import {useActivePatient} from '../../../hooks/useActivePatient';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import type {ScreenProps} from '../../../types/routes';
 import {RecordTabs} from '../RecordTabs';
+import {useRecordTitle} from '../useRecordTitle';
 import {ExportSheet} from './ExportSheet';
-import {SectionList} from './SectionList';
+import {RecordSectionList} from './RecordSectionList';
 
 export function RecordScreen({
   navigation,
@@ -15,6 +16,7 @@ export function RecordScreen({
 }: ScreenProps<'Record'>): ReactElement {
   const {t} = useTranslation('record');
   const {formatDayMonth, formatIsoDate, formatTime} = useDateFormatter();
+  const getTitle = useRecordTitle();
   const query = useRecord(useActivePatient().id);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const entryId = route.params?.entryId;
@@ -39,7 +41,7 @@ export function RecordScreen({
       <RecordTabs
         renderSection={section => (
           <Screen
-            title={t('title')}
+            title={getTitle(section)}
             subtitle={query.data && formatLastUpdated(query.data.retrievedAt)}
             onBack={navigation.goBack}
             actions={
@@ -50,7 +52,7 @@ export function RecordScreen({
                 onPress={() => setIsExportOpen(true)}
               />
             }>
-            <SectionList section={section} query={query} newEntryId={entryId} />
+            <RecordSectionList section={section} query={query} newEntryId={entryId} />
           </Screen>
         )}
       />

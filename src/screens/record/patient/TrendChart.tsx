@@ -16,6 +16,8 @@ import {
 import {useLabFormatter} from '../useLabFormatter';
 
 const PLOT_HEIGHT = 120;
+/** Room for the label above the highest point. */
+const PLOT_TOP = spacing.md;
 const POINT_RADIUS = 5;
 const LABEL_MAX_SCALE = 1.4;
 const MAX_POINT_COUNT = 5;
@@ -79,6 +81,7 @@ export function TrendChart({
             height={(rangeBand.bottom - rangeBand.top) * PLOT_HEIGHT}
             rx={6}
             fill={palette.successFill}
+ stroke={palette.successText} strokeOpacity={0.4}
           />
         )}
         <Polyline
@@ -136,9 +139,6 @@ export function TrendChart({
     </View>
   );
 }
-
-/** Room for the label above the highest point. */
-const PLOT_TOP = spacing.md;
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({

@@ -19,7 +19,7 @@ import {EntryPane, EntryPlaceholder} from './EntryPane';
 export function DraftListScreen({
   navigation,
 }: ScreenProps<'RecordDrafts'>): ReactElement {
-  const {t} = useTranslation('record');
+  const {t} = useTranslation(['record', 'inbox']);
   const {formatWaitingTime} = useDateFormatter();
   const {query, items} = useRecordDrafts();
   const {isWide} = useLayout();
@@ -45,7 +45,7 @@ export function DraftListScreen({
       renderItem={draft => {
         const {patientName, kind} = draft;
         const subtitle = `${t(`sections.${kind}.name`)}: ${draft.title}\n${draft.updatedByName}`;
-        const time = formatWaitingTime(draft.createdAt);
+        const time = t('inbox:row.waiting', {duration: formatWaitingTime(draft.createdAt)});
         return (
           <Card
             label={joinLabels(patientName, subtitle, time)}

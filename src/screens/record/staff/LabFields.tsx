@@ -79,6 +79,10 @@ export function LabFields({
     );
   }
 
+  function validatePresence(text: string, {body}: EntryFormValues): true | string {
+    return text.trim() !== '' || body.trim() !== '' || t('form.resultRequired');
+  }
+
   function validateBound(text: string): true | string {
     return /[<>]/.test(text) ? t('form.invalidNumber') : validateValue(text);
   }
@@ -94,7 +98,7 @@ export function LabFields({
         {...NUMBER_PROPS}
         control={control}
         name="labValue"
-        rules={{validate: validateValue}}
+        rules={{validate: {validateValue, validatePresence}}}
         label={t('form.value')}
         hint={t('form.valueHint')}
       />

@@ -9,9 +9,9 @@ import {
 import {
   Button,
   Card,
+  FailureNotice,
   FormTextField,
   MenuGroup,
-  Notice,
   ScrollScreen,
   showConfirmationToast,
   SwitchRow,
@@ -22,7 +22,6 @@ import {
   useStaffRecord,
 } from '../../../hooks/staffRecord';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
-import {getFailureMessage} from '../../../i18n';
 import type {ScreenProps} from '../../../types/routes';
 import {AllergySection} from '../../summary/ClinicalSummary';
 import {MedicationCard} from '../MedicationCard';
@@ -89,9 +88,7 @@ function MedicationForm({
       onBack={navigation.goBack}
       footer={
         <>
-          {save.error && !hasConflict && (
-            <Notice tone="danger" message={getFailureMessage(save.error)} />
-          )}
+          {!hasConflict && <FailureNotice error={save.error} />}
           <Button
             label={t('common:actions.save')}
             isLoading={save.isPending}

@@ -3,15 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {StaffEntry} from '../../../api/record';
 import {Card, joinLabels, Pill} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import type {Tone} from '../../../theme';
 import {IconRow} from '../IconRow';
+import {RangePill} from '../LabValue';
 import {useLabFormatter} from '../useLabFormatter';
-
-const STATUS_TONES: Record<StaffEntry['status'], Tone> = {
-  draft: 'warning',
-  published: 'info',
-  retracted: 'neutral',
-};
 
 interface StaffEntryRowProps {
   entry: StaffEntry;
@@ -27,9 +21,11 @@ export function StaffEntryRow({
   const {t} = useTranslation('record');
   const {formatLongDate} = useDateFormatter();
   const {formatResult, formatStatus} = useLabFormatter();
+  const isPublished = entry.status === 'published';
+  // A row has one pill: the verdict of a published result, otherwise the entry's status.
   const result = joinLabels(
     formatResult(entry),
-    formatStatus(entry).toLowerCase(),
+    !isPublished && formatStatus(entry).toLowerCase(),
   );
   const subtitle = [result, formatLongDate(entry.date)]
     .filter(Boolean)
@@ -37,12 +33,12 @@ export function StaffEntryRow({
   const status = t(`staff.status.${entry.status}`);
   return (
     <Card
-      label={joinLabels(entry.title, subtitle, status)}
+      label={joinLabels(entry.title, subtitle, isPublished && formatStatus(entry), status)}
       isUnread={entry.status === 'draft'}
       isSelected={isSelected}
       onPress={onPress}>
       <IconRow section={entry.kind} title={entry.title} subtitle={subtitle}>
-        <Pill label={status} tone={STATUS_TONES[entry.status]} />
+        {isPublished ? <RangePill entry={entry} /> : <Pill label={status} tone={entry.status === 'draft' ? 'warning' : 'neutral'} />}
       </IconRow>
     </Card>
   );

@@ -8,6 +8,7 @@ import type {ScreenProps} from '../../../types/routes';
 import type {RecordSection} from '../../../types/routes/record';
 import {MedicationCard} from '../MedicationCard';
 import {RecordTabs, SECTION_ICONS} from '../RecordTabs';
+import {useRecordTitle} from '../useRecordTitle';
 import {EntryBrowser} from './EntryBrowser';
 import {usePatientSubtitle} from './usePatientSubtitle';
 
@@ -24,6 +25,7 @@ export function StaffRecordScreen({
   const {t} = useTranslation('record');
   const {patientId} = route.params;
   const isGp = useAccount().role === 'gp';
+  const getTitle = useRecordTitle();
   const query = useStaffRecord(patientId);
   const subtitle = usePatientSubtitle(query.data);
 
@@ -70,7 +72,7 @@ export function StaffRecordScreen({
       ),
     };
     return (
-      <Screen title={t('title')} subtitle={subtitle} onBack={navigation.goBack}>
+      <Screen title={getTitle(section)} subtitle={subtitle} onBack={navigation.goBack}>
         {isMedication ? (
           <PagedList
             {...listProps}

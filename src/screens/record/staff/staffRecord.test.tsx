@@ -85,20 +85,29 @@ it('publishes the version that was on screen when the dialog opened', async () =
   });
 });
 
-it('refuses a lab value that is not a number and a reversed range', async () => {
+it.each([
+  ['a value that is not a number', {Value: '1.200,5'}, /^Enter a number/],
+  [
+    'a reversed range',
+    {Value: '8', 'Range from': '10', 'Range to': '9,5'},
+    /must not be below/,
+  ],
+  ['neither a value nor a comment', {}, /^Enter a value, or/],
+])('refuses a lab result with %s', async (_name, fields, expectedError) => {
   const device = await renderAs('gp', 'RecordEntryForm', {
     patientId: PATIENT.id,
     kind: 'lab',
   });
-  await typeText('Test', 'Haemoglobin');
-  await typeText('Value', '1.200,5');
-  await typeText('Range from', '10');
-  await typeText('Range to', '9,5');
+  for (const [label, text] of Object.entries({
+    Test: 'Haemoglobin',
+    ...fields,
+  })) {
+    await typeText(label, text);
+  }
 
   await pressButton('Publish');
 
-  expect(await screen.findByText(/^Enter a number/)).toBeVisible();
-  expect(screen.getByText(/must not be below/)).toBeVisible();
+  expect(await screen.findByText(expectedError)).toBeVisible();
   expect(device.backend.http.getRequests('post', ENTRIES_PATH)).toEqual([]);
 });
 

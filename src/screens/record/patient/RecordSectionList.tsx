@@ -19,18 +19,18 @@ import {moveMatchToFront} from './moveMatchToFront';
 /** Their empty state asks the patient to report what is missing. */
 const REPORTABLE_SECTIONS: RecordSection[] = ['medication', 'allergy'];
 
-interface SectionListProps {
+interface RecordSectionListProps {
   section: RecordSection;
   query: QueryState<PublishedRecord>;
   /** The entry that a notification announced. It is listed first. */
   newEntryId?: string;
 }
 
-export function SectionList({
+export function RecordSectionList({
   section,
   query,
   newEntryId,
-}: SectionListProps): ReactElement {
+}: RecordSectionListProps): ReactElement {
   const {t} = useTranslation('record');
   const navigation = useNavigation();
   const medications = query.data?.medications ?? [];
