@@ -2791,12 +2791,15 @@ components:
           format: date-time
         patientName:
           type: string
+        patientPhone:
+          type: string
         isSignedIn:
           type: boolean
       required:
       - id
       - isSignedIn
       - patientName
+      - patientPhone
       - start
     Appointment:
       type: object
@@ -5607,7 +5610,6 @@ components:
           - slots
           - staff
           - templates
-          - threads
           - triage
           type: string
         patientId:

@@ -8,6 +8,7 @@ import {
   type SceneContext,
 } from '../support';
 import {bookAppointmentIn} from '../support/appointments';
+import {openCard, pressButton} from '../support/locators';
 
 const LIST_PATH = /\/appointments$/;
 
@@ -104,6 +105,26 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openList(context);
       await expectText(context, context.t('appointments:list.loadFailed'));
+    },
+  },
+  {
+    name: 'list-loading',
+    persona: 'patient',
+    hasHistory: false,
+    arrange: ({page}) => holdRequests(page, LIST_PATH),
+    async navigate(context) {
+      await openList(context);
+      await expect(context.page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'detail-error',
+    persona: 'patient',
+    arrange: ({page}) => failRequests(page, /^\/appointments\/[^/]+$/),
+    async navigate(context) {
+      await openList(context);
+      await openCard(context.page, 'Painful left knee');
+      await expectText(context, context.t('appointments:detail.loadFailed'));
     },
   },
   {
@@ -230,6 +251,15 @@ export const scenes: Scene[] = [
     },
   },
   {name: 'confirm', persona: 'patient', navigate: openConfirmation},
+  {
+    name: 'booked',
+    persona: 'patient',
+    async navigate(context) {
+      await openConfirmation(context);
+      await pressButton(context.page, context.t('appointments:confirm.book'));
+      await expectText(context, context.t('appointments:detail.reschedule'));
+    },
+  },
   {
     name: 'slot-taken',
     persona: 'patient',

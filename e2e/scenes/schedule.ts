@@ -2,9 +2,11 @@ import {
   expect,
   expectText,
   failRequests,
+  holdRequests,
   type Scene,
   type SceneContext,
 } from '../support';
+import {fillDate} from '../support/locators';
 
 async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
@@ -20,6 +22,15 @@ async function openNextWeek(context: SceneContext) {
   await expect(
     context.page.getByRole('button', {name: /^09:40/}).first(),
   ).toBeVisible();
+}
+
+async function openSlotSheet(context: SceneContext) {
+  await openNextWeek(context);
+  await pressFirstButton(
+    context,
+    new RegExp(`^09:40.*${context.t('schedule:states.free')}`),
+  );
+  await expectText(context, context.t('schedule:slot.remove'));
 }
 
 async function openPatternForm(context: SceneContext) {
@@ -45,18 +56,12 @@ async function reviewRange(context: SceneContext) {
   const {page, t} = context;
   await openRangeForm(context);
   const lastDate = new Date(Date.now() + 7 * 24 * 60 * 60_000);
-  const parts = {
-    day: lastDate.getDate(),
-    month: lastDate.getMonth() + 1,
-    year: lastDate.getFullYear(),
-  };
-  for (const [part, value] of Object.entries(parts)) {
-    await page
-      .getByLabel(
-        `${t('schedule:add.lastDate')}, ${t(`common:fields.${part}`)}`,
-      )
-      .fill(String(value));
-  }
+  await fillDate(
+    page,
+    t('schedule:add.lastDate'),
+    lastDate.toISOString().slice(0, 10),
+    t,
+  );
   await pressFirstButton(context, t('schedule:range.review'));
 }
 
@@ -91,16 +96,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'loading',
+    persona: 'assistant',
+    hasHistory: false,
+    arrange: ({page}) => holdRequests(page, '/schedule'),
+    async navigate(context) {
+      await openSchedule(context);
+      await expect(context.page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
     name: 'slot-sheet',
     persona: 'assistant',
-    async navigate(context) {
-      await openNextWeek(context);
-      await pressFirstButton(
-        context,
-        new RegExp(`^09:40.*${context.t('schedule:states.free')}`),
-      );
-      await expectText(context, context.t('schedule:slot.remove'));
-    },
+    navigate: openSlotSheet,
   },
   {
     name: 'add-single',
@@ -178,6 +186,22 @@ export const scenes: Scene[] = [
       await pressFirstButton(context, /^Anna de Vries/);
       await pressFirstButton(context, /Blood pressure results/);
       await expectText(context, context.t('schedule:appointment.outcome'));
+    },
+  },
+  {
+    name: 'confirm-for-patient',
+    persona: 'assistant',
+    async navigate(context) {
+      const {page, t} = context;
+      await openSlotSheet(context);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', {name: t('schedule:slot.book')})
+        .click();
+      await pressFirstButton(context, /^Jan van der Berg/);
+      await page.getByRole('textbox').fill('Dizzy since Friday');
+      await pressFirstButton(context, t('common:actions.continue'));
+      await expectText(context, t('appointments:confirm.patientIsNotified'));
     },
   },
   {

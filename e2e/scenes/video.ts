@@ -99,6 +99,16 @@ const scenesWithConsult: Scene[] = [
     },
   },
   {
+    name: 'left-waiting-room',
+    persona: 'patient',
+    async navigate(context) {
+      const {page, t} = context;
+      await enterWaitingRoom(context);
+      await findButton(page, t('video:controls.hangUp')).click();
+      await expectText(context, t('video:ended.leftWaitingRoom.title'));
+    },
+  },
+  {
     name: 'permission-denied',
     persona: 'patient',
     async navigate(context) {
@@ -162,6 +172,17 @@ const scenesWithConsult: Scene[] = [
       await addWaitingPatient(context);
       await joinAsClinician(page, t);
       await expect(findButton(page, t('video:start'))).toBeEnabled();
+    },
+  },
+  {
+    name: 'staff-summary',
+    persona: 'gp',
+    async navigate(context) {
+      const {page, t} = context;
+      await addWaitingPatient(context);
+      await joinAsClinician(page, t);
+      await findButton(page, t('video:summary')).click();
+      await expectText(context, t('summary:allergies'));
     },
   },
   {name: 'staff-call', persona: 'gp', navigate: enterCallAsClinician},

@@ -143,7 +143,13 @@ def summarize_range(actor: Actor, staff_id: UUID, period: Period) -> Row:
     appointments = (
         Appointment.objects.filter(slot__in=slots, state=AppointmentState.BOOKED)
         .order_by("start")
-        .values("id", "start", patient_name=PATIENT_NAME, is_signed_in=build_signed_in_filter())
+        .values(
+            "id",
+            "start",
+            patient_name=PATIENT_NAME,
+            patient_phone=F("patient__phone"),
+            is_signed_in=build_signed_in_filter(),
+        )
     )
     return {
         "free_count": state_counts[SlotState.FREE],

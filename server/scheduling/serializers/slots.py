@@ -67,6 +67,7 @@ class AffectedAppointmentSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     start = serializers.DateTimeField()
     patient_name = serializers.CharField()
+    patient_phone = serializers.CharField()
     is_signed_in = serializers.BooleanField()
 
 

@@ -155,6 +155,15 @@ def test_summary_tells_whether_the_patient_is_signed_in(
     assert row["isSignedIn"] is expected
 
 
+def test_summary_gives_the_patients_phone_number(gp_api, gp, patient, appointment):
+    patient.phone = "06 12345678"
+    patient.save()
+
+    [row] = gp_api.get("/slots/range", build_range(gp)).json()["appointments"]
+
+    assert row["patientPhone"] == "06 12345678"
+
+
 def test_range_of_one_slot_leaves_the_adjacent_slots(gp_api, gp, slot):
     SlotFactory(staff=gp, start=slot.start - timedelta(minutes=10))
     SlotFactory(staff=gp, start=slot.end)

@@ -36,8 +36,6 @@ export const appointments = {
   video: {
     join: 'Join waiting room',
     start: 'Start video call',
-    opensAt: 'The waiting room opens at {{time}}.',
-    opensOn: 'The waiting room opens on {{date}} at {{time}}.',
   },
   facts: {
     when: 'When',
@@ -100,6 +98,8 @@ export const appointments = {
   },
   picker: {
     title: 'Choose a time',
+    moveTitle: 'Reschedule',
+    currentTime: 'Now planned for',
     selectTime: 'Choose a time to continue.',
     loadFailed: 'We could not load the times',
     offline: 'Booking needs a connection. Your reason for the visit is saved.',
@@ -111,8 +111,8 @@ export const appointments = {
     staffNoneLater:
       'There are no later times either. Add slots in the schedule.',
     tryType: {
-      inPerson: 'Look for a visit instead',
-      video: 'Look for a video consult instead',
+      inPerson: 'Look for a practice visit',
+      video: 'Look for a video consult',
     },
   },
   confirm: {

@@ -7,6 +7,7 @@ export const schedule = {
     'This colleague no longer sees patients. Move or cancel the appointments that are left.',
   today: 'Go to today',
   noSlots: 'None',
+  allBlocked: 'Closed',
   dayCounts: '{{free}} free · {{booked}} booked',
   empty: {
     day: 'No slots on this day',
@@ -14,7 +15,8 @@ export const schedule = {
     message:
       'Add a single slot or a weekly pattern, so that patients can book.',
     noClinicians: 'No clinicians yet',
-    noCliniciansMessage: 'Add a GP or an assistant under More first.',
+    noCliniciansMessage:
+      'Add your GPs and assistants, then add slots for them.',
   },
   states: {
     free: 'Free',
@@ -91,10 +93,11 @@ export const schedule = {
     affected_one: '{{count}} appointment will be cancelled',
     affected_other: '{{count}} appointments will be cancelled',
     affectedMessage:
-      'These patients get a notification and can book a new time.',
-    notSignedIn: 'Not signed in to the app: please call',
+      'Patients who use the app get a notification and can book a new time.',
+    notSignedIn: 'Not signed in: please call',
     callList: {
       title: 'Phone these patients',
+      noPhone: 'No phone number in Nabij',
       message:
         'Their appointments are cancelled, but they are not signed in to the app. Phone them or note their names before you close this list.',
     },
@@ -133,6 +136,10 @@ export const schedule = {
     bookedBy: 'Booked by {{name}}',
     outcome: 'How did it go?',
     outcomes: {completed: 'Mark completed', noShow: 'Mark no-show'},
+    corrections: {
+      completed: 'Change to completed',
+      noShow: 'Change to no-show',
+    },
     marked: {completed: 'Marked as completed', noShow: 'Marked as no-show'},
     noShowFrom: 'You can mark a no-show from {{time}}.',
   },

@@ -39,8 +39,6 @@ export const appointments: Translation<typeof english> = {
   video: {
     join: 'Naar de wachtkamer',
     start: 'Videogesprek starten',
-    opensAt: 'De wachtkamer gaat om {{time}} open.',
-    opensOn: 'De wachtkamer gaat open op {{date}} om {{time}}.',
   },
   facts: {
     when: 'Wanneer',
@@ -57,7 +55,8 @@ export const appointments: Translation<typeof english> = {
     cancel: 'Afspraak afzeggen',
     changeUntil:
       'Verzetten of afzeggen kan in de app tot {{date}} om {{time}}.',
-    changeByPhone: 'Wilt u verzetten of afzeggen? Bel dan de praktijk.',
+    changeByPhone:
+      'Wilt u de afspraak verzetten of afzeggen? Bel dan de praktijk.',
     cancelledBy: {
       patient: 'Deze afspraak is in de app afgezegd.',
       practice: 'De praktijk heeft deze afspraak afgezegd.',
@@ -79,9 +78,9 @@ export const appointments: Translation<typeof english> = {
   booking: {
     step: 'Stap {{index}} van {{total}}',
     offline: 'Om een afspraak te maken hebt u internet nodig.',
-    reasonLabel: 'Waarvoor is de afspraak?',
-    reasonHint: 'Een paar woorden is genoeg.',
-    reasonRequired: 'Vul in waarvoor de afspraak is.',
+    reasonLabel: 'Waar gaat het over?',
+    reasonHint: 'Een paar woorden zijn genoeg.',
+    reasonRequired: 'Vul in waar de afspraak over gaat.',
     staffReasonLabel: 'Reden',
     staffReasonHint: 'De patiënt kan dit in de app lezen.',
     typeLabel: 'Soort afspraak',
@@ -101,11 +100,13 @@ export const appointments: Translation<typeof english> = {
   },
   picker: {
     title: 'Kies een tijd',
-    selectTime: 'Kies een tijd om verder te gaan.',
+    moveTitle: 'Verzetten',
+    currentTime: 'Staat nu gepland',
+    selectTime: 'Kies eerst een tijd.',
     loadFailed: 'We konden de tijden niet laden',
     offline:
       'Om een afspraak te maken hebt u internet nodig. Wat u hebt ingevuld, blijft bewaard.',
-    emptyWeek: 'In deze week is geen plek',
+    emptyWeek: 'Geen plek in deze week',
     nextFree: 'De eerstvolgende plek is op {{date}}.',
     showNextFree: 'Eerstvolgende plek tonen',
     noneLater:
@@ -117,7 +118,7 @@ export const appointments: Translation<typeof english> = {
     },
   },
   confirm: {
-    title: 'Controleer en bevestig',
+    title: 'Klopt alles?',
     book: 'Afspraak bevestigen',
     move: 'Nieuwe tijd bevestigen',
     changeByPhone:

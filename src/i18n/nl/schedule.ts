@@ -10,6 +10,7 @@ export const schedule: Translation<typeof english> = {
     'Deze collega ziet geen patiënten meer. Verzet de overgebleven afspraken of zeg ze af.',
   today: 'Naar vandaag',
   noSlots: 'Geen',
+  allBlocked: 'Dicht',
   dayCounts: '{{free}} vrij · {{booked}} bezet',
   empty: {
     day: 'Geen plekken op deze dag',
@@ -17,7 +18,8 @@ export const schedule: Translation<typeof english> = {
     message:
       'Voeg één plek of een weekrooster toe, zodat patiënten een afspraak kunnen maken.',
     noClinicians: 'Nog geen zorgverleners',
-    noCliniciansMessage: 'Voeg eerst een huisarts of assistent toe onder Meer.',
+    noCliniciansMessage:
+      'Voeg uw huisartsen en assistenten toe. Daarna vult u hun agenda.',
   },
   states: {
     free: 'Vrij',
@@ -62,9 +64,9 @@ export const schedule: Translation<typeof english> = {
     slotCount_one: '{{count}} plek',
     slotCount_other: '{{count}} plekken',
     overlap_one:
-      '{{count}} plek overlapt met een bestaande en wordt overgeslagen.',
+      '{{count}} plek overlapt met een bestaande plek en wordt overgeslagen.',
     overlap_other:
-      '{{count}} plekken overlappen met bestaande en worden overgeslagen.',
+      '{{count}} plekken overlappen met bestaande plekken en worden overgeslagen.',
     past_one: '{{count}} plek ligt in het verleden en wordt overgeslagen.',
     past_other:
       '{{count}} plekken liggen in het verleden en worden overgeslagen.',
@@ -74,7 +76,7 @@ export const schedule: Translation<typeof english> = {
   },
   range: {
     title: 'Blokkeren of verwijderen',
-    action: 'Wat wilt u doen',
+    action: 'Wat wilt u doen?',
     actions: {block: 'Blokkeren', unblock: 'Vrijgeven', remove: 'Verwijderen'},
     explanations: {
       block:
@@ -97,10 +99,11 @@ export const schedule: Translation<typeof english> = {
     affected_one: '{{count}} afspraak wordt afgezegd',
     affected_other: '{{count}} afspraken worden afgezegd',
     affectedMessage:
-      'Deze patiënten krijgen een melding en kunnen een nieuwe afspraak maken.',
-    notSignedIn: 'Niet ingelogd in de app: graag bellen',
+      'Wie de app gebruikt, krijgt een melding en kan een nieuwe afspraak maken.',
+    notSignedIn: 'Niet ingelogd: graag bellen',
     callList: {
       title: 'Bel deze patiënten',
+      noPhone: 'Geen telefoonnummer in Nabij',
       message:
         'Hun afspraak is afgezegd, maar ze zijn niet ingelogd in de app. Bel ze of noteer de namen voordat u deze lijst sluit.',
     },
@@ -139,11 +142,12 @@ export const schedule: Translation<typeof english> = {
     bookedBy: 'Gepland door {{name}}',
     outcome: 'Hoe is het gegaan?',
     outcomes: {completed: 'Afronden', noShow: 'Niet gekomen'},
+    corrections: {completed: 'Toch gekomen', noShow: 'Toch niet gekomen'},
     marked: {
       completed: 'Afspraak afgerond',
       noShow: 'Genoteerd als niet gekomen',
     },
-    noShowFrom: 'Dit kunt u vanaf {{time}} noteren.',
+    noShowFrom: '“Niet gekomen” kunt u vanaf {{time}} noteren.',
   },
   patientSection: {book: 'Inplannen', showMore: 'Meer tonen'},
   errors: {

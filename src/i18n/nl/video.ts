@@ -7,7 +7,7 @@ export const video: Translation<typeof english> = {
   forPatient: 'Voor {{name}}',
   onBehalfOf: '{{name}}, voor {{patientName}}',
   lobby: {
-    opensAt: 'De wachtkamer gaat om {{time}} open',
+    opensAt: 'De wachtkamer gaat open om {{time}}',
     opensOn: 'De wachtkamer gaat open op {{date}} om {{time}}',
     isOpen: 'De wachtkamer is open',
     consultWith: 'Consult met {{name}} om {{time}}',
@@ -42,16 +42,16 @@ export const video: Translation<typeof english> = {
     },
   },
   status: {
-    preparing: 'Uw camera start…',
+    preparing: 'Uw camera gaat aan…',
     joining: 'U gaat de wachtkamer in…',
     connecting: 'Verbinden met {{name}}…',
     reconnecting: 'Opnieuw verbinden…',
     reconnectingDetail:
       'De verbinding viel weg. We blijven het 30 seconden proberen.',
-    clinicianAbsent: '{{name}} komt hier bij u',
+    clinicianAbsent: '{{name}} komt zo in beeld',
     clinicianReady: '{{name}} zit voor u klaar',
     startsAt: 'Uw consult begint om {{time}}',
-    startsSoon: 'Het gesprek begint zo',
+    startsSoon: 'Het gesprek begint zo meteen',
     runningLate: 'Gepland om {{time}}. Blijf hier nog even wachten.',
     patientAbsent: '{{name}} is er nog niet',
     patientNotified: 'We hebben laten weten dat u klaarzit.',
@@ -62,19 +62,20 @@ export const video: Translation<typeof english> = {
   start: 'Gesprek starten',
   startDisabled: 'U kunt starten zodra de patiënt er is.',
   closingSoon: 'Het videoconsult sluit om {{time}}. Het gesprek stopt dan.',
+  summary: 'Patiëntoverzicht',
   selfView: 'Uw camera',
   remoteView: 'Beeld van {{name}}',
   indicators: {
-    cameraOn: 'Camera aan',
-    cameraOff: 'Camera uit',
+    cameraOn: 'Camera staat aan',
+    cameraOff: 'Camera staat uit',
     microphone: 'Microfoon',
     muted: 'Uw microfoon staat uit',
     peerMuted: '{{name}} heeft de microfoon uit',
     peerCameraOff: '{{name}} heeft de camera uit',
   },
   controls: {
-    mute: 'Dempen',
-    unmute: 'Geluid aan',
+    mute: 'Microfoon uit',
+    unmute: 'Microfoon aan',
     cameraOff: 'Camera uit',
     cameraOn: 'Camera aan',
     switch: 'Wisselen',
@@ -112,7 +113,7 @@ export const video: Translation<typeof english> = {
     permissionDenied: {
       title: 'Sta de camera en microfoon toe',
       message:
-        'Voor een videoconsult zijn ze allebei nodig. Sta ze in de instellingen toe voor Nabij en kom dan hier terug.',
+        'Voor een videoconsult zijn ze allebei nodig. Geef Nabij toestemming in de instellingen en kom dan hier terug.',
     },
     deviceUnavailable: {
       title: 'We kunnen de camera of microfoon niet gebruiken',

@@ -5,7 +5,7 @@ import type {Appointment} from '../../api/appointments';
 import {AppText, Card, FactRow, joinLabels} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {CONSULT_TYPE_ICONS} from './consultTypes';
 
 interface AppointmentFactsProps {
@@ -26,6 +26,7 @@ export function AppointmentFacts({
 }: AppointmentFactsProps): ReactElement {
   const {t} = useTranslation('appointments');
   const {practice} = useAccount();
+  const {isLargeText} = useLayout();
   const {formatDayHeading, formatTime} = useDateFormatter();
   const {start, durationMin, type, staffName, reason} = appointment;
   const duration = t('duration', {count: durationMin});
@@ -46,7 +47,7 @@ export function AppointmentFacts({
             <AppText variant="title">{formatDayHeading(start)}</AppText>
             <AppText
               variant="heading"
-              color="accentText">{`${formatTime(start)} · ${duration}`}</AppText>
+              color="accentText">{[formatTime(start), duration].join(isLargeText ? '\n' : ' · ')}</AppText>
           </View>
           {status}
         </View>

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentPeriod} from '../../api/appointments';
-import {Button, EmptyState, ListScreen, Notice} from '../../components';
+import {Button, EmptyState, ListScreen} from '../../components';
 import {useAppointments} from '../../hooks/appointments';
 import {useActivePatient} from '../../hooks/useActivePatient';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -16,7 +16,6 @@ export function AppointmentListScreen({
   const {formatDayHeading} = useDateFormatter();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const {query, items} = useAppointments(useActivePatient().id, period);
-  const page = query.data?.pages[0];
   return (
     <ListScreen
       title={t('title')}
@@ -27,12 +26,6 @@ export function AppointmentListScreen({
       getSectionTitle={appointment => formatDayHeading(appointment.start)}
       renderItem={appointment => <AppointmentCard appointment={appointment} />}
       toolbar={<PeriodControl value={period} onChange={setPeriod} />}
-      header={
-        page?.isLimitReached &&
-        period === 'upcoming' && (
-          <Notice message={t('limit.message', {count: page.maxFutureCount})} />
-        )
-      }
       errorTitle={t('list.loadFailed')}
       empty={
         <EmptyState

@@ -48,16 +48,16 @@ export function AppointmentRow({
         )
       }
       style={[isLargeText ? styles.stack : styles.row, style]}>
-      <View style={isLargeText ? styles.timeRow : styles.timeColumn}>
+      <View style={isLargeText ? styles.pillRow : styles.timeColumn}>
         <AppText variant="bodyStrong">{formatTime(start)}</AppText>
-        <IconTile icon={CONSULT_TYPE_ICONS[type]} />
+        {isLargeText ? <Pill {...status} /> : <IconTile icon={CONSULT_TYPE_ICONS[type]} />}
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
-        <View style={styles.titleRow}>
+        <View style={styles.pillRow}>
           <AppText variant="bodyStrong" style={styles.title}>
             {typeName}
           </AppText>
-          <Pill {...status} />
+          {!isLargeText && <Pill {...status} />}
         </View>
         {hasDate && (
           <AppText variant="small">{formatDayHeading(start)}</AppText>
@@ -85,19 +85,15 @@ const buildStyles = (palette: Palette) =>
       borderRightWidth: 1,
       borderRightColor: palette.divider,
     },
-    timeRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-    },
     texts: {gap: 2},
     fill: {flex: 1},
-    titleRow: {
+    pillRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
+      rowGap: 2,
     },
     title: {flexShrink: 1},
   });

@@ -7,6 +7,8 @@ import {Button} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
+import {getRoomAvailability} from '../video/roomAvailability';
+import {useOpeningFormatter} from '../video/useOpeningFormatter';
 
 interface VideoButtonProps {
   appointment: Appointment;
@@ -24,33 +26,24 @@ export function VideoButton({
   const {t} = useTranslation('appointments');
   const navigation = useNavigation();
   const {user, isStaff} = useAccount();
-  const {formatIsoDate, formatTime, formatWeekdayDate} = useDateFormatter();
-  const {id, state, staffId, videoOpensAt, videoClosesAt} = appointment;
+  const {formatIsoDate} = useDateFormatter();
+  const {id, videoOpensAt, videoClosesAt} = appointment;
   const now = useNowWithDeadlines([videoOpensAt, videoClosesAt]);
-  const mayJoin = !isStaff || user.id === staffId;
-  if (
-    !mayJoin ||
-    state !== 'booked' ||
-    !videoOpensAt ||
-    !videoClosesAt ||
-    now >= Date.parse(videoClosesAt)
-  ) {
+  const formatOpening = useOpeningFormatter(now);
+  const availability = getRoomAvailability(appointment, user, now);
+  const isOpen = availability === 'open';
+  if (!videoOpensAt || (!isOpen && availability !== 'early')) {
     return null;
   }
-  const isOpen = now >= Date.parse(videoOpensAt);
   const opensToday = formatIsoDate(videoOpensAt) === formatIsoDate(now);
   if (isSameDayOnly && !isOpen && !opensToday) {
     return null;
   }
-  const openingText = t(opensToday ? 'video.opensAt' : 'video.opensOn', {
-    date: formatWeekdayDate(videoOpensAt),
-    time: formatTime(videoOpensAt),
-  });
   return (
     <Button
       icon="video"
       label={t(isStaff ? 'video.start' : 'video.join')}
-      disabledReason={isOpen ? undefined : openingText}
+      disabledReason={isOpen ? undefined : formatOpening(videoOpensAt)}
       onPress={() => navigation.navigate('VideoCall', {appointmentId: id})}
       style={style}
     />

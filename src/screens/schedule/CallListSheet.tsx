@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SlotRangeSummary} from '../../api/slots';
 import {BottomSheet, Button, Notice} from '../../components';
-import {AffectedPatientList} from './AffectedPatientList';
+import {CallButton} from '../emergency/CallButton';
+import {AffectedPatientRow} from './AffectedPatientRow';
 
 /** The cancelled appointments of patients without a signed-in device; the schedule no longer shows them. */
 export function CallListSheet({
@@ -23,7 +24,21 @@ export function CallListSheet({
         icon="phone-outline"
         message={t('range.callList.message')}
       />
-      <AffectedPatientList appointments={appointments} />
+      {appointments.map(appointment => (
+        <AffectedPatientRow
+          key={appointment.id}
+          appointment={appointment}
+          warning={
+            appointment.patientPhone ? undefined : t('range.callList.noPhone')
+          }>
+          {appointment.patientPhone !== '' && (
+            <CallButton
+              variant="outline"
+              phoneNumber={appointment.patientPhone}
+            />
+          )}
+        </AffectedPatientRow>
+      ))}
     </BottomSheet>
   );
 }

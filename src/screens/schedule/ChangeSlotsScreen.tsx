@@ -16,8 +16,8 @@ import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../types/routes';
 import {toInstant} from '../../utils/calendarDates';
 import {CallListSheet} from './CallListSheet';
+import {EndDateField} from './EndDateField';
 import {RangeReviewSheet} from './RangeReviewSheet';
-import {validateEndDate} from './slotFormRules';
 
 type Appointments = SlotRangeSummary['appointments'];
 
@@ -91,16 +91,7 @@ export function ChangeSlotsScreen({
         label={t('range.firstTime')}
         rules={{required: true}}
       />
-      <FormDateField
-        control={control}
-        name="endDate"
-        label={t('add.lastDate')}
-        rules={{
-          required: true,
-          validate: (endDate, {startDate}) =>
-            validateEndDate(startDate, endDate, t),
-        }}
-      />
+      <EndDateField control={control} />
       <FormTimeField
         control={control}
         name="endTime"

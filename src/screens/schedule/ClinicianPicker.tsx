@@ -27,7 +27,7 @@ export function ClinicianPicker({
   onSelect,
 }: ClinicianPickerProps): ReactElement {
   const {t} = useTranslation(['schedule', 'common']);
-  const {isWide} = useLayout();
+  const {isWide, isLargeText} = useLayout();
   const [isSheetVisible, setSheetVisible] = useState(false);
   const options = clinicians.map(({id, name, role, isBookable}) => ({
     value: id,
@@ -55,7 +55,7 @@ export function ClinicianPicker({
         label={joinLabels(t('clinician'), selected.name)}
         onPress={() => setSheetVisible(true)}
         style={styles.card}>
-        <Avatar name={selected.name} size={36} />
+        {!isLargeText && <Avatar name={selected.name} size={36} />}
         <AppText variant="bodyStrong" style={styles.name}>
           {selected.name}
         </AppText>

@@ -30,15 +30,21 @@ export function OutcomeCard({
   if (state === 'cancelled' || now < Date.parse(completionOpensAt)) {
     return null;
   }
+  const isMarked = state !== 'booked';
   return (
-    <SectionCard title={t('appointment.outcome')}>
+    <SectionCard
+      title={t(
+        isMarked ? `appointment.marked.${state}` : 'appointment.outcome',
+      )}>
       {OUTCOMES.filter(({outcome}) => outcome !== state).map(
         ({outcome, icon}) => (
           <Button
             key={outcome}
-            variant="outline"
+            variant={isMarked ? 'text' : 'outline'}
             icon={icon}
-            label={t(`appointment.outcomes.${outcome}`)}
+            label={t(
+              `appointment.${isMarked ? 'corrections' : 'outcomes'}.${outcome}`,
+            )}
             isLoading={isPending && variables === outcome}
             disabledReason={
               outcome === 'noShow' && now < Date.parse(start)

@@ -10,7 +10,7 @@ import {
   joinLabels,
 } from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 
 interface PatientIdentityCardProps {
   name: string;
@@ -26,12 +26,13 @@ export function PatientIdentityCard({
   actionIcon,
 }: PatientIdentityCardProps): ReactElement {
   const birthText = useDateFormatter().formatBirthDate(birthDate);
+  const {isLargeText} = useLayout();
   return (
     <Card
       label={joinLabels(name, birthText, action.label)}
       onPress={action.onPress}
       style={styles.card}>
-      <Avatar name={name} />
+      {!isLargeText && <Avatar name={name} />}
       <View style={styles.texts}>
         <AppText variant="heading">{name}</AppText>
         <AppText variant="small" color="secondaryText">

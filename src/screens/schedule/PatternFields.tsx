@@ -7,7 +7,14 @@ import {FormDateField, FormTimeField, MultiChoiceChips} from '../../components';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme';
 import {getWeekStart, listWeekDates} from '../../utils/calendarDates';
-import {getMinutesBetween, validateEndDate} from './slotFormRules';
+import {EndDateField} from './EndDateField';
+
+/** Both times are HH:mm. */
+function getMinutesBetween(startTime: string, endTime: string): number {
+  const toMinutes = (time: string): number =>
+    Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return toMinutes(endTime) - toMinutes(startTime);
+}
 
 export function PatternFields({
   control,
@@ -71,16 +78,7 @@ export function PatternFields({
         label={t('add.firstDate')}
         rules={{required: true}}
       />
-      <FormDateField
-        control={control}
-        name="endDate"
-        label={t('add.lastDate')}
-        rules={{
-          required: true,
-          validate: (endDate, {startDate}) =>
-            validateEndDate(startDate, endDate, t),
-        }}
-      />
+      <EndDateField control={control} />
     </>
   );
 }

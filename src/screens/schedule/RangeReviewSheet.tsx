@@ -13,7 +13,7 @@ import {
 import {useChangeSlots, useRangeSummary} from '../../hooks/slots';
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {AffectedPatientList} from './AffectedPatientList';
+import {AffectedPatientRow} from './AffectedPatientRow';
 
 /** Counts the slots that `action` changes without cancelling an appointment. */
 function countChangedSlots(
@@ -54,6 +54,7 @@ export function RangeReviewSheet({
   const appointments =
     action === 'block' ? (query.data?.appointments ?? []) : [];
   const hasAppointments = appointments.length > 0;
+  const actionVariant = action === 'remove' ? 'danger' : 'primary';
   const isCancelling = variables?.cancelAppointmentIds !== undefined;
 
   function applyChange(cancelAppointmentIds?: string[]): void {
@@ -64,6 +65,11 @@ export function RangeReviewSheet({
           onChanged(result.slotCount, cancelAppointmentIds ? appointments : []),
       },
     );
+  }
+
+  function describeKeptSlots(count: number): string {
+    const text = t('range.kept', {count});
+    return role === 'admin' ? `${text} ${t('range.askColleague')}` : text;
   }
 
   const footer = (
@@ -79,13 +85,7 @@ export function RangeReviewSheet({
       )}
       {slotCount > 0 && (
         <Button
-          variant={
-            hasAppointments
-              ? 'outline'
-              : action === 'remove'
-                ? 'danger'
-                : 'primary'
-          }
+          variant={hasAppointments ? 'outline' : actionVariant}
           label={
             hasAppointments
               ? t('range.confirm.freeOnly')
@@ -116,7 +116,15 @@ export function RangeReviewSheet({
                 title={t('range.affected', {count: appointments.length})}
                 message={t('range.affectedMessage')}
               />
-              <AffectedPatientList appointments={appointments} />
+              {appointments.map(appointment => (
+                <AffectedPatientRow
+                  key={appointment.id}
+                  appointment={appointment}
+                  warning={
+                    appointment.isSignedIn ? undefined : t('range.notSignedIn')
+                  }
+                />
+              ))}
             </>
           ) : (
             <>
@@ -130,7 +138,7 @@ export function RangeReviewSheet({
               {bookedCount > 0 && action !== 'unblock' && (
                 <Notice
                   tone="warning"
-                  message={`${t('range.kept', {count: bookedCount})}${role === 'admin' ? ` ${t('range.askColleague')}` : ''}`}
+                  message={describeKeptSlots(bookedCount)}
                 />
               )}
             </>

@@ -16,7 +16,7 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../types/routes';
 import {getWeekStart, listVisibleDates} from '../../utils/calendarDates';
-import {CalendarSkeleton} from '../appointments/calendar/SlotGrid';
+import {CalendarSkeleton} from '../appointments/calendar/CalendarSkeleton';
 import {useSlotsByDate} from '../appointments/calendar/useSlotsByDate';
 import {WeekNavigator} from '../appointments/calendar/WeekNavigator';
 import {WaitingPatientList} from '../video/WaitingPatients';
@@ -27,7 +27,7 @@ import {SlotSheet} from './SlotSheet';
 export function ScheduleScreen({
   navigation,
 }: ScreenProps<'Schedule'>): ReactElement {
-  const {t} = useTranslation('schedule');
+  const {t} = useTranslation(['schedule', 'admin']);
   const {role} = useAccount();
   const now = useNow().getTime();
   const today = useDateFormatter().formatIsoDate(now);
@@ -141,6 +141,10 @@ export function ScheduleScreen({
               icon="account-group-outline"
               title={t('empty.noClinicians')}
               message={t('empty.noCliniciansMessage')}
+              action={{
+                label: t('admin:add.title'),
+                onPress: () => navigation.navigate('AddStaff'),
+              }}
             />
           )
         }

@@ -50,14 +50,14 @@ export function ScheduleSlots({
     if (count > 0) {
       return t('appointments:calendar.freeCount', {count});
     }
-    if (
-      slots.length > 0 &&
-      slots.every(slot => Date.parse(slot.start) <= now)
-    ) {
+    if (slots.length === 0) {
+      return t('noSlots');
+    }
+    if (slots.every(slot => Date.parse(slot.start) <= now)) {
       return t('appointments:calendar.passed');
     }
     return t(
-      countBookedSlots(slots) > 0 ? 'appointments:calendar.full' : 'noSlots',
+      countBookedSlots(slots) > 0 ? 'appointments:calendar.full' : 'allBlocked',
     );
   }
 

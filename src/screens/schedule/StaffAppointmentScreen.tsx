@@ -1,34 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  MenuGroup,
-  MenuRow,
-  QueryView,
-  ScrollScreen,
-} from '../../components';
+import {AppText, QueryView, ScrollScreen} from '../../components';
 import {useAppointment} from '../../hooks/appointments';
 import type {ScreenProps} from '../../types/routes';
 import {AppointmentSummary} from '../appointments/AppointmentSummary';
 import {ChangeActions} from '../appointments/ChangeActions';
 import {WaitingPatientNotice} from '../video/WaitingPatients';
+import {AppointmentLinks} from './AppointmentLinks';
 import {OutcomeCard} from './OutcomeCard';
 import {PatientIdentityCard} from './PatientIdentityCard';
-
-function TriageLink({sessionId}: {sessionId: string}): ReactElement {
-  const {t} = useTranslation('schedule');
-  const navigation = useNavigation();
-  return (
-    <MenuGroup>
-      <MenuRow
-        icon="clipboard-pulse-outline"
-        label={t('appointment.openTriage')}
-        onPress={() => navigation.navigate('TriageSession', {sessionId})}
-      />
-    </MenuGroup>
-  );
-}
 
 export function StaffAppointmentScreen({
   navigation,
@@ -60,9 +40,7 @@ export function StaffAppointmentScreen({
               <WaitingPatientNotice patient={appointment.waitingPatient} />
             )}
             <AppointmentSummary appointment={appointment} />
-            {appointment.triageSessionId && (
-              <TriageLink sessionId={appointment.triageSessionId} />
-            )}
+            <AppointmentLinks appointment={appointment} />
             <OutcomeCard appointment={appointment} />
             <ChangeActions appointment={appointment} />
             <AppText variant="small" color="secondaryText" align="center">

@@ -4,7 +4,11 @@ import {
   flushUpdates,
   renderRoute,
 } from '../../../test/renderApp';
-import {buildSchedule, buildSlot} from '../../../test/schedulingData';
+import {
+  buildAppointment,
+  buildSchedule,
+  buildSlot,
+} from '../../../test/schedulingData';
 import {toInstant} from '../../utils/calendarDates';
 
 const [CLINICIAN] = buildSchedule('', []).clinicians;
@@ -19,6 +23,7 @@ const AFFECTED = {
   id: 'appointment-1',
   start: '2035-07-02T07:00:00Z',
   patientName: 'Jan van der Berg',
+  patientPhone: '06 12345678',
   isSignedIn: false,
 };
 
@@ -27,11 +32,15 @@ async function press(role, name) {
   await flushUpdates();
 }
 
-async function renderNextWeek(role) {
+async function renderNextWeek(role, slotFields = {}) {
   const device = createTestDevice(role);
   device.backend.http.handle('get', '/schedule', ({query: {date}}) =>
     buildSchedule(date, [
-      buildSlot('slot-1', toInstant(date, '09:00', 'Europe/Amsterdam')),
+      buildSlot(
+        'slot-1',
+        toInstant(date, '09:00', 'Europe/Amsterdam'),
+        slotFields,
+      ),
     ]),
   );
   await renderRoute(device, 'Schedule');
@@ -58,6 +67,35 @@ it("does not show one clinician's slots while another's are loading", async () =
     screen.getByRole('button', {name: 'Clinician, Dr Y. El Amrani'}),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^09:00/})).toBeNull();
+});
+
+it("shows an appointment's outcome on its slot", async () => {
+  await renderNextWeek('gp', {
+    state: 'booked',
+    appointment: {
+      id: 'appointment-1',
+      state: 'completed',
+      patientName: 'Anna de Vries',
+    },
+  });
+  expect(
+    await screen.findByRole('button', {name: /Completed, Anna de Vries/}),
+  ).toBeOnTheScreen();
+});
+
+it('names a recorded outcome and offers to correct it', async () => {
+  const device = createTestDevice('gp');
+  const appointment = buildAppointment(-30, {state: 'completed'});
+  device.backend.http.handle(
+    'get',
+    '/appointments/{appointmentId}',
+    () => appointment,
+  );
+  await renderRoute(device, 'StaffAppointment', {
+    appointmentId: appointment.id,
+  });
+  expect(await screen.findByText('Marked as completed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Change to no-show'})).toBeEnabled();
 });
 
 it('lets an admin block a slot but not book it', async () => {
@@ -125,6 +163,7 @@ it('lists the patients to phone after their appointments are cancelled', async (
   await press('button', 'Block and cancel 2 appointments');
   expect(await screen.findByText('Phone these patients')).toBeOnTheScreen();
   expect(screen.getByText(AFFECTED.patientName)).toBeOnTheScreen();
+  expect(screen.getByText('Call 06 12345678')).toBeOnTheScreen();
   expect(screen.queryByText(signedIn.patientName)).toBeNull();
 });
 

@@ -16,6 +16,7 @@ import {
   type Palette,
   radii,
   spacing,
+  useLayout,
   usePalette,
   useThemedStyles,
 } from '../../theme';
@@ -46,6 +47,8 @@ function Control({
 }: ControlProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const palette = usePalette();
+  // Neighbouring labels would run together on one line.
+  const {isLargeText} = useLayout();
   const colors = CONTROL_COLORS[variant];
   return (
     <Touchable
@@ -55,8 +58,8 @@ function Control({
       <View style={[styles.circle, {backgroundColor: palette[colors.fill]}]}>
         <Icon name={icon} size={28} color={colors.icon} />
       </View>
-      <AppText variant="caption" color="onBrand" align="center" maxScale={1.3}>
-        {label}
+      <AppText variant="caption" color="onBrand" align="center" maxScale={1.25}>
+        {isLargeText ? label.replace(' ', '\n') : label}
       </AppText>
     </Touchable>
   );
@@ -128,7 +131,7 @@ const buildStyles = (palette: Palette) =>
       alignSelf: 'center',
       flexDirection: 'row',
       paddingTop: spacing.lg,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderTopLeftRadius: radii.xl,
       borderTopRightRadius: radii.xl,
       backgroundColor: palette.callPanel,

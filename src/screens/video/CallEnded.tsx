@@ -13,6 +13,7 @@ import {useAccount} from '../../hooks/useAccount';
 import {useAdapters} from '../../hooks/useAdapters';
 import {useNowWithDeadlines} from '../../hooks/useNowWithDeadlines';
 import type {EndedCallState, EndReason} from '../../services/call/callState';
+import {AppointmentLinks} from '../schedule/AppointmentLinks';
 import {OutcomeCard} from '../schedule/OutcomeCard';
 import {CallPage} from './CallPage';
 import {CallPracticeButton} from './CallPracticeButton';
@@ -79,6 +80,9 @@ export function CallEnded({
       />
       {isStaff && (wasConnected || !isFailure) && (
         <OutcomeCard appointment={appointment} />
+      )}
+      {isStaff && wasConnected && (
+        <AppointmentLinks appointment={appointment} />
       )}
       {isDenied && <SettingsButton onGranted={onRejoin} />}
       {!isFailure && (

@@ -13,9 +13,10 @@ import {
 import {useAccount} from '../../hooks/useAccount';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNow} from '../../hooks/useNow';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {CallPage} from './CallPage';
 import {RingTimer} from './RingTimer';
+import {useOpeningFormatter} from './useOpeningFormatter';
 
 const MINUTE_MS = 60_000;
 const COUNTDOWN_DURATION_MS = 60 * MINUTE_MS;
@@ -37,7 +38,7 @@ function OpeningCountdown({opensAt}: {opensAt: string}): ReactElement {
       strokeWidth={10}>
       {isCounting ? (
         <View accessible role="timer">
-          <AppText variant="hero" align="center" maxScale={1.2}>
+          <AppText variant="hero" align="center" maxScale={1}>
             {t('common:dates.minutes', {
               count: Math.ceil(remainingMs / MINUTE_MS),
             })}
@@ -67,13 +68,10 @@ interface LobbyProps {
 export function Lobby({appointment, isOpen, onJoin}: LobbyProps): ReactElement {
   const {t} = useTranslation('video');
   const {isStaff} = useAccount();
-  const {formatIsoDate, formatTime, formatWeekdayDate} = useDateFormatter();
+  const {isLargeText} = useLayout();
+  const {formatTime} = useDateFormatter();
   const opensAt = appointment.videoOpensAt!;
-  const opensToday = formatIsoDate(opensAt) === formatIsoDate(useNow());
-  const openingText = t(opensToday ? 'lobby.opensAt' : 'lobby.opensOn', {
-    date: formatWeekdayDate(opensAt),
-    time: formatTime(opensAt),
-  });
+  const formatOpening = useOpeningFormatter(useNow().getTime());
   return (
     <CallPage
       footer={
@@ -89,7 +87,7 @@ export function Lobby({appointment, isOpen, onJoin}: LobbyProps): ReactElement {
         <OpeningCountdown opensAt={opensAt} />
         <FocusedHeading
           align="center"
-          title={isOpen ? t('lobby.isOpen') : openingText}
+          title={isOpen ? t('lobby.isOpen') : formatOpening(opensAt)}
         />
         <AppText color="secondaryText" align="center">
           {t('lobby.consultWith', {
@@ -101,7 +99,7 @@ export function Lobby({appointment, isOpen, onJoin}: LobbyProps): ReactElement {
       <SectionCard title={t('lobby.tipsTitle')}>
         {TIPS.map(({name, icon}) => (
           <View key={name} style={styles.tip}>
-            <Icon name={icon} />
+            {!isLargeText && <Icon name={icon} />}
             <AppText style={styles.tipText}>{t(`lobby.tips.${name}`)}</AppText>
           </View>
         ))}

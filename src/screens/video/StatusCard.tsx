@@ -16,6 +16,7 @@ import {
   useThemedStyles,
 } from '../../theme';
 import {RingTimer} from './RingTimer';
+import {SummaryButton} from './SummaryButton';
 import {useStatusTexts} from './useStatusTexts';
 
 const CLOSING_WARNING_MS = 5 * 60_000;
@@ -61,7 +62,7 @@ export function StatusCard({
   const {t} = useTranslation('video');
   const styles = useThemedStyles(buildStyles);
   const {isLargeText} = useLayout();
-  const {patients} = useAccount();
+  const {patients, isStaff} = useAccount();
   const {formatTime} = useDateFormatter();
   const now = useNow(1000).getTime();
   const {peerName, title, detail} = useStatusTexts(appointment, state, now);
@@ -108,6 +109,7 @@ export function StatusCard({
             />
           )}
         </View>
+        {isStaff && <SummaryButton appointment={appointment} />}
       </View>
       {closingWarning && (
         <Notice tone="warning" icon="clock-outline" message={closingWarning} />

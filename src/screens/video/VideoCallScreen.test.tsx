@@ -165,3 +165,12 @@ it('releases the camera on sign-out', async () => {
 
   expect(video.releaseCapture).toHaveBeenCalledTimes(1);
 });
+
+it('shows the clinician the reason for the consult without leaving the room', async () => {
+  await renderCall({role: 'gp', fields: {reason: 'Rash on the arm'}});
+
+  await pressButton('Patient summary');
+
+  expect(await screen.findByText('Rash on the arm')).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute().name).toBe('VideoCall');
+});

@@ -5,7 +5,7 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {LiveCallState} from '../../services/call/callState';
 import {formatDuration} from '../../utils/formatDuration';
 
-export interface StatusTexts {
+interface StatusTexts {
   /** The person on the other side, or the one who is expected. */
   peerName: string;
   title: string;

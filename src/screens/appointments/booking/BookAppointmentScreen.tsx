@@ -37,7 +37,6 @@ export function BookAppointmentScreen({
   );
 
   if (page?.isLimitReached) {
-    const count = page.maxFutureCount;
     return (
       <ScrollScreen
         title={t('book')}
@@ -45,8 +44,8 @@ export function BookAppointmentScreen({
         footer={<CallButton variant="outline" phoneNumber={practice.phone} />}>
         <EmptyState
           icon="calendar-multiple-check"
-          title={t('limit.title', {count})}
-          message={t('limit.message', {count})}
+          title={t('limit.title', {count: page.maxFutureCount})}
+          message={t('limit.message')}
           action={{
             label: t('limit.showAppointments'),
             onPress: () => navigation.popTo('Tabs', {screen: 'Appointments'}),

@@ -4,6 +4,7 @@ import type {ConsultType} from '../../../api/appointments';
 import {
   AppText,
   Button,
+  FactRow,
   Notice,
   QueryView,
   ScrollScreen,
@@ -11,9 +12,11 @@ import {
 import {useIsOnline} from '../../../hooks/realtime';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {getErrorMessage} from '../../../i18n';
+import {useLayout} from '../../../theme';
 import type {ScreenProps} from '../../../types/routes';
+import {CalendarSkeleton} from '../calendar/CalendarSkeleton';
 import {DayRow} from '../calendar/DayRow';
-import {CalendarSkeleton, SlotGrid} from '../calendar/SlotGrid';
+import {SlotGrid} from '../calendar/SlotGrid';
 import {WeekNavigator} from '../calendar/WeekNavigator';
 import {ConsultTypeChips} from '../ConsultTypeChips';
 import {FreeSlotTile} from './FreeSlotTile';
@@ -28,6 +31,7 @@ export function ChooseSlotScreen({
   const {t} = useTranslation(['appointments', 'common']);
   const {draft, refusalCode} = route.params;
   const isOnline = useIsOnline();
+  const {isLargeText} = useLayout();
   const {formatDateTime} = useDateFormatter();
   const subtitle = useStepSubtitle('time', draft);
   const picker = useSlotPicker(draft.type);
@@ -54,7 +58,7 @@ export function ChooseSlotScreen({
           color="secondaryText"
           align="center"
           maxScale={1.5}>
-          {`${formatDateTime(slot.start)} · ${t('duration', {count: slot.durationMin})}`}
+          {isLargeText ? formatDateTime(slot.start) : `${formatDateTime(slot.start)} · ${t('duration', {count: slot.durationMin})}`}
         </AppText>
       )}
       <Button
@@ -69,17 +73,14 @@ export function ChooseSlotScreen({
 
   return (
     <ScrollScreen
-      title={t('picker.title')}
+      title={t(draft.current ? 'picker.moveTitle' : 'picker.title')}
       subtitle={subtitle}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
       footer={refusal || (daySlots.length > 0 && footer)}>
       {draft.current && (
-        <ConsultTypeChips
-          value={draft.type}
-          onChange={changeType}
-          isLabelHidden
-        />
+<><FactRow label={t('picker.currentTime')} value={formatDateTime(draft.current.start)} />
+        <ConsultTypeChips value={draft.type} onChange={changeType} isLabelHidden /></>
       )}
       {weekStart && (
         <WeekNavigator

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   FactRow,
+  FailureNotice,
   Notice,
   ScrollScreen,
   showConfirmationToast,
@@ -15,7 +16,6 @@ import {isSlotRefusal, useSubmitBooking} from '../../../hooks/appointments';
 import {useIsOnline} from '../../../hooks/realtime';
 import {useAccount} from '../../../hooks/useAccount';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {getFailureMessage} from '../../../i18n';
 import type {RouteName, ScreenProps} from '../../../types/routes';
 import {CallButton} from '../../emergency/CallButton';
 import {AppointmentFacts} from '../AppointmentFacts';
@@ -100,9 +100,7 @@ export function ConfirmBookingScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          {error && !isSlotRefusal(error) && (
-            <Notice tone="danger" message={getFailureMessage(error)} />
-          )}
+          {error && !isSlotRefusal(error) && <FailureNotice error={error} />}
           {action}
         </>
       }>

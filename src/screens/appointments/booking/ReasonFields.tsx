@@ -12,6 +12,7 @@ interface ReasonFieldsProps {
   isTypeFixed?: boolean;
 }
 
+/** The type comes first, because the keyboard would hide it below the reason. */
 export function ReasonFields({
   control,
   isTypeFixed,
@@ -20,6 +21,15 @@ export function ReasonFields({
   const {isStaff} = useAccount();
   return (
     <>
+      {!isTypeFixed && (
+        <Controller
+          control={control}
+          name="type"
+          render={({field}) => (
+            <ConsultTypeChips value={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
       <FormTextField
         control={control}
         name="reason"
@@ -33,15 +43,6 @@ export function ReasonFields({
         hasCounter
         multiline
       />
-      {!isTypeFixed && (
-        <Controller
-          control={control}
-          name="type"
-          render={({field}) => (
-            <ConsultTypeChips value={field.value} onChange={field.onChange} />
-          )}
-        />
-      )}
     </>
   );
 }

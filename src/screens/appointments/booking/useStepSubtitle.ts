@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../../hooks/useAccount';
+import {useLayout} from '../../../theme';
 import type {BookingDraft} from '../../../types/booking';
 
 const BOOKING_STEPS = ['reason', 'time', 'confirm'] as const;
@@ -11,6 +12,7 @@ export function useStepSubtitle(
 ): string {
   const {t} = useTranslation('appointments');
   const {isStaff} = useAccount();
+  const {isLargeText} = useLayout();
   const steps = BOOKING_STEPS.filter(
     name => name !== 'reason' || !draft?.current,
   );
@@ -18,7 +20,9 @@ export function useStepSubtitle(
     index: steps.indexOf(step) + 1,
     total: steps.length,
   });
-  return draft
-    ? `${isStaff ? draft.patientName : progress} · ${t(`types.${draft.type}`)}`
-    : progress;
+  if (!draft) {
+    return progress;
+  }
+  const context = isStaff ? draft.patientName : progress;
+  return isLargeText ? context : `${context} · ${t(`types.${draft.type}`)}`;
 }

@@ -13,7 +13,7 @@ import {
 } from '../../../theme';
 import {TileGrid} from './TileGrid';
 
-const MIN_COLUMN_WIDTH = 52;
+const MIN_COLUMN_WIDTH = 48;
 
 export interface CalendarDay {
   date: string;

@@ -1,20 +1,16 @@
-import {type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   SectionHeading,
-  SkeletonBlock,
-  SkeletonGroup,
 } from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {radii, spacing, useLayout} from '../../../theme';
+import {spacing, useLayout} from '../../../theme';
 import {groupBy} from '../../../utils/groupBy';
 import {TileGrid} from './TileGrid';
 
 const AFTERNOON_START = '12:00';
 const EVENING_START = '18:00';
-const SKELETON_DAY_COUNT = 5;
-const SKELETON_SLOT_COUNT = 6;
 
 function getDayPart(time: string): 'morning' | 'afternoon' | 'evening' {
   if (time < AFTERNOON_START) {
@@ -53,24 +49,6 @@ export function SlotGrid<Item extends {start: string}>({
         </View>
       ))}
     </>
-  );
-}
-
-export function CalendarSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <TileGrid columnCount={SKELETON_DAY_COUNT}>
-        {Array.from({length: SKELETON_DAY_COUNT}, (_day, index) => (
-          <SkeletonBlock key={index} height={78} radius={radii.md} />
-        ))}
-      </TileGrid>
-      <SkeletonBlock width="30%" height={20} />
-      <TileGrid columnCount={2}>
-        {Array.from({length: SKELETON_SLOT_COUNT}, (_slot, index) => (
-          <SkeletonBlock key={index} height={56} />
-        ))}
-      </TileGrid>
-    </SkeletonGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {spacing} from '../../../theme';
+import {spacing, useLayout} from '../../../theme';
 import {addCalendarDays, DAYS_PER_WEEK} from '../../../utils/calendarDates';
 
 interface WeekNavigatorProps {
@@ -22,8 +22,12 @@ export function WeekNavigator({
 }: WeekNavigatorProps): ReactElement {
   const {t} = useTranslation('appointments');
   const {formatDayMonth, formatPattern} = useDateFormatter();
+  const {isLargeText} = useLayout();
+  const dayMonthPattern = isLargeText ? 'd MMM' : 'd MMMM';
   const isOneMonth =
     formatPattern(weekStart, 'M') === formatPattern(lastDate, 'M');
+  const startText = formatPattern(weekStart, isOneMonth ? 'd' : dayMonthPattern);
+  const endText = isLargeText ? formatPattern(lastDate, dayMonthPattern) : formatDayMonth(lastDate);
   return (
     <View style={styles.row}>
       <IconButton
@@ -39,7 +43,7 @@ export function WeekNavigator({
         variant="heading"
         align="center"
         style={styles.title}>
-        {`${formatPattern(weekStart, isOneMonth ? 'd' : 'd MMMM')} – ${formatDayMonth(lastDate)}`}
+        {`${startText} – ${endText}`}
       </AppText>
       <IconButton
         icon="chevron-right"
