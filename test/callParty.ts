@@ -34,8 +34,6 @@ export async function createParty(room: FakeCallRoom, role: Role) {
   };
 }
 
-export type Party = Awaited<ReturnType<typeof createParty>>;
-
 /** Needs fake timers. */
 export const advanceTime = (durationMs = 0) =>
   jest.advanceTimersByTimeAsync(durationMs);

@@ -8,7 +8,7 @@ import type {
 } from '../../src/api/schemaTypes';
 import {FakeRefusal} from './FakeRefusal';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   url: string;
   query: unknown;

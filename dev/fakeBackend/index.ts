@@ -6,7 +6,7 @@ import {FakeSocketServer} from './FakeSocketServer';
 export * from './cannedData';
 export {FakeRefusal} from './FakeRefusal';
 
-export interface FakeBackend {
+interface FakeBackend {
   http: FakeHttpServer;
   socket: FakeSocketServer;
   /** What `GET /me` answers. */

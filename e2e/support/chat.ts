@@ -85,7 +85,7 @@ export async function openThread(page: Page, subject: string) {
   await page.getByRole('button', {name: new RegExp(`^${subject}, `)}).click();
 }
 
-export interface TestFile {
+interface TestFile {
   name: string;
   mimeType: string;
   buffer: Buffer;

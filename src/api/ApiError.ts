@@ -5,7 +5,7 @@ type ServerError = Schemas['Error'];
 /** `network` means that no response arrived; `unknown` that it had no error code. */
 export type ApiErrorCode = ServerError['code'] | 'network' | 'unknown';
 
-export type FieldErrors = ServerError['fields'];
+type FieldErrors = ServerError['fields'];
 
 const TRANSIENT_CODES: ApiErrorCode[] = [
   'network',

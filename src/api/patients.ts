@@ -5,7 +5,7 @@ import type {Schemas} from './schemaTypes';
 export type PatientListItem = Schemas['PatientListItem'];
 export type PatientPage = Schemas['PatientPage'];
 export type PatientProfile = Schemas['PatientProfile'];
-export type PatientIdentity = Schemas['PatientIdentityRequest'];
+type PatientIdentity = Schemas['PatientIdentityRequest'];
 export type NewPatient = Schemas['NewPatientRequest'];
 export type CreatedPatient = Schemas['CreatedPatient'];
 export type PatientChanges = Schemas['PatchedPatientChangeRequest'];

@@ -23,7 +23,7 @@ export type PublishedRecord = Unpaged<Schemas['RecordPage']>;
 export type StaffRecord = Unpaged<Schemas['StaffRecordPage']>;
 
 /** Names the version that the user saw. */
-export interface VersionRef {
+interface VersionRef {
   id: string;
   version: number;
 }

@@ -11,7 +11,7 @@ export type QueuedRepeat = Schemas['QueuedRepeat'];
 export type RepeatQueuePage = Schemas['RepeatQueuePage'];
 export type RepeatReview = Schemas['RepeatReview'];
 export type RepeatReviewItem = Schemas['RepeatReviewItem'];
-export type RepeatDecision = Schemas['RepeatDecisionRequest'];
+type RepeatDecision = Schemas['RepeatDecisionRequest'];
 export type StaffNoteUpdate = Schemas['RepeatStaffNoteRequest'];
 export type QueueStage = 'decide' | 'prepare' | 'done';
 

@@ -11,7 +11,7 @@ import {
 import type {PatientProfile} from '../api/account';
 import {useRequiredContext} from './useRequiredContext';
 
-export interface PatientSelection {
+interface PatientSelection {
   /** Null for staff. */
   activePatient: PatientProfile | null;
   patients: PatientProfile[];

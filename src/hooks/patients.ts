@@ -47,12 +47,12 @@ export function usePatient(patientId: string): UseQueryResult<PatientProfile> {
   });
 }
 
-export interface CreationRequest {
+interface CreationRequest {
   details: NewPatient;
   allowsDuplicate?: boolean;
 }
 
-export interface CreationResult {
+interface CreationResult {
   patient?: CreatedPatient;
   /** When there are any, no patient was created. */
   duplicates: PatientListItem[];

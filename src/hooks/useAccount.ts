@@ -5,7 +5,7 @@ import {useServices} from '../context/ServicesProvider';
 import {useRequiredContext} from '../context/useRequiredContext';
 import {useActionMutation} from './useActionMutation';
 
-export interface AccountDetails extends Account {
+interface AccountDetails extends Account {
   role: Role;
   isStaff: boolean;
   /** The practice's IANA timezone, in which all times are shown. */

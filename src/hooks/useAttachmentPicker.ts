@@ -15,7 +15,7 @@ export type PickProblem =
   | {status: 'rejected'; rejections: FileRejection[]}
   | {status: 'denied' | 'unavailable' | 'failed'; source: AttachmentSource};
 
-export interface AttachmentPicker {
+interface AttachmentPicker {
   pickFiles: (source: AttachmentSource) => Promise<void>;
   problem: PickProblem | null;
 }

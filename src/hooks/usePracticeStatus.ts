@@ -7,7 +7,7 @@ import {
 } from '../utils/openingHours';
 import {useNow} from './useNow';
 
-export interface PracticeStatus {
+interface PracticeStatus {
   isOpen: boolean;
   /** "Open until 17:00" or "Closed, opens tomorrow at 08:00"; null without opening hours. */
   label: string | null;

@@ -17,7 +17,7 @@ export type LazyRoute<Names extends RouteName = RouteName> = {
   };
 }[Names];
 
-export type StackRoute = LazyRoute & {
+type StackRoute = LazyRoute & {
   roles: Role[];
   /** No `presentation`: a native modal would cover the PIN lock. */
   options?: Pick<

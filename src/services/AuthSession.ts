@@ -16,7 +16,7 @@ import type {PinLock} from './PinLock';
 import type {SessionStorage} from './SessionStorage';
 import type {Teardown} from './Teardown';
 
-export type SignOutReason = 'user' | 'forgotPin' | 'pinAttempts' | 'expired';
+type SignOutReason = 'user' | 'forgotPin' | 'pinAttempts' | 'expired';
 
 export type AuthState =
   | {status: 'restoring'}

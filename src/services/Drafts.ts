@@ -16,7 +16,7 @@ export interface Draft {
   triageSessionId?: string | null;
 }
 
-export type DraftProblem = 'empty' | 'tooLong' | 'tooManyFiles';
+type DraftProblem = 'empty' | 'tooLong' | 'tooManyFiles';
 
 const EMPTY_DRAFT: Draft = {body: '', files: []};
 

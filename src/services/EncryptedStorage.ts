@@ -19,7 +19,7 @@ const KEY_LENGTH_BYTES = 32;
 /** `unsent` (outbox, drafts) survives an expired session; `cache` does not. */
 export type StorageKind = 'cache' | 'unsent';
 
-export interface StorageScope {
+interface StorageScope {
   userId: string;
   kind: StorageKind;
   patientId?: string;

@@ -16,7 +16,7 @@ const PBKDF2_ITERATION_COUNT = 5_000;
 
 export type LockStatus = 'setupRequired' | 'locked' | 'unlocked';
 
-export type PinVerification =
+type PinVerification =
   {isCorrect: true} | {isCorrect: false; remainingAttemptCount: number};
 
 interface PinRecord {

@@ -8,7 +8,7 @@ const INSTALL_MARKER_KEY = 'isInstalled';
 const ACCOUNT_ITEM = 'account';
 
 /** After an expiry `tokens` is null, and `userId` names the owner of the PIN and unsent data. */
-export interface StoredSession {
+interface StoredSession {
   userId: string;
   tokens: Tokens | null;
 }

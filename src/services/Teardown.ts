@@ -1,7 +1,7 @@
 /** `expiry` keeps the PIN and unsent data for the same user; `signOut` keeps nothing. */
-export type TeardownCause = 'expiry' | 'signOut';
+type TeardownCause = 'expiry' | 'signOut';
 
-export type TeardownTask = (cause: TeardownCause) => Promise<void> | void;
+type TeardownTask = (cause: TeardownCause) => Promise<void> | void;
 
 /** Everything that must be removed from the device when a session ends. */
 export class Teardown {

@@ -17,7 +17,7 @@ export interface AppConfig {
 }
 
 /** Replacements for the network libraries' own transports. */
-export interface Transports {
+interface Transports {
   httpAdapter?: AxiosAdapter;
   createSocket?: CreateSocket;
 }

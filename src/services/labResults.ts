@@ -12,7 +12,7 @@ export interface LabSeries<Entry> {
 }
 
 /** Offsets run from 0 at the top of the plot to 1 at its bottom. */
-export interface TrendLayout {
+interface TrendLayout {
   pointOffsets: number[];
   rangeBand: {top: number; bottom: number} | null;
 }

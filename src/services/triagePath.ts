@@ -18,7 +18,7 @@ const URGENCY: Record<TriageOutcome, number> = {
   emergency: 5,
 };
 
-export interface TriageStep {
+interface TriageStep {
   question: TriageQuestion;
   option: TriageOption;
 }

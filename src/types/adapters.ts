@@ -31,7 +31,7 @@ export interface ConnectivityAdapter {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export type DevicePlatform = 'ios' | 'android';
+type DevicePlatform = 'ios' | 'android';
 
 export interface DeviceAdapter {
   platform: DevicePlatform;

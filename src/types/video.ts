@@ -12,7 +12,7 @@ export interface CameraConstraints {
   frameRate: number;
 }
 
-export interface RtcTrack {
+interface RtcTrack {
   enabled: boolean;
   applyConstraints(constraints: CameraConstraints): Promise<void>;
 }
@@ -41,7 +41,7 @@ export interface RtcConfiguration {
 export type RtcConnectionState =
   'new' | 'connecting' | 'connected' | 'disconnected' | 'failed' | 'closed';
 
-export interface RtcStatsReport {
+interface RtcStatsReport {
   values(): Iterable<{type: string; audioLevel?: number}>;
 }
 

@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../types/adapters';
 
-export interface BufferedEvent<Value> {
+interface BufferedEvent<Value> {
   emit(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }

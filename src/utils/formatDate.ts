@@ -10,7 +10,7 @@ import {i18n} from '../i18n';
 import type {Language} from '../i18n';
 
 /** An instant, or a calendar date (YYYY-MM-DD) that no timezone shifts. */
-export type DateInput = Date | string | number;
+type DateInput = Date | string | number;
 
 export interface DateFormatter {
   timeZone: string;

@@ -1,6 +1,6 @@
 import type {TransferRequest} from '../types/adapters';
 
-export interface RunningTransfer<Result> {
+interface RunningTransfer<Result> {
   result: Promise<Result>;
   cancel(): void;
 }

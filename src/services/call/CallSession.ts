@@ -20,7 +20,7 @@ const TIME_LIMITED_STATUSES: LiveStatus[] = [
   'reconnecting',
 ];
 
-export interface CallOptions {
+interface CallOptions {
   appointmentId: string;
   isClinician: boolean;
   notice: CallNotice;

@@ -10,7 +10,7 @@ export type NegotiationMessage =
   | {type: 'offer' | 'answer'; sdp: string}
   | {type: 'ice'; candidate: Required<RtcCandidate>};
 
-export interface NegotiationListener {
+interface NegotiationListener {
   onMessage(message: NegotiationMessage): void;
   /** The connection state or the remote stream has changed. */
   onChange?(): void;

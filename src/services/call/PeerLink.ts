@@ -5,7 +5,7 @@ export const NEGOTIATION_TIMEOUT_MS = 10_000;
 /** ICE often recovers from `disconnected` by itself within this time. */
 export const DISCONNECT_GRACE_MS = 2_000;
 
-export interface PeerLinkOptions {
+interface PeerLinkOptions {
   isClinician: boolean;
   localStream: RtcStream;
   createConnection(): RtcConnection;

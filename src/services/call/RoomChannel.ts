@@ -18,7 +18,7 @@ const END_REASONS: Partial<Record<ApiErrorCode, EndReason>> = {
   not_found: 'accessEnded',
 };
 
-export interface RoomChannelListener {
+interface RoomChannelListener {
   getMediaFlags(): Pick<CallSignal, 'isMicrophoneOn' | 'isCameraOn'>;
   /** `room` or `isReachable` has changed. */
   onChange(): void;

@@ -25,7 +25,7 @@ const RETRYABLE_CODES: ApiErrorCode[] = [
   'not_authenticated',
 ];
 
-export interface OutboxOptions extends UnsentListOptions {
+interface OutboxOptions extends UnsentListOptions {
   isConnected: ReadonlyStore<boolean>;
   uploadAttachment: (upload: AttachmentUpload) => Promise<Attachment>;
   sendMessage: (input: SendMessageInput) => Promise<SentMessage>;
