@@ -11,9 +11,6 @@ from django.utils import timezone
 
 from accounts.models import CodeStatus
 
-# A condition on User.
-HAS_NO_PASSWORD = Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
-
 
 class ActivationState(models.TextChoices):
     NOT_INVITED = "notInvited"

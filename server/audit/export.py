@@ -12,7 +12,7 @@ from audit.selectors import NEWEST_FIRST, filter_log_entries
 from core.rate_limits import RateLimit, enforce_rate_limit
 
 MAX_EXPORT_ROW_COUNT = 50_000
-EXPORT_RATE_LIMIT = RateLimit("access-log-export", max_count=10, window_seconds=600)
+EXPORT_RATE_LIMIT = RateLimit("access_log_export", max_count=10, window_seconds=10 * 60)
 
 COLUMNS = [
     "created_at",

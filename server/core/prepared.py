@@ -26,6 +26,7 @@ MAX_CACHED_CURSOR_COUNT = 512
 PARAMETER_TYPES: dict[object, tuple[type[models.Field], str]] = {
     UUID: (models.UUIDField, "%s"),
     str: (models.TextField, "%s"),
+    date: (models.DateField, "%s"),
     datetime: (models.DateTimeField, "%s"),
     list[UUID]: (models.UUIDField, "(SELECT unnest(%s::uuid[]))"),
     list[str]: (models.TextField, "%s"),

@@ -10,8 +10,8 @@ from accounts.selectors import get_patient_identity
 from calls.selectors import list_waiting_patients
 from chat.selectors.threads import count_unread_messages
 from core.types import Row
+from patients.selectors import get_clinical_brief
 from prescriptions.selectors.requests import count_ready_medications
-from records.selectors import get_record_brief
 from scheduling.selectors.appointments import find_next_appointment, get_appointment
 from scheduling.selectors.schedule import get_schedule
 
@@ -32,11 +32,7 @@ def get_home(actor: Actor, patient_id: UUID) -> Row:
 
 def get_patient_summary(actor: Actor, patient_id: UUID) -> Row:
     authorize_patient(actor, permissions.READ_RECORD_AS_STAFF, patient_id)
-    return {
-        **get_patient_identity(patient_id),
-        **get_record_brief(patient_id),
-        "next_appointment": find_next_appointment(patient_id),
-    }
+    return get_patient_identity(patient_id) | get_clinical_brief(patient_id)
 
 
 def get_schedule_overview(actor: Actor, staff_id: UUID | None, day: date | None) -> Row:

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from calls.serializers import WaitingPatientSerializer
-from records.serializers.outputs import RecordBriefSerializer
+from patients.serializers import ClinicalBriefSerializer
 from scheduling.serializers.appointments import AppointmentSerializer
 from scheduling.serializers.slots import ScheduleSerializer
 
@@ -18,13 +18,12 @@ class HomeSerializer(serializers.Serializer):
     other_profiles = OtherProfileSerializer(many=True)
 
 
-class PatientSummarySerializer(RecordBriefSerializer):
+class PatientSummarySerializer(ClinicalBriefSerializer):
     id = serializers.UUIDField()
     given_name = serializers.CharField()
     family_name = serializers.CharField()
     birth_date = serializers.DateField()
     phone = serializers.CharField()
-    next_appointment = AppointmentSerializer(allow_null=True)
 
 
 class ScheduleOverviewSerializer(ScheduleSerializer):

@@ -35,21 +35,16 @@ def select_list_items(
     return rows
 
 
-def filter_matching_patients(practice_id: UUID, terms: tuple[SearchTerm, ...]) -> QuerySet[Patient]:
+def filter_patients(practice_id: UUID, terms: tuple[SearchTerm, ...]) -> QuerySet[Patient]:
     filters = [term.build_patient_filter() for term in terms]
     return Patient.objects.filter(*filters, practice_id=practice_id)
-
-
-def filter_patients(actor: Actor, search: str = "") -> QuerySet[Patient]:
-    require_permission(actor, permissions.READ_PATIENTS)
-    return filter_matching_patients(actor.practice_id, parse_search(search))
 
 
 @prepare_pages(BY_NAME)
 def fetch_search_page(
     practice_id: UUID, terms: tuple[SearchTerm, ...], now: datetime
 ) -> QuerySet[Patient, Any]:
-    return select_list_items(filter_matching_patients(practice_id, terms), now, "sort_name")
+    return select_list_items(filter_patients(practice_id, terms), now, "sort_name")
 
 
 def search_patients(actor: Actor, search: str, cursor: str | None = None) -> Row:
@@ -61,9 +56,10 @@ def search_patients(actor: Actor, search: str, cursor: str | None = None) -> Row
 
 
 def list_likely_duplicates(actor: Actor, details: Row) -> list[Row]:
+    require_permission(actor, permissions.READ_PATIENTS)
     sort_name = build_sort_name(details["given_name"], details["family_name"])
-    candidates = filter_patients(actor).filter(
-        Q(birth_date=details["birth_date"]) | Q(sort_name=sort_name)
+    candidates = Patient.objects.filter(
+        Q(birth_date=details["birth_date"]) | Q(sort_name=sort_name), practice_id=actor.practice_id
     )
     candidate_rows = select_list_items(candidates, timezone.now())
     rows = [row for row in candidate_rows if is_likely_same_person(row, details)]
@@ -102,4 +98,5 @@ def get_patient_profile(actor: Actor, patient_id: UUID) -> Row:
 
 
 def get_clinical_brief(patient_id: UUID) -> Row:
+    """The caller has checked access."""
     return {**get_record_brief(patient_id), "next_appointment": find_next_appointment(patient_id)}

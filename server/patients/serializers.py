@@ -5,14 +5,13 @@ from rest_framework import serializers
 
 from accounts.activation_state import ActivationState
 from accounts.phone_numbers import MAX_PHONE_LENGTH, PHONE_PATTERN
+from accounts.search.terms import MAX_SEARCH_LENGTH
 from accounts.serializers.activation import ActivationStatusSerializer, IssuedCodeSerializer
 from core.pagination import PageQuerySerializer, PageSerializer
 from core.serializers import InputSerializer
 from patients import rules
 from records.serializers.outputs import RecordBriefSerializer
 from scheduling.serializers.appointments import AppointmentSerializer
-
-MAX_SEARCH_LENGTH = 100
 
 
 class NameField(serializers.CharField):

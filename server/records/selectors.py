@@ -6,15 +6,11 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from accounts import permissions
-from accounts.access import (
-    authorize_patient,
-    get_accessible,
-    require_permission,
-)
+from accounts.access import authorize_patient, prepare_accessible, require_permission
 from accounts.actors import Actor
 from accounts.models.patient import PATIENT_NAME
 from accounts.selectors import fetch_patient_heading
-from core.pagination import paginate_rows, prepare_pages
+from core.pagination import prepare_pages
 from core.prepared import prepare_query, select_totals
 from core.types import Row
 from records.lab_values import get_range_status
@@ -126,11 +122,17 @@ def get_staff_record(actor: Actor, patient_id: UUID, cursor: str | None = None) 
     }
 
 
+get_accessible_entry = prepare_accessible(RecordEntry.objects.values("patient_id"))
+
+
+@prepare_pages(["-published_at", "-id"])
+def fetch_revision_page(entry_id: UUID) -> QuerySet[EntryRevision, Any]:
+    return select_content(EntryRevision.objects.filter(entry_id=entry_id), "id")
+
+
 def list_entry_revisions(actor: Actor, entry_id: UUID, cursor: str | None = None) -> Row:
-    entries = RecordEntry.objects.values("patient_id")
-    get_accessible(entries, actor, permissions.READ_RECORD_AS_STAFF, entry_id)
-    revisions = select_content(EntryRevision.objects.filter(entry_id=entry_id), "id")
-    return add_range_statuses(paginate_rows(revisions, ["-published_at", "-id"], cursor))
+    get_accessible_entry(actor, permissions.READ_RECORD_AS_STAFF, entry_id)
+    return add_range_statuses(fetch_revision_page(cursor, entry_id))
 
 
 def filter_drafts(practice_id: UUID) -> QuerySet[RecordEntry]:

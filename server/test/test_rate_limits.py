@@ -17,7 +17,7 @@ LIMIT_PATHS_BY_OPERATION = {
     "issueActivationLetters": "patients.letters.services.LETTER_RATE_LIMIT",
     "printActivationLetter": "patients.letters.services.LETTER_RATE_LIMIT",
     "submitRepeatRequest": "prescriptions.services.requests.SUBMISSION_RATE_LIMIT",
-    "submitTriageSession": "triage.services.SUBMISSION_LIMIT",
+    "submitTriageSession": "triage.services.SUBMISSION_RATE_LIMIT",
 }
 
 

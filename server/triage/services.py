@@ -20,7 +20,7 @@ from triage.rules.files import load_latest_question_set
 from triage.rules.paths import InvalidPathError, Path, follow_answers, start_path
 from triage.selectors.question_sets import load_stored_question_set
 
-SUBMISSION_LIMIT = RateLimit("triage_sessions", max_count=60, window_seconds=3600)
+SUBMISSION_RATE_LIMIT = RateLimit("triage_sessions", max_count=60, window_seconds=60 * 60)
 
 
 def count_age_months(birth_date: date, today: date) -> int:
@@ -56,7 +56,7 @@ def start_submitted_path(actor: Actor, patient_id: UUID, set_id: str, start_flow
 def submit_session(actor: Actor, patient_id: UUID, submission: Row) -> TriageSession:
     """Saves a complete path with the outcome that follows from it. Repeating an `id` is safe."""
     authorize_patient(actor, permissions.SUBMIT_TRIAGE, patient_id)
-    enforce_rate_limit(SUBMISSION_LIMIT, actor.user_id)
+    enforce_rate_limit(SUBMISSION_RATE_LIMIT, actor.user_id)
     set_id, answers = submission["question_set_id"], submission["answers"]
     path = start_submitted_path(actor, patient_id, set_id, submission["start_flow_id"])
     try:

@@ -76,6 +76,9 @@ class Patient(UuidModel):
         indexes = [
             models.Index(fields=["practice", "birth_date"], name="patient_birth_date"),
             models.Index(fields=["practice", "sort_name", "id"], name="patient_sort_name"),
+            models.Index(
+                fields=["practice"], condition=models.Q(user=None), name="patient_without_user"
+            ),
             # Every search would scan the pending list that fastupdate keeps.
             GinIndex(fields=["practice", "search_keys"], name="patient_search", fastupdate=False),
         ]

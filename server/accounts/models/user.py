@@ -1,9 +1,12 @@
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.db import models
 from django.utils import timezone
 
 from accounts.models.practice import Practice
 from core.models import UuidModel
+
+HAS_NO_PASSWORD = models.Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 
 
 class Role(models.TextChoices):
@@ -34,4 +37,9 @@ class User(UuidModel, AbstractBaseUser):
     USERNAME_FIELD = "username"
 
     class Meta:
-        indexes = [models.Index(fields=["practice", "role"], name="user_practice_role")]
+        indexes = [
+            models.Index(fields=["practice", "role"], name="user_practice_role"),
+            models.Index(
+                fields=["practice"], condition=HAS_NO_PASSWORD, name="user_without_password"
+            ),
+        ]

@@ -14,6 +14,7 @@ from accounts.search.dates import (
 )
 from accounts.search.keys import MAX_PREFIX_LENGTH, build_birth_key, build_number_key, split_words
 
+MAX_SEARCH_LENGTH = 100
 MAX_TERM_COUNT = 8
 ABBREVIATIONS = {"vd": ["van", "de"], "vd.": ["van", "de"]}
 

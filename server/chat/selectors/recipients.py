@@ -9,9 +9,9 @@ from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import authorize_patient
-from accounts.activation_state import HAS_NO_PASSWORD
 from accounts.actors import Actor
 from accounts.models import Patient, ProxyGrant, User
+from accounts.models.user import HAS_NO_PASSWORD
 from core.prepared import prepare_query
 from core.types import Row
 

@@ -1,9 +1,9 @@
 from rest_framework import serializers
 
+from accounts.search.terms import MAX_SEARCH_LENGTH
 from chat.models import (
     MAX_BODY_LENGTH,
     MAX_CLIENT_ID_LENGTH,
-    MAX_TEMPLATE_TITLE_LENGTH,
     RecipientRole,
 )
 from chat.selectors.inbox import InboxFilter
@@ -36,7 +36,7 @@ class InboxQuerySerializer(PageQuerySerializer):
 
 
 class InboxSearchSerializer(PageQuerySerializer):
-    search = serializers.CharField(max_length=100)
+    search = serializers.CharField(max_length=MAX_SEARCH_LENGTH)
 
 
 class MessageRecipientSerializer(serializers.Serializer):
@@ -66,16 +66,3 @@ class ForwardThreadSerializer(InputSerializer):
 
 class CloseThreadSerializer(InputSerializer):
     seen_until = serializers.DateTimeField(allow_null=True)
-
-
-class ReplyTemplateFieldsSerializer(InputSerializer):
-    title = serializers.CharField(max_length=MAX_TEMPLATE_TITLE_LENGTH)
-    body = serializers.CharField(max_length=MAX_BODY_LENGTH)
-
-
-class ReplyTemplateSerializer(ReplyTemplateFieldsSerializer):
-    id = serializers.UUIDField()
-
-
-class ReplyTemplateListSerializer(serializers.Serializer):
-    results = ReplyTemplateSerializer(many=True)

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from accounts.views import ActorView
 from chat.selectors.templates import list_templates
-from chat.serializers.inbox import (
+from chat.serializers.templates import (
     ReplyTemplateFieldsSerializer,
     ReplyTemplateListSerializer,
     ReplyTemplateSerializer,

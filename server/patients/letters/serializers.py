@@ -1,8 +1,9 @@
 from rest_framework import serializers
 
+from accounts.search.terms import MAX_SEARCH_LENGTH
 from core.serializers import InputSerializer
 from patients.letters.selectors import MAX_LETTER_COUNT, RecipientGroup
-from patients.serializers import MAX_SEARCH_LENGTH, PatientListItemSerializer
+from patients.serializers import PatientListItemSerializer
 
 
 class RecipientQuerySerializer(InputSerializer):

@@ -6,14 +6,14 @@ from django.utils import timezone
 from accounts import permissions
 from accounts.access import authorize_patient, log_access, require_permission
 from accounts.actors import Actor
-from accounts.models import ActivationCode, CodeStatus, Practice
+from accounts.models import ActivationCode, CodeStatus, Patient, Practice
 from accounts.services.activation_codes import hash_code, issue_patient_codes
 from core.child_process import run_in_child_process
 from core.errors import NotFoundError
 from core.rate_limits import RateLimit, enforce_rate_limit
 from core.types import Row
 from patients.errors import CodeReplacedError
-from patients.selectors import BY_NAME, filter_patients
+from patients.selectors import BY_NAME
 from patients.services.changes import publish_patient_change
 
 LETTER_RATE_LIMIT = RateLimit("activation_letters", max_count=60, window_seconds=10 * 60)
@@ -55,8 +55,8 @@ def issue_letters(actor: Actor, patient_ids: list[UUID]) -> bytes:
     """
     require_permission(actor, permissions.MANAGE_PATIENTS)
     enforce_rate_limit(LETTER_RATE_LIMIT, actor.user_id)
-    patients = filter_patients(actor).filter(id__in=patient_ids).order_by(*BY_NAME)
-    sorted_ids = list(patients.values_list("id", flat=True))
+    patients = Patient.objects.filter(practice_id=actor.practice_id, id__in=patient_ids)
+    sorted_ids = list(patients.order_by(*BY_NAME).values_list("id", flat=True))
     if unknown_ids := set(patient_ids) - set(sorted_ids):
         raise NotFoundError(f"Patient id={min(unknown_ids)} does not exist")
     issued_codes = issue_patient_codes(sorted_ids)

@@ -7,10 +7,10 @@ from django.db import transaction
 
 from accounts import permissions
 from accounts.access import require_permission
-from accounts.activation_state import HAS_NO_PASSWORD
 from accounts.actors import Actor
 from accounts.locks import lock_practice
 from accounts.models import Role, User
+from accounts.models.user import HAS_NO_PASSWORD
 from accounts.selectors import filter_staff
 from accounts.services.activation_codes import issue_code
 from accounts.services.second_factor import reset_second_factor

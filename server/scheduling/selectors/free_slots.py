@@ -22,7 +22,7 @@ HAS_ACTIVE_CLINICIAN = Subquery(
 )
 
 
-def select_bookable_slots(practice_id: UUID, consult_type: str, now: datetime) -> QuerySet[Slot]:
+def filter_bookable_slots(practice_id: UUID, consult_type: str, now: datetime) -> QuerySet[Slot]:
     return Slot.objects.filter(
         HAS_ACTIVE_CLINICIAN,
         practice_id=practice_id,
@@ -36,7 +36,7 @@ def select_bookable_slots(practice_id: UUID, consult_type: str, now: datetime) -
 def fetch_first_slot(
     practice_id: UUID, consult_type: str, now: datetime, earliest: datetime
 ) -> QuerySet[Slot, Any]:
-    slots = select_bookable_slots(practice_id, consult_type, now).filter(start__gte=earliest)
+    slots = filter_bookable_slots(practice_id, consult_type, now).filter(start__gte=earliest)
     return slots.order_by("start").values("start")[:1]
 
 
@@ -45,7 +45,7 @@ def fetch_free_slots(
     practice_id: UUID, consult_type: str, now: datetime, start: datetime, end: datetime
 ) -> QuerySet[Slot, Any]:
     return (
-        select_bookable_slots(practice_id, consult_type, now)
+        filter_bookable_slots(practice_id, consult_type, now)
         .filter(start__gte=start, start__lt=end)
         .values("id", "start", "duration_min", "type", staff_name=F("staff__display_name"))
         .order_by("start", "staff_name")

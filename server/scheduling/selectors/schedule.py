@@ -1,25 +1,22 @@
-"""Staff views of the slots. They hold no reasons, and for an admin no patients either."""
+"""A clinician's week for staff. It holds no reasons, and for an admin no patients either."""
 
-from collections import Counter
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery
+from django.db.models import F, FilteredRelation, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
 from accounts.actors import Actor
-from accounts.models import AuthSession, ProxyGrant, Role, User
-from accounts.models.patient import PATIENT_NAME, build_full_name
+from accounts.models import Role, User
+from accounts.models.patient import build_full_name
 from accounts.selectors import filter_staff
-from core.errors import NotFoundError
 from core.prepared import prepare_query
 from core.types import Row
-from scheduling.models import Appointment, AppointmentState, Slot, SlotState
+from scheduling.models import AppointmentState, Slot, SlotState
 from scheduling.periods import (
-    MAX_SLOT_DURATION_MIN,
     Period,
     get_local_date,
     get_week_period,
@@ -30,23 +27,7 @@ SLOT_FIELDS = ("id", "staff_id", "start", "end", "duration_min", "type", "state"
 IS_ACTIVE_CLINICIAN = Q(is_active=True, role__in=permissions.CLINICAL_STAFF)
 
 
-def select_overlapping_slots(staff_id: UUID, period: Period) -> QuerySet[Slot]:
-    # The lower bound on `start` limits the index scan.
-    earliest_start = period.start - timedelta(minutes=MAX_SLOT_DURATION_MIN)
-    return Slot.objects.filter(
-        staff_id=staff_id, start__gt=earliest_start, start__lt=period.end, end__gt=period.start
-    )
-
-
-def select_range_slots(actor: Actor, staff_id: UUID, period: Period) -> QuerySet[Slot]:
-    """Returns the slots on which a range operation acts: those in `period` that have not ended."""
-    require_permission(actor, permissions.MANAGE_SLOTS)
-    if not filter_staff(actor.practice_id).filter(id=staff_id).exists():
-        raise NotFoundError(f"staff_id={staff_id} does not exist")
-    return select_overlapping_slots(staff_id, period).filter(end__gt=timezone.now())
-
-
-def may_see_patients(actor: Actor) -> bool:
+def can_see_patients(actor: Actor) -> bool:
     return actor.role in permissions.READ_APPOINTMENTS.roles
 
 
@@ -92,7 +73,7 @@ def fetch_slots(staff_id: UUID, start: datetime, end: datetime) -> QuerySet[Slot
 
 def list_week_slots(actor: Actor, staff_id: UUID, week: Period) -> list[Row]:
     slots = fetch_slots(staff_id, week.start, week.end)
-    shows_patients = may_see_patients(actor)
+    shows_patients = can_see_patients(actor)
     for slot in slots:
         appointment = {
             "id": slot.pop("appointment_id"),
@@ -125,35 +106,4 @@ def get_schedule(actor: Actor, staff_id: UUID | None, day: date | None) -> Row:
         "staff_id": staff_id,
         "week_start": week_start,
         "slots": list_week_slots(actor, staff_id, week) if staff_id else [],
-    }
-
-
-def build_signed_in_filter() -> Q:
-    """Matches appointments whose patient, or a proxy of theirs, has a signed-in device."""
-    sessions = AuthSession.objects.filter_live()
-    grants = ProxyGrant.objects.filter_live().filter(
-        Exists(sessions.filter(user_id=OuterRef("user_id"))), patient_id=OuterRef("patient_id")
-    )
-    return Q(Exists(sessions.filter(user_id=OuterRef("patient__user_id")))) | Q(Exists(grants))
-
-
-def summarize_range(actor: Actor, staff_id: UUID, period: Period) -> Row:
-    slots = select_range_slots(actor, staff_id, period)
-    state_counts = Counter(slots.values_list("state", flat=True))
-    appointments = (
-        Appointment.objects.filter(slot__in=slots, state=AppointmentState.BOOKED)
-        .order_by("start")
-        .values(
-            "id",
-            "start",
-            patient_name=PATIENT_NAME,
-            patient_phone=F("patient__phone"),
-            is_signed_in=build_signed_in_filter(),
-        )
-    )
-    return {
-        "free_count": state_counts[SlotState.FREE],
-        "blocked_count": state_counts[SlotState.BLOCKED],
-        "booked_count": state_counts[SlotState.BOOKED],
-        "appointments": list(appointments) if may_see_patients(actor) else [],
     }

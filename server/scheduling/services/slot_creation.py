@@ -17,7 +17,8 @@ from scheduling.errors import SlotInPastError, SlotOverlapError, TooManySlotsErr
 from scheduling.events import publish_schedule_change
 from scheduling.models import Slot, SlotState
 from scheduling.periods import Period, WeeklyPattern, generate_periods, get_local_date, overlaps_any
-from scheduling.selectors.schedule import IS_ACTIVE_CLINICIAN, SLOT_FIELDS, select_overlapping_slots
+from scheduling.selectors.schedule import IS_ACTIVE_CLINICIAN, SLOT_FIELDS
+from scheduling.selectors.slot_ranges import filter_overlapping_slots
 
 MAX_PATTERN_SLOT_COUNT = 5000
 
@@ -43,7 +44,7 @@ def plan_slots(staff_id: UUID, sorted_periods: list[Period]) -> SlotPlan:
     existing_periods: list[Period] = []
     if future_periods:
         extent = Period(future_periods[0].start, future_periods[-1].end)
-        slots = select_overlapping_slots(staff_id, extent).order_by("start")
+        slots = filter_overlapping_slots(staff_id, extent).order_by("start")
         existing_periods = [Period(*row) for row in slots.values_list("start", "end")]
     new_periods = [
         period for period in future_periods if not overlaps_any(period, existing_periods)

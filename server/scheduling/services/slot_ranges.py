@@ -4,6 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from accounts import permissions
 from accounts.access import require_permission
@@ -15,12 +16,13 @@ from scheduling.errors import UnconfirmedCancellationError
 from scheduling.events import publish_schedule_change
 from scheduling.models import Appointment, AppointmentState, Slot, SlotState
 from scheduling.periods import Period
-from scheduling.selectors.schedule import select_range_slots
+from scheduling.selectors.slot_ranges import authorize_range, filter_range_slots
 from scheduling.services.cancellations import cancel_appointments
 
 
 def lock_range(actor: Actor, staff_id: UUID, period: Period) -> list[UUID]:
-    slots = select_range_slots(actor, staff_id, period)
+    authorize_range(actor, staff_id)
+    slots = filter_range_slots(staff_id, period, timezone.now())
     return list(slots.order_by("id").select_for_update().values_list("id", flat=True))
 
 

@@ -8,7 +8,7 @@ from core.serializers import validate_input
 from core.types import Row
 from scheduling.periods import Period, WeeklyPattern
 from scheduling.selectors.free_slots import list_free_slots
-from scheduling.selectors.schedule import summarize_range
+from scheduling.selectors.slot_ranges import summarize_range
 from scheduling.serializers.slot_inputs import (
     FreeSlotQuerySerializer,
     NewSlotSerializer,
