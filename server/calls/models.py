@@ -16,7 +16,7 @@ class CallSide(models.TextChoices):
 
 
 class CallRoom(models.Model):
-    """Its row lock serialises the signals of one appointment across server workers."""
+    """Its row lock serializes the signals of one appointment across server workers."""
 
     appointment = models.OneToOneField(
         Appointment, models.CASCADE, primary_key=True, related_name="call_room"

@@ -53,7 +53,10 @@ class LockedRoom:
         }
 
     def describe_shared_state(self) -> Row:
-        participants = {side: self.describe_participant(p) for side, p in self.participants.items()}
+        participants = {
+            side: self.describe_participant(participant)
+            for side, participant in self.participants.items()
+        }
         return {"started_at": self.record.started_at, "participants": participants}
 
     def describe_for(self, side: str, client_id: UUID) -> Row:
@@ -85,4 +88,6 @@ class LockedRoom:
 def lock_room(appointment: Appointment, now: datetime) -> LockedRoom:
     record, _ = CallRoom.objects.select_for_update().get_or_create(appointment=appointment)
     participants = record.participants.select_related("user")
-    return LockedRoom(appointment, record, {p.side: p for p in participants}, now)
+    return LockedRoom(
+        appointment, record, {participant.side: participant for participant in participants}, now
+    )

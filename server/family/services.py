@@ -92,7 +92,7 @@ def revoke_access(actor: Actor, grant_id: UUID) -> None:
         publish_grant_change(grant)
 
 
-def realign_grants(patient_ids: Collection[UUID]) -> None:
+def recalculate_grant_expiry(patient_ids: Collection[UUID]) -> None:
     """Applies corrected birth dates to live grants, and ends those that the rules now refuse."""
     grants = ProxyGrant.objects.filter_live().filter(patient_id__in=patient_ids)
     for grant in grants.select_related("patient", "practice"):

@@ -25,9 +25,9 @@ def get_change_deadline(start: datetime) -> datetime:
 
 def get_video_window(start: datetime) -> tuple[datetime, datetime]:
     """Returns the instants at which the video room opens and closes."""
-    return add_elapsed_time(start, -VIDEO_OPENS_BEFORE_START), add_elapsed_time(
-        start, VIDEO_CLOSES_AFTER_START
-    )
+    opens_at = add_elapsed_time(start, -VIDEO_OPENS_BEFORE_START)
+    closes_at = add_elapsed_time(start, VIDEO_CLOSES_AFTER_START)
+    return opens_at, closes_at
 
 
 def get_completion_opening(start: datetime) -> datetime:

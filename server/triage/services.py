@@ -60,7 +60,9 @@ def submit_session(actor: Actor, patient_id: UUID, submission: Row) -> TriageSes
     set_id, answers = submission["question_set_id"], submission["answers"]
     path = start_submitted_path(actor, patient_id, set_id, submission["start_flow_id"])
     try:
-        path = follow_answers(path, [(a["question_id"], a["value"]) for a in answers])
+        path = follow_answers(
+            path, [(answer["question_id"], answer["value"]) for answer in answers]
+        )
     except InvalidPathError as error:
         raise InvalidTriageAnswersError(str(error)) from error
     session, is_created = TriageSession.objects.get_or_create(

@@ -78,4 +78,4 @@ def build_identity(details: Row) -> Identity:
 def is_likely_same_person(first: Row, second: Row) -> bool:
     """At least two of given name, family name and birth date are equal."""
     pairs = zip(build_identity(first), build_identity(second), strict=True)
-    return sum(a == b for a, b in pairs) >= 2
+    return sum(first_part == second_part for first_part, second_part in pairs) >= 2

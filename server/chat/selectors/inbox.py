@@ -43,7 +43,9 @@ def build_waiting_conditions(user_id: UUID) -> dict[str, Q]:
 def fetch_waiting_counts(practice_id: UUID, user_id: UUID) -> QuerySet[Thread, Any]:
     threads = Thread.objects.filter(IS_WAITING, practice_id=practice_id)
     conditions = build_waiting_conditions(user_id)
-    return select_totals(threads, **{name: Count("id", filter=q) for name, q in conditions.items()})
+    return select_totals(
+        threads, **{name: Count("id", filter=condition) for name, condition in conditions.items()}
+    )
 
 
 def count_waiting_threads(actor: Actor) -> Row:
@@ -79,7 +81,7 @@ def build_term_filter(practice_id: UUID, term: SearchTerm) -> Q:
     """Matches the patient, or the subject without its case and accents."""
     # A subquery uses the patients' search index, where a join would read every patient.
     patients = Patient.objects.filter(term.build_patient_filter(), practice_id=practice_id)
-    # This subquery normalises the text once, not once for each row.
+    # This subquery normalizes the text once, not once for each row.
     normalized_text = Func(Value(term.text), template="(SELECT UPPER(UNACCENT(%(expressions)s)))")
     is_in_subject = GreaterThan(StrIndex(Upper("subject__unaccent"), normalized_text), 0)
     return Q(patient_id__in=patients.values("id")) | Q(is_in_subject)

@@ -4,7 +4,7 @@ import pytest
 
 from accounts.models import ProxyGrant
 from core.rooms import get_user_room
-from family.services import realign_grants
+from family.services import recalculate_grant_expiry
 from test.client import ApiClient
 from test.factories import PatientFactory, ProxyGrantFactory
 
@@ -156,6 +156,6 @@ def test_corrected_birth_date_ends_a_grant_that_needed_consent(
     child.birth_date = BIRTH_DATE_AT_13
     child.save()
 
-    realign_grants([child.id])
+    recalculate_grant_expiry([child.id])
 
     assert list_profile_ids(patient.user) == [str(patient.id)]

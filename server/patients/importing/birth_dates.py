@@ -1,4 +1,4 @@
-"""Reads birth dates. Unlike a search, an import has to settle on one reading or refuse."""
+"""Reads birth dates. Unlike a search, an import has to choose one reading or refuse."""
 
 import re
 from collections.abc import Iterable
@@ -33,7 +33,9 @@ def depends_on_order(match: re.Match[str]) -> bool:
 def detect_date_order(texts: Iterable[str]) -> DateOrder | None:
     """One day past the 12th in first position shows that the file is day-first."""
     matches = (match for text in texts if "/" in text for match in match_date(text))
-    is_day_first = any(depends_on_order(m) and int(m["day"]) > MONTH_COUNT for m in matches)
+    is_day_first = any(
+        depends_on_order(match) and int(match["day"]) > MONTH_COUNT for match in matches
+    )
     return DateOrder.DAY_FIRST if is_day_first else None
 
 
@@ -55,9 +57,11 @@ def parse_birth_date(text: str, order: DateOrder | None) -> date:
     """Without `order`, dashes and dots are day-first. Slashes can be American, so they need it."""
     matches = match_date(text)
     is_month_first = order == DateOrder.MONTH_FIRST
-    readings = {day for m in matches for day in list_readings(m, is_reversed=is_month_first)}
+    readings = {
+        day for match in matches for day in list_readings(match, is_reversed=is_month_first)
+    }
     reversed_readings = {
-        day for m in matches for day in list_readings(m, is_reversed=not is_month_first)
+        day for match in matches for day in list_readings(match, is_reversed=not is_month_first)
     }
     if not readings:
         kind = RowProblemKind.REVERSED_DATE if reversed_readings else RowProblemKind.INVALID

@@ -75,7 +75,7 @@ def match_by_number(matches: list[MatchedRow], patients: list[Row]) -> None:
         if first_line != line:
             match.add_problem(RowProblemKind.REPEATED_NUMBER, str(first_line))
         match.patient = patient = by_number.get(get_number(details))
-        # Such a change would hand one person's record and account to another.
+        # Such a change would assign one person's record and account to another.
         if (
             patient
             and match.outcome == Outcome.CHANGED
@@ -86,23 +86,27 @@ def match_by_number(matches: list[MatchedRow], patients: list[Row]) -> None:
 
 
 def match_by_identity(matches: list[MatchedRow], patients: list[Row]) -> None:
-    """Gives a patient who was added by hand their number, if only one row can be them."""
+    """Gives a patient who was created in the form their number, if only one row can be them."""
     matched_ids = {match.patient["id"] for match in matches if match.patient}
     unmatched_patients = defaultdict(list)
     for patient in patients:
         if patient["id"] not in matched_ids:
             unmatched_patients[build_identity(patient)].append(patient)
-    additions = [(build_identity(m.row.details), m) for m in matches if m.outcome == Outcome.ADDED]
+    additions = [
+        (build_identity(match.row.details), match)
+        for match in matches
+        if match.outcome == Outcome.ADDED
+    ]
     row_counts = Counter(identity for identity, _ in additions)
     for identity, match in additions:
-        if not (namesakes := unmatched_patients.get(identity)):
+        if not (candidates := unmatched_patients.get(identity)):
             continue
-        if number := namesakes[0]["patient_number"]:
+        if number := candidates[0]["patient_number"]:
             match.add_problem(RowProblemKind.OTHER_NUMBER, number)
-        elif len(namesakes) > 1 or row_counts[identity] > 1:
+        elif len(candidates) > 1 or row_counts[identity] > 1:
             match.add_problem(RowProblemKind.AMBIGUOUS_PATIENT, match.row.details["patient_number"])
         else:
-            match.patient = namesakes[0]
+            match.patient = candidates[0]
 
 
 def match_rows(rows: list[ImportRow], patients: list[Row]) -> list[MatchedRow]:

@@ -100,7 +100,9 @@ def preview_import(actor: Actor, file: UploadedFile, date_order: DateOrder | Non
         "rows": [describe_row(match) for match in matches[:MAX_PREVIEW_ROW_COUNT]],
         "ignored_columns": table.ignored_columns,
         "needs_date_order": any(
-            problem.kind in DATE_ORDER_PROBLEMS for m in matches for problem in m.row.problems
+            problem.kind in DATE_ORDER_PROBLEMS
+            for match in matches
+            for problem in match.row.problems
         ),
     }
 

@@ -91,7 +91,7 @@ def find_header(lines: list[str]) -> tuple[int, str]:
 
 def read_records(lines: list[str], start: int, delimiter: str) -> Iterator[tuple[int, list[str]]]:
     """Yields each record that is not empty, with the number of its first line."""
-    # Without `strict`, an unclosed quote would swallow the rows after it.
+    # Without `strict`, an unclosed quote would consume the rows after it.
     reader = csv.reader(lines[start:], delimiter=delimiter, skipinitialspace=True, strict=True)
     line = start + 1
     try:

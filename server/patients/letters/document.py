@@ -57,20 +57,20 @@ class LetterDocument(Document):
         self.ln(7)
 
     def write_instructions(self, language: str) -> None:
-        wording = texts.TEXTS[language]
+        localized_texts = texts.TEXTS[language]
         self.set_style(15, is_bold=True, color=ACCENT_COLOR)
-        self.write_fixed_text(wording["title"])
+        self.write_fixed_text(localized_texts["title"])
         self.ln(1)
         self.set_style(BODY_SIZE)
-        self.write_fixed_text(wording["introduction"])
+        self.write_fixed_text(localized_texts["introduction"])
         self.ln(2)
-        for number, step in enumerate(wording["steps"].splitlines(), start=1):
+        for number, step in enumerate(localized_texts["steps"].splitlines(), start=1):
             self.text(self.l_margin, self.y + self.font_size, f"{number}.")
             self.write_fixed_text(step, STEP_INDENT_MM)
         self.ln(2)
-        self.write_fixed_text(wording["closing"])
+        self.write_fixed_text(localized_texts["closing"])
         self.set_style(BODY_SIZE, is_bold=True)
-        self.write_fixed_text(wording["emergency"])
+        self.write_fixed_text(localized_texts["emergency"])
 
     def write_panel_field(self, x: float, y: float, label: str, value: str, size: float) -> None:
         self.set_style(10, color=SECONDARY_TEXT_COLOR)

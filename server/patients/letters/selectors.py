@@ -60,7 +60,9 @@ def fetch_recipients(
         is_active=True,
         birth_date__lte=latest_birth_date,
     )
-    rows = select_list_items(patients, now).annotate(total_count=Window(Count("id")))
+    rows: QuerySet[Patient, Any] = select_list_items(patients, now).annotate(
+        total_count=Window(Count("id"))
+    )
     return rows.order_by(*BY_NAME)[:MAX_LETTER_COUNT]
 
 

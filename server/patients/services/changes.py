@@ -1,4 +1,4 @@
-"""What follows every change to patients, whether made by hand or by an import."""
+"""What follows every change to patients, whether made in the form or by an import."""
 
 from collections.abc import Sequence
 from contextlib import AbstractContextManager
@@ -12,7 +12,7 @@ from accounts.models.patient import FULL_NAME
 from core.constraints import refuse_violation
 from core.events import Resource, publish_resource_update
 from core.rooms import get_patient_room, get_staff_room
-from family.services import realign_grants
+from family.services import recalculate_grant_expiry
 from patients.errors import PatientNumberTakenError
 
 
@@ -32,7 +32,7 @@ def propagate_details(patients: Sequence[Patient]) -> None:
     full_name = Patient.objects.filter(user_id=OuterRef("id")).values(name=FULL_NAME)
     users = User.objects.filter(id__in=[patient.user_id for patient in patients if patient.user_id])
     users.update(display_name=Subquery(full_name))
-    realign_grants([patient.id for patient in patients])
+    recalculate_grant_expiry([patient.id for patient in patients])
     publish_resource_update(
         Resource.ACCOUNT, [get_patient_room(patient.id) for patient in patients]
     )

@@ -25,7 +25,7 @@ from practices.selectors import MAX_ACTIVE_STAFF_COUNT, get_staff_account
 
 
 def begin_staff_change(actor: Actor) -> None:
-    """Serializes the changes to one practice's staff, and announces this one on commit."""
+    """Serializes the changes to one practice's staff, and publishes this one on commit."""
     require_permission(actor, permissions.MANAGE_PRACTICE)
     lock_practice(actor.practice_id)
     publish_resource_update(Resource.STAFF, [get_staff_room(actor.practice_id)])

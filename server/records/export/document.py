@@ -7,7 +7,7 @@ from core.types import Row
 from records.export.texts import TEXTS
 
 SECTION_KINDS = ("allergy", "episode", "lab", "letter")
-# The room that a heading or title needs below it, so that it does not end a page.
+# The vertical space that a heading or title needs below it, so that it does not end a page.
 MIN_SECTION_HEIGHT_MM = 40
 MIN_ITEM_HEIGHT_MM = 20
 FOOTER_OFFSET_MM = -15

@@ -62,7 +62,7 @@ def lock_appointment(
 
 
 @prepare_query
-def fetch_held_appointments(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
+def fetch_booked_appointments(patient_id: UUID, now: datetime) -> QuerySet[Appointment, Any]:
     appointments = Appointment.objects.filter(IS_BOOKED, patient_id=patient_id, end__gt=now)
     return appointments.values("id", "slot_id", "start", "end")
 
@@ -79,7 +79,7 @@ def lock_slot(slot_id: UUID, practice_id: UUID) -> QuerySet[Slot, Any]:
     return rows
 
 
-def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: datetime) -> Row:
+def claim_slot(actor: Actor, slot_id: UUID, booked_appointments: list[Row], now: datetime) -> Row:
     """Marks the slot booked and returns it."""
     slot = next(iter(lock_slot(slot_id, actor.practice_id)), None)
     if slot is None:
@@ -89,10 +89,10 @@ def claim_slot(actor: Actor, slot_id: UUID, held_appointments: list[Row], now: d
     if slot["state"] == SlotState.BOOKED:
         raise errors.SlotTakenError(f"slot_id={slot_id} is already booked")
     period = Period(slot["start"], slot["end"])
-    for held in held_appointments:
-        if period.overlaps(Period(held["start"], held["end"])):
+    for booked in booked_appointments:
+        if period.overlaps(Period(booked["start"], booked["end"])):
             raise errors.AppointmentOverlapError(
-                f"slot_id={slot_id} overlaps appointment_id={held['id']}"
+                f"slot_id={slot_id} overlaps appointment_id={booked['id']}"
             )
     update_row(Slot, slot_id, {"state": SlotState.BOOKED})
     return slot
@@ -114,7 +114,7 @@ def require_changeable(actor: Actor, appointment: Appointment, now: datetime) ->
         raise errors.ChangeWindowClosedError(f"change_deadline={deadline.isoformat()} has passed")
 
 
-def announce_change(actor: Actor, appointment: Appointment) -> None:
+def publish_and_notify(actor: Actor, appointment: Appointment) -> None:
     publish_schedule_change(actor.practice_id, [appointment.patient_id])
     if actor.is_staff:
         notify_patient(appointment.patient_id, NotificationKind.APPOINTMENT_CHANGED, appointment.id)
@@ -146,16 +146,16 @@ def book_appointment(
     if not patient["is_active"]:
         raise errors.InactivePatientBookingError(f"patient_id={patient_id} is deactivated")
     now = timezone.now()
-    held_appointments = fetch_held_appointments(patient_id, now)
-    for held in held_appointments:
-        if held["slot_id"] == slot_id:
-            return get_appointment_row(held["id"])
-    future_count = sum(held["start"] > now for held in held_appointments)
+    booked_appointments = fetch_booked_appointments(patient_id, now)
+    for booked in booked_appointments:
+        if booked["slot_id"] == slot_id:
+            return get_appointment_row(booked["id"])
+    future_count = sum(booked["start"] > now for booked in booked_appointments)
     if not actor.is_staff and future_count >= MAX_FUTURE_APPOINTMENT_COUNT:
         raise errors.AppointmentLimitReachedError(
             f"future_count={future_count} has reached {MAX_FUTURE_APPOINTMENT_COUNT=}"
         )
-    slot = claim_slot(actor, slot_id, held_appointments, now)
+    slot = claim_slot(actor, slot_id, booked_appointments, now)
     appointment = Appointment(
         practice_id=actor.practice_id,
         patient_id=patient_id,
@@ -165,7 +165,7 @@ def book_appointment(
         **build_slot_fields(slot_id, slot, now),
     )
     insert_instance(appointment)
-    announce_change(actor, appointment)
+    publish_and_notify(actor, appointment)
     return add_deadlines(
         {
             **{name: getattr(appointment, name) for name in APPOINTMENT_FIELDS},
@@ -185,14 +185,16 @@ def reschedule_appointment(actor: Actor, appointment_id: UUID, slot_id: UUID) ->
     if appointment.state != AppointmentState.BOOKED or appointment.slot_id != slot_id:
         now = timezone.now()
         require_changeable(actor, appointment, now)
-        held_appointments = fetch_held_appointments(appointment.patient_id, now)
-        other_appointments = [held for held in held_appointments if held["id"] != appointment_id]
+        booked_appointments = fetch_booked_appointments(appointment.patient_id, now)
+        other_appointments = [
+            booked for booked in booked_appointments if booked["id"] != appointment_id
+        ]
         slot = claim_slot(actor, slot_id, other_appointments, now)
         Slot.objects.filter(appointments=appointment).update(state=SlotState.FREE)
         Appointment.objects.filter(id=appointment_id).update(
             changed_by_id=actor.user_id, **build_slot_fields(slot_id, slot, now)
         )
-        announce_change(actor, appointment)
+        publish_and_notify(actor, appointment)
     return get_appointment_row(appointment_id)
 
 
@@ -204,7 +206,7 @@ def cancel_appointment(actor: Actor, appointment_id: UUID) -> Row:
         require_changeable(actor, appointment, timezone.now())
         Slot.objects.filter(appointments=appointment).update(state=SlotState.FREE)
         Appointment.objects.filter(id=appointment_id).update(**build_cancellation_fields(actor))
-        announce_change(actor, appointment)
+        publish_and_notify(actor, appointment)
     return get_appointment_row(appointment_id)
 
 

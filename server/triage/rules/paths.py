@@ -67,7 +67,9 @@ def follow_answers(path: Path, answers: Iterable[tuple[str, str]]) -> Path:
         question = path.find_next_question()
         if question is None or question.id != question_id:
             raise InvalidPathError(f"answers[{index}] does not answer the next question")
-        option = next((o for o in path.list_options(question) if o.id == option_id), None)
+        option = next(
+            (option for option in path.list_options(question) if option.id == option_id), None
+        )
         if option is None:
             raise InvalidPathError(f"answers[{index}].value is not an option of its question")
         path = path.add_step(question, option)
@@ -88,7 +90,7 @@ def enumerate_paths(path: Path) -> Iterator[Path]:
 
 def list_boundary_ages(question_set: QuestionSet) -> list[int]:
     """Returns the lowest age in months of each range in which the set behaves the same."""
-    items = [item for q in question_set.questions for item in (q, *q.options)]
+    items = [item for question in question_set.questions for item in (question, *question.options)]
     limits = {limit for item in items for limit in (item.from_months, item.under_months)}
     return sorted({limit or 0 for limit in limits} | {0})
 

@@ -36,7 +36,9 @@ def check_references(question_set: QuestionSet) -> Iterator[str]:
             yield f"flow {flow.id} names unknown question {question_id}"
     group_ids = {group.id for group in question_set.groups}
     for question in question_set.questions_by_id.values():
-        yield from find_duplicates("option", (f"{question.id}.{o.id}" for o in question.options))
+        yield from find_duplicates(
+            "option", (f"{question.id}.{option.id}" for option in question.options)
+        )
         for option in question.options:
             if option.go_to and option.go_to not in question_set.flows_by_id:
                 yield f"option {question.id}.{option.id} names unknown flow {option.go_to}"
@@ -84,7 +86,11 @@ def check_path(path: Path) -> Iterator[str]:
 
 def check_paths(question_set: QuestionSet) -> Iterator[str]:
     unreached_flow_ids = set(question_set.flows_by_id) - set(ENTRY_FLOW_IDS)
-    unreached_options = {(q.id, option.id) for q in question_set.questions for option in q.options}
+    unreached_options = {
+        (question.id, option.id)
+        for question in question_set.questions
+        for option in question.options
+    }
     for flow_id in ENTRY_FLOW_IDS:
         for path in enumerate_paths_at_every_age(question_set, flow_id):
             yield from check_path(path)

@@ -87,7 +87,10 @@ def describe_question_set(question_set: QuestionSet, start_flow_id: str, flows: 
             for group in question_set.groups
         ],
         "flows": [describe_flow(flow) for flow in flows],
-        "questions": [describe_question(question_set.questions_by_id[q]) for q in question_ids],
+        "questions": [
+            describe_question(question_set.questions_by_id[question_id])
+            for question_id in question_ids
+        ],
     }
 
 

@@ -36,7 +36,7 @@ PRIORITY = Case(
 )
 
 
-def select_summary_values(sessions: QuerySet[TriageSession]) -> QuerySet[TriageSession, Any]:
+def select_summary_rows(sessions: QuerySet[TriageSession]) -> QuerySet[TriageSession, Any]:
     return sessions.values(
         "id",
         "patient_id",
@@ -62,7 +62,7 @@ def resolve_steps(question_set: QuestionSet, answers: list[Row]) -> list[Step]:
 
 def summarize_steps(question_set: QuestionSet, steps: list[Step]) -> Row:
     """Returns the complaint, and the answer that decided the outcome if one did."""
-    flows = [question_set.flows_by_id[s.option.go_to] for s in steps if s.option.go_to]
+    flows = [question_set.flows_by_id[step.option.go_to] for step in steps if step.option.go_to]
     option = max((step.option for step in steps), key=lambda option: get_urgency(option.outcome))
     return {
         "complaint": flows[-1].get_translations() if flows else None,
@@ -85,7 +85,7 @@ def filter_contact_sessions(practice_id: UUID, is_reviewed: bool) -> QuerySet[Tr
 
 def select_review_rows(practice_id: UUID, is_reviewed: bool) -> QuerySet[TriageSession, Any]:
     sessions = filter_contact_sessions(practice_id, is_reviewed)
-    return select_summary_values(sessions).annotate(priority=PRIORITY)
+    return select_summary_rows(sessions).annotate(priority=PRIORITY)
 
 
 fetch_reviewed_page = prepare_pages(REVIEWED_ORDERING)(select_review_rows)
@@ -158,7 +158,7 @@ def find_links(session_id: UUID, patient_id: UUID) -> Row:
 
 
 get_accessible_session = prepare_accessible(
-    select_summary_values(TriageSession.objects.all()).annotate(
+    select_summary_rows(TriageSession.objects.all()).annotate(
         patient_phone=F("patient__phone"),
         reviewed_by_name=F("reviewed_by__display_name"),
         proxy_name=Case(

@@ -22,7 +22,10 @@ class Command(BaseCommand):
             question_set = load_question_set_file(path)
         except (OSError, ValueError, YAMLError) as error:
             raise CommandError(str(error)) from error
-        lengths = [len(p.steps) for p in enumerate_paths_at_every_age(question_set, START_FLOW_ID)]
+        lengths = [
+            len(answer_path.steps)
+            for answer_path in enumerate_paths_at_every_age(question_set, START_FLOW_ID)
+        ]
         self.stdout.write(
             f"{question_set.id} is valid: path_count={len(lengths)} "
             f"median_length={median(lengths):g} max_length={max(lengths)}"
