@@ -4715,6 +4715,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Medication'
+        nextAppointment:
+          oneOf:
+          - $ref: '#/components/schemas/Appointment'
+          - type: 'null'
         id:
           type: string
           format: uuid
@@ -4727,10 +4731,6 @@ components:
           format: date
         phone:
           type: string
-        nextAppointment:
-          oneOf:
-          - $ref: '#/components/schemas/Appointment'
-          - type: 'null'
       required:
       - allergies
       - birthDate
