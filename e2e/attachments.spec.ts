@@ -6,6 +6,7 @@ import {
   restartApp,
   restoreRequests,
   test,
+  VIEWPORTS,
 } from './support';
 import {
   buildPdf,
@@ -103,6 +104,26 @@ test('a failed upload leaves the message failed until it is retried', async () =
 
   await expect(findInThread(page, /· Sent$/)).toHaveCount(2);
   expect(await listSentFileNames()).toEqual(['Arm.jpg']);
+});
+
+test('a failed message scrolls into view with large text', async ({
+  openApp,
+}) => {
+  const phone = await openApp('patient', {
+    fontScale: 2,
+    viewport: VIEWPORTS.narrow,
+  });
+  await failRequests(phone, '/attachments');
+  await openThread(phone, 'Rash');
+  await findButton(phone, 'Add a photo or file').click();
+  await pickFiles(phone, 'Choose a file', [
+    await buildPhoto(phone),
+    await buildPdf(phone),
+  ]);
+
+  await sendText(phone, 'This is how it looks today.');
+
+  await expect(findButton(phone, 'Retry')).toBeInViewport();
 });
 
 test('HEIC bytes named foto.jpg get the type message and keep the text', async () => {

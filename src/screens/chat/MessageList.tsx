@@ -70,17 +70,19 @@ export function MessageList({
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const items = useMemo(() => [...messages, ...entries], [messages, entries]);
-  const scrollToEnd = (): void => listRef.current?.scrollToEnd();
+  const scrollToEnd = (): void =>
+    listRef.current?.scrollToEnd({animated: false});
 
-  // A message that the user sends comes into view from any scroll position.
-  const entryCount = entries.length;
-  const previousEntryCount = useRef(entryCount);
+  // A message that the user sends, and its failure, come into view from any scroll position.
+  const entryEventCount =
+    entries.length + entries.filter(entry => entry.errorCode).length;
+  const previousEntryEventCount = useRef(entryEventCount);
   useEffect(() => {
-    if (entryCount > previousEntryCount.current && !isAtEnd) {
+    if (entryEventCount > previousEntryEventCount.current) {
       scrollToEnd();
     }
-    previousEntryCount.current = entryCount;
-  }, [entryCount, isAtEnd]);
+    previousEntryEventCount.current = entryEventCount;
+  }, [entryEventCount]);
 
   function handleScroll(event: NativeScrollEvent): void {
     const {contentSize, contentOffset, layoutMeasurement} = event;
