@@ -15,6 +15,8 @@ interface BannerProps {
   icon: IconName;
   tone?: Tone;
   onPress?: PressHandler;
+  /** Applies with onPress only. */
+  hasChevron?: boolean;
   /** Extends the fill under the home indicator. */
   isAtBottom?: boolean;
 }
@@ -25,11 +27,11 @@ export function Banner({
   icon,
   tone = 'info',
   onPress,
+  hasChevron = true,
   isAtBottom,
 }: BannerProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const {isNarrow} = useLayout();
   const {text, fill} = toneColors[tone];
   const paddingBottom = isAtBottom ? insets.bottom : 0;
   const content = (
@@ -46,13 +48,9 @@ export function Banner({
         <Touchable
           label={label}
           onPress={onPress}
-          style={[
-            styles.row,
-            styles.pressableRow,
-            isNarrow && styles.narrowRow,
-          ]}>
+          style={[styles.row, styles.pressableRow]}>
           {content}
-          {!isNarrow && <Icon name="chevron-right" size={20} color={text} />}
+          {hasChevron && <Icon name="chevron-right" size={20} color={text} />}
         </Touchable>
       ) : (
         <View accessible role="status" aria-live="polite" style={styles.row}>
@@ -73,9 +71,11 @@ export function EmergencyBanner(props: {
   isAtBottom?: boolean;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isNarrow} = useLayout();
   return (
     <Banner
       {...props}
+      hasChevron={!isNarrow}
       label={t('emergency')}
       icon="phone-alert"
       tone="danger"
@@ -93,6 +93,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pressableRow: {minHeight: sizes.touchTarget},
-  narrowRow: {paddingRight: 0},
   label: {flex: 1},
 });

@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, useLayout, useThemedStyles} from '../theme';
 import type {Palette, Tone} from '../theme';
 import {joinLabels} from './accessibility';
+import {Divider} from './Divider';
 import {FieldFrame} from './FieldFrame';
 import type {FieldTexts} from './FieldFrame';
 import {Icon} from './Icon';
@@ -13,8 +14,16 @@ import {Touchable} from './Touchable';
 import type {PressHandler} from './Touchable';
 
 const INDICATOR_ICONS = {
-  radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
-  checkbox: {on: 'checkbox-marked', off: 'checkbox-blank-outline'},
+  radio: {
+    on: 'radiobox-marked',
+    off: 'radiobox-blank',
+    disabled: 'circle-off-outline',
+  },
+  checkbox: {
+    on: 'checkbox-marked',
+    off: 'checkbox-blank-outline',
+    disabled: 'checkbox-blank-off-outline',
+  },
 } as const;
 
 interface ChoiceContent {
@@ -26,7 +35,9 @@ interface ChoiceContent {
   disabledTone?: Tone;
 }
 
-interface RadioRowProps extends ChoiceContent {
+interface ChoiceRowProps extends ChoiceContent {
+  role: keyof typeof INDICATOR_ICONS;
+  isJoined?: boolean;
   isSelected: boolean;
   onPress: PressHandler;
 }
@@ -38,9 +49,10 @@ function ChoiceRow({
   icon,
   disabledReason,
   disabledTone,
+  isJoined,
   isSelected,
   onPress,
-}: RadioRowProps & {role: keyof typeof INDICATOR_ICONS}): ReactElement {
+}: ChoiceRowProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const {isLargeText} = useLayout();
   const isDisabled = Boolean(disabledReason);
@@ -53,12 +65,13 @@ function ChoiceRow({
       onPress={onPress}
       style={[
         styles.row,
+        isJoined && styles.joinedRow,
         isLargeText && styles.compact,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}>
       {isDisabled ? (
-        <Icon name="checkbox-blank-off-outline" color="controlBorder" />
+        <Icon name={INDICATOR_ICONS[role].disabled} color="controlBorder" />
       ) : (
         <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} />
       )}
@@ -77,10 +90,6 @@ function ChoiceRow({
       {icon && !isLargeText && <Icon name={icon} />}
     </Touchable>
   );
-}
-
-export function RadioRow(props: RadioRowProps): ReactElement {
-  return <ChoiceRow {...props} role="radio" />;
 }
 
 interface CheckboxRowProps extends ChoiceContent {
@@ -108,12 +117,15 @@ interface RadioGroupProps<Value> extends FieldTexts {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   isLabelHidden?: boolean;
+  /** Draws the options as one divided card, which shortens a long list. */
+  isJoined?: boolean;
 }
 
 export function RadioGroup<Value extends string | number>({
   options,
   value,
   onChange,
+  isJoined,
   ...frameProps
 }: RadioGroupProps<Value>): ReactElement {
   const styles = useThemedStyles(buildStyles);
@@ -122,14 +134,18 @@ export function RadioGroup<Value extends string | number>({
       <View
         role="radiogroup"
         aria-label={frameProps.label}
-        style={styles.group}>
-        {options.map(option => (
-          <RadioRow
-            key={option.value}
-            {...option}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+        style={isJoined ? styles.joinedGroup : styles.group}>
+        {options.map((option, index) => (
+          <Fragment key={option.value}>
+            {isJoined && index > 0 && <Divider />}
+            <ChoiceRow
+              {...option}
+              role="radio"
+              isJoined={isJoined}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </Fragment>
         ))}
       </View>
     </FieldFrame>
@@ -150,6 +166,13 @@ const buildStyles = (palette: Palette) =>
       borderRadius: radii.md,
       backgroundColor: palette.card,
     },
+    joinedGroup: {
+      borderWidth: 1,
+      borderColor: palette.controlBorder,
+      borderRadius: radii.md,
+      backgroundColor: palette.card,
+    },
+    joinedRow: {padding: 10, borderWidth: 0},
     compact: {gap: spacing.sm, padding: spacing.sm},
     selected: {
       borderColor: palette.primary,

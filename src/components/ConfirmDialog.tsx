@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, useLayout} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {Divider} from './Divider';
 import {FocusedHeading} from './FocusedHeading';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -47,10 +48,30 @@ export function ConfirmDialog({
   if (!isVisible) {
     return null;
   }
+  const contentStyle = isLargeText ? styles.largeTextContent : styles.content;
+  // Large text can fill the dialog. With children, the keyboard may need the room instead.
+  const areActionsPinned = isLargeText && !children;
+  const actions = (
+    <>
+      {error ? <Notice tone="danger" message={error} /> : null}
+      <View style={styles.group}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t('actions.cancel')}
+          variant="outline"
+          onPress={onCancel}
+        />
+      </View>
+    </>
+  );
   return (
     <Overlay label={title} placement="center" onDismiss={onCancel}>
-      <OverlayScrollView
-        contentStyle={isLargeText ? styles.largeTextContent : styles.content}>
+      <OverlayScrollView contentStyle={contentStyle}>
         {icon && !isLargeText && (
           <View style={styles.icon}>
             <IconTile
@@ -70,21 +91,14 @@ export function ConfirmDialog({
           ) : null}
         </View>
         {children}
-        {error ? <Notice tone="danger" message={error} /> : null}
-        <View style={styles.group}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-          <Button
-            label={cancelLabel ?? t('actions.cancel')}
-            variant="outline"
-            onPress={onCancel}
-          />
-        </View>
+        {!areActionsPinned && actions}
       </OverlayScrollView>
+      {areActionsPinned && (
+        <>
+          <Divider />
+          <View style={contentStyle}>{actions}</View>
+        </>
+      )}
     </Overlay>
   );
 }

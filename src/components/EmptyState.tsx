@@ -37,12 +37,9 @@ export function EmptyState({
           isLargeText && styles.largeText,
           isOnBrand && styles.card,
         ]}>
-        <IconTile
-          icon={icon}
-          tone={tone}
-          size={isLargeText ? 64 : 120}
-          isRound
-        />
+        {!isLargeText && (
+          <IconTile icon={icon} tone={tone} size={120} isRound />
+        )}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" align="center">
             {title}

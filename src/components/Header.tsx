@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing, useThemedStyles} from '../theme';
+import {sizes, spacing, useThemedStyles} from '../theme';
 import type {Palette} from '../theme';
 import {AppText} from './AppText';
 import {FocusedHeading} from './FocusedHeading';
@@ -71,7 +71,7 @@ const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     header: {backgroundColor: palette.header},
     row: {
-      minHeight: 60,
+      minHeight: sizes.header,
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: spacing.xs,

@@ -17,6 +17,8 @@ interface RowContentProps {
   icon?: IconName;
   description?: string;
   isDestructive?: boolean;
+  /** Marks the row whose detail is shown beside the list. */
+  isSelected?: boolean;
 }
 
 function RowContent({
@@ -24,9 +26,11 @@ function RowContent({
   icon,
   description,
   isDestructive,
+  isSelected,
 }: RowContentProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const {isLargeText} = useLayout();
+  const labelColor = isSelected ? 'accentText' : 'text';
   return (
     <>
       {icon && !isLargeText && (
@@ -40,7 +44,8 @@ function RowContent({
         <RowTexts
           label={label}
           description={description}
-          color={isDestructive ? 'dangerText' : 'text'}
+          variant={isSelected ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'dangerText' : labelColor}
         />
       </View>
     </>
@@ -66,13 +71,14 @@ export function MenuRow({
   const styles = useThemedStyles(buildStyles);
   const {isLargeText, isNarrow} = useLayout();
   const isValueStacked = isLargeText || isNarrow;
-  const {label, description, isDestructive} = content;
+  const {label, description, isDestructive, isSelected} = content;
   return (
     <Touchable
       label={
         accessibilityLabel ??
         joinLabels(label, description, value, count > 0 && String(count))
       }
+      accessibilityState={{selected: isSelected}}
       onPress={onPress}
       style={styles.row}>
       <RowContent
@@ -94,7 +100,10 @@ export function MenuRow({
   );
 }
 
-interface SwitchRowProps extends Omit<RowContentProps, 'isDestructive'> {
+interface SwitchRowProps extends Omit<
+  RowContentProps,
+  'isDestructive' | 'isSelected'
+> {
   value: boolean;
   onChange: (value: boolean) => unknown;
   /** Disables the switch and replaces description. */

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {getFailureMessage} from '../i18n';
-import {readableColumn, spacing} from '../theme';
+import {readableColumn, spacing, useLayout} from '../theme';
 import {FloatingButton} from './FloatingButton';
 import type {FloatingButtonProps} from './FloatingButton';
 import {Notice} from './Notice';
@@ -76,6 +76,8 @@ export function PagedList<Item>({
   // items can hold local rows, such as unsent messages, before the query loads.
   const hasRows = items.length > 0 && (hasData || isUnloaded);
   const hasFloatingButton = floatingButton && (hasRows || !hasData);
+  const clearance =
+    !useLayout().isLargeText && hasFloatingButton && styles.clearance;
   const isStale =
     hasData && Boolean(query.error) && !query.isFetchNextPageError;
   const staleNotice = isStale && (
@@ -133,7 +135,7 @@ export function PagedList<Item>({
             ) : null
           }
           ListFooterComponent={
-            <View style={[styles.row, floatingButton && styles.clearance]}>
+            <View style={[styles.row, clearance]}>
               <NextPageStatus query={query} />
             </View>
           }
@@ -142,10 +144,7 @@ export function PagedList<Item>({
         <ScrollView
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.stateContent,
-            hasFloatingButton && styles.clearance,
-          ]}>
+          contentContainerStyle={[styles.stateContent, clearance]}>
           {staleNotice}
           {header}
           <QueryView query={query} {...fallbackProps}>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radii, spacing, toneColors, usePalette} from '../theme';
+import {radii, spacing, toneColors, useLayout, usePalette} from '../theme';
 import type {Tone} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -14,11 +14,12 @@ interface PillProps {
 
 export function Pill({label, tone = 'neutral', icon}: PillProps): ReactElement {
   const palette = usePalette();
+  const {isLargeText} = useLayout();
   const {text, fill} = toneColors[tone];
   return (
     <View style={styles.container}>
       <View style={[styles.pill, {backgroundColor: palette[fill]}]}>
-        {icon && <Icon name={icon} size={14} color={text} />}
+        {icon && <Icon name={icon} size={isLargeText ? 20 : 14} color={text} />}
         <AppText variant="captionStrong" color={text} style={styles.label}>
           {label}
         </AppText>

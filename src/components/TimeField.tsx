@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {parseTypedTime} from '../utils/parseDate';
 import type {ParsedFieldProps} from './DateField';
 import {TextField} from './TextField';
@@ -14,12 +15,13 @@ export function TimeField({
   onChange,
   ...fieldProps
 }: ParsedFieldProps): ReactElement {
+  const {t} = useTranslation();
   const [typedText, setTypedText] = useState(value);
   return (
     <TextField
       {...fieldProps}
       icon="clock-outline"
-      placeholder="00:00"
+      placeholder={t('fields.timePlaceholder')}
       inputMode="decimal"
       maxLength={5}
       selectTextOnFocus

@@ -6,7 +6,7 @@ import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 /** When the handler returns a promise, presses are ignored until it settles. */
 export type PressHandler = () => unknown;
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'onPress' | 'style' | 'children'
 > {

@@ -5,7 +5,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
 import {getFailureMessage} from '../i18n';
-import {buildCardSurface, spacing, useLayout, useThemedStyles} from '../theme';
+import {
+  buildCardSurface,
+  sizes,
+  spacing,
+  useLayout,
+  useThemedStyles,
+} from '../theme';
 import type {Palette} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -98,7 +104,13 @@ const TOAST_CONFIG: ToastConfig = {success: renderToast, failure: renderToast};
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  // Beneath the header, which names the patient and holds the back button.
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.header + spacing.md}
+    />
+  );
 }
 
 const buildStyles = (palette: Palette) =>

@@ -3,20 +3,24 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
   useEffect,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import type {PatientProfile} from '../api/account';
+import type {TabName} from '../types/routes';
 import {useRequiredContext} from './useRequiredContext';
 
 interface PatientSelection {
   /** Null for staff. */
   activePatient: PatientProfile | null;
   patients: PatientProfile[];
-  /** Remounts every screen on Home, for the given patient. */
-  switchPatient: (patientId: string) => void;
+  /** The `tab` of the last switch. */
+  initialTab: TabName | undefined;
+  /** Remounts every screen for the given patient, on `tab` or else on Home. */
+  switchPatient: (patientId: string, tab?: TabName) => void;
 }
 
 const PatientSelectionContext = createContext<PatientSelection | null>(null);
@@ -41,22 +45,27 @@ export function ActivePatientProvider({
   patients,
   children,
 }: PropsWithChildren<{patients: PatientProfile[]}>): ReactElement {
-  const [selectedId, switchPatient] = useState<string | null>(null);
+  const [request, setRequest] = useState<{patientId: string; tab?: TabName}>();
+  const switchPatient = useCallback(
+    (patientId: string, tab?: TabName) => setRequest({patientId, tab}),
+    [],
+  );
   // A selection that outlived its grant would switch the profile when the grant is given again.
-  if (selectedId !== null && !patients.some(({id}) => id === selectedId)) {
-    switchPatient(null);
+  if (request && !patients.some(({id}) => id === request.patientId)) {
+    setRequest(undefined);
   }
   const selection = useMemo(
     () => ({
       activePatient:
-        patients.find(patient => patient.id === selectedId) ??
+        patients.find(patient => patient.id === request?.patientId) ??
         patients.find(patient => patient.isSelf) ??
         patients.at(0) ??
         null,
       patients,
+      initialTab: request?.tab,
       switchPatient,
     }),
-    [patients, selectedId],
+    [patients, request, switchPatient],
   );
   useRemovedPatientCleanup(patients);
   return (

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Role} from '../api/account';
 import {createTabIcon, type IconName, renderTabBar} from '../components';
+import {usePatientSelection} from '../context/ActivePatientProvider';
 import {useAccount} from '../hooks/useAccount';
 import type {RouteParams, TabName} from '../types/routes';
 import type {TabRoute} from './featureRoutes';
@@ -33,11 +34,15 @@ function getTabsForRole(role: Role): TabRoute[] {
 export function RoleTabsNavigator(): ReactElement {
   const {t} = useTranslation('settings');
   const {role} = useAccount();
+  const {initialTab} = usePatientSelection();
   // The list is fixed for this mount, so the badge hooks run in the same order on every render.
   const [tabs] = useState(() => getTabsForRole(role));
   const badgeCounts = tabs.map(tab => tab.useBadgeCount?.());
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      initialRouteName={initialTab}
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}>
       {tabs.map(({name, getComponent}, index) => (
         <Tab.Screen
           key={name}

@@ -8,6 +8,7 @@ export const radii = {sm: 8, md: 12, lg: 16, xl: 24, pill: 999} as const;
 export const sizes = {
   touchTarget: 48,
   control: 52,
+  header: 60,
   readableWidth: 640,
 } as const;
 

@@ -16,6 +16,7 @@ export const accessLog = {
   },
   viewers: {
     title: 'Who viewed my record',
+    proxyTitle: 'Who viewed this record',
     intro:
       'These people opened or changed this record. Anything unexpected? Ask your practice.',
     emptyTitle: 'Nobody else yet',

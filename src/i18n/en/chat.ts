@@ -3,8 +3,8 @@ export const chat = {
   you: 'You',
   conversation: 'Conversation',
   untitled: {
-    assistant: 'Conversation with the assistant',
-    gp: 'Conversation with the GP',
+    assistant: 'Chat with the assistant',
+    gp: 'Chat with the GP',
   },
   status: {
     open: 'Waiting for the practice',
@@ -33,7 +33,7 @@ export const chat = {
     recipient: 'Who is your message for?',
     assistantDescription:
       'Appointments, results, referrals and minor complaints',
-    gpDescription: 'Medical questions about your health or treatment',
+    gpDescription: 'Medical questions about symptoms or a treatment',
     subject: 'Subject',
     subjectPlaceholder: 'For example: rash on my arm',
     send: 'Send message',

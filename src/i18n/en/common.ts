@@ -48,6 +48,7 @@ export const common = {
     dayPlaceholder: 'DD',
     monthPlaceholder: 'MM',
     yearPlaceholder: 'YYYY',
+    timePlaceholder: 'HH:MM',
     invalidDate: 'Check the day, month and year. The year has 4 digits.',
     invalidTime: 'Enter a time, such as 08:30.',
   },

@@ -25,6 +25,7 @@ export const family = {
       'Give a parent or carer access, so that they can use Nabij for this patient.',
   },
   grant: {
+    relationships: {parent: 'Access as a parent', carer: 'Access as a carer'},
     grantedBy: 'Set up by {{name}} on {{date}}',
     endsOn: 'Ends on {{date}}',
     endedOn: 'Ended on {{date}}',
@@ -37,7 +38,9 @@ export const family = {
   revoke: {
     title: 'End this access?',
     message:
-      '{{proxy}} can no longer use Nabij for {{patient}}, from this moment. Only the practice can give access again.',
+      '{{proxy}} will no longer be able to use Nabij for {{patient}}. Only the practice can give access again.',
+    ownMessage:
+      'You will no longer be able to use Nabij for {{patient}}. Only the practice can give access again.',
     keep: 'Keep access',
     done: 'Access has ended',
   },
@@ -48,11 +51,12 @@ export const family = {
     relationship: 'Relationship',
     parentDescription: 'Has parental authority',
     carerDescription: 'A partner, relative or other carer',
-    parentUnavailable: 'Not from the age of 16',
+    parentUnavailable: 'Only for children under 16',
     consent: '{{name}} has given consent',
     guardianConsent: 'A parent of {{name}} has given consent',
     consentDescription: 'This is recorded under your name.',
     consentMissing: 'Record the consent first.',
+    openProxy: 'Open their patient page',
     endsAt12:
       'Access ends on {{date}}, the 12th birthday. You can then renew it with the child’s consent.',
     endsAt16: 'Access ends on {{date}}, the 16th birthday.',

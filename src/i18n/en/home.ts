@@ -26,5 +26,4 @@ export const home = {
   noAppointment: 'No appointments planned',
   bookAppointment: 'Book an appointment',
   loadFailed: 'We could not load your overview',
-  retry: 'Try again',
 } as const;

@@ -19,6 +19,7 @@ export const accessLog: Translation<typeof english> = {
   },
   viewers: {
     title: 'Wie bekeek mijn dossier',
+    proxyTitle: 'Wie bekeek dit dossier',
     intro:
       'Deze mensen openden of wijzigden dit dossier. Herkent u iets niet? Vraag het uw praktijk.',
     emptyTitle: 'Nog niemand anders',
@@ -35,14 +36,14 @@ export const accessLog: Translation<typeof english> = {
     fromDate: 'Vanaf',
     toDate: 'Tot en met',
     all: 'Alle',
-    apply: 'Regels tonen',
+    apply: 'Resultaten tonen',
     clear: 'Filter wissen',
   },
   empty: {
-    title: 'Geen regels',
+    title: 'Geen resultaten',
     message:
-      'Er komt een regel bij als iemand gegevens van een patiënt opent of wijzigt.',
-    filteredMessage: 'Geen enkele regel past bij dit filter.',
+      'Als iemand gegevens van een patiënt opent of wijzigt, ziet u dat hier.',
+    filteredMessage: 'Niets past bij dit filter.',
   },
   export: {
     label: 'CSV exporteren',

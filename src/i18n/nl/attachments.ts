@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const attachments: Translation<typeof english> = {
   attach: 'Foto of bestand toevoegen',
   limits:
-    'Maximaal {{count}} bestanden van {{size}} per stuk: JPEG, PNG of pdf.',
+    'Maximaal {{count}} bestanden van elk hoogstens {{size}}: JPEG, PNG of pdf.',
   full: 'U hebt {{count}} bestanden toegevoegd. Meer kan niet in één bericht.',
   sources: {
     camera: 'Foto maken',

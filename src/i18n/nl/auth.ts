@@ -13,7 +13,7 @@ export const auth: Translation<typeof english> = {
     askStep:
       'Vraag uw praktijk om een nieuwe activatiecode, telefonisch of aan de balie. Medewerkers vragen die aan hun beheerder.',
     enterStep:
-      'Vul die code hier in. U ziet dan uw gebruikersnaam en kiest een nieuw wachtwoord.',
+      'Vul die code in Nabij in. U ziet dan uw gebruikersnaam en kiest een nieuw wachtwoord.',
     reassurance: 'Uw berichten, afspraken en dossier blijven bewaard.',
     enterCode: 'Mijn nieuwe code invullen',
   },
@@ -33,7 +33,7 @@ export const auth: Translation<typeof english> = {
     practiceCodeHint: '8 cijfers',
     practiceCodeInvalid: 'De praktijkcode heeft 8 cijfers.',
     birthDate: 'Geboortedatum',
-    codeHint: '12 letters en cijfers. Streepjes hoeven niet.',
+    codeHint: '12 letters en cijfers. Streepjes zijn niet nodig.',
     codeInvalid: 'De activatiecode heeft 12 letters en cijfers.',
   },
   choosePassword: {
@@ -48,11 +48,11 @@ export const auth: Translation<typeof english> = {
         'Kies een nieuw wachtwoord voor uw account bij {{practice}}. Uw andere apparaten worden uitgelogd.',
     },
     username: 'Uw gebruikersnaam',
-    usernameHint: 'Schrijf deze op. U hebt hem nodig om in te loggen.',
+    usernameHint: 'Schrijf deze op. U logt er voortaan mee in.',
   },
   newPassword: {
     label: 'Nieuw wachtwoord',
-    hint: 'Minstens 10 tekens. Een paar woorden achter elkaar werkt goed.',
+    hint: 'Minstens 10 tekens. Een korte zin werkt goed.',
     repeat: 'Herhaal nieuw wachtwoord',
     mismatch: 'De twee wachtwoorden zijn niet gelijk.',
     save: 'Wachtwoord opslaan',
@@ -65,7 +65,7 @@ export const auth: Translation<typeof english> = {
     codeInvalid: 'De code heeft 6 cijfers.',
     submit: 'Inloggen',
     lostPhone:
-      'Telefoon nieuw of kwijt? Vraag uw beheerder om inloggen in twee stappen te resetten.',
+      'Nieuwe telefoon, of uw telefoon kwijt? Vraag uw beheerder om inloggen in twee stappen te resetten.',
   },
   enrolment: {
     heading: 'Beveilig uw account',
@@ -113,7 +113,7 @@ export const auth: Translation<typeof english> = {
       '{{name}} tikt in Nabij op ‘Ik heb een activatiecode’, kiest ‘Medewerker’ en vult deze codes in.',
     validUntil: 'Geldig tot',
     shownOnce:
-      'U ziet deze code alleen nu. Geef hem aan deze persoon en aan niemand anders.',
+      'U ziet deze code alleen nu. Geef de code alleen aan deze persoon.',
   },
   activationStates: {
     notInvited: 'Nog geen code',
@@ -123,7 +123,7 @@ export const auth: Translation<typeof english> = {
     activated: 'Geactiveerd',
   },
   errors: {
-    invalid_credentials: 'Deze gebruikersnaam of dit wachtwoord klopt niet.',
+    invalid_credentials: 'De gebruikersnaam of het wachtwoord klopt niet.',
     incorrect_password: 'Dit is niet uw huidige wachtwoord.',
     too_many_attempts:
       'Te veel pogingen. Wacht 15 minuten en probeer het opnieuw.',

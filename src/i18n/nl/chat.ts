@@ -35,7 +35,7 @@ export const chat: Translation<typeof english> = {
     recipient: 'Voor wie is uw bericht?',
     assistantDescription:
       'Afspraken, uitslagen, verwijzingen en lichte klachten',
-    gpDescription: 'Medische vragen over uw gezondheid of behandeling',
+    gpDescription: 'Medische vragen over klachten of een behandeling',
     subject: 'Onderwerp',
     subjectPlaceholder: 'Bijvoorbeeld: jeuk op mijn arm',
     send: 'Bericht versturen',

@@ -51,6 +51,7 @@ export const common: Translation<typeof english> = {
     dayPlaceholder: 'DD',
     monthPlaceholder: 'MM',
     yearPlaceholder: 'JJJJ',
+    timePlaceholder: 'UU:MM',
     invalidDate:
       'Controleer de dag, de maand en het jaar. Het jaar heeft 4 cijfers.',
     invalidTime: 'Vul een tijd in, zoals 08:30.',

@@ -17,7 +17,7 @@ export const family: Translation<typeof english> = {
   dependants: '{{name}} is gemachtigd voor',
   dependantsOfSelf: 'U bent gemachtigd voor',
   scope:
-    'Een gemachtigde kan het dossier en alle berichten lezen, de praktijk schrijven, afspraken maken en medicijnen aanvragen.',
+    'Een gemachtigde kan het dossier en alle berichten lezen, berichten sturen, afspraken maken en medicijnen aanvragen.',
   askPractice:
     'Wilt u een kind of mantelzorger toevoegen? Vraag het uw praktijk.',
   empty: {
@@ -29,9 +29,13 @@ export const family: Translation<typeof english> = {
       'Geef een ouder of mantelzorger toegang, zodat die Nabij voor deze patiënt kan gebruiken.',
   },
   grant: {
+    relationships: {
+      parent: 'Toegang als ouder',
+      carer: 'Toegang als mantelzorger',
+    },
     grantedBy: 'Ingesteld door {{name}} op {{date}}',
-    endsOn: 'Stopt op {{date}}',
-    endedOn: 'Gestopt op {{date}}',
+    endsOn: 'Loopt tot {{date}}',
+    endedOn: 'Verlopen op {{date}}',
     noEndDate: 'Geen einddatum',
     consentRecorded: 'Toestemming vastgelegd',
     renew: 'Verlengen',
@@ -42,6 +46,8 @@ export const family: Translation<typeof english> = {
     title: 'Deze toegang stoppen?',
     message:
       '{{proxy}} kan Nabij vanaf nu niet meer gebruiken voor {{patient}}. Alleen de praktijk kan opnieuw toegang geven.',
+    ownMessage:
+      'U kunt Nabij vanaf nu niet meer gebruiken voor {{patient}}. Alleen de praktijk kan opnieuw toegang geven.',
     keep: 'Toegang behouden',
     done: 'De toegang is gestopt',
   },
@@ -52,11 +58,12 @@ export const family: Translation<typeof english> = {
     relationship: 'Relatie',
     parentDescription: 'Heeft het ouderlijk gezag',
     carerDescription: 'Een partner, familielid of andere mantelzorger',
-    parentUnavailable: 'Niet vanaf 16 jaar',
+    parentUnavailable: 'Alleen bij kinderen onder de 16',
     consent: '{{name}} heeft toestemming gegeven',
     guardianConsent: 'Een ouder van {{name}} heeft toestemming gegeven',
     consentDescription: 'Dit wordt op uw naam vastgelegd.',
     consentMissing: 'Leg eerst de toestemming vast.',
+    openProxy: 'Patiëntpagina openen',
     endsAt12:
       'De toegang stopt op {{date}}, de 12e verjaardag. Daarna kunt u verlengen met toestemming van het kind.',
     endsAt16: 'De toegang stopt op {{date}}, de 16e verjaardag.',

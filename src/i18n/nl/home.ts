@@ -29,5 +29,4 @@ export const home: Translation<typeof english> = {
   noAppointment: 'Geen afspraken gepland',
   bookAppointment: 'Afspraak maken',
   loadFailed: 'We konden uw overzicht niet laden',
-  retry: 'Opnieuw proberen',
 };

@@ -13,7 +13,7 @@ export const triage: Translation<typeof english> = {
   question: {
     number: 'Vraag {{number}}',
     progress: 'Voortgang',
-    chooseFirst: 'Past er meer dan één? Kies dan de bovenste.',
+    chooseFirst: 'Passen er meer antwoorden? Kies dan het bovenste.',
     noneHint: '‘{{label}}’ staat onderaan.',
     answerMissing: 'Kies eerst een antwoord.',
   },
@@ -37,7 +37,7 @@ export const triage: Translation<typeof english> = {
   crisisLine: {
     title: 'Praat met 113',
     message:
-      'U hoeft dit niet alleen te doen. 113 Zelfmoordpreventie luistert dag en nacht, anoniem. Bellen met 0800-0113 is gratis en chatten kan op 113.nl.',
+      'U hoeft dit niet alleen te doen. 113 Zelfmoord\u00ADpreventie luistert dag en nacht, anoniem. Bellen met 0800-0113 is gratis en chatten kan op 113.nl.',
   },
   outcome: {
     selfcare: {
@@ -139,7 +139,7 @@ export const triage: Translation<typeof english> = {
     notInUse:
       'Tot een huisarts deze vragenlijst publiceert, krijgen patiënten alleen de vragen over alarmsignalen en de manieren om de praktijk te bereiken.',
     rules:
-      'Het meest urgente antwoord beslist. Een spoedantwoord beëindigt de triage meteen, en een vraag die de urgentie niet kan verhogen wordt overgeslagen.',
+      'Het meest urgente antwoord bepaalt de uitkomst. Een spoedantwoord beëindigt de triage meteen, en een vraag die de urgentie niet kan verhogen wordt overgeslagen.',
     warningTitle: 'Niet klinisch gevalideerd',
     warningMessage:
       'De standaardvragenlijst is door een AI-model geschreven op basis van openbare richtlijnen. Triagesoftware kan in de EU een medisch hulpmiddel zijn. Lees elk onderdeel voordat u publiceert.',

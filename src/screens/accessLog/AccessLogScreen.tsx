@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {AccessLogFilter} from '../../api/accessLog';
-import {Button, EmptyState, ListScreen} from '../../components';
+import {ButtonRow, EmptyState, ListScreen} from '../../components';
 import {useAccessLog, useExportAccessLog} from '../../hooks/accessLog';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
-import {spacing} from '../../theme';
 import type {AccessLogFilterValues} from '../../types/accessLog';
 import type {ScreenProps} from '../../types/routes';
 import {AccessCard} from './AccessCard';
@@ -44,29 +42,29 @@ export function AccessLogScreen({
       getKey={entry => String(entry.id)}
       getSectionTitle={entry => formatDayHeading(entry.createdAt)}
       toolbar={
-        <View style={styles.toolbar}>
-          <Button
-            variant={filterCount > 0 ? 'primary' : 'outline'}
-            icon="filter-variant"
-            isCompact
-            label={
-              filterCount > 0
-                ? t('filter.activeCount', {count: filterCount})
-                : t('filter.title')
-            }
-            onPress={() => navigation.navigate('AccessLogFilter', route.params)}
-            style={styles.button}
-          />
-          <Button
-            variant="outline"
-            icon="download-outline"
-            isCompact
-            label={t('export.label')}
-            isLoading={exportLog.isPending}
-            onPress={() => exportLog.mutate(filter)}
-            style={styles.button}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: filterCount > 0 ? 'primary' : 'outline',
+              icon: 'filter-variant',
+              isCompact: true,
+              label:
+                filterCount > 0
+                  ? t('filter.activeCount', {count: filterCount})
+                  : t('filter.title'),
+              onPress: () =>
+                navigation.navigate('AccessLogFilter', route.params),
+            },
+            {
+              variant: 'outline',
+              icon: 'download-outline',
+              isCompact: true,
+              label: t('export.label'),
+              isLoading: exportLog.isPending,
+              onPress: () => exportLog.mutate(filter),
+            },
+          ]}
+        />
       }
       renderItem={entry => (
         <AccessCard
@@ -94,8 +92,3 @@ export function AccessLogScreen({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  button: {flexGrow: 1},
-});

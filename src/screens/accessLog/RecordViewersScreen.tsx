@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {AccessDay} from '../../api/accessLog';
 import {EmptyState, ListScreen, Notice} from '../../components';
 import {useAccessDays} from '../../hooks/accessLog';
+import {useActivePatient} from '../../hooks/useActivePatient';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {ScreenProps} from '../../types/routes';
 import {AccessCard} from './AccessCard';
@@ -14,6 +15,7 @@ export function RecordViewersScreen({
 }: ScreenProps<'RecordViewers'>): ReactElement {
   const {t} = useTranslation(['accessLog', 'common']);
   const {formatDayHeading} = useDateFormatter();
+  const {isSelf} = useActivePatient();
   const {query, items} = useAccessDays();
 
   function describeActions(day: AccessDay): string[] {
@@ -28,7 +30,7 @@ export function RecordViewersScreen({
 
   return (
     <ListScreen
-      title={t('viewers.title')}
+      title={t(isSelf ? 'viewers.title' : 'viewers.proxyTitle')}
       onBack={navigation.goBack}
       query={query}
       items={items}

@@ -1,7 +1,7 @@
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 6;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
@@ -12,7 +12,7 @@ export interface Point {
 }
 
 /** The content is scaled about its centre, then moved by `x` and `y`. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

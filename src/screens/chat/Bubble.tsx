@@ -17,7 +17,7 @@ import {
   type MessageFile,
 } from '../attachments/AttachmentGroup';
 
-export type BubbleKind = 'incoming' | 'outgoing' | 'note';
+type BubbleKind = 'incoming' | 'outgoing' | 'note';
 
 const TEXT_COLORS: Record<BubbleKind, {heading: ColorName; body: ColorName}> = {
   incoming: {heading: 'accentText', body: 'text'},

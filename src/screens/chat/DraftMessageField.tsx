@@ -1,12 +1,13 @@
 import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, View} from 'react-native';
-import {Button, TextField} from '../../components';
-import {useDraft, useDrafts} from '../../hooks/drafts';
+import {Button} from '../../components';
+import {useDraft} from '../../hooks/drafts';
 import type {DraftTarget} from '../../services/Drafts';
 import {spacing} from '../../theme';
 import {DraftFiles} from '../attachments/DraftFiles';
 import {useUploadSheet} from '../attachments/useUploadSheet';
+import {DraftTextField} from './DraftTextField';
 import {LengthCounter} from './LengthCounter';
 
 interface DraftMessageFieldProps {
@@ -24,19 +25,11 @@ export function DraftMessageField({
   ref,
 }: DraftMessageFieldProps): ReactElement {
   const {t} = useTranslation('attachments');
-  const drafts = useDrafts();
   const draft = useDraft(target);
   const {openUploadSheet, uploadSheet} = useUploadSheet(target);
   return (
     <View style={styles.field}>
-      <TextField
-        ref={ref}
-        label={label}
-        value={draft.body}
-        onChangeText={body => drafts.update(target, {body})}
-        error={error}
-        multiline
-      />
+      <DraftTextField ref={ref} target={target} label={label} error={error} />
       <LengthCounter body={draft.body} />
       <DraftFiles target={target} />
       <Button

@@ -17,6 +17,7 @@ import {useIsOnline} from '../../hooks/realtime';
 import {useAccount} from '../../hooks/useAccount';
 import {useActivePatient} from '../../hooks/useActivePatient';
 import {findDraftProblem, hasDraftContent} from '../../services/Drafts';
+import {useLayout} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {createUuid} from '../../utils/createUuid';
 import {EmergencyCallBanner} from '../emergency/EmergencyCallBanner';
@@ -31,6 +32,7 @@ export function NewThreadScreen({
   const {practice} = useAccount();
   const patientId = useActivePatient().id;
   const isOnline = useIsOnline();
+  const {isLargeText} = useLayout();
   const outbox = useOutbox();
   const drafts = useDrafts();
   const target = getNewThreadDraftTarget(patientId);
@@ -114,7 +116,9 @@ export function NewThreadScreen({
       />
       <TextField
         label={t('common:fields.optional', {label: t('newThread.subject')})}
-        placeholder={t('newThread.subjectPlaceholder')}
+        placeholder={
+          isLargeText ? undefined : t('newThread.subjectPlaceholder')
+        }
         value={subject}
         maxLength={MAX_SUBJECT_LENGTH}
         onChangeText={value => drafts.update(target, {subject: value})}

@@ -159,6 +159,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.lg,
+    rowGap: spacing.sm,
     marginTop: -spacing.xs,
   },
 });

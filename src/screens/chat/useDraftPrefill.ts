@@ -1,6 +1,5 @@
 import {useLayoutEffect, useState} from 'react';
-import {useDrafts} from '../../hooks/drafts';
-import {getNewThreadDraftTarget} from '../../services/Drafts';
+import {getNewThreadDraftTarget, useDrafts} from '../../hooks/drafts';
 import type {RouteParams} from '../../types/routes';
 
 /** Adds `prefill` to the new-thread draft, once. Returns whether the draft already had text. */

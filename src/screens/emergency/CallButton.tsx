@@ -17,7 +17,10 @@ export function CallButton({
   return (
     <Button
       icon="phone"
-      label={t('emergency.call', {phoneNumber})}
+      // No-break spaces keep the number on one line.
+      label={t('emergency.call', {
+        phoneNumber: phoneNumber.replaceAll(' ', '\u00A0'),
+      })}
       accessibilityLabel={t('emergency.call', {
         phoneNumber: formatDigitsForSpeech(phoneNumber),
       })}

@@ -48,7 +48,7 @@ export function GrantCard({
           </AppText>
           <View style={styles.pills}>
             <Pill
-              label={t(`relationships.${grant.relationship}`)}
+              label={t(`grant.relationships.${grant.relationship}`)}
               tone="info"
             />
             <Pill label={endLabel} tone={hasEnded ? 'warning' : 'neutral'} />

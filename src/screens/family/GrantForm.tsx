@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {hasErrorCode} from '../../api/ApiError';
 import type {FamilyAccess, ProxyGrant} from '../../api/family';
 import {
   AppText,
@@ -28,6 +30,7 @@ export function GrantForm({
   onGranted,
 }: GrantFormProps): ReactElement {
   const {t} = useTranslation('family');
+  const navigation = useNavigation();
   const {formatLongDate} = useDateFormatter();
   const {mutate, isPending, error} = useGrantAccess(patientId);
   const [relationship, setRelationship] = useState<ProxyGrant['relationship']>(
@@ -57,7 +60,20 @@ export function GrantForm({
     <ScrollBody
       footer={
         <>
-          <FailureNotice error={error} />
+          <FailureNotice
+            error={error}
+            action={
+              hasErrorCode(error, 'proxy_has_no_account')
+                ? {
+                    label: t('add.openProxy'),
+                    onPress: () =>
+                      navigation.navigate('PatientDetail', {
+                        patientId: proxy.id,
+                      }),
+                  }
+                : undefined
+            }
+          />
           <Button
             label={t('add.title')}
             isLoading={isPending}

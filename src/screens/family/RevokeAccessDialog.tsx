@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ProxyGrant} from '../../api/family';
 import {ConfirmDialog, showConfirmationToast} from '../../components';
 import {useRevokeAccess} from '../../hooks/family';
+import {useAccount} from '../../hooks/useAccount';
 import {getFailureMessage} from '../../i18n';
 
 export function RevokeAccessDialog({
@@ -14,6 +15,9 @@ export function RevokeAccessDialog({
 }): ReactElement {
   const {t} = useTranslation('family');
   const {mutate, isPending, error} = useRevokeAccess();
+  const isOwnGrant = useAccount().patients.some(
+    ({id, isSelf}) => isSelf && id === grant.proxyPatientId,
+  );
 
   function handleSuccess(): void {
     onClose();
@@ -25,7 +29,7 @@ export function RevokeAccessDialog({
       isVisible
       icon="account-off-outline"
       title={t('revoke.title')}
-      message={t('revoke.message', {
+      message={t(isOwnGrant ? 'revoke.ownMessage' : 'revoke.message', {
         proxy: grant.proxyName,
         patient: grant.patientName,
       })}

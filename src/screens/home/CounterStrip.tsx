@@ -22,16 +22,18 @@ interface CounterProps {
 
 function Counter({count, caption, onPress}: CounterProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
+  const {isLargeText} = useLayout();
+  const singleLineCaption = caption.replace('\n', ' ');
   return (
     <Touchable
-      label={`${count ?? ''} ${caption.replace('\n', ' ')}`.trim()}
+      label={`${count ?? ''} ${singleLineCaption}`.trim()}
       onPress={onPress}
       style={styles.counter}>
       <AppText variant="display" color="counterText">
         {count ?? '–'}
       </AppText>
-      <AppText variant="caption" color="counterText">
-        {caption}
+      <AppText variant="caption" color="counterText" style={styles.caption}>
+        {isLargeText ? singleLineCaption : caption}
       </AppText>
     </Touchable>
   );
@@ -69,14 +71,15 @@ const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     strip: {
       alignSelf: 'flex-start',
+      maxWidth: '100%',
       marginTop: -COUNTER_OVERLAP,
-      paddingRight: spacing.lg,
       borderTopRightRadius: 40,
       borderBottomRightRadius: spacing.md,
       backgroundColor: palette.counterFill,
       boxShadow: `0 2px 6px ${palette.shadow}`,
     },
-    row: {flexDirection: 'row'},
+    caption: {flexShrink: 1},
+    row: {flexDirection: 'row', paddingRight: spacing.lg},
     counter: {
       minHeight: sizes.control,
       flexDirection: 'row',

@@ -13,6 +13,9 @@ import {formatPatientName} from '../../utils/formatText';
 /** How far the counter strip reaches into the panel. */
 export const COUNTER_OVERLAP = spacing.xl;
 
+/** Keeps the first tile in view on a small phone. */
+const MAX_DETAIL_SCALE = 1.5;
+
 function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 12) {
     return 'morning';
@@ -23,7 +26,7 @@ function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function GreetingPanel(): ReactElement {
   const {t} = useTranslation('home');
   const styles = useThemedStyles(buildStyles);
-  const {isLargeText} = useLayout();
+  const {isLargeText, isNarrow} = useLayout();
   const {practice} = useAccount();
   const patient = useActivePatient();
   const {isSelf} = patient;
@@ -34,12 +37,17 @@ export function GreetingPanel(): ReactElement {
     <View style={styles.panel}>
       {!isLargeText && <Avatar name={name} size={68} hasRing />}
       <View accessible style={styles.texts}>
-        <AppText variant="small" color="secondaryText">
+        <AppText
+          variant="small"
+          color="secondaryText"
+          maxScale={MAX_DETAIL_SCALE}>
           {t(`greetings.${isSelf ? getPartOfDay(hour) : 'proxy'}`)}
         </AppText>
         <AppText variant="title">{name}</AppText>
-        <AppText variant="small" color="accentText">
-          {[practice.name, openingLabel].filter(Boolean).join(' · ')}
+        <AppText variant="small" color="accentText" maxScale={MAX_DETAIL_SCALE}>
+          {[practice.name, openingLabel]
+            .filter(Boolean)
+            .join(isLargeText || isNarrow ? '\n' : ' · ')}
         </AppText>
       </View>
     </View>

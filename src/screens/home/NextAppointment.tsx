@@ -21,7 +21,7 @@ interface NextAppointmentProps {
 }
 
 function NextAppointmentContent({query}: NextAppointmentProps): ReactElement {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['home', 'common']);
   const navigation = useNavigation();
   if (!query.data) {
     return query.isError ? (
@@ -29,7 +29,7 @@ function NextAppointmentContent({query}: NextAppointmentProps): ReactElement {
         tone="warning"
         title={t('loadFailed')}
         message={getFailureMessage(query.error)}
-        action={{label: t('retry'), onPress: query.refetch}}
+        action={{label: t('common:actions.retry'), onPress: query.refetch}}
       />
     ) : (
       <ListSkeleton rowCount={1} />

@@ -4,7 +4,7 @@ import type {Home} from '../../api/home';
 import {MenuGroup, MenuRow} from '../../components';
 import {usePatientSelection} from '../../context/ActivePatientProvider';
 
-/** One row per other profile with unread messages. A row switches to its profile. */
+/** One row per other profile with unread messages. A row opens that profile's chat. */
 export function OtherProfileMessages({
   home,
 }: {
@@ -24,7 +24,7 @@ export function OtherProfileMessages({
           count,
           name: givenName,
         })}
-        onPress={() => switchPatient(id)}
+        onPress={() => switchPatient(id, 'Chat')}
       />
     ) : (
       []

@@ -49,14 +49,16 @@ export function DevicesScreen({
         items={items}
         getKey={device => device.id}
         header={
-          <Notice
-            icon="shield-check-outline"
-            message={t('devices.intro')}
-            action={{
-              label: t('changePassword.title'),
-              onPress: () => navigation.navigate('ChangePassword'),
-            }}
-          />
+          items.length > 0 && (
+            <Notice
+              icon="shield-check-outline"
+              message={t('devices.intro')}
+              action={{
+                label: t('changePassword.title'),
+                onPress: () => navigation.navigate('ChangePassword'),
+              }}
+            />
+          )
         }
         renderItem={device => (
           <DeviceCard

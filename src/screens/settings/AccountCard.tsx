@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Avatar, Card} from '../../components';
+import {AppText, Avatar, Card, MAX_CONTROL_TEXT_SCALE} from '../../components';
 import {useAccount} from '../../hooks/useAccount';
 import {spacing, useLayout} from '../../theme';
 
@@ -18,7 +18,11 @@ export function AccountCard(): ReactElement {
           <AppText variant="small" color="secondaryText">
             {t(`common:roles.${role}`)} · {practice.name}
           </AppText>
-          <AppText variant="small" color="secondaryText">
+          <AppText
+            selectable
+            variant="small"
+            color="secondaryText"
+            maxScale={MAX_CONTROL_TEXT_SCALE}>
             {t('username', {username: user.username})}
           </AppText>
         </View>

@@ -8,7 +8,7 @@ import {PrivacyStatementRow} from './PrivacyStatementRow';
 export function PrivacyGroup(): ReactElement {
   const {t} = useTranslation(['accessLog', 'family']);
   const navigation = useNavigation();
-  const {id: patientId} = useActivePatient();
+  const {id: patientId, isSelf} = useActivePatient();
   return (
     <MenuGroup title={t('privacy')}>
       <MenuRow
@@ -18,7 +18,7 @@ export function PrivacyGroup(): ReactElement {
       />
       <MenuRow
         icon="shield-search"
-        label={t('viewers.title')}
+        label={t(isSelf ? 'viewers.title' : 'viewers.proxyTitle')}
         onPress={() => navigation.navigate('RecordViewers')}
       />
       <PrivacyStatementRow />

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {TriageFlow, TriageText} from '../../api/triage';
 import {AppText, Icon, type IconName, SectionCard} from '../../components';
 import {useTriageText} from '../../hooks/triage';
-import {type ColorName, spacing} from '../../theme';
+import {type ColorName, spacing, typography, useLayout} from '../../theme';
 
 interface AdviceCardProps {
   title: string;
@@ -20,11 +20,14 @@ function AdviceCard({
   iconColor,
 }: AdviceCardProps): ReactElement {
   const localize = useTriageText();
+  const lineHeight = typography.body.lineHeight * useLayout().fontScale;
   return (
     <SectionCard title={title}>
       {texts.map(text => (
         <View key={text.en} style={styles.row}>
-          <Icon name={icon} size={22} color={iconColor} />
+          <View style={[styles.bullet, {height: lineHeight}]}>
+            <Icon name={icon} size={22} color={iconColor} />
+          </View>
           <AppText style={styles.text}>{localize(text)}</AppText>
         </View>
       ))}
@@ -55,5 +58,6 @@ export function AdviceCards({flow}: {flow: TriageFlow}): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  bullet: {justifyContent: 'center'},
   text: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {
   Icon,
   type IconName,
   IconTile,
+  MAX_CONTROL_TEXT_SCALE,
   Touchable,
 } from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
@@ -36,7 +37,10 @@ function OptionGroup({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}>
         {!isLargeText && <IconTile icon={group.icon as IconName} size={40} />}
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText
+          variant="bodyStrong"
+          maxScale={MAX_CONTROL_TEXT_SCALE}
+          style={styles.title}>
           {title}
         </AppText>
         <Icon

@@ -3,6 +3,8 @@ import type {TriageOption} from '../../../api/triage';
 import {RadioGroup} from '../../../components';
 import {useTriageText} from '../../../hooks/triage';
 
+const MAX_SEPARATE_OPTION_COUNT = 5;
+
 export interface OptionListProps {
   label: string;
   options: TriageOption[];
@@ -21,6 +23,7 @@ export function OptionList({
     <RadioGroup
       label={label}
       isLabelHidden
+      isJoined={options.length > MAX_SEPARATE_OPTION_COUNT}
       options={options.map(({id, text}) => ({
         value: id,
         label: localize(text),

@@ -181,5 +181,5 @@ export function OutcomeView(props: OutcomeViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   outcomeCard: {alignItems: 'center', paddingVertical: spacing.xl},
-  callButton: {alignSelf: 'stretch'},
+  callButton: {alignSelf: 'stretch', marginTop: spacing.sm},
 });

@@ -51,6 +51,7 @@ export function QuestionSetScreen({
                 <MenuRow
                   key={flow.id}
                   label={localize(flow.title)}
+                  isSelected={isWide && flow.id === selectedFlowId}
                   onPress={() => openFlow(flow.id)}
                 />
               ))}

@@ -54,7 +54,7 @@ export function ReviewListScreen({
             {
               value: 'unreviewed',
               label: t('review.unreviewed.label'),
-              count: unreviewedCount,
+              count: unreviewedCount || undefined,
             },
             {value: 'reviewed', label: t('review.reviewed.label')},
           ]}

@@ -19,12 +19,14 @@ export function SessionAnswers({
     <SectionCard
       title={t('session.answers')}
       action={
-        <InlineAction
-          label={t(
-            showsOtherOptions ? 'session.hideOptions' : 'session.showOptions',
-          )}
-          onPress={() => setShowsOtherOptions(!showsOtherOptions)}
-        />
+        <View style={styles.toggle}>
+          <InlineAction
+            label={t(
+              showsOtherOptions ? 'session.hideOptions' : 'session.showOptions',
+            )}
+            onPress={() => setShowsOtherOptions(!showsOtherOptions)}
+          />
+        </View>
       }>
       {session.answers.map(answer => (
         <Fragment key={answer.questionId}>
@@ -52,5 +54,7 @@ export function SessionAnswers({
 }
 
 const styles = StyleSheet.create({
+  // Mirrors the bottom margin of InlineAction, which centres it on the title.
+  toggle: {maxWidth: '100%', marginTop: -spacing.sm},
   answer: {gap: spacing.xs},
 });

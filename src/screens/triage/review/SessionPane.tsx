@@ -6,7 +6,7 @@ import type {TriageSession} from '../../../api/triage';
 import {
   AppText,
   Avatar,
-  Button,
+  ButtonRow,
   Card,
   Notice,
   QueryView,
@@ -19,7 +19,7 @@ import {
   useTriageSession,
 } from '../../../hooks/triageReview';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {spacing} from '../../../theme';
+import {spacing, useLayout} from '../../../theme';
 import {CallButton} from '../../emergency/CallButton';
 import {NextPatientBanner} from '../../queue/NextPatientBanner';
 import {OutcomePill} from '../OutcomePill';
@@ -42,11 +42,12 @@ function PatientCard({session}: SessionProps): ReactElement {
   const {t} = useTranslation('triage');
   const localize = useTriageText();
   const {formatBirthDate, formatDateTime} = useDateFormatter();
+  const {isLargeText} = useLayout();
   const time = formatDateTime(session.createdAt);
   return (
     <Card>
       <View style={styles.patientRow}>
-        <Avatar name={session.patientName} />
+        {!isLargeText && <Avatar name={session.patientName} />}
         <View style={styles.patientTexts}>
           <AppText role="heading" variant="heading">
             {session.patientName}
@@ -106,27 +107,24 @@ function SessionActions({session}: SessionProps): ReactElement {
   const navigation = useNavigation();
   const markReviewed = useMarkReviewed();
   return (
-    <View style={styles.actions}>
-      <Button
-        variant="outline"
-        label={t('session.messagePatient')}
-        onPress={() =>
-          navigation.navigate('StaffNewThread', {
-            patientId: session.patientId,
-            triageSessionId: session.id,
-          })
-        }
-        style={styles.action}
-      />
-      {!session.reviewedAt && (
-        <Button
-          label={t('session.markReviewed')}
-          isLoading={markReviewed.isPending}
-          onPress={() => markReviewed.mutate(session.id)}
-          style={styles.action}
-        />
-      )}
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          variant: 'outline',
+          label: t('session.messagePatient'),
+          onPress: () =>
+            navigation.navigate('StaffNewThread', {
+              patientId: session.patientId,
+              triageSessionId: session.id,
+            }),
+        },
+        !session.reviewedAt && {
+          label: t('session.markReviewed'),
+          isLoading: markReviewed.isPending,
+          onPress: () => markReviewed.mutate(session.id),
+        },
+      ]}
+    />
   );
 }
 
@@ -169,6 +167,4 @@ export function SessionPane({
 const styles = StyleSheet.create({
   patientRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   patientTexts: {flex: 1},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  action: {flexGrow: 1},
 });
