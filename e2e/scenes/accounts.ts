@@ -1,5 +1,6 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   holdRequests,
   type Scene,
@@ -11,7 +12,7 @@ import {
   submitCredentials,
   submitNewPassword,
 } from '../support/accounts';
-import {pressButton} from '../support/locators';
+import {findField, pressButton} from '../support/locators';
 import {openSettingsRow} from '../support/settings';
 
 const ACTIVATION = {
@@ -62,6 +63,19 @@ const signedOutScenes: Omit<Scene, 'persona'>[] = [
     async navigate({page, t}) {
       await pressButton(page, t('auth:haveCode'));
       await expect(page.getByText(t('auth:activation.codeHint'))).toBeVisible();
+    },
+  },
+  {
+    name: 'activation-discard',
+    async navigate(context) {
+      const {page, t} = context;
+      await pressButton(page, t('auth:haveCode'));
+      await page
+        .getByRole('tab', {name: t('auth:activation.audiences.staff')})
+        .click();
+      await findField(page, t('auth:activationCode')).fill(ACTIVATION.code);
+      await pressButton(page, t('common:actions.back'));
+      await expectTranslation(context, 'common:discard.title');
     },
   },
   {
@@ -128,6 +142,26 @@ const settingsScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       await openSettingsRow(context, 'auth:devices.title');
       await expect(context.page.getByText('iPad')).toBeVisible();
+    },
+  },
+  {
+    name: 'device-sign-out',
+    arrange: signInOtherDevices,
+    async navigate(context) {
+      await openSettingsRow(context, 'auth:devices.title');
+      await pressButton(
+        context.page,
+        context.t('auth:devices.signOutNamed', {name: 'iPad'}),
+      );
+      await expectTranslation(context, 'auth:devices.confirmMessage');
+    },
+  },
+  {
+    name: 'devices-failed',
+    arrange: ({page}) => failRequests(page, '/me/devices'),
+    async navigate(context) {
+      await openSettingsRow(context, 'auth:devices.title');
+      await expectTranslation(context, 'common:loadFailed');
     },
   },
   {

@@ -1,5 +1,6 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   goOffline,
   holdRequests,
@@ -24,6 +25,17 @@ const LIST_PATH = /\/threads$/;
 async function openRashThread({page}: SceneContext) {
   await openThread(page, RASH_SUBJECT);
   await expect(findInThread(page, /^Thanks for the photo/)).toBeVisible();
+}
+
+async function openNewThread({page, t}: SceneContext) {
+  await openChatTab(page);
+  await findButton(page, t('chat:list.newMessage')).click();
+  await expect(findButton(page, t('chat:newThread.send'))).toBeVisible();
+}
+
+async function startDraft(context: SceneContext) {
+  await openNewThread(context);
+  await typeMessage(context, 'Can I take ibuprofen with my other medicines?');
 }
 
 async function openUploadSheet(context: SceneContext) {
@@ -87,12 +99,33 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     },
   },
   {
-    name: 'new-thread',
+    name: 'list-draft',
+    async navigate(context) {
+      await startDraft(context);
+      await findButton(context.page, context.t('common:actions.back')).click();
+      await expectTranslation(context, 'chat:status.draft');
+    },
+  },
+  {name: 'new-thread', hasHistory: false, navigate: openNewThread},
+  {
+    name: 'new-thread-offline',
     hasHistory: false,
-    async navigate({page, t}) {
-      await openChatTab(page);
-      await findButton(page, t('chat:list.newMessage')).click();
-      await expect(findButton(page, t('chat:newThread.send'))).toBeVisible();
+    async navigate(context) {
+      await openNewThread(context);
+      await goOffline(context.page);
+      await expectTranslation(context, 'chat:newThread.offline');
+    },
+  },
+  {
+    name: 'new-thread-discard',
+    hasHistory: false,
+    async navigate(context) {
+      await startDraft(context);
+      await findButton(
+        context.page,
+        context.t('chat:newThread.discard'),
+      ).click();
+      await expectTranslation(context, 'chat:newThread.discardTitle');
     },
   },
   {name: 'thread', navigate: openRashThread},
@@ -102,6 +135,14 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     async navigate({page}) {
       await openThread(page, RASH_SUBJECT);
       await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'thread-load-failed',
+    arrange: ({page}) => failRequests(page, /\/messages$/),
+    async navigate(context) {
+      await openThread(context.page, RASH_SUBJECT);
+      await expectTranslation(context, 'chat:thread.loadFailed');
     },
   },
   {
@@ -157,6 +198,14 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     async navigate(context) {
       await openAttachment(context, /Forearm\.jpg/);
       await expect(context.page.getByText('100%')).toBeVisible();
+    },
+  },
+  {
+    name: 'viewer-failed',
+    arrange: ({page}) => failRequests(page, /^\/attachments\/[^/]+$/),
+    async navigate(context) {
+      await openAttachment(context, /^Skin care\.pdf/);
+      await expectTranslation(context, 'attachments:viewer.loadFailed');
     },
   },
   {

@@ -1,4 +1,13 @@
-import {expect, type Scene, type SceneContext, stubRequests} from '../support';
+import {
+  expect,
+  expectTranslation,
+  failRequests,
+  stubEmptyList,
+  type Scene,
+  type SceneContext,
+  stubRequests,
+} from '../support';
+import {findRow, pressButton} from '../support/locators';
 import {openSettingsRow} from '../support/settings';
 
 async function openAccessLog({page, t}: SceneContext) {
@@ -6,11 +15,24 @@ async function openAccessLog({page, t}: SceneContext) {
   await page.getByRole('button', {name: t('accessLog:title')}).click();
 }
 
+async function openAccessLogFilter(context: SceneContext) {
+  await openAccessLog(context);
+  await findRow(context.page, context.t('accessLog:filter.title')).click();
+}
+
 async function openFamilyAccessAsAdmin({page, t}: SceneContext, name: RegExp) {
   await page.getByRole('tab', {name: t('settings:tabs.Patients')}).click();
   await page.getByRole('searchbox').fill(name.source.slice(1));
   await page.getByRole('button', {name}).first().click();
   await page.getByRole('button', {name: t('family:title')}).click();
+}
+
+async function openGrantForm(context: SceneContext) {
+  const {page, t} = context;
+  await openFamilyAccessAsAdmin(context, /^Jan van der Berg/);
+  await pressButton(page, t('family:add.title'));
+  await findRow(page, 'Anna de Vries').last().click();
+  await expect(page.getByRole('checkbox')).toBeVisible();
 }
 
 export const scenes: Scene[] = [
@@ -85,19 +107,46 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'grant-form',
+    name: 'grants-staff',
+    persona: 'admin',
+    async navigate(context) {
+      await openFamilyAccessAsAdmin(context, /^Noor Çelik/);
+      await expectTranslation(context, 'family:grant.revoke');
+    },
+  },
+  {
+    name: 'grant-search',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      await openFamilyAccessAsAdmin(context, /^Jan van der Berg/);
+      await context.page
+        .getByRole('button', {name: context.t('family:add.title')})
+        .click();
+      await expectTranslation(context, 'family:add.choose');
+    },
+  },
+  {
+    name: 'grant-refused',
     persona: 'admin',
     hasHistory: false,
     async navigate(context) {
       const {page, t} = context;
-      await openFamilyAccessAsAdmin(context, /^Jan van der Berg/);
-      await page.getByRole('button', {name: t('family:add.title')}).click();
-      await page
-        .getByRole('button', {name: /^Anna de Vries/})
-        .last()
-        .click();
-      await expect(page.getByRole('checkbox')).toBeVisible();
+      await openGrantForm(context);
+      await failRequests(page, /\/proxy-grants$/, {
+        status: 409,
+        code: 'proxy_has_no_account',
+      });
+      await page.getByRole('checkbox').click();
+      await pressButton(page, t('family:add.title'));
+      await expectTranslation(context, 'family:add.openProxy');
     },
+  },
+  {
+    name: 'grant-form',
+    persona: 'admin',
+    hasHistory: false,
+    navigate: openGrantForm,
   },
   {
     name: 'record-viewers',
@@ -107,6 +156,36 @@ export const scenes: Scene[] = [
       await expect(
         context.page.getByText(context.t('accessLog:viewers.intro')),
       ).toBeVisible();
+    },
+  },
+  {
+    name: 'record-viewers-empty',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      await openSettingsRow(context, 'accessLog:viewers.title');
+      await expectTranslation(context, 'accessLog:viewers.emptyTitle');
+    },
+  },
+  {
+    name: 'access-log-empty',
+    persona: 'admin',
+    hasHistory: false,
+    arrange: ({page}) => stubEmptyList(page, '/access-log'),
+    async navigate(context) {
+      await openAccessLog(context);
+      await expectTranslation(context, 'accessLog:empty.title');
+    },
+  },
+  {
+    name: 'access-log-patient',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      const {page, t} = context;
+      await openAccessLogFilter(context);
+      await findRow(page, t('accessLog:filter.patient')).click();
+      await expectTranslation(context, 'accessLog:filter.choosePatient');
     },
   },
   {
@@ -124,13 +203,9 @@ export const scenes: Scene[] = [
     persona: 'admin',
     hasHistory: false,
     async navigate(context) {
-      const {page, t} = context;
-      await openAccessLog(context);
-      await page
-        .getByRole('button', {name: t('accessLog:filter.title')})
-        .click();
+      await openAccessLogFilter(context);
       await expect(
-        page.getByRole('radio', {name: 'Sanne Bakker'}),
+        context.page.getByRole('radio', {name: 'Sanne Bakker'}),
       ).toBeVisible();
     },
   },

@@ -1,9 +1,12 @@
 import {
   expect,
+  expectTranslation,
   failRequests,
   goOffline,
   holdRequests,
+  restartApp,
   type Scene,
+  stubRequests,
 } from '../support';
 
 const HOME_PATH = /\/home$/;
@@ -42,6 +45,17 @@ export const scenes: Scene[] = [
     arrange: ({page}) => holdRequests(page, HOME_PATH),
     async navigate({page}) {
       await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'render-failure',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      // A response without otherProfiles makes Home throw, which the error boundary catches.
+      await stubRequests(context.page, HOME_PATH, {});
+      await restartApp(context.page);
+      await expectTranslation(context, 'settings:failure.title');
     },
   },
   {

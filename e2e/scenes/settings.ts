@@ -1,5 +1,6 @@
 import type {ParseKeys} from 'i18next';
-import {expect, type Scene} from '../support';
+import {enterPin, expect, expectTranslation, type Scene} from '../support';
+import {openFromMore} from '../support/triage';
 import {openSettingsRow} from '../support/settings';
 
 type Label = ParseKeys<['settings', 'pin']>;
@@ -45,6 +46,23 @@ export const scenes: Scene[] = [
     'settings:language.label',
   ),
   buildRowScene('change-pin', 'pin:change.title', 'pin:change.currentTitle'),
+  {
+    name: 'pin-changed',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      await openSettingsRow(context, 'pin:change.title');
+      for (const key of [
+        'change.currentTitle',
+        'change.newTitle',
+        'setup.repeatTitle',
+      ]) {
+        await expectTranslation(context, `pin:${key}`);
+        await enterPin(context.page);
+      }
+      await expectTranslation(context, 'pin:change.saved');
+    },
+  },
   buildRowScene('sign-out', 'settings:signOut.label', 'settings:signOut.title'),
   {
     ...buildRowScene(
@@ -53,6 +71,19 @@ export const scenes: Scene[] = [
       'settings:practice.openingHours',
     ),
     viewportHeight: 1100,
+  },
+  {
+    name: 'staff',
+    persona: 'assistant',
+    hasHistory: false,
+    async navigate(context) {
+      await openFromMore(
+        context.page,
+        context.t('settings:tabs.Settings'),
+        context.t,
+      );
+      await expectTranslation(context, 'settings:groups.display');
+    },
   },
   {
     name: 'staff-more',

@@ -6,6 +6,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
+import {pressButton} from '../support/locators';
 import {
   ANSWERS,
   type Answers,
@@ -62,6 +63,16 @@ async function openQuestionSet({page, t}: SceneContext) {
 
 export const scenes: Scene[] = [
   buildQuestionScene('red-flags', {}, 'red_flags_vital'),
+  {
+    name: 'answer-missing',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate(context) {
+      await openTriage(context.page, context.t);
+      await pressButton(context.page, context.t('common:actions.next'));
+      await expectTranslation(context, 'triage:question.answerMissing');
+    },
+  },
   buildQuestionScene('complaint', ANSWERS.book, 'complaint'),
   buildQuestionScene('question', ANSWERS.book, 'cough_duration'),
   {
@@ -167,6 +178,16 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openQuestionSet(context);
       await expectTranslation(context, 'triage:questionSet.unpublished');
+    },
+  },
+  {
+    name: 'question-set-publish',
+    persona: 'gp',
+    hasHistory: false,
+    async navigate(context) {
+      await openQuestionSet(context);
+      await pressButton(context.page, context.t('triage:publish.label'));
+      await expectTranslation(context, 'triage:publish.title');
     },
   },
   {
