@@ -1,15 +1,20 @@
-import {expect, failRequests, type Scene, type SceneContext} from '../support';
+import {
+  expect,
+  expectTranslation,
+  failRequests,
+  holdRequests,
+  type Scene,
+  type SceneContext,
+} from '../support';
 import {findField, pressButton} from '../support/locators';
+import {openMoreRows} from '../support/more';
 
-async function openRows({page, t}: SceneContext, ...names: string[]) {
-  await page.getByRole('tab', {name: t('settings:tabs.More')}).click();
-  for (const name of names) {
-    await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
-  }
+function openStaffRows({page, t}: SceneContext, ...names: string[]) {
+  return openMoreRows(page, [t('admin:staff.title'), ...names], t);
 }
 
-function openStaffRows(context: SceneContext, ...names: string[]) {
-  return openRows(context, context.t('admin:staff.title'), ...names);
+function openPracticeForm({page, t}: SceneContext) {
+  return openMoreRows(page, [t('admin:practice.title')], t);
 }
 
 async function changeStaff({createApiClient, practice}: SceneContext) {
@@ -32,6 +37,14 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
       await expect(
         context.page.getByRole('button', {name: /^Eva/}),
       ).toBeVisible();
+    },
+  },
+  {
+    name: 'staff-list-loading',
+    arrange: ({page}) => holdRequests(page, '/staff/accounts'),
+    async navigate(context) {
+      await openStaffRows(context);
+      await expect(context.page.getByRole('progressbar')).toBeVisible();
     },
   },
   {
@@ -108,8 +121,42 @@ const adminScenes: Omit<Scene, 'persona'>[] = [
     viewportHeight: 1500,
     async navigate(context) {
       const {page, t} = context;
-      await openRows(context, t('admin:practice.title'));
+      await openPracticeForm(context);
       await expect(findField(page, t('admin:practice.name'))).toBeVisible();
+    },
+  },
+  {
+    name: 'edit-staff',
+    async navigate(context) {
+      await openStaffRows(
+        context,
+        'Dr M. Visser',
+        context.t('admin:edit.title'),
+      );
+      await expectTranslation(context, 'admin:form.nameHint');
+    },
+  },
+  {
+    name: 'second-factor-warning',
+    async navigate(context) {
+      const {page, t} = context;
+      await openPracticeForm(context);
+      await page
+        .getByRole('switch', {name: t('auth:secondFactor.title')})
+        .click();
+      await pressButton(page, t('common:actions.save'));
+      await expectTranslation(context, 'admin:practice.turnOn.title');
+    },
+  },
+  {
+    name: 'more-without-hours',
+    async arrange({createApiClient}) {
+      const api = await createApiClient('admin');
+      await api.patch('/practice', {openingHours: []});
+    },
+    async navigate(context) {
+      await openMoreRows(context.page, [], context.t);
+      await expectTranslation(context, 'admin:practice.setHours');
     },
   },
 ];

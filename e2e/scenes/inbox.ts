@@ -10,6 +10,8 @@ import {
 } from '../support';
 import {sendMessage, typeMessage} from '../support/chat';
 import {expandToolbar, findInboxRow, openInboxThread} from '../support/inbox';
+import {findRow} from '../support/locators';
+import {openMoreRows} from '../support/more';
 
 const REFERRAL = 'Referral for physiotherapy';
 
@@ -169,4 +171,48 @@ export const scenes: Scene[] = [
       context.page.getByRole('button', {name: /^Elif/}),
     ).toBeVisible();
   }),
+  buildScene(
+    'new-thread-unreachable',
+    async context => {
+      await findButtonByKey(context, 'inbox:newThread.choosePatient').click();
+      await findRow(context.page, 'Wei').click();
+      await expectTranslation(context, 'inbox:errors.patient_unreachable');
+    },
+    {hasHistory: false},
+  ),
+  buildScene(
+    'thread-failed',
+    async context => {
+      await findInboxRow(context.page, REFERRAL).click();
+      await expectTranslation(context, 'common:actions.retry');
+    },
+    {arrange: ({page}) => failRequests(page, /^\/threads\//)},
+  ),
+  buildScene(
+    'template-list-empty',
+    async context => {
+      const {page, t} = context;
+      await openMoreRows(page, [t('inbox:templates.title')], t);
+      await expectTranslation(context, 'inbox:templates.emptyTitle');
+    },
+    {hasHistory: false},
+  ),
+  buildScene('template-delete', async context => {
+    const {page, t} = context;
+    const rowNames = [
+      t('inbox:templates.title'),
+      'Normal results',
+      t('inbox:templates.delete'),
+    ];
+    await openMoreRows(page, rowNames, t);
+    await expectTranslation(context, 'inbox:templates.deleteTitle');
+  }),
+  buildScene(
+    'more',
+    async context => {
+      await openMoreRows(context.page, [], context.t);
+      await expectTranslation(context, 'triage:questionSet.title');
+    },
+    {persona: 'gp'},
+  ),
 ];

@@ -1,4 +1,4 @@
-import {expect, type Scene, type SceneContext} from '../support';
+import {expectTranslation, type Scene, type SceneContext} from '../support';
 import {pressButton} from '../support/locators';
 import {chooseCsvFile, openImport} from '../support/patients';
 
@@ -23,43 +23,43 @@ async function previewFile(
 const importScenes: Omit<Scene, 'persona'>[] = [
   {
     name: 'instructions',
-    async navigate({page, t}) {
-      await openImport(page, t);
-      await expect(
-        page.getByText(t('patientImport:intro.repeat')),
-      ).toBeVisible();
+    async navigate(context) {
+      await openImport(context.page, context.t);
+      await expectTranslation(context, 'patientImport:intro.repeat');
     },
   },
   {
     name: 'preview',
     async navigate(context) {
-      const {page, t} = context;
       await previewFile(context, CLEAN_FILE);
-      await expect(
-        page.getByText(t('patientImport:preview.ready')),
-      ).toBeVisible();
+      await expectTranslation(context, 'patientImport:preview.ready');
     },
   },
   {
     name: 'row-problems',
     viewportHeight: 1200,
     async navigate(context) {
-      const {page, t} = context;
       const rows = ['00303;Eva;;Bos;01/03/1952;', '00301;;;Kok;31-02-1980;'];
       await previewFile(context, [...CLEAN_FILE, ...rows]);
-      await expect(
-        page.getByText(t('patientImport:dateOrder.label')),
-      ).toBeVisible();
+      await expectTranslation(context, 'patientImport:dateOrder.label');
     },
   },
   {
     name: 'unreadable',
     async navigate(context) {
-      const {page, t} = context;
       await previewFile(context, CLEAN_FILE, 'latin1');
-      await expect(
-        page.getByText(t('patientImport:fileProblems.encoding.title')),
-      ).toBeVisible();
+      await expectTranslation(
+        context,
+        'patientImport:fileProblems.encoding.title',
+      );
+    },
+  },
+  {
+    name: 'up-to-date',
+    async navigate(context) {
+      const [header, , unchangedRow] = CLEAN_FILE;
+      await previewFile(context, [header, unchangedRow]);
+      await expectTranslation(context, 'patientImport:preview.same');
     },
   },
   {
@@ -68,7 +68,7 @@ const importScenes: Omit<Scene, 'persona'>[] = [
       const {page, t} = context;
       await previewFile(context, CLEAN_FILE);
       await pressButton(page, t('patientImport:confirm', {count: 3}));
-      await expect(page.getByText(t('patientImport:done.title'))).toBeVisible();
+      await expectTranslation(context, 'patientImport:done.title');
     },
   },
 ];

@@ -3,10 +3,11 @@ import {
   expectText,
   failRequests,
   holdRequests,
+  stubEmptyList,
   type Scene,
   type SceneContext,
 } from '../support';
-import {findRow, pressButton} from '../support/locators';
+import {findField, findRow, pressButton} from '../support/locators';
 import {
   openPatient,
   openPatientsTab,
@@ -19,6 +20,14 @@ const ANNA = 'Anna de Vries';
 async function openLetters({page, t}: SceneContext) {
   await openPatientsTab(page, t);
   await pressButton(page, t('patients:letters.title'));
+}
+
+async function createLetter(context: SceneContext) {
+  const {page, t} = context;
+  await openLetters(context);
+  await page.getByRole('checkbox', {name: /^Wei/}).click();
+  await pressButton(page, t('patients:letters.create', {count: 1}));
+  await expectText(context, t('patients:letters.save'));
 }
 
 export const scenes: Scene[] = [
@@ -38,6 +47,17 @@ export const scenes: Scene[] = [
     async navigate({page, t}) {
       await openPatientsTab(page, t);
       await expect(page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'list-empty',
+    persona: 'admin',
+    hasHistory: false,
+    arrange: ({page}) => stubEmptyList(page, '/patients'),
+    async navigate(context) {
+      const {page, t} = context;
+      await openPatientsTab(page, t);
+      await expectText(context, t('patients:search.noPatients.title'));
     },
   },
   {
@@ -89,6 +109,45 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openPatient(context.page, ANNA, context.t);
       await expectText(context, context.t('common:loadFailed'));
+    },
+  },
+  {
+    name: 'deactivate',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      const {page, t} = context;
+      await openPatient(page, ANNA, t);
+      await findRow(page, t('patients:actions.deactivate.label')).click();
+      await expectText(context, t('patients:actions.deactivate.message'));
+    },
+  },
+  {
+    name: 'page-deactivated',
+    persona: 'gp',
+    hasHistory: false,
+    async arrange({createApiClient, practice: {patientIds}}) {
+      const api = await createApiClient('admin');
+      await api.patch(`/patients/${patientIds.patient}`, {isActive: false});
+    },
+    async navigate(context) {
+      const {page, t} = context;
+      await openPatient(page, ANNA, t);
+      await expectText(context, t('patients:page.deactivatedNotice'));
+    },
+  },
+  {
+    name: 'edit-number-taken',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      const {page, t} = context;
+      await openPatient(page, ANNA, t);
+      await pressButton(page, t('patients:edit.title'));
+      const label = t('patients:fields.patientNumber');
+      await findField(page, t('common:fields.optional', {label})).fill('00102');
+      await pressButton(page, t('common:actions.save'));
+      await expectText(context, t('patients:errors.patient_number_taken'));
     },
   },
   {
@@ -148,12 +207,30 @@ export const scenes: Scene[] = [
     name: 'letters-ready',
     persona: 'admin',
     hasHistory: false,
+    navigate: createLetter,
+  },
+  {
+    name: 'letters-unprinted',
+    persona: 'admin',
+    hasHistory: false,
+    async navigate(context) {
+      const {page, t} = context;
+      await createLetter(context);
+      await pressButton(page, t('common:actions.back'));
+      await expectText(context, t('patients:letters.leave.title'));
+    },
+  },
+  {
+    name: 'letters-empty',
+    persona: 'admin',
+    hasHistory: false,
     async navigate(context) {
       const {page, t} = context;
       await openLetters(context);
-      await page.getByRole('checkbox', {name: /^Wei/}).click();
-      await pressButton(page, t('patients:letters.create', {count: 1}));
-      await expectText(context, t('patients:letters.save'));
+      await page
+        .getByRole('radio', {name: t('patients:letters.groups.lapsed')})
+        .click();
+      await expectText(context, t('patients:letters.emptyTitle'));
     },
   },
 ];
