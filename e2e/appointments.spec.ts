@@ -5,9 +5,8 @@ import {
   chooseFirstSlot,
   createSlotIn,
   MINUTES_PER_DAY,
-  pressLastButton,
 } from './support/appointments';
-import {openTab} from './support/locators';
+import {openTab, pressLastButton} from './support/locators';
 
 async function enterReason(page: Page, reason: string) {
   await openTab(page, 'Appointments');

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {expect, goOffline, goOnline, test} from './support';
-import {findButton, openCard, openTab} from './support/locators';
+import {findButton, openTab, pressFirstButton} from './support/locators';
 import {createMedication, submitRepeat} from './support/record';
 
 const PATIENT_NAME = 'Anna de Vries';
@@ -12,7 +12,7 @@ function findMedicine(page: Page, name = 'Metformin') {
 async function openReview(page: Page) {
   await openTab(page, 'Repeats');
   await openTab(page, 'To decide');
-  await openCard(page, PATIENT_NAME);
+  await pressFirstButton(page, PATIENT_NAME);
 }
 
 test('a requested medicine is disabled, and approval notifies the patient', async ({

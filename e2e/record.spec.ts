@@ -9,7 +9,7 @@ import {
   restoreRequests,
   test,
 } from './support';
-import {findButton, openCard, openTab} from './support/locators';
+import {findButton, openTab, pressFirstButton} from './support/locators';
 import {createEntry} from './support/record';
 
 const RECORD_PATH = /\/record$/;
@@ -17,15 +17,15 @@ const RECORD_PATH = /\/record$/;
 async function openStaffRecord(page: Page, tab: string) {
   await openTab(page, 'Patients');
   await page.getByRole('searchbox').fill('anna');
-  await openCard(page, 'Anna de Vries');
+  await pressFirstButton(page, 'Anna de Vries');
   await findButton(page, 'Record').click();
   await openTab(page, tab);
 }
 
 async function openDraft(page: Page, title: string) {
   await openTab(page, 'More');
-  await openCard(page, 'Record drafts');
-  await openCard(page, title);
+  await pressFirstButton(page, 'Record drafts');
+  await pressFirstButton(page, title);
 }
 
 async function openRecord(page: Page, tab: string) {

@@ -5,9 +5,8 @@ import {
   chooseFirstSlot,
   createSlotIn,
   MINUTES_PER_DAY,
-  pressLastButton,
 } from './support/appointments';
-import {openTab} from './support/locators';
+import {openTab, pressLastButton} from './support/locators';
 
 /** Books Anna with the GP next Monday at about 10:00, and returns a free slot 10 minutes later. */
 async function arrangeNextWeek(api, practice) {

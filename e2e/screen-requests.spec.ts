@@ -1,6 +1,11 @@
 import type {Page} from '@playwright/test';
 import {expect, holdRequests, type Persona, test} from './support';
-import {ENGLISH as t, findButton, openCard, openTab} from './support/locators';
+import {
+  ENGLISH as t,
+  findButton,
+  openTab,
+  pressFirstButton,
+} from './support/locators';
 import {waitForRendering} from './support/scenes';
 
 /** A tab, then a part of the label of each button that opens the next screen. */
@@ -67,7 +72,7 @@ async function visitScreens(
 ) {
   for (const path of paths) {
     for (const [index, name] of path.entries()) {
-      await (index === 0 ? openTab(page, name) : openCard(page, name));
+      await (index === 0 ? openTab(page, name) : pressFirstButton(page, name));
       await waitForRendering(page);
       await onOpened(path.slice(0, index + 1).join(' > '));
     }

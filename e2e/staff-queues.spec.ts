@@ -1,5 +1,5 @@
 import {expect, test, VIEWPORTS} from './support';
-import {findButton, openCard, openTab} from './support/locators';
+import {findButton, openTab, pressFirstButton} from './support/locators';
 
 test.use({hasHistory: true});
 
@@ -12,13 +12,13 @@ for (const deviceName of ['phone', 'tablet'] as const) {
     const page = await openApp('gp', options);
     await page.getByRole('tab', {name: 'Repeats, 3 new'}).click();
 
-    await openCard(page, 'Omeprazole');
-    await openCard(page, 'Approve, Omeprazole');
+    await pressFirstButton(page, 'Omeprazole');
+    await pressFirstButton(page, 'Approve, Omeprazole');
     await findButton(page, 'Next: Jan van der Berg').click();
     await findButton(page, 'Approve all 3').click();
     await findButton(page, 'Approve anyway').click();
     await findButton(page, 'Next: Noor Çelik').click();
-    await openCard(page, 'Approve, Salbutamol');
+    await pressFirstButton(page, 'Approve, Salbutamol');
     await findButton(page, 'Nothing else is waiting for you').click();
 
     await expect(page.getByText('Nothing to decide')).toBeVisible();
@@ -32,9 +32,9 @@ for (const deviceName of ['phone', 'tablet'] as const) {
     const {results} = await api.get('/triage/sessions', {status: 'unreviewed'});
     const page = await openApp('assistant', options);
     await openTab(page, 'More');
-    await openCard(page, 'Triage review');
+    await pressFirstButton(page, 'Triage review');
 
-    await openCard(page, results[0].patientName);
+    await pressFirstButton(page, results[0].patientName);
     for (const {patientName} of results.slice(1)) {
       await findButton(page, 'Mark reviewed').click();
       await findButton(page, `Next: ${patientName}`).click();
@@ -63,11 +63,11 @@ test('a GP publishes a draft beside the list on a tablet', async ({
 }) => {
   const page = await openApp('gp', {viewport: VIEWPORTS.tablet});
   await openTab(page, 'Repeats');
-  await openCard(page, 'Anna de Vries');
+  await pressFirstButton(page, 'Anna de Vries');
   await findButton(page, 'Open record').click();
   await openTab(page, 'Lab results');
 
-  await openCard(page, 'LDL cholesterol');
+  await pressFirstButton(page, 'LDL cholesterol');
   await findButton(page, 'Publish').click();
   await findButton(page, 'Publish entry').click();
 

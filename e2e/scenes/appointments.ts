@@ -8,7 +8,7 @@ import {
   type SceneContext,
 } from '../support';
 import {bookAppointmentIn} from '../support/appointments';
-import {openCard, pressButton} from '../support/locators';
+import {pressButton, pressFirstButton} from '../support/locators';
 
 const LIST_PATH = /\/appointments$/;
 
@@ -123,7 +123,7 @@ export const scenes: Scene[] = [
     arrange: ({page}) => failRequests(page, /^\/appointments\/[^/]+$/),
     async navigate(context) {
       await openList(context);
-      await openCard(context.page, 'Painful left knee');
+      await pressFirstButton(context.page, 'Painful left knee');
       await expectText(context, context.t('appointments:detail.loadFailed'));
     },
   },

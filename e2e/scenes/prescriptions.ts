@@ -7,7 +7,7 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {findButton, openCard, openTab} from '../support/locators';
+import {findButton, openTab, pressFirstButton} from '../support/locators';
 import {pressButtonByKey} from '../support/record';
 
 const PATIENT_REPEATS = /^\/patients\/.*\/repeat-requests$/;
@@ -102,7 +102,7 @@ function buildReviewScene(
     name,
     async context => {
       await openStage(context, 'decide');
-      await openCard(context.page, 'Jan van der Berg');
+      await pressFirstButton(context.page, 'Jan van der Berg');
       await pressButtonByKey(context, buttonKey);
       await expectTranslation(context, expectedKey);
     },
@@ -177,7 +177,7 @@ export const scenes: Scene[] = [
   buildQueueScene(
     'review',
     async context => {
-      await openCard(context.page, 'Jan van der Berg');
+      await pressFirstButton(context.page, 'Jan van der Berg');
       await expectTranslation(context, 'summary:allergies');
     },
     {viewportHeight: 1250},
@@ -186,7 +186,7 @@ export const scenes: Scene[] = [
     'prepare',
     async context => {
       await openStage(context, 'prepare');
-      await openCard(context.page, 'Levothyroxine');
+      await pressFirstButton(context.page, 'Levothyroxine');
       await expectTranslation(context, 'prescriptions:review.markReady');
     },
     {persona: 'assistant'},
@@ -224,7 +224,7 @@ export const scenes: Scene[] = [
   buildQueueScene(
     'review-deactivated',
     async context => {
-      await openCard(context.page, 'Jan van der Berg');
+      await pressFirstButton(context.page, 'Jan van der Berg');
       await expectTranslation(
         context,
         'prescriptions:review.deactivatedMessage',
@@ -233,7 +233,7 @@ export const scenes: Scene[] = [
     {arrange: deactivateSenior},
   ),
   buildQueueScene('review-handled', async context => {
-    await openCard(context.page, 'Omeprazole');
+    await pressFirstButton(context.page, 'Omeprazole');
     await pressButtonByKey(context, 'prescriptions:review.approve');
     await expect(
       context.page.getByRole('button', {name: /: Jan van der Berg$/}),

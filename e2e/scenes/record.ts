@@ -9,7 +9,7 @@ import {
   type SceneContext,
   stubRequests,
 } from '../support';
-import {findButton, openCard, openTab} from '../support/locators';
+import {findButton, openTab, pressFirstButton} from '../support/locators';
 import {pressButtonByKey} from '../support/record';
 
 const RECORD_PATH = /\/record$/;
@@ -69,7 +69,7 @@ function buildStaffScene(
     persona: 'gp',
     async navigate(context) {
       await openTab(context.page, context.t('settings:tabs.Repeats'));
-      await openCard(context.page, 'Anna de Vries');
+      await pressFirstButton(context.page, 'Anna de Vries');
       await pressButtonByKey(context, 'summary:openRecord');
       await openSection(context, section);
       await navigate(context);
@@ -130,7 +130,7 @@ export const scenes: Scene[] = [
     expectText(context, DRAFT_TITLE),
   ),
   buildStaffScene('staff-publish', 'lab', async context => {
-    await openCard(context.page, DRAFT_TITLE);
+    await pressFirstButton(context.page, DRAFT_TITLE);
     await findButton(
       context.page,
       context.t('record:actions.publish.label'),
@@ -143,12 +143,12 @@ export const scenes: Scene[] = [
       version: entry.version,
       content: {...entry, body: 'Blistering rash. Never prescribe again.'},
     });
-    await openCard(context.page, entry.title);
+    await pressFirstButton(context.page, entry.title);
     await expectTranslation(context, 'record:staff.revisions');
     await expectText(context, entry.body);
   }),
   buildStaffScene('staff-retract', 'allergy', async context => {
-    await openCard(context.page, 'Sulfa antibiotics');
+    await pressFirstButton(context.page, 'Sulfa antibiotics');
     await pressButtonByKey(context, 'record:actions.retract.label');
     await expectTranslation(context, 'record:actions.retract.confirm');
   }),
@@ -172,12 +172,12 @@ export const scenes: Scene[] = [
     await expectTranslation(context, 'record:form.valueHint');
   }),
   buildStaffScene('staff-letter-form', 'letter', async context => {
-    await openCard(context.page, 'Eye clinic');
+    await pressFirstButton(context.page, 'Eye clinic');
     await findButton(context.page, context.t('record:staff.correct')).click();
     await expectTranslation(context, 'record:form.correctNotice');
   }),
   buildStaffScene('staff-conflict', 'lab', async context => {
-    await openCard(context.page, DRAFT_TITLE);
+    await pressFirstButton(context.page, DRAFT_TITLE);
     await findButton(context.page, context.t('common:actions.edit')).click();
     await expectTranslation(context, 'record:form.valueHint');
     const {api, entry} = await findEntry(context, DRAFT_TITLE);
@@ -188,7 +188,7 @@ export const scenes: Scene[] = [
     await expectTranslation(context, 'record:conflict.message');
   }),
   buildStaffScene('staff-medication-form', 'medication', async context => {
-    await openCard(context.page, 'Metformin');
+    await pressFirstButton(context.page, 'Metformin');
     await expectTranslation(context, 'record:medicationForm.doseHint');
   }),
   {
@@ -201,7 +201,7 @@ export const scenes: Scene[] = [
     },
   },
   buildStaffScene('staff-entry', 'lab', async context => {
-    await openCard(context.page, DRAFT_TITLE);
+    await pressFirstButton(context.page, DRAFT_TITLE);
     await expectTranslation(context, 'record:actions.discard.label');
   }),
   buildStaffScene('staff-medications', 'medication', context =>

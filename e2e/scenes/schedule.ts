@@ -6,19 +6,18 @@ import {
   type Scene,
   type SceneContext,
 } from '../support';
-import {fillDate} from '../support/locators';
+import {fillDate, pressFirstButton} from '../support/locators';
 
 async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
 }
 
-async function pressFirstButton({page}: SceneContext, name: string | RegExp) {
-  await page.getByRole('button', {name}).first().click();
-}
-
 async function openNextWeek(context: SceneContext) {
   await openSchedule(context);
-  await pressFirstButton(context, context.t('appointments:calendar.nextWeek'));
+  await pressFirstButton(
+    context.page,
+    context.t('appointments:calendar.nextWeek'),
+  );
   await expect(
     context.page.getByRole('button', {name: /^09:40/}).first(),
   ).toBeVisible();
@@ -27,7 +26,7 @@ async function openNextWeek(context: SceneContext) {
 async function openSlotSheet(context: SceneContext) {
   await openNextWeek(context);
   await pressFirstButton(
-    context,
+    context.page,
     new RegExp(`^09:40.*${context.t('schedule:states.free')}`),
   );
   await expectText(context, context.t('schedule:slot.remove'));
@@ -36,19 +35,19 @@ async function openSlotSheet(context: SceneContext) {
 async function openPatternForm(context: SceneContext) {
   const {page, t} = context;
   await openNextWeek(context);
-  await pressFirstButton(context, t('schedule:add.title'));
+  await pressFirstButton(context.page, t('schedule:add.title'));
   await page.getByRole('tab', {name: t('schedule:add.weekly')}).click();
   await expect(page.getByRole('checkbox').first()).toBeChecked();
 }
 
 async function openPatientSearch(context: SceneContext) {
   await openSchedule(context);
-  await pressFirstButton(context, context.t('schedule:booking.title'));
+  await pressFirstButton(context.page, context.t('schedule:booking.title'));
 }
 
 async function openRangeForm(context: SceneContext) {
   await openSchedule(context);
-  await pressFirstButton(context, context.t('schedule:range.title'));
+  await pressFirstButton(context.page, context.t('schedule:range.title'));
   await expectText(context, context.t('schedule:range.explanations.block'));
 }
 
@@ -62,7 +61,7 @@ async function reviewRange(context: SceneContext) {
     lastDate.toISOString().slice(0, 10),
     t,
   );
-  await pressFirstButton(context, t('schedule:range.review'));
+  await pressFirstButton(context.page, t('schedule:range.review'));
 }
 
 const GP_NAME = 'Dr M. Visser';
@@ -117,7 +116,7 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openSchedule(context);
       await expectText(context, GP_NAME);
-      await pressFirstButton(context, context.t('schedule:add.title'));
+      await pressFirstButton(context.page, context.t('schedule:add.title'));
       await expectText(context, context.t('schedule:add.time'));
     },
   },
@@ -132,7 +131,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openPatternForm(context);
-      await pressFirstButton(context, context.t('schedule:add.preview'));
+      await pressFirstButton(context.page, context.t('schedule:add.preview'));
       await expectText(
         context,
         context.t('schedule:preview.slotCount', {count: 24}),
@@ -160,7 +159,7 @@ export const scenes: Scene[] = [
       const {t} = context;
       await reviewRange(context);
       await pressFirstButton(
-        context,
+        context.page,
         new RegExp(
           t('schedule:range.confirm.cancel', {count: 99}).replace('99', '\\d+'),
         ),
@@ -183,8 +182,8 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openPatientSearch(context);
       await context.page.getByRole('searchbox').fill('vries');
-      await pressFirstButton(context, /^Anna de Vries/);
-      await pressFirstButton(context, /Blood pressure results/);
+      await pressFirstButton(context.page, /^Anna de Vries/);
+      await pressFirstButton(context.page, /Blood pressure results/);
       await expectText(context, context.t('schedule:appointment.outcome'));
     },
   },
@@ -198,9 +197,9 @@ export const scenes: Scene[] = [
         .getByRole('dialog')
         .getByRole('button', {name: t('schedule:slot.book')})
         .click();
-      await pressFirstButton(context, /^Jan van der Berg/);
+      await pressFirstButton(context.page, /^Jan van der Berg/);
       await page.getByRole('textbox').fill('Dizzy since Friday');
-      await pressFirstButton(context, t('common:actions.continue'));
+      await pressFirstButton(context.page, t('common:actions.continue'));
       await expectText(context, t('appointments:confirm.patientIsNotified'));
     },
   },
@@ -219,7 +218,7 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     async navigate(context) {
       await openPatientSearch(context);
-      await pressFirstButton(context, /^Jan van der Berg/);
+      await pressFirstButton(context.page, /^Jan van der Berg/);
       await expectText(context, context.t('schedule:booking.planned'));
     },
   },

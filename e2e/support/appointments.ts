@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
+import {pressLastButton} from './locators';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -31,11 +32,6 @@ export async function bookAppointmentIn(
     slotId: slot.id,
     reason,
   });
-}
-
-/** Ignores a button of the same name on the screens beneath the current one. */
-export async function pressLastButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name}).last().click();
 }
 
 export async function chooseFirstSlot(page: Page) {

@@ -30,9 +30,14 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', {name}).click();
 }
 
-/** Opens the first card whose label contains `text`. */
-export async function openCard(page: Page, text: string) {
-  await page.getByRole('button', {name: text}).first().click();
+/** Presses the first button whose label contains `name`. */
+export async function pressFirstButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name}).first().click();
+}
+
+/** Ignores a button of the same name on the screens beneath the current one. */
+export async function pressLastButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name}).last().click();
 }
 
 /** `isoDate` is YYYY-MM-DD. */

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import type {ApiClient} from './ApiClient';
-import {openCard} from './locators';
+import {pressFirstButton} from './locators';
 import type {SceneContext} from './scenes';
 
 export async function pressButtonByKey({page, t}: SceneContext, key: string) {
-  await openCard(page, t(key));
+  await pressFirstButton(page, t(key));
 }
 
 export function createMedication(
