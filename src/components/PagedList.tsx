@@ -34,6 +34,8 @@ export interface PagedListProps<Item> extends QueryFallbackProps {
   toolbar?: ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** Scrolls with the list, beneath its last row. */
+  note?: ReactNode;
   /** Consecutive items with the same title share one heading. */
   getSectionTitle?: (item: Item) => string;
   /** Hidden while the list is empty, where `empty` offers the action. */
@@ -65,6 +67,7 @@ export function PagedList<Item>({
   empty,
   toolbar,
   header,
+  note,
   getSectionTitle,
   floatingButton,
   ...fallbackProps
@@ -137,6 +140,7 @@ export function PagedList<Item>({
           ListFooterComponent={
             <View style={[styles.row, clearance]}>
               <NextPageStatus query={query} />
+              {note}
             </View>
           }
         />
@@ -165,7 +169,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  listContent: {paddingTop: spacing.xs},
+  listContent: {paddingVertical: spacing.xs},
   row: {
     ...readableColumn,
     gap: spacing.md,

@@ -70,6 +70,6 @@ export const family = {
     proxy_not_eligible:
       'Choose someone other than the patient, aged 16 or over.',
     proxy_has_no_account:
-      'This person has no Nabij account yet. Issue an activation code on their patient page first.',
+      'This person has no Nabij account yet. Issue an activation code first.',
   },
 } as const;

@@ -17,7 +17,7 @@ export const family: Translation<typeof english> = {
   dependants: '{{name}} is gemachtigd voor',
   dependantsOfSelf: 'U bent gemachtigd voor',
   scope:
-    'Een gemachtigde kan het dossier en alle berichten lezen, berichten sturen, afspraken maken en medicijnen aanvragen.',
+    'Een gemachtigde kan het dossier inzien, berichten lezen en sturen, afspraken maken en medicijnen aanvragen.',
   askPractice:
     'Wilt u een kind of mantelzorger toevoegen? Vraag het uw praktijk.',
   empty: {
@@ -77,6 +77,6 @@ export const family: Translation<typeof english> = {
     proxy_not_eligible:
       'Kies iemand anders dan de patiënt, van 16 jaar of ouder.',
     proxy_has_no_account:
-      'Deze persoon heeft nog geen Nabij-account. Maak eerst een activatiecode op de patiëntpagina.',
+      'Deze persoon heeft nog geen Nabij-account. Maak eerst een activatiecode.',
   },
 };

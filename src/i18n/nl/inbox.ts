@@ -133,7 +133,7 @@ export const inbox: Translation<typeof english> = {
     message: 'Bericht',
   },
   templates: {
-    title: 'Antwoordsjablonen',
+    title: 'Antwoord\u00ADsjablonen',
     subtitle: 'Voor de hele praktijk',
     open: 'Sjablonen',
     use: 'Sjabloon gebruiken',

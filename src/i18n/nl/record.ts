@@ -186,7 +186,7 @@ export const record: Translation<typeof english> = {
       'De status is nu “{{status}}”. Uw wijzigingen kunnen daarom niet worden opgeslagen.',
   },
   drafts: {
-    title: 'Dossierconcepten',
+    title: 'Dossier\u00ADconcepten',
     description: 'Wachten op publicatie door een huisarts',
     emptyTitle: 'Geen concepten',
     emptyMessage:

@@ -38,7 +38,7 @@ export const settings: Translation<typeof english> = {
     extraLarge: 'Extra groot',
   },
   privacyStatement: {
-    label: 'Privacyverklaring',
+    label: 'Privacy\u00ADverklaring',
     description: 'Opent in uw browser.',
     failed:
       'Dit apparaat heeft geen browser om de privacyverklaring te openen.',

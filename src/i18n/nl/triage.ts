@@ -142,7 +142,7 @@ export const triage: Translation<typeof english> = {
       'Het meest urgente antwoord bepaalt de uitkomst. Een spoedantwoord beëindigt de triage meteen, en een vraag die de urgentie niet kan verhogen wordt overgeslagen.',
     warningTitle: 'Niet klinisch gevalideerd',
     warningMessage:
-      'De standaardvragenlijst is door een AI-model geschreven op basis van openbare richtlijnen. Triagesoftware kan in de EU een medisch hulpmiddel zijn. Lees elk onderdeel voordat u publiceert.',
+      'De standaard\u00ADvragenlijst is door een AI-model geschreven op basis van openbare richtlijnen. Triagesoftware kan in de EU een medisch hulpmiddel zijn. Lees elk onderdeel voordat u publiceert.',
     flows: 'Onderdelen van de vragenlijst',
     placeholderTitle: 'Kies een onderdeel',
     placeholderMessage: 'De vragen, uitkomsten en adviezen verschijnen hier.',

@@ -46,14 +46,10 @@ export function FamilyAccessScreen({
         items={grants}
         getKey={grant => grant.id}
         getSectionTitle={getSectionTitle}
-        header={
-          grants.length > 0 && (
-            <Notice
-              message={
-                isStaff ? t('scope') : `${t('scope')} ${t('askPractice')}`
-              }
-            />
-          )
+        note={
+          <Notice
+            message={isStaff ? t('scope') : `${t('scope')} ${t('askPractice')}`}
+          />
         }
         renderItem={grant => (
           <GrantCard

@@ -48,17 +48,15 @@ export function DevicesScreen({
         query={query}
         items={items}
         getKey={device => device.id}
-        header={
-          items.length > 0 && (
-            <Notice
-              icon="shield-check-outline"
-              message={t('devices.intro')}
-              action={{
-                label: t('changePassword.title'),
-                onPress: () => navigation.navigate('ChangePassword'),
-              }}
-            />
-          )
+        note={
+          <Notice
+            icon="shield-check-outline"
+            message={t('devices.intro')}
+            action={{
+              label: t('changePassword.title'),
+              onPress: () => navigation.navigate('ChangePassword'),
+            }}
+          />
         }
         renderItem={device => (
           <DeviceCard
