@@ -17,11 +17,11 @@ import {
 } from './support';
 import {createSlotIn} from './support/appointments';
 import {findHeading, pressButton} from './support/locators';
+import {openMoreRows} from './support/more';
 import {
   ANSWERS,
   type Answers,
   answerQuestions,
-  openFromMore,
   openTriage,
   publishDefaultSet,
 } from './support/triage';
@@ -161,7 +161,7 @@ test.describe('with the default set published', () => {
     openApp,
   }) => {
     const desk = await openApp('assistant', {viewport: VIEWPORTS.tablet});
-    await openFromMore(desk, 'Triage review');
+    await openMoreRows(desk, ['Triage review']);
     await expect(findHeading(desk, 'Nothing to review')).toBeVisible();
     await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
 
@@ -175,7 +175,7 @@ test.describe('with the default set published', () => {
   test('staff call the patient from a session', async ({openApp}) => {
     await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
     const desk = await openApp('assistant');
-    await openFromMore(desk, 'Triage review');
+    await openMoreRows(desk, ['Triage review']);
     await pressButton(desk, /Anna de Vries/);
 
     await pressButton(desk, /^Call 0 6/);
@@ -186,7 +186,7 @@ test.describe('with the default set published', () => {
   test('staff message the patient from a session', async ({openApp}) => {
     await completeTriage(await openApp('patient'), gpApi, ANSWERS.emergency);
     const desk = await openApp('assistant');
-    await openFromMore(desk, 'Triage review');
+    await openMoreRows(desk, ['Triage review']);
     await pressButton(desk, /Anna de Vries/);
     await pressButton(desk, 'Message patient');
     await desk
@@ -263,7 +263,7 @@ test('patients get only the contact routes until a GP publishes the set', async 
   await expect(findHeading(page, 'Book an appointment')).toBeVisible();
 
   const desk = await openApp('gp');
-  await openFromMore(desk, 'Triage questions');
+  await openMoreRows(desk, ['Triage questions']);
   await pressButton(desk, 'Publish for our patients');
   await pressButton(desk, 'Publish');
   await expect(desk.getByText('which Dr M. Visser published')).toBeVisible();

@@ -10,13 +10,13 @@ import {
 } from '../support';
 import {sendMessage, typeMessage} from '../support/chat';
 import {expandToolbar, findInboxRow, openInboxThread} from '../support/inbox';
-import {findRow} from '../support/locators';
+import {findButton, findRow} from '../support/locators';
 import {openMoreRows} from '../support/more';
 
 const REFERRAL = 'Referral for physiotherapy';
 
 function findButtonByKey({page, t}: SceneContext, key: string) {
-  return page.getByRole('button', {name: t(key), exact: true});
+  return findButton(page, t(key));
 }
 
 /** For the buttons that only a phone has. */

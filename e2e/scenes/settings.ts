@@ -1,6 +1,6 @@
 import type {ParseKeys} from 'i18next';
 import {enterPin, expect, expectTranslation, type Scene} from '../support';
-import {openFromMore} from '../support/triage';
+import {openMoreRows} from '../support/more';
 import {openSettingsRow} from '../support/settings';
 
 type Label = ParseKeys<['settings', 'pin']>;
@@ -77,9 +77,9 @@ export const scenes: Scene[] = [
     persona: 'assistant',
     hasHistory: false,
     async navigate(context) {
-      await openFromMore(
+      await openMoreRows(
         context.page,
-        context.t('settings:tabs.Settings'),
+        [context.t('settings:tabs.Settings')],
         context.t,
       );
       await expectTranslation(context, 'settings:groups.display');

@@ -7,11 +7,11 @@ import {
   type SceneContext,
 } from '../support';
 import {pressButton} from '../support/locators';
+import {openMoreRows} from '../support/more';
 import {
   ANSWERS,
   type Answers,
   answerQuestions,
-  openFromMore,
   openTriage,
 } from '../support/triage';
 
@@ -54,11 +54,11 @@ function buildOutcomeScene(
 }
 
 async function openReview({page, t}: SceneContext) {
-  await openFromMore(page, t('triage:review.title'), t);
+  await openMoreRows(page, [t('triage:review.title')], t);
 }
 
 async function openQuestionSet({page, t}: SceneContext) {
-  await openFromMore(page, t('triage:questionSet.title'), t);
+  await openMoreRows(page, [t('triage:questionSet.title')], t);
 }
 
 export const scenes: Scene[] = [

@@ -79,8 +79,3 @@ export async function answerQuestions(
     path.steps.push({question, option});
   }
 }
-
-export async function openFromMore(page: Page, rowName: string, t = i18n.t) {
-  await page.getByRole('tab', {name: t('settings:tabs.More')}).click();
-  await page.getByRole('button', {name: rowName}).click();
-}
