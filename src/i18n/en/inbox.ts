@@ -77,7 +77,7 @@ export const inbox = {
     summary: 'Patient summary',
     triageAnswers: 'From triage. Show the answers',
     showActions: 'Status and actions',
-    hideActions: 'Hide status and actions',
+    hideActions: 'Hide actions',
     claim: 'Claim',
     takeOver: 'Take over',
     release: 'Release',

@@ -80,7 +80,7 @@ export const inbox: Translation<typeof english> = {
     summary: 'Patiëntoverzicht',
     triageAnswers: 'Uit triage. Antwoorden tonen',
     showActions: 'Status en acties',
-    hideActions: 'Status en acties verbergen',
+    hideActions: 'Acties verbergen',
     claim: 'Pak op',
     takeOver: 'Neem over',
     release: 'Geef vrij',

@@ -34,7 +34,8 @@ export const patients: Translation<typeof english> = {
   },
   form: {
     familyNameHint: 'Met tussenvoegsel, zoals van der Berg.',
-    numberHint: 'Uit uw eigen systeem. Niet het burgerservicenummer (BSN).',
+    numberHint:
+      'Uit uw eigen systeem. Niet het burgerservice\u00ADnummer (BSN).',
     phoneHint: 'Bij een kind: het nummer van een ouder.',
     birthDateOutOfRange: 'Vul een datum in tussen 1900 en vandaag.',
     invalidNumber:

@@ -10,6 +10,6 @@ export function useIdentityFormatter(): (patient: Identity) => string {
   const {formatBirthDate} = useDateFormatter();
   return ({birthDate, patientNumber}) =>
     patientNumber
-      ? `${formatBirthDate(birthDate)} · ${t('number', {patientNumber})}`
+      ? `${formatBirthDate(birthDate)}\u00a0· ${t('number', {patientNumber})}`
       : formatBirthDate(birthDate);
 }

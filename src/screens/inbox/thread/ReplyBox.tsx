@@ -52,7 +52,7 @@ export function ReplyBox({
 
   return (
     <>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isLargeText && styles.largeTextToolbar]}>
         <View
           role="radiogroup"
           aria-label={t('reply.modeLabel')}
@@ -118,6 +118,7 @@ const buildStyles = (palette: Palette) =>
       borderTopColor: palette.divider,
       backgroundColor: palette.card,
     },
+    largeTextToolbar: {gap: 0, paddingHorizontal: spacing.sm},
     modes: {
       flex: 1,
       flexDirection: 'row',

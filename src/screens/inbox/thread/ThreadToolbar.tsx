@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {StaffThread} from '../../../api/inbox';
 import {Banner, Button} from '../../../components';
@@ -15,6 +15,9 @@ import {
 } from '../../../theme';
 import {ThreadTags} from '../ThreadTags';
 import {useThreadTags} from '../useThreadTags';
+
+/** With less window above the keyboard, the toolbar leaves no room for the messages. */
+const MIN_HEIGHT_ABOVE_KEYBOARD = 640;
 
 export type ThreadDialog = 'forward' | 'close';
 
@@ -78,13 +81,18 @@ function StatusAndActions({
   );
 }
 
-/** Leaves room for the messages: it collapses with large text, and hides for a phone's keyboard. */
+/** Leaves room for the messages: it collapses with large text, and hides for a tall keyboard. */
 export function ThreadToolbar(props: ThreadToolbarProps): ReactElement | null {
   const {t} = useTranslation('inbox');
-  const {isLargeText, isWide} = useLayout();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const {isLargeText} = useLayout();
+  const {height} = useWindowDimensions();
+  const isKeyboardTall = useKeyboardState(
+    keyboard =>
+      keyboard.isVisible &&
+      height - keyboard.height < MIN_HEIGHT_ABOVE_KEYBOARD,
+  );
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isKeyboardVisible && !isWide) {
+  if (isKeyboardTall) {
     return null;
   }
   return (

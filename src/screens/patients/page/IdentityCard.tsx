@@ -31,7 +31,7 @@ export function IdentityCard({
           <PatientStatusPill patient={patient} />
         </View>
       </View>
-      {patient.phone ? (
+      {patient.isActive && patient.phone ? (
         <CallButton variant="outline" phoneNumber={patient.phone} />
       ) : null}
       {patient.clinical && (
