@@ -120,7 +120,11 @@ export const scenes: Scene[] = [
   {
     name: 'detail-error',
     persona: 'patient',
-    arrange: ({page}) => failRequests(page, /^\/appointments\/[^/]+$/),
+    arrange: ({page}) =>
+      failRequests(page, /^\/appointments\/[^/]+$/, {
+        status: 404,
+        code: 'not_found',
+      }),
     async navigate(context) {
       await openList(context);
       await pressFirstButton(context.page, 'Painful left knee');
