@@ -74,7 +74,9 @@ def run_fault(fault: Fault, cluster: Cluster, workload: Workload) -> None:
     client_seconds = write_seconds + wait_for_clients(workload, fault.can_interrupt_commit)
     push_seconds = client_seconds + wait_for_pushes(cluster, workload)
     attempts = workload.attempts[first_attempt_index:]
-    refusal_times = [a.duration_seconds for a in attempts if a.outcome == "service_unavailable"]
+    refusal_times = [
+        attempt.duration_seconds for attempt in attempts if attempt.outcome == "service_unavailable"
+    ]
     median_refusal_seconds = statistics.median(refusal_times or [0])
     slowest_seconds = max(attempt.duration_seconds for attempt in attempts)
     print(
@@ -89,14 +91,15 @@ def run_faults(cluster: Cluster, name_filter: str, log_path: Path) -> list[str]:
     workload = Workload([server.url for server in cluster.servers])
     print("Times are seconds. The last three columns run from the restoration.")
     print(f"{'fault':<26} calls  503s  median 503  slowest  writes  clients  pushes")
-    with workload.run_clients():
-        wait_for_writes(cluster, workload)
-        wait_for_pushes(cluster, workload)
-        for fault in list_faults(cluster):
-            if name_filter in fault.name:
-                run_fault(fault, cluster, workload)
-    for device in workload.devices:
-        device.ensure_connection()
-    wait_for_clients(workload)
+    workload.open_threads()
+    # A server may disconnect a client that missed an event after the last write.
+    with workload.repeat_actions(workload.list_reconnections()):
+        with workload.repeat_actions(workload.list_writes()):
+            wait_for_writes(cluster, workload)
+            wait_for_pushes(cluster, workload)
+            for fault in list_faults(cluster):
+                if name_filter in fault.name:
+                    run_fault(fault, cluster, workload)
+        wait_for_clients(workload)
     wait_for_pushes(cluster, workload)
     return list(find_problems(cluster, workload, log_path.read_text()))

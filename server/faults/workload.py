@@ -2,7 +2,7 @@
 
 import random
 from collections import deque
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
 from functools import partial
@@ -26,6 +26,8 @@ SLOT_COUNT = 2000
 MEDICATION_COUNT = 24
 MEDICAL_TEXT = "Persistent haemoptysis"
 BOOKING_REFUSALS = {"slot_taken", "appointment_limit_reached"}
+
+Action = Callable[[], None]
 
 
 def create_slots(gp: User) -> list[str]:
@@ -64,7 +66,6 @@ class Workload:
         self.urls = urls
         self.attempts: list[Attempt] = []
         self.errors: list[str] = []
-        self.is_stopping = Event()
         self.message_ids: list[str] = []
         self.appointment_ids: list[str] = []
         self.repeat_ids: list[str] = []
@@ -151,11 +152,10 @@ class Workload:
         for device in self.assistants:
             device.thread_ids = list(self.thread_ids.values())
 
-    def list_actions(self) -> Iterator[tuple[float, Callable[[], None]]]:
-        """Yields each repeated action with its mean interval in seconds."""
+    def list_writes(self) -> Iterator[tuple[float, Action]]:
+        """Yields each repeated write with its mean interval in seconds."""
         yield 0.5, self.approve_repeat
         for device in self.devices:
-            yield 0.5, device.ensure_connection
             yield 5, device.refresh_tokens
         # Each assistant books for a patient of their own, so a booking has one possible origin.
         booking_patient_ids = list(self.patients)
@@ -168,25 +168,28 @@ class Workload:
             yield 2, partial(self.send_message, device, patient_id)
             yield 20, partial(self.request_repeat, device, patient_id)
 
-    def repeat_action(self, interval_seconds: float, action: Callable[[], None]) -> None:
-        while not self.is_stopping.wait(interval_seconds * random.uniform(0.5, 1.5)):
+    def repeat_action(self, is_stopping: Event, interval_seconds: float, action: Action) -> None:
+        while not is_stopping.wait(interval_seconds * random.uniform(0.5, 1.5)):
             try:
                 action()
             except Exception as error:
                 self.errors.append(f"{action} raised {error!r}")
 
+    def list_reconnections(self) -> list[tuple[float, Action]]:
+        return [(0.5, device.ensure_connection) for device in self.devices]
+
     @contextmanager
-    def run_clients(self) -> Iterator[None]:
-        self.open_threads()
+    def repeat_actions(self, actions: Iterable[tuple[float, Action]]) -> Iterator[None]:
+        is_stopping = Event()
         threads = [
-            Thread(target=self.repeat_action, args=action, daemon=True)
-            for action in self.list_actions()
+            Thread(target=self.repeat_action, args=(is_stopping, *action), daemon=True)
+            for action in actions
         ]
         for thread in threads:
             thread.start()
         try:
             yield
         finally:
-            self.is_stopping.set()
+            is_stopping.set()
             for thread in threads:
                 thread.join()
