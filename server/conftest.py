@@ -128,3 +128,9 @@ def connect_socket():
     yield connect
     for client in clients:
         client.disconnect()
+
+
+@pytest.fixture
+def connect_user(server_url, connect_socket):
+    """Connects a new session of `user` to the `server_url` worker."""
+    return lambda user: connect_socket(server_url, ApiClient(user).tokens["access"])

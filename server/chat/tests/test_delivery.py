@@ -3,16 +3,10 @@
 import pytest
 
 from chat.tests.factories import build_message
-from test.client import ApiClient
 from test.deployment import TIMEOUT_SECONDS, wait_until
 from test.factories import PatientFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-@pytest.fixture
-def connect_user(server_url, connect_socket):
-    return lambda user: connect_socket(server_url, ApiClient(user).tokens["access"])
 
 
 def send_over_socket(socket, payload):

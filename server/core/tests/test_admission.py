@@ -4,7 +4,7 @@ from core import admission
 from core.admission import CallRateLimiter, TokenBucket
 
 
-def count_tokens(bucket):
+def drain_bucket(bucket):
     return sum(bucket.take_token() for _ in range(100))
 
 
@@ -15,7 +15,7 @@ def test_bucket_refills_at_its_rate_up_to_its_capacity(monkeypatch):
 
     for now in (0, 3, 1000):
         monkeypatch.setattr(time, "monotonic", lambda now=now: now)
-        token_counts.append(count_tokens(bucket))
+        token_counts.append(drain_bucket(bucket))
 
     assert token_counts == [10, 6, 10]
 

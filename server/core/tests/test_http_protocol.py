@@ -20,4 +20,6 @@ def test_connection_with_incomplete_headers_is_closed(monkeypatch, data):
         with socket.create_connection(address, TIMEOUT_SECONDS) as connection:
             connection.sendall(data)
 
+            # read() returns only once the server closes. On a slow machine the timeout can also
+            # precede the complete request.
             assert connection.makefile("rb").read().count(b"200 OK") <= data.count(REQUEST)

@@ -1,18 +1,17 @@
 import subprocess
 import sys
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 
 from core.pdf import Document
+from test.pdf import read_pdf_pages
 
 
 def render_text(text):
     document = Document("Test")
     document.add_page()
     document.write_paragraph(text, is_bold=True)
-    return PdfReader(BytesIO(document.output())).pages[0].extract_text()
+    return read_pdf_pages(document.output())[0]
 
 
 @pytest.mark.parametrize(

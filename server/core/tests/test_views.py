@@ -1,5 +1,7 @@
 import pytest
 
+from test.responses import get_refusal
+
 
 def test_responses_are_not_cacheable(patient_api):
     assert patient_api.get("/me")["Cache-Control"] == "no-store"
@@ -17,7 +19,7 @@ def test_unsupported_method_gives_a_json_error(patient_api):
 def test_malformed_body_is_invalid_input(patient_api, body):
     response = patient_api.patch("/me", body, content_type="application/json")
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_input")
+    assert get_refusal(response) == (400, "invalid_input")
 
 
 def test_invalid_fields_are_named_in_camel_case(patient_api):

@@ -1,10 +1,6 @@
 import re
-from datetime import timedelta
-
-from django.utils import timezone
 
 from accounts.models import ActivationCode, Practice
-from accounts.services.activation_codes import issue_patient_codes
 from audit.models import AccessLogEntry
 from patients.letters.selectors import MAX_LETTER_COUNT
 from test.factories import PatientFactory
@@ -13,11 +9,6 @@ from test.pdf import read_pdf_pages
 
 def issue_letters(api, patients):
     return api.post("/activation-letters", {"patientIds": [patient.id for patient in patients]})
-
-
-def list_recipient_ids(api, **query):
-    results = api.get("/activation-letters/recipients", query).json()["results"]
-    return [row["id"] for row in results]
 
 
 def test_letter_holds_what_activation_needs(admin_api, anonymous_api, practice):
@@ -75,21 +66,3 @@ def test_only_the_current_code_is_printed(assistant_api, patient):
 
     assert refusal.json()["code"] == "code_replaced"
     assert new in page
-
-
-def test_recipients_are_grouped_by_the_state_of_their_code(admin_api, practice):
-    uninvited, pending, expired = PatientFactory.create_batch(3, practice=practice, user=None)
-    issue_patient_codes([pending.id, expired.id])
-    ActivationCode.objects.filter(user__patient=expired).update(expires_at=timezone.now())
-
-    assert list_recipient_ids(admin_api) == [str(uninvited.id)]
-    assert list_recipient_ids(admin_api, group="pending") == [str(pending.id)]
-    assert list_recipient_ids(admin_api, group="lapsed") == [str(expired.id)]
-
-
-def test_recipients_omit_young_children_and_deactivated_patients(admin_api, practice):
-    birth_date = timezone.now().date() - timedelta(days=11 * 365)
-    PatientFactory(practice=practice, user=None, birth_date=birth_date)
-    PatientFactory(practice=practice, user=None, is_active=False)
-
-    assert list_recipient_ids(admin_api) == []

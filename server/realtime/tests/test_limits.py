@@ -6,7 +6,6 @@ import pytest
 from accounts.models import AuthSession
 from core import limits
 from realtime.frame_limits import FrameGuard
-from test.client import ApiClient
 from test.deployment import TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -48,10 +47,8 @@ def test_oldest_socket_is_disconnected_past_the_session_limit(
     assert all(client.connected for client in clients[1:])
 
 
-def test_event_burst_is_refused_for_its_own_session_only(server_url, connect_socket, patient):
-    client, other = (
-        connect_socket(server_url, ApiClient(patient.user).tokens["access"]) for _ in range(2)
-    )
+def test_event_burst_is_refused_for_its_own_session_only(connect_user, patient):
+    client, other = (connect_user(patient.user) for _ in range(2))
     codes = []
 
     for _ in range(limits.FRAME_BURST_COUNT - 10):

@@ -35,9 +35,9 @@ def test_handshake_with_refresh_token_is_refused(server_url, connect_socket, pat
         connect_socket(server_url, patient_api.tokens["refresh"])
 
 
-def test_proxy_receives_the_patients_events(server_url, connect_socket, patient):
+def test_proxy_receives_the_patients_events(connect_user, patient):
     proxy = ProxyGrantFactory(patient=patient).user
-    client = connect_socket(server_url, ApiClient(proxy).tokens["access"])
+    client = connect_user(proxy)
 
     publish_resource_update(Resource.RECORD, [rooms.get_patient_room(patient.id)])
 
