@@ -57,7 +57,8 @@ function ToastCard({type, text1, props, hide}: ToastParams): ReactElement {
   const isFailure = type === 'failure';
   const {onRetry} = props;
   return (
-    <View style={[styles.card, !isFailure && styles.passThrough]}>
+    <View
+      style={[styles.card, isFailure ? styles.failure : styles.confirmation]}>
       {!isLargeText && (
         <IconTile
           icon={isFailure ? 'alert-circle-outline' : 'check'}
@@ -123,10 +124,10 @@ const buildStyles = (palette: Palette) =>
       alignItems: 'center',
       gap: spacing.md,
       padding: spacing.md,
-      borderWidth: 1,
-      borderColor: palette.divider,
+      borderWidth: 2,
       boxShadow: `0 4px 16px ${palette.strongShadow}`,
     },
-    passThrough: {pointerEvents: 'none'},
+    confirmation: {borderColor: palette.successText, pointerEvents: 'none'},
+    failure: {borderColor: palette.dangerText},
     content: {flex: 1},
   });
