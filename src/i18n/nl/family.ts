@@ -17,7 +17,7 @@ export const family: Translation<typeof english> = {
   dependants: '{{name}} is gemachtigd voor',
   dependantsOfSelf: 'U bent gemachtigd voor',
   scope:
-    'Een gemachtigde kan het dossier inzien, berichten lezen en sturen, afspraken maken en medicijnen aanvragen.',
+    'Een gemachtigde kan het dossier en alle berichten lezen, zelf berichten sturen, afspraken maken en medicijnen aanvragen.',
   askPractice:
     'Wilt u een kind of mantelzorger toevoegen? Vraag het uw praktijk.',
   empty: {
