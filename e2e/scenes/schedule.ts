@@ -5,6 +5,7 @@ import {
   holdRequests,
   type Scene,
   type SceneContext,
+  stubRequests,
 } from '../support';
 import {fillDate, pressFirstButton} from '../support/locators';
 
@@ -45,6 +46,14 @@ async function openPatientSearch(context: SceneContext) {
   await pressFirstButton(context.page, context.t('schedule:booking.title'));
 }
 
+async function openAppointment(context: SceneContext) {
+  await openPatientSearch(context);
+  await context.page.getByRole('searchbox').fill('vries');
+  await pressFirstButton(context.page, /^Anna de Vries/);
+  await pressFirstButton(context.page, /Blood pressure results/);
+  await expectText(context, context.t('schedule:appointment.outcome'));
+}
+
 async function openRangeForm(context: SceneContext) {
   await openSchedule(context);
   await pressFirstButton(context.page, context.t('schedule:range.title'));
@@ -82,6 +91,23 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openSchedule(context);
       await expectText(context, context.t('schedule:empty.message'));
+    },
+  },
+  {
+    name: 'no-clinicians',
+    persona: 'admin',
+    hasHistory: false,
+    arrange: ({page}) =>
+      stubRequests(page, '/schedule', {
+        clinicians: [],
+        staffId: null,
+        weekStart: '2035-01-15',
+        slots: [],
+        waitingPatients: [],
+      }),
+    async navigate(context) {
+      await openSchedule(context);
+      await expectText(context, context.t('schedule:empty.noClinicians'));
     },
   },
   {
@@ -179,12 +205,21 @@ export const scenes: Scene[] = [
     name: 'appointment',
     persona: 'gp',
     viewportHeight: 1100,
+    navigate: openAppointment,
+  },
+  {
+    name: 'appointment-completed',
+    persona: 'gp',
+    viewportHeight: 1100,
     async navigate(context) {
-      await openPatientSearch(context);
-      await context.page.getByRole('searchbox').fill('vries');
-      await pressFirstButton(context.page, /^Anna de Vries/);
-      await pressFirstButton(context.page, /Blood pressure results/);
-      await expectText(context, context.t('schedule:appointment.outcome'));
+      const {page, t} = context;
+      await openAppointment(context);
+      await page
+        .getByRole('button', {
+          name: t('schedule:appointment.outcomes.completed'),
+        })
+        .click();
+      await expectText(context, t('schedule:appointment.corrections.noShow'));
     },
   },
   {

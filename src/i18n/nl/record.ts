@@ -131,7 +131,7 @@ export const record: Translation<typeof english> = {
     },
     retract: {
       label: 'Intrekken',
-      title: 'Dit intrekken?',
+      title: 'Intrekken uit het dossier?',
       message:
         'Het verdwijnt uit het dossier van de patiënt en blijft zichtbaar voor de praktijk. De patiënt krijgt geen melding en kan het al gelezen hebben.',
       confirm: 'Nu intrekken',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useLayout} from '../../theme';
 import {AppointmentRow, type AppointmentRowProps} from './AppointmentRow';
 import {VideoButton} from './VideoButton';
 
@@ -9,18 +9,24 @@ export function AppointmentCard({
   appointment,
   hasDate,
 }: Omit<AppointmentRowProps, 'style'>): ReactElement {
+  // With large text the row fills the screen, which would hide the button beneath it.
+  const {isLargeText} = useLayout();
+  const videoButton = (
+    <VideoButton
+      appointment={appointment}
+      isSameDayOnly
+      style={isLargeText ? styles.buttonAbove : styles.buttonBelow}
+    />
+  );
   return (
     <Card style={styles.card}>
+      {isLargeText && videoButton}
       <AppointmentRow
         appointment={appointment}
         hasDate={hasDate}
         style={styles.row}
       />
-      <VideoButton
-        appointment={appointment}
-        isSameDayOnly
-        style={styles.videoButton}
-      />
+      {!isLargeText && videoButton}
     </Card>
   );
 }
@@ -28,5 +34,6 @@ export function AppointmentCard({
 const styles = StyleSheet.create({
   card: {padding: 0, gap: 0},
   row: {padding: spacing.lg},
-  videoButton: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  buttonAbove: {paddingHorizontal: spacing.lg, paddingTop: spacing.lg},
+  buttonBelow: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });

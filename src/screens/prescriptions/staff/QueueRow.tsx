@@ -5,6 +5,7 @@ import type {QueuedRepeat} from '../../../api/repeats';
 import {AppText, Card, joinLabels, Pill, TitleRow} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
+import {formatMedicationName} from '../../../utils/formatMedicationName';
 import {formatNameWithAge} from '../../queue/formatNameWithAge';
 import {RepeatStatusPill} from '../RepeatStatusPill';
 
@@ -56,7 +57,7 @@ export function QueueRow({
         </AppText>
       </TitleRow>
       <AppText variant="small" color="secondaryText" numberOfLines={3}>
-        {medications}
+        {formatMedicationName(medications)}
       </AppText>
       <View style={styles.pills}>
         {deactivation && <Pill label={deactivation} tone="danger" />}
