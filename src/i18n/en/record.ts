@@ -139,8 +139,7 @@ export const record = {
     futureDate: 'This date cannot be in the future.',
     earlierTests: 'Tested before',
     value: 'Value',
-    valueHint:
-      'Such as 8.4 or <5. If it is not a number, use the comment.',
+    valueHint: 'Such as 8.4 or <5. If it is not a number, use the comment.',
     unit: 'Unit',
     referenceLow: 'Range from',
     referenceHigh: 'Range to',

@@ -45,9 +45,9 @@ export function AppointmentFacts({
             )}
             style={styles.time}>
             <AppText variant="title">{formatDayHeading(start)}</AppText>
-            <AppText
-              variant="heading"
-              color="accentText">{[formatTime(start), duration].join(isLargeText ? '\n' : ' · ')}</AppText>
+            <AppText variant="heading" color="accentText">
+              {[formatTime(start), duration].join(isLargeText ? '\n' : ' · ')}
+            </AppText>
           </View>
           {status}
         </View>

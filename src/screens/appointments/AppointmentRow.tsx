@@ -50,7 +50,11 @@ export function AppointmentRow({
       style={[isLargeText ? styles.stack : styles.row, style]}>
       <View style={isLargeText ? styles.pillRow : styles.timeColumn}>
         <AppText variant="bodyStrong">{formatTime(start)}</AppText>
-        {isLargeText ? <Pill {...status} /> : <IconTile icon={CONSULT_TYPE_ICONS[type]} />}
+        {isLargeText ? (
+          <Pill {...status} />
+        ) : (
+          <IconTile icon={CONSULT_TYPE_ICONS[type]} />
+        )}
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
         <View style={styles.pillRow}>

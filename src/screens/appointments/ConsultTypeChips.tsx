@@ -24,7 +24,8 @@ export function ConsultTypeChips(props: ConsultTypeChipsProps): ReactElement {
       options={CONSULT_TYPES.map(type => ({
         value: type,
         label: t(`types.${type}`),
-        icon: width >= MIN_WIDTH_FOR_ICONS ? CONSULT_TYPE_ICONS[type] : undefined,
+        icon:
+          width >= MIN_WIDTH_FOR_ICONS ? CONSULT_TYPE_ICONS[type] : undefined,
       }))}
     />
   );

@@ -31,7 +31,11 @@ export function LabValue({entry}: {entry: EntryContent}): ReactElement | null {
       <AppText variant="small" color="secondaryText" style={styles.details}>
         {details.join(' · ')}
       </AppText>
-      {isLargeText && range !== '' && (<AppText variant="small" color="secondaryText" style={styles.ownLine}>{range}</AppText>)}
+      {isLargeText && range !== '' && (
+        <AppText variant="small" color="secondaryText" style={styles.ownLine}>
+          {range}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -20,7 +20,10 @@ export function MedicationCard({
     : t('medication.stopped');
   return (
     <Card label={joinLabels(name, dose, status)} onPress={onPress}>
-      <IconRow section="medication" title={formatMedicationName(name)} subtitle={dose}>
+      <IconRow
+        section="medication"
+        title={formatMedicationName(name)}
+        subtitle={dose}>
         {status && <Pill label={status} tone={isActive ? 'info' : 'neutral'} />}
       </IconRow>
     </Card>

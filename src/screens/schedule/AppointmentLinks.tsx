@@ -23,7 +23,9 @@ export function AppointmentLinks({
         <MenuRow
           icon="clipboard-pulse-outline"
           label={t('appointment.openTriage')}
-          onPress={() => navigation.navigate('TriageSession', {sessionId: triageSessionId})}
+          onPress={() =>
+            navigation.navigate('TriageSession', {sessionId: triageSessionId})
+          }
         />
       )}
     </MenuGroup>

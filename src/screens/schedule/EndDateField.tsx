@@ -28,7 +28,10 @@ export function EndDateField<Values extends DateRange>({
     if (endDate < startDate) {
       return t('range.endsBeforeStart');
     }
-    return endDate < addCalendarDays(startDate, MAX_RANGE_DAY_COUNT) || t('range.tooLong');
+    return (
+      endDate < addCalendarDays(startDate, MAX_RANGE_DAY_COUNT) ||
+      t('range.tooLong')
+    );
   }
 
   return (
@@ -36,7 +39,10 @@ export function EndDateField<Values extends DateRange>({
       control={control}
       name={'endDate' as FieldPath<Values>}
       label={t('add.lastDate')}
-      rules={{required: true, validate: (_endDate, values) => validateRange(values)}}
+      rules={{
+        required: true,
+        validate: (_endDate, values) => validateRange(values),
+      }}
     />
   );
 }

@@ -58,7 +58,9 @@ export function ChooseSlotScreen({
           color="secondaryText"
           align="center"
           maxScale={1.5}>
-          {isLargeText ? formatDateTime(slot.start) : `${formatDateTime(slot.start)} · ${t('duration', {count: slot.durationMin})}`}
+          {isLargeText
+            ? formatDateTime(slot.start)
+            : `${formatDateTime(slot.start)} · ${t('duration', {count: slot.durationMin})}`}
         </AppText>
       )}
       <Button
@@ -79,8 +81,17 @@ export function ChooseSlotScreen({
       onRefresh={query.refetch}
       footer={refusal || (daySlots.length > 0 && footer)}>
       {draft.current && (
-<><FactRow label={t('picker.currentTime')} value={formatDateTime(draft.current.start)} />
-        <ConsultTypeChips value={draft.type} onChange={changeType} isLabelHidden /></>
+        <>
+          <FactRow
+            label={t('picker.currentTime')}
+            value={formatDateTime(draft.current.start)}
+          />
+          <ConsultTypeChips
+            value={draft.type}
+            onChange={changeType}
+            isLabelHidden
+          />
+        </>
       )}
       {weekStart && (
         <WeekNavigator

@@ -23,4 +23,3 @@ export function CalendarSkeleton(): ReactElement {
     </SkeletonGroup>
   );
 }
-

@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  SectionHeading,
-} from '../../../components';
+import {SectionHeading} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing, useLayout} from '../../../theme';
 import {groupBy} from '../../../utils/groupBy';

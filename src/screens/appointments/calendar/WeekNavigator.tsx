@@ -26,8 +26,13 @@ export function WeekNavigator({
   const dayMonthPattern = isLargeText ? 'd MMM' : 'd MMMM';
   const isOneMonth =
     formatPattern(weekStart, 'M') === formatPattern(lastDate, 'M');
-  const startText = formatPattern(weekStart, isOneMonth ? 'd' : dayMonthPattern);
-  const endText = isLargeText ? formatPattern(lastDate, dayMonthPattern) : formatDayMonth(lastDate);
+  const startText = formatPattern(
+    weekStart,
+    isOneMonth ? 'd' : dayMonthPattern,
+  );
+  const endText = isLargeText
+    ? formatPattern(lastDate, dayMonthPattern)
+    : formatDayMonth(lastDate);
   return (
     <View style={styles.row}>
       <IconButton

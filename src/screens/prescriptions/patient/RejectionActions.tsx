@@ -12,7 +12,12 @@ export function RejectionActions(): ReactElement {
   return (
     <ButtonRow
       buttons={[
-        {label: t('book'), variant: 'outline', isCompact: true, onPress: () => navigation.navigate('BookAppointment')},
+        {
+          label: t('book'),
+          variant: 'outline',
+          isCompact: true,
+          onPress: () => navigation.navigate('BookAppointment'),
+        },
         {...askAction, variant: 'outline', isCompact: true},
       ]}
     />

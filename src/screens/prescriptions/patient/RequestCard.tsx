@@ -101,7 +101,9 @@ export function RequestCard({
           {t('requests.note', {note: request.note})}
         </AppText>
       )}
-      {isLatest && request.items.some(item => item.status === 'rejected') && <RejectionActions />}
+      {isLatest && request.items.some(item => item.status === 'rejected') && (
+        <RejectionActions />
+      )}
       {request.canWithdraw && (
         <Button
           label={t('requests.withdraw')}

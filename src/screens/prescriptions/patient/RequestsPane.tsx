@@ -51,7 +51,7 @@ export function RequestsPane({
         renderItem={request => (
           <RequestCard
             request={request}
-isLatest={request === repeats.items[0]}
+            isLatest={request === repeats.items[0]}
             onWithdraw={() => setWithdrawalId(request.id)}
           />
         )}

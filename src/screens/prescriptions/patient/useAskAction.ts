@@ -8,6 +8,7 @@ export function useAskAction(): Action {
   const navigation = useNavigation();
   return {
     label: t('medicines.askPractice'),
-    onPress: () => navigation.navigate('NewThread', {subject: t('medicines.askSubject')}),
+    onPress: () =>
+      navigation.navigate('NewThread', {subject: t('medicines.askSubject')}),
   };
 }

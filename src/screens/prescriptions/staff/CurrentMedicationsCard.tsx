@@ -17,7 +17,10 @@ export function CurrentMedicationsCard({
     <SectionCard title={t('review.medications')} icon="pill">
       {record.medications.map(medication => (
         <View key={medication.id} accessible>
-          <TitleRow title={formatMedicationName(medication.name)} subtitle={medication.dose} />
+          <TitleRow
+            title={formatMedicationName(medication.name)}
+            subtitle={medication.dose}
+          />
         </View>
       ))}
       {record.medications.length === 0 && (
@@ -46,4 +49,3 @@ export function CurrentMedicationsCard({
     </SectionCard>
   );
 }
-

@@ -22,7 +22,10 @@ export function MedicationChangeNotice({
       tone="warning"
       title={
         hasTitle
-          ? t('review.requestedAs', {name: formatMedicationName(item.name), dose: item.dose})
+          ? t('review.requestedAs', {
+              name: formatMedicationName(item.name),
+              dose: item.dose,
+            })
           : undefined
       }
       message={t(`review.changes.${item.medicationChange}`, {

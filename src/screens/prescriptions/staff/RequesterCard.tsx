@@ -2,13 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {RepeatReview} from '../../../api/repeats';
-import {
-  AppText,
-  Card,
-  CommentBox,
-  Notice,
-  TitleRow,
-} from '../../../components';
+import {AppText, Card, CommentBox, Notice, TitleRow} from '../../../components';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {spacing} from '../../../theme';
 import {AllergySection} from '../../summary/ClinicalSummary';

@@ -22,7 +22,10 @@ export function EarlierResultsSheet({
   const {t} = useTranslation('record');
   const {formatLongDate} = useDateFormatter();
   return (
-    <BottomSheet isVisible title={t('lab.earlierTitle', {title: latest.title})} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={t('lab.earlierTitle', {title: latest.title})}
+      onClose={onClose}>
       {earlier.map((entry, index) => (
         <Fragment key={entry.id}>
           {index > 0 && <Divider />}
@@ -32,7 +35,9 @@ export function EarlierResultsSheet({
             </TitleRow>
             <LabValue entry={entry} />
           </View>
-          {entry.body !== '' && <CommentBox author={entry.publishedByName} text={entry.body} />}
+          {entry.body !== '' && (
+            <CommentBox author={entry.publishedByName} text={entry.body} />
+          )}
           <EntryFlags entry={entry} isNew={entry.id === newEntryId} />
         </Fragment>
       ))}

@@ -79,9 +79,24 @@ export function LabCard({
           )}
           <EntryFlags entry={latest} isNew={isNew} />
           <View style={styles.actions}>
-{earlier.length > 0 && (<Button label={t('lab.earlier', {count: earlier.length})} variant="text" isCompact onPress={onShowEarlier} />)}
-<Button label={t('lab.ask')} variant="text" icon="chat-outline" isCompact onPress={() => navigation.navigate('NewThread', {subject: t('lab.askSubject')})} />
-</View>
+            {earlier.length > 0 && (
+              <Button
+                label={t('lab.earlier', {count: earlier.length})}
+                variant="text"
+                isCompact
+                onPress={onShowEarlier}
+              />
+            )}
+            <Button
+              label={t('lab.ask')}
+              variant="text"
+              icon="chat-outline"
+              isCompact
+              onPress={() =>
+                navigation.navigate('NewThread', {subject: t('lab.askSubject')})
+              }
+            />
+          </View>
         </>
       )}
     </Card>

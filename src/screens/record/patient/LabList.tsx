@@ -1,9 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import type {RecordEntry} from '../../../api/record';
-import {
-  PagedList,
-  type PagedListProps,
-} from '../../../components';
+import {PagedList, type PagedListProps} from '../../../components';
 import {groupLabSeries, type LabSeries} from '../../../services/labResults';
 import {EarlierResultsSheet} from './EarlierResultsSheet';
 import {LabCard} from './LabCard';
@@ -55,7 +52,11 @@ export function LabList({
         renderItem={renderSeries}
       />
       {history && (
-        <EarlierResultsSheet series={history} newEntryId={newEntryId} onClose={() => setHistoryKey(undefined)} />
+        <EarlierResultsSheet
+          series={history}
+          newEntryId={newEntryId}
+          onClose={() => setHistoryKey(undefined)}
+        />
       )}
     </>
   );

@@ -52,7 +52,11 @@ export function RecordScreen({
                 onPress={() => setIsExportOpen(true)}
               />
             }>
-            <RecordSectionList section={section} query={query} newEntryId={entryId} />
+            <RecordSectionList
+              section={section}
+              query={query}
+              newEntryId={entryId}
+            />
           </Screen>
         )}
       />

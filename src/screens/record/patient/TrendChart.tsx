@@ -81,7 +81,8 @@ export function TrendChart({
             height={(rangeBand.bottom - rangeBand.top) * PLOT_HEIGHT}
             rx={6}
             fill={palette.successFill}
- stroke={palette.successText} strokeOpacity={0.4}
+            stroke={palette.successText}
+            strokeOpacity={0.4}
           />
         )}
         <Polyline

@@ -45,7 +45,9 @@ export function DraftListScreen({
       renderItem={draft => {
         const {patientName, kind} = draft;
         const subtitle = `${t(`sections.${kind}.name`)}: ${draft.title}\n${draft.updatedByName}`;
-        const time = t('inbox:row.waiting', {duration: formatWaitingTime(draft.createdAt)});
+        const time = t('inbox:row.waiting', {
+          duration: formatWaitingTime(draft.createdAt),
+        });
         return (
           <Card
             label={joinLabels(patientName, subtitle, time)}

@@ -51,7 +51,7 @@ export function EntryFields({
       <FormTextField
         control={control}
         name="body"
- rules={kind === 'lab' ? {deps: 'labValue'} : undefined}
+        rules={kind === 'lab' ? {deps: 'labValue'} : undefined}
         label={t('common:fields.optional', {
           label: t(`sections.${kind}.bodyLabel`),
         })}

@@ -79,7 +79,10 @@ export function LabFields({
     );
   }
 
-  function validatePresence(text: string, {body}: EntryFormValues): true | string {
+  function validatePresence(
+    text: string,
+    {body}: EntryFormValues,
+  ): true | string {
     return text.trim() !== '' || body.trim() !== '' || t('form.resultRequired');
   }
 

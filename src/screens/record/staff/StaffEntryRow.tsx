@@ -33,12 +33,24 @@ export function StaffEntryRow({
   const status = t(`staff.status.${entry.status}`);
   return (
     <Card
-      label={joinLabels(entry.title, subtitle, isPublished && formatStatus(entry), status)}
+      label={joinLabels(
+        entry.title,
+        subtitle,
+        isPublished && formatStatus(entry),
+        status,
+      )}
       isUnread={entry.status === 'draft'}
       isSelected={isSelected}
       onPress={onPress}>
       <IconRow section={entry.kind} title={entry.title} subtitle={subtitle}>
-        {isPublished ? <RangePill entry={entry} /> : <Pill label={status} tone={entry.status === 'draft' ? 'warning' : 'neutral'} />}
+        {isPublished ? (
+          <RangePill entry={entry} />
+        ) : (
+          <Pill
+            label={status}
+            tone={entry.status === 'draft' ? 'warning' : 'neutral'}
+          />
+        )}
       </IconRow>
     </Card>
   );

@@ -72,7 +72,10 @@ export function StaffRecordScreen({
       ),
     };
     return (
-      <Screen title={getTitle(section)} subtitle={subtitle} onBack={navigation.goBack}>
+      <Screen
+        title={getTitle(section)}
+        subtitle={subtitle}
+        onBack={navigation.goBack}>
         {isMedication ? (
           <PagedList
             {...listProps}
