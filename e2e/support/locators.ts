@@ -19,7 +19,8 @@ export function findHeading(page: Page, name: string) {
 
 /** Matches the rows and menu items whose label starts with `text`. */
 export function findRow(page: Page, text: string) {
-  return findButton(page, new RegExp(`^${text}`));
+  // Playwright removes soft hyphens from accessible names, but not from a RegExp.
+  return findButton(page, new RegExp(`^${text.replace(/\u00AD/g, '')}`));
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {

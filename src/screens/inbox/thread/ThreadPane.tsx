@@ -60,7 +60,7 @@ const buildStyles = (palette: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: spacing.lg,
-      paddingTop: spacing.md,
+      paddingVertical: spacing.sm,
       backgroundColor: palette.card,
     },
     titles: {flex: 1},
