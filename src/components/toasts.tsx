@@ -21,12 +21,17 @@ import {InlineAction} from './InlineAction';
 const SUCCESS_DURATION_MS = 3500;
 const FAILURE_DURATION_MS = 10000;
 
-export function showConfirmationToast(message: string): void {
+/** `isBelowBanner` keeps a Banner beneath the header in view. */
+export function showConfirmationToast(
+  message: string,
+  {isBelowBanner = false} = {},
+): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'success',
     text1: message,
     visibilityTime: SUCCESS_DURATION_MS,
+    props: {isBelowBanner},
   });
 }
 
@@ -48,17 +53,24 @@ export function showFailureToast(
   });
 }
 
-type ToastParams = ToastConfigParams<{onRetry?: () => unknown}>;
+type ToastParams = ToastConfigParams<{
+  onRetry?: () => unknown;
+  isBelowBanner?: boolean;
+}>;
 
 function ToastCard({type, text1, props, hide}: ToastParams): ReactElement {
   const {t} = useTranslation();
   const styles = useThemedStyles(buildStyles);
   const {isLargeText} = useLayout();
   const isFailure = type === 'failure';
-  const {onRetry} = props;
+  const {onRetry, isBelowBanner} = props;
   return (
     <View
-      style={[styles.card, isFailure ? styles.failure : styles.confirmation]}>
+      style={[
+        styles.card,
+        isFailure ? styles.failure : styles.confirmation,
+        isBelowBanner && styles.belowBanner,
+      ]}>
       {!isLargeText && (
         <IconTile
           icon={isFailure ? 'alert-circle-outline' : 'check'}
@@ -129,5 +141,6 @@ const buildStyles = (palette: Palette) =>
     },
     confirmation: {borderColor: palette.successText, pointerEvents: 'none'},
     failure: {borderColor: palette.dangerText},
+    belowBanner: {marginTop: sizes.touchTarget},
     content: {flex: 1},
   });

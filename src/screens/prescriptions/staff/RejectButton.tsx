@@ -45,7 +45,9 @@ export function RejectButton({
   const isReasonMissing = reason.trim() === '';
   const rejection = useRejectItem(requestId, item.id, () => {
     drafts.discard(target);
-    showConfirmationToast(t('rejection.done', {name: item.name}));
+    showConfirmationToast(t('rejection.done', {name: item.name}), {
+      isBelowBanner: true,
+    });
   });
 
   function rejectItem(): void {

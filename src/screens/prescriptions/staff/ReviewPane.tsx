@@ -62,7 +62,7 @@ export function ReviewPane({
         selectedItems.forEach(({id}) =>
           drafts.discard(getRejectionTarget(id, patientId)),
         );
-        showConfirmationToast(t('review.approved'));
+        showConfirmationToast(t('review.approved'), {isBelowBanner: true});
       },
     });
   }
@@ -84,6 +84,7 @@ export function ReviewPane({
               ? 'review.markedReady'
               : 'review.markedReadySilently',
           ),
+          {isBelowBanner: true},
         ),
     });
   }

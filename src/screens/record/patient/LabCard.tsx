@@ -84,6 +84,7 @@ export function LabCard({
                 label={t('lab.earlier', {count: earlier.length})}
                 variant="text"
                 isCompact
+                icon="history"
                 onPress={onShowEarlier}
               />
             )}
