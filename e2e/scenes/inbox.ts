@@ -35,6 +35,28 @@ async function openSearchResult(context: SceneContext, subject: string) {
   await openInboxThread(context.page, subject);
 }
 
+/** Replies while offline, and lets the patient write again before the reply is sent. */
+async function sendOutdatedReply(context: SceneContext) {
+  const {page, createApiClient} = context;
+  const {results} = await (
+    await createApiClient('assistant')
+  ).get('/inbox', {filter: 'mine'});
+  await openInboxThread(page, REFERRAL);
+  await goOffline(page);
+  await typeMessage(context, 'I have sent the letter again.');
+  await findButtonByKey(context, 'common:actions.send').click();
+  const body = 'They have just found it after all.';
+  await sendMessage(await createApiClient('patient'), {
+    threadId: results[0].id,
+    body,
+  });
+  await goOnline(page);
+  await expect(page.getByRole('log').getByText(body)).toBeVisible();
+  await expect(
+    findButtonByKey(context, 'chat:message.sendAnyway'),
+  ).toBeVisible();
+}
+
 function buildScene(
   name: string,
   navigate: Scene['navigate'],
@@ -97,26 +119,22 @@ export const scenes: Scene[] = [
       context.page.getByRole('button', {name: /: Henk Oosterhuis$/}),
     ).toBeVisible();
   }),
-  buildScene('thread-conflict', async context => {
-    const {page, createApiClient} = context;
-    const {results} = await (
-      await createApiClient('assistant')
-    ).get('/inbox', {filter: 'mine'});
-    await openInboxThread(page, REFERRAL);
-    await goOffline(page);
-    await typeMessage(context, 'I have sent the letter again.');
-    await findButtonByKey(context, 'common:actions.send').click();
-    const body = 'They have just found it after all.';
-    await sendMessage(await createApiClient('patient'), {
-      threadId: results[0].id,
-      body,
-    });
-    await goOnline(page);
-    await expect(page.getByRole('log').getByText(body)).toBeVisible();
-    await expect(
-      findButtonByKey(context, 'chat:message.sendAnyway'),
-    ).toBeVisible();
+  buildScene('thread-conflict', sendOutdatedReply),
+  buildScene('unsent-banner', async context => {
+    const {page, t} = context;
+    await sendOutdatedReply(context);
+    await pressIfVisible(context, 'common:actions.back');
+    await openInboxThread(page, 'Swollen ankles');
+    await expect(findButton(page, t('inbox:unsent', {count: 1}))).toBeVisible();
   }),
+  buildScene(
+    'thread-loading',
+    async ({page}) => {
+      await findInboxRow(page, REFERRAL).click();
+      await expect(page.getByRole('progressbar').first()).toBeVisible();
+    },
+    {arrange: ({page}) => holdRequests(page, /\/messages$/)},
+  ),
   buildScene('thread-closed', async context => {
     await openSearchResult(context, 'Flu vaccination');
     await expectTranslation(context, 'inbox:thread.closed');
