@@ -16,6 +16,7 @@ interface FileExport {
 export function useFileExport(
   file: LocalFile,
   messages: ExportMessages,
+  onExported?: () => void,
 ): FileExport {
   const {files} = useAdapters();
   const showFailure = (): void => showFailureToast(messages.failed);
@@ -24,8 +25,9 @@ export function useFileExport(
       files.save(file).then(result => {
         if (result === 'saved') {
           showConfirmationToast(messages.saved);
+          onExported?.();
         }
       }, showFailure),
-    shareFile: () => files.share(file).catch(showFailure),
+    shareFile: () => files.share(file).then(onExported, showFailure),
   };
 }

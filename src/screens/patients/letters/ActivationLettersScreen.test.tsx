@@ -17,6 +17,15 @@ async function toggleCheckbox(name) {
   fireEvent.press(await screen.findByRole('checkbox', {name}));
 }
 
+async function createLetters() {
+  const files = await renderLetters();
+  files.download.mockResolvedValue({isSuccess: true, file: LETTER_FILE});
+  await toggleCheckbox('Select everyone (2)');
+  await pressButton('Create 2 letters');
+  await findHeading('2 letters are ready');
+  return files;
+}
+
 it('prints letters for everyone except the patient who is unticked', async () => {
   const files = await renderLetters();
   files.download.mockResolvedValue({isSuccess: true, file: LETTER_FILE});
@@ -33,11 +42,17 @@ it('prints letters for everyone except the patient who is unticked', async () =>
 });
 
 it('asks before leaving letters that were not printed or saved', async () => {
-  const files = await renderLetters();
-  files.download.mockResolvedValue({isSuccess: true, file: LETTER_FILE});
-  await toggleCheckbox('Select everyone (2)');
-  await pressButton('Create 2 letters');
-  await findHeading('2 letters are ready');
+  await createLetters();
+
+  await pressButton('Back');
+
+  expect(await findHeading('Leave without printing?')).toBeOnTheScreen();
+});
+
+it('still asks before leaving after saving was cancelled', async () => {
+  const files = await createLetters();
+  files.save.mockResolvedValue('cancelled');
+  await pressButton('Save PDF');
 
   await pressButton('Back');
 

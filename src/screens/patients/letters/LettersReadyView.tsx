@@ -19,22 +19,21 @@ export function LettersReadyView({
 }: LettersReadyViewProps): ReactElement {
   const {t} = useTranslation('patients');
   const navigation = useNavigation();
-  const {saveFile, shareFile} = useFileExport(file, {
-    saved: t('letters.saved'),
-    failed: t('letters.exportFailed'),
-  });
   const [isExported, setIsExported] = useState(false);
+  const {saveFile, shareFile} = useFileExport(
+    file,
+    {
+      saved: t('letters.saved'),
+      failed: t('letters.exportFailed'),
+    },
+    () => setIsExported(true),
+  );
   const {discardDialog} = useUnsavedChangesGuard(!isExported, {
     title: t('letters.leave.title'),
     message: t('letters.leave.message', {group: t('letters.groups.pending')}),
     confirmLabel: t('letters.leave.confirm'),
     cancelLabel: t('letters.leave.cancel'),
   });
-
-  async function exportLetters(exportFile: () => Promise<void>): Promise<void> {
-    await exportFile();
-    setIsExported(true);
-  }
 
   return (
     <ScrollScreen
@@ -45,13 +44,13 @@ export function LettersReadyView({
           <Button
             icon="printer-outline"
             label={t('letters.print')}
-            onPress={() => exportLetters(shareFile)}
+            onPress={shareFile}
           />
           <Button
             variant="outline"
             icon="download-outline"
             label={t('letters.save')}
-            onPress={() => exportLetters(saveFile)}
+            onPress={saveFile}
           />
         </>
       }>
