@@ -57,6 +57,7 @@ export function getComposer() {
   return screen.getByLabelText('Message');
 }
 
-export function pressButton(name: string | RegExp) {
+/** Unlike `pressButton`, lets a test see the frame that directly follows the press. */
+export function pressButtonSync(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', {name}));
 }

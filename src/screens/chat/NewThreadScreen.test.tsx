@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   createChatDevice,
   getComposer,
-  pressButton,
+  pressButtonSync,
 } from '../../../test/chatDevice';
 import {flushUpdates, renderRoute} from '../../../test/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
@@ -23,7 +23,7 @@ it('asks for a message instead of sending an empty one', async () => {
   const device = createChatDevice();
   await renderRoute(device, 'NewThread');
 
-  pressButton('Send message');
+  pressButtonSync('Send message');
   await flushUpdates();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Write a message/);
@@ -35,7 +35,7 @@ it('starts the thread with its recipient and triage session', async () => {
   await renderRoute(device, 'NewThread', PREFILL);
 
   fireEvent.press(screen.getByRole('radio', {name: /^GP/}));
-  pressButton('Send message');
+  pressButtonSync('Send message');
   await flushUpdates();
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Thread');
@@ -78,10 +78,10 @@ it('reopens a first message whose file is refused, for editing', async () => {
     body: '{"code": "file_damaged"}',
   });
   await renderRoute(device, 'NewThread', PREFILL);
-  pressButton('Add a photo or file');
+  pressButtonSync('Add a photo or file');
   fireEvent.press(await screen.findByRole('button', {name: 'Choose a file'}));
   await screen.findByRole('button', {name: 'Remove Scan.pdf'});
-  pressButton('Send message');
+  pressButtonSync('Send message');
 
   fireEvent.press(await screen.findByRole('button', {name: 'Edit'}));
   await flushUpdates();
@@ -96,7 +96,7 @@ it('reopens a first message whose file is refused, for editing', async () => {
 it('deletes the draft after a confirmation', async () => {
   await renderRoute(createChatDevice(), 'NewThread', PREFILL);
 
-  pressButton('Delete draft');
+  pressButtonSync('Delete draft');
   await flushUpdates();
   fireEvent.press(screen.getAllByRole('button', {name: 'Delete draft'}).at(-1));
   act(() => navigationRef.navigate('NewThread'));

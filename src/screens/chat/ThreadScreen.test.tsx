@@ -9,7 +9,7 @@ import {
 import {
   createChatDevice,
   getComposer,
-  pressButton,
+  pressButtonSync,
 } from '../../../test/chatDevice';
 import {flushUpdates, renderRoute, setAppState} from '../../../test/renderApp';
 import {Bubble} from './Bubble';
@@ -30,7 +30,7 @@ async function openThread(device = createChatDevice()) {
 
 function sendText(text) {
   fireEvent.changeText(getComposer(), text);
-  pressButton('Send');
+  pressButtonSync('Send');
 }
 
 function buildMessages(count) {
@@ -170,9 +170,9 @@ it('counts a failed message for the sign-out warning until it is deleted', async
   await screen.findByText('Not sent');
   expect(services.unsentMessageCount.getState()).toBe(1);
 
-  pressButton('Delete');
+  pressButtonSync('Delete');
   await flushUpdates();
-  pressButton('Delete message');
+  pressButtonSync('Delete message');
   await flushUpdates();
 
   expect(screen.queryByText('Can I swim?')).toBeNull();
