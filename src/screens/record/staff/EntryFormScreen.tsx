@@ -20,6 +20,7 @@ import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../../types/routes';
 import {EntryContentView} from '../EntryContentView';
 import {useLabFormatter} from '../useLabFormatter';
+import {buildConflictState} from './buildConflictState';
 import {ConflictPanel} from './ConflictPanel';
 import {EntryFields} from './EntryFields';
 import {
@@ -43,7 +44,6 @@ function EntryForm({
   const {formatNumber} = useLabFormatter();
   const subtitle = usePatientSubtitle(record);
   const current = record.entries.find(({id}) => id === entryId);
-  // The version that the user has seen, and that a save replaces.
   const [base, setBase] = useState(current);
   const form = useForm({
     defaultValues: buildEntryFormValues(base, today, formatNumber),
@@ -54,8 +54,16 @@ function EntryForm({
   const save = useSaveEntry(patientId, kind, base);
   const upload = useLetterUpload(patientId);
   const isCorrection = base?.status === 'published';
-  const hasConflict =
-    !save.isPending && !save.isSuccess && current?.version !== base?.version;
+  const {hasConflict, keepOwnVersion, adoptCurrentVersion} = buildConflictState(
+    {
+      base,
+      current,
+      save,
+      setBase,
+      resetForm: entry =>
+        form.reset(buildEntryFormValues(entry, today, formatNumber)),
+    },
+  );
   const isClosed = hasConflict && current?.status !== base?.status;
 
   function saveEntry(values: EntryFormValues, shouldPublish: boolean): void {
@@ -71,16 +79,6 @@ function EntryForm({
         },
       },
     );
-  }
-
-  function keepOwnVersion(): void {
-    setBase(current);
-    save.reset();
-  }
-
-  function adoptCurrentVersion(): void {
-    keepOwnVersion();
-    form.reset(buildEntryFormValues(current, today, formatNumber));
   }
 
   function buildSaveButton(label: string, shouldPublish: boolean): ButtonProps {

@@ -25,6 +25,7 @@ import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import type {ScreenProps} from '../../../types/routes';
 import {AllergySection} from '../../summary/ClinicalSummary';
 import {MedicationCard} from '../MedicationCard';
+import {buildConflictState} from './buildConflictState';
 import {ConflictPanel} from './ConflictPanel';
 import {REQUIRED_TEXT} from './fieldRules';
 import {RecordFallback} from './RecordFallback';
@@ -48,15 +49,21 @@ function MedicationForm({
   const {patientId, medicationId} = route.params;
   const subtitle = usePatientSubtitle(record);
   const current = record.medications.find(({id}) => id === medicationId);
-  // The version that the user has seen, and that a save replaces.
   const [base, setBase] = useState(current);
   const {control, formState, handleSubmit, reset, setValue, watch} = useForm({
     defaultValues: buildFormValues(base),
   });
   const {discardDialog, allowLeave} = useUnsavedChangesGuard(formState.isDirty);
   const save = useSaveMedication(patientId, base);
-  const hasConflict =
-    !save.isPending && !save.isSuccess && current?.version !== base?.version;
+  const {hasConflict, keepOwnVersion, adoptCurrentVersion} = buildConflictState(
+    {
+      base,
+      current,
+      save,
+      setBase,
+      resetForm: medication => reset(buildFormValues(medication)),
+    },
+  );
   const allergies = record.entries.filter(
     ({kind, status}) => kind === 'allergy' && status === 'published',
   );
@@ -69,16 +76,6 @@ function MedicationForm({
         navigation.goBack();
       },
     });
-  }
-
-  function keepOwnVersion(): void {
-    setBase(current);
-    save.reset();
-  }
-
-  function adoptCurrentVersion(): void {
-    keepOwnVersion();
-    reset(buildFormValues(current));
   }
 
   return (
