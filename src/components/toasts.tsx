@@ -64,12 +64,15 @@ function ToastCard({type, text1, props, hide}: ToastParams): ReactElement {
   const {isLargeText} = useLayout();
   const isFailure = type === 'failure';
   const {onRetry, isBelowBanner} = props;
+  const bannerOffset = isLargeText
+    ? styles.belowLargeBanner
+    : styles.belowBanner;
   return (
     <View
       style={[
         styles.card,
         isFailure ? styles.failure : styles.confirmation,
-        isBelowBanner && styles.belowBanner,
+        isBelowBanner && bannerOffset,
       ]}>
       {!isLargeText && (
         <IconTile
@@ -142,5 +145,7 @@ const buildStyles = (palette: Palette) =>
     confirmation: {borderColor: palette.successText, pointerEvents: 'none'},
     failure: {borderColor: palette.dangerText},
     belowBanner: {marginTop: sizes.touchTarget},
+    // With large text the header is taller, and the banner's label can wrap.
+    belowLargeBanner: {marginTop: 2 * sizes.touchTarget},
     content: {flex: 1},
   });
