@@ -19,14 +19,21 @@ import {CallPage} from './CallPage';
 import {CallPracticeButton} from './CallPracticeButton';
 import {getRoomAvailability} from './roomAvailability';
 
-/** After a failure the main action is to try again; otherwise it is to leave the screen. */
-const ENDINGS: Record<EndReason, {icon: IconName; isFailure?: boolean}> = {
+interface Ending {
+  icon: IconName;
+  /** After a failure the main action is to try again; otherwise it is to leave the screen. */
+  isFailure?: boolean;
+  /** Rules out joining again, whatever the cached appointment says. */
+  isFinal?: boolean;
+}
+
+const ENDINGS: Record<EndReason, Ending> = {
   hungUp: {icon: 'phone-hangup-outline'},
   peerLeft: {icon: 'phone-hangup-outline'},
   replaced: {icon: 'cellphone-link'},
-  roomClosed: {icon: 'clock-outline'},
+  roomClosed: {icon: 'clock-outline', isFinal: true},
   appointmentChanged: {icon: 'calendar-check-outline'},
-  accessEnded: {icon: 'lock-outline'},
+  accessEnded: {icon: 'lock-outline', isFinal: true},
   connectionLost: {icon: 'wifi-off', isFailure: true},
   permissionDenied: {icon: 'camera-off-outline', isFailure: true},
   deviceUnavailable: {icon: 'camera-off-outline', isFailure: true},
@@ -61,9 +68,10 @@ export function CallEnded({
   const navigation = useNavigation();
   const {user, isStaff} = useAccount();
   const now = useNowWithDeadlines([appointment.videoClosesAt]);
-  const {icon, isFailure} = ENDINGS[reason];
+  const {icon, isFailure, isFinal} = ENDINGS[reason];
   const isDenied = reason === 'permissionDenied';
-  const isRoomOpen = getRoomAvailability(appointment, user, now) === 'open';
+  const canRejoin =
+    !isFinal && getRoomAvailability(appointment, user, now) === 'open';
   const textKey =
     reason === 'hungUp' && !wasConnected ? 'leftWaitingRoom' : reason;
   const title = t(`ended.${textKey}.title`);
@@ -78,24 +86,27 @@ export function CallEnded({
           name: isStaff ? appointment.patientName : appointment.staffName,
         })}
       />
+      {isDenied && <SettingsButton onGranted={onRejoin} />}
+      {isFailure && canRejoin && (
+        <Button
+          variant={isDenied ? 'outline' : 'primary'}
+          label={t('common:actions.retry')}
+          onPress={onRejoin}
+        />
+      )}
       {isStaff && (wasConnected || !isFailure) && (
         <OutcomeCard appointment={appointment} />
       )}
       {isStaff && wasConnected && (
         <AppointmentLinks appointment={appointment} />
       )}
-      {isDenied && <SettingsButton onGranted={onRejoin} />}
       {!isFailure && (
         <Button label={t('common:actions.done')} onPress={navigation.goBack} />
       )}
-      {isRoomOpen && (
-        <Button
-          variant={isFailure && !isDenied ? 'primary' : 'outline'}
-          label={isFailure ? t('common:actions.retry') : t('rejoin')}
-          onPress={onRejoin}
-        />
+      {!isFailure && canRejoin && (
+        <Button variant="outline" label={t('rejoin')} onPress={onRejoin} />
       )}
-      {(isFailure || !isRoomOpen) && <CallPracticeButton />}
+      {(isFailure || !canRejoin) && <CallPracticeButton />}
     </CallPage>
   );
 }

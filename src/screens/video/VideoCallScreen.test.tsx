@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {FakeRefusal} from '../../../dev/fakeBackend';
 import {advanceTime, createParty} from '../../../test/callParty';
 import {FakeCallRoom} from '../../../test/callRoom';
 import {
@@ -131,6 +132,22 @@ it('warns before the room closes, and ends the call when it does', async () => {
 
   expect(screen.queryByRole('button', {name: 'Hang up'})).toBeNull();
   expect(screen.queryByRole('button', {name: 'Join again'})).toBeNull();
+});
+
+it('offers the practice instead of Join again once access has ended', async () => {
+  const {device} = await renderCall();
+  await findButton('Hang up');
+  device.backend.socket.handle('call:signal', () => {
+    throw new FakeRefusal(404, 'not_found');
+  });
+
+  await waitMs(10_000);
+
+  expect(
+    await screen.findByText('You can no longer join this consult'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Join again'})).toBeNull();
+  expect(await findButton(/^Call /)).toBeOnTheScreen();
 });
 
 it('keeps the call behind the PIN lock', async () => {
