@@ -7,7 +7,7 @@ import {
   type SceneContext,
   stubRequests,
 } from '../support';
-import {fillDate, pressFirstButton} from '../support/locators';
+import {fillDate, findButton, pressFirstButton} from '../support/locators';
 
 async function openSchedule({page, t}: SceneContext) {
   await page.getByRole('tab', {name: t('schedule:title')}).click();
@@ -128,6 +128,25 @@ export const scenes: Scene[] = [
     async navigate(context) {
       await openSchedule(context);
       await expect(context.page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'clinician-sheet',
+    persona: 'assistant',
+    async navigate(context) {
+      const {page, t} = context;
+      await openSchedule(context);
+      // A tablet shows the choices as chips, without a sheet.
+      const choice = page.getByRole('radio', {name: GP_NAME});
+      const picker = findButton(
+        page,
+        new RegExp(`^${t('schedule:clinician')}`),
+      );
+      await expect(picker.or(choice)).toBeVisible();
+      if (await picker.isVisible()) {
+        await picker.click();
+      }
+      await expect(choice).toBeVisible();
     },
   },
   {

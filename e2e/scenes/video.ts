@@ -1,3 +1,5 @@
+import {RECOVERY_TIMEOUT_MS} from '../../src/services/call/CallSession';
+import type {EndReason} from '../../src/services/call/callState';
 import {
   expect,
   expectText,
@@ -14,6 +16,7 @@ import {
   joinAsPatient,
   openWaitingAppointment,
   recordMedia,
+  refuseCallSignals,
   startCall,
 } from '../support/video';
 
@@ -45,6 +48,17 @@ async function enterWaitingRoom({page, t}: SceneContext) {
   await expect(page.getByRole('meter')).toBeVisible();
 }
 
+async function joinWithCameraPermission(
+  {page, t}: SceneContext,
+  status: 'denied' | 'unavailable',
+) {
+  await page.evaluate(
+    value => sessionStorage.setItem('permission:camera', value),
+    status,
+  );
+  await joinAsPatient(page, t);
+}
+
 async function enterCallAsPatient(context: SceneContext) {
   await enterWaitingRoom(context);
   const gp = await context.openApp('gp');
@@ -60,6 +74,40 @@ async function addWaitingPatient({openApp}: SceneContext) {
 async function enterCallAsClinician(context: SceneContext) {
   await addWaitingPatient(context);
   await startCall(context.page, context.t);
+}
+
+/** The server refuses the patient's `join` with `code`, which ends the call with `reason`. */
+function buildRefusalScene(
+  name: string,
+  code: string,
+  reason: EndReason,
+): Scene {
+  return {
+    name,
+    persona: 'patient',
+    arrange: ({page}) => refuseCallSignals(page, code),
+    async navigate(context) {
+      await joinAsPatient(context.page, context.t);
+      await expectEnding(context, reason);
+    },
+  };
+}
+
+async function interruptCall(context: SceneContext) {
+  await goOffline(context.page);
+  await cutMedia(context.page);
+  await expectText(context, context.t('video:status.reconnecting'));
+}
+
+/** Requires `page.clock.install` before the app starts. */
+async function exceedRecoveryTimeout(context: SceneContext) {
+  await interruptCall(context);
+  await context.page.clock.fastForward(RECOVERY_TIMEOUT_MS);
+  await expectEnding(context, 'connectionLost');
+}
+
+function expectEnding(context: SceneContext, reason: EndReason) {
+  return expectText(context, context.t(`video:ended.${reason}.title`));
 }
 
 const scenesWithoutConsult: Scene[] = [
@@ -80,6 +128,17 @@ const scenesWithoutConsult: Scene[] = [
       await api.post(`/appointments/${id}/cancel`);
       await openFromReminder(context, id);
       await expectText(context, context.t('video:unavailable.cancelled.title'));
+    },
+  },
+  {
+    name: 'ended-appointment-changed',
+    persona: 'patient',
+    async navigate(context) {
+      const {id} = await bookVideoConsult(context);
+      await enterWaitingRoom(context);
+      const api = await context.createApiClient('gp');
+      await api.post(`/appointments/${id}/cancel`);
+      await expectEnding(context, 'appointmentChanged');
     },
   },
 ];
@@ -112,12 +171,8 @@ const scenesWithConsult: Scene[] = [
     name: 'permission-denied',
     persona: 'patient',
     async navigate(context) {
-      const {page, t} = context;
-      await page.evaluate(() =>
-        sessionStorage.setItem('permission:camera', 'denied'),
-      );
-      await joinAsPatient(page, t);
-      await expectText(context, t('video:ended.permissionDenied.title'));
+      await joinWithCameraPermission(context, 'denied');
+      await expectEnding(context, 'permissionDenied');
     },
   },
   {
@@ -137,9 +192,66 @@ const scenesWithConsult: Scene[] = [
     persona: 'patient',
     async navigate(context) {
       await enterCallAsPatient(context);
-      await goOffline(context.page);
-      await cutMedia(context.page);
-      await expectText(context, context.t('video:status.reconnecting'));
+      await interruptCall(context);
+    },
+  },
+  {
+    name: 'leave-dialog',
+    persona: 'patient',
+    async navigate(context) {
+      await enterWaitingRoom(context);
+      await context.page.keyboard.press('Alt+KeyB');
+      await expectText(context, context.t('video:leave.title'));
+    },
+  },
+  {
+    name: 'ended-hung-up',
+    persona: 'patient',
+    async navigate(context) {
+      await enterCallAsPatient(context);
+      await findButton(
+        context.page,
+        context.t('video:controls.hangUp'),
+      ).click();
+      await expectEnding(context, 'hungUp');
+    },
+  },
+  {
+    name: 'ended-peer-left',
+    persona: 'patient',
+    async navigate(context) {
+      await findButton(await enterCallAsPatient(context), 'Hang up').click();
+      await expectEnding(context, 'peerLeft');
+    },
+  },
+  {
+    name: 'ended-connection-lost',
+    persona: 'patient',
+    arrange: ({page}) => page.clock.install(),
+    async navigate(context) {
+      await enterCallAsPatient(context);
+      await exceedRecoveryTimeout(context);
+    },
+  },
+  {
+    name: 'ended-device-unavailable',
+    persona: 'patient',
+    async navigate(context) {
+      await joinWithCameraPermission(context, 'unavailable');
+      await expectEnding(context, 'deviceUnavailable');
+    },
+  },
+  buildRefusalScene('ended-replaced', 'call_replaced', 'replaced'),
+  buildRefusalScene('ended-occupied', 'call_occupied', 'occupied'),
+  buildRefusalScene('ended-no-access', 'not_found', 'accessEnded'),
+  {
+    name: 'ended-room-closed',
+    persona: 'patient',
+    arrange: ({page}) => page.clock.install(),
+    async navigate(context) {
+      await enterWaitingRoom(context);
+      await context.page.clock.fastForward('01:10:00');
+      await expectEnding(context, 'roomClosed');
     },
   },
   {
@@ -193,17 +305,32 @@ const scenesWithConsult: Scene[] = [
       const {page, t} = context;
       await enterCallAsClinician(context);
       await findButton(page, t('video:controls.hangUp')).click();
-      await expectText(context, t('video:ended.hungUp.title'));
+      await expectEnding(context, 'hungUp');
+    },
+  },
+  {
+    name: 'staff-ended-connection-lost',
+    persona: 'gp',
+    arrange: ({page}) => page.clock.install(),
+    async navigate(context) {
+      await enterCallAsClinician(context);
+      await exceedRecoveryTimeout(context);
     },
   },
 ];
 
-async function arrangeConsult(context: SceneContext) {
-  await recordMedia(context.page);
-  await bookVideoConsult(context);
+function addConsult(scene: Scene): Scene {
+  return {
+    ...scene,
+    async arrange(context) {
+      await scene.arrange?.(context);
+      await recordMedia(context.page);
+      await bookVideoConsult(context);
+    },
+  };
 }
 
 export const scenes: Scene[] = [
   ...scenesWithoutConsult,
-  ...scenesWithConsult.map(scene => ({...scene, arrange: arrangeConsult})),
+  ...scenesWithConsult.map(addConsult),
 ].map(scene => ({...scene, hasHistory: false}));

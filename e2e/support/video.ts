@@ -113,6 +113,23 @@ export function cutMedia(page: Page) {
   });
 }
 
+/** Acknowledges every `call:signal` with the error `code`. Call it before the app starts. */
+export async function refuseCallSignals(page: Page, code: string) {
+  const error = {code, message: 'Failure injected by the test', fields: {}};
+  await page.routeWebSocket(/socket\.io/, client => {
+    const server = client.connectToServer();
+    client.onMessage(frame => {
+      // Socket.IO frames an event as `42<id>[…]` and its acknowledgement as `43<id>[…]`.
+      const eventId = /^42(\d+)\["call:signal"/.exec(frame.toString())?.[1];
+      if (eventId) {
+        client.send(`43${eventId}${JSON.stringify([{ok: false, error}])}`);
+      } else {
+        server.send(frame);
+      }
+    });
+  });
+}
+
 /** Waits until each page has decoded new video frames and received new audio. */
 export async function expectMediaToFlow(...pages: Page[]) {
   for (const page of pages) {
