@@ -907,7 +907,7 @@ questions:
 
   - id: contact_route
     en: What do you need from the practice?
-    nl: Wat heeft u nodig van de praktijk?
+    nl: Wat hebt u nodig van de praktijk?
     options:
       - id: suicidal_thoughts
         en: Help with thoughts of suicide or self-harm
