@@ -10,6 +10,7 @@ import {useAdapters} from '../hooks/useAdapters';
 import {useLockStatus} from '../hooks/useLockStatus';
 import {usePushRegistration} from '../hooks/usePushRegistration';
 import type {NotificationData} from '../types/adapters';
+import {closeCallScreen} from './closeCallScreen';
 import {navigationRef} from './navigationRef';
 import {getNotificationAction} from './notificationTargets';
 
@@ -56,8 +57,8 @@ function useNotificationTaps(): void {
       return;
     }
     if (patient.id !== activePatient?.id) {
-      switchPatient(patient.id);
-      return;
+      // A switch remounts the navigator, which bypasses the call's `LeaveGuard`.
+      return closeCallScreen(() => switchPatient(patient.id));
     }
     const openTarget = (): void => {
       navigationRef.dispatch(action);

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {FakeRefusal} from '../../../dev/fakeBackend';
+import {CHILD, FakeRefusal, PATIENT} from '../../../dev/fakeBackend';
 import {advanceTime, createParty} from '../../../test/callParty';
 import {FakeCallRoom} from '../../../test/callRoom';
 import {
@@ -19,10 +19,12 @@ async function renderCall({
   minutes = 5,
   fields = {},
   permissionStatus = 'granted',
+  accountFields = {},
 } = {}) {
   const room = new FakeCallRoom();
   const device = createTestDevice(role);
   const appointment = buildAppointment(minutes, {type: 'video', ...fields});
+  device.backend.account = {...device.backend.account, ...accountFields};
   room.closesAt = appointment.videoClosesAt;
   room.attachDevice(device);
   device.adapters.permissions.request.mockResolvedValue(permissionStatus);
@@ -173,6 +175,64 @@ it('asks before going back, and then releases the camera', async () => {
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Home');
   expect(video.releaseCapture).toHaveBeenCalledTimes(1);
+});
+
+describe('a tap on a notification for another profile', () => {
+  const accountFields = {patients: [PATIENT, CHILD]};
+
+  async function tapNotification(device) {
+    const [listener] =
+      device.adapters.notifications.subscribeToTaps.mock.lastCall;
+    act(() =>
+      listener({kind: 'repeatUpdated', patientId: CHILD.id, targetId: 'id'}),
+    );
+    await waitMs(0);
+  }
+
+  async function expectChildPrescriptions() {
+    await screen.findByText(new RegExp(CHILD.givenName));
+    expect(navigationRef.getCurrentRoute().name).toBe('Prescriptions');
+  }
+
+  it('keeps the call after Stay', async () => {
+    const {device, gp, video} = await renderStartedCall({accountFields});
+
+    await tapNotification(device);
+    await pressButton('Stay');
+    await waitMs(0);
+
+    expect(gp.getState().status).toBe('connected');
+    expect(video.releaseCapture).not.toHaveBeenCalled();
+  });
+
+  it('ends the call and opens its screen after Leave', async () => {
+    const {device, video} = await renderStartedCall({accountFields});
+
+    await tapNotification(device);
+    await pressButton('Leave');
+
+    await expectChildPrescriptions();
+    expect(video.releaseCapture).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks when the call is beneath another screen', async () => {
+    const {device, video} = await renderStartedCall({accountFields});
+    act(() => navigationRef.navigate('Prescriptions'));
+
+    await tapNotification(device);
+
+    expect(await findButton('Stay')).toBeOnTheScreen();
+    expect(video.releaseCapture).not.toHaveBeenCalled();
+  });
+
+  it('does not ask before the room opens', async () => {
+    const {device} = await renderCall({accountFields, minutes: 11});
+    await findButton('Join');
+
+    await tapNotification(device);
+
+    await expectChildPrescriptions();
+  });
 });
 
 it('releases the camera on sign-out', async () => {
