@@ -72,11 +72,13 @@ export function QuestionSetScreen({
           )
         }
         placeholder={
-          <EmptyState
-            icon="file-tree-outline"
-            title={t('questionSet.placeholderTitle')}
-            message={t('questionSet.placeholderMessage')}
-          />
+          query.data && (
+            <EmptyState
+              icon="file-tree-outline"
+              title={t('questionSet.placeholderTitle')}
+              message={t('questionSet.placeholderMessage')}
+            />
+          )
         }
       />
     </ScreenFrame>
