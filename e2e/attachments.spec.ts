@@ -5,6 +5,7 @@ import {
   failRequests,
   restartApp,
   restoreRequests,
+  setPermissionStatus,
   test,
   VIEWPORTS,
 } from './support';
@@ -156,9 +157,7 @@ test('a picked file stays in the draft after a restart', async () => {
 });
 
 test('a denied camera is explained and links to the system settings', async () => {
-  await page.evaluate(() =>
-    sessionStorage.setItem('permission:camera', 'denied'),
-  );
+  await setPermissionStatus(page, 'camera', 'denied');
 
   await findButton(page, 'Take a photo').click();
 

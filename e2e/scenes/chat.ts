@@ -6,6 +6,7 @@ import {
   holdRequests,
   type Scene,
   type SceneContext,
+  setPermissionStatus,
 } from '../support';
 import {
   buildPdf,
@@ -21,6 +22,7 @@ import {findButton} from '../support/locators';
 
 const RASH_SUBJECT = 'Rash on my forearm';
 const LIST_PATH = /\/threads$/;
+const DOWNLOAD_PATH = /^\/attachments\/[^/]+$/;
 
 async function openRashThread({page}: SceneContext) {
   await openThread(page, RASH_SUBJECT);
@@ -55,6 +57,14 @@ async function attachFiles(context: SceneContext) {
   await openUploadSheet(context);
   await pickFiles(page, t('attachments:sources.file'), files);
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function sendFailingMessage(context: SceneContext) {
+  const {page, t} = context;
+  await failRequests(page, '/attachments');
+  await attachFiles(context);
+  await sendMessageText(context, 'This is how it looks today.');
+  await expect(findButton(page, t('chat:message.retry'))).toBeInViewport();
 }
 
 async function openAttachment(context: SceneContext, name: RegExp) {
@@ -164,15 +174,16 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
       ).toBeVisible();
     },
   },
+  {name: 'thread-failed', navigate: sendFailingMessage},
   {
-    name: 'thread-failed',
-    arrange: ({page}) => failRequests(page, '/attachments'),
+    name: 'thread-failed-delete',
     async navigate(context) {
-      await attachFiles(context);
-      await sendMessageText(context, 'This is how it looks today.');
-      await expect(
-        findButton(context.page, context.t('chat:message.retry')),
-      ).toBeInViewport();
+      await sendFailingMessage(context);
+      await findButton(
+        context.page,
+        context.t('common:actions.delete'),
+      ).click();
+      await expectTranslation(context, 'chat:message.deleteTitle');
     },
   },
   {
@@ -194,6 +205,16 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
     },
   },
   {
+    name: 'upload-camera-denied',
+    async navigate(context) {
+      const {page, t} = context;
+      await setPermissionStatus(page, 'camera', 'denied');
+      await openUploadSheet(context);
+      await findButton(page, t('attachments:sources.camera')).click();
+      await expectTranslation(context, 'attachments:problem.cameraDenied');
+    },
+  },
+  {
     name: 'viewer-photo',
     async navigate(context) {
       await openAttachment(context, /Forearm\.jpg/);
@@ -202,10 +223,23 @@ const patientScenes: Omit<Scene, 'persona'>[] = [
   },
   {
     name: 'viewer-failed',
-    arrange: ({page}) => failRequests(page, /^\/attachments\/[^/]+$/),
+    arrange: ({page}) => failRequests(page, DOWNLOAD_PATH),
     async navigate(context) {
       await openAttachment(context, /^Skin care\.pdf/);
       await expectTranslation(context, 'attachments:viewer.loadFailed');
+    },
+  },
+  {
+    name: 'viewer-unreadable',
+    arrange: ({page}) =>
+      page.route(
+        ({pathname}) => DOWNLOAD_PATH.test(pathname),
+        route =>
+          route.fulfill({contentType: 'application/pdf', body: '%PDF-1.7'}),
+      ),
+    async navigate(context) {
+      await openAttachment(context, /^Skin care\.pdf/);
+      await expectTranslation(context, 'attachments:viewer.unreadableTitle');
     },
   },
   {

@@ -8,6 +8,7 @@ import {
   stubRequests,
 } from '../support';
 import {findRow, pressButton} from '../support/locators';
+import {buildRequestScenes} from '../support/requestScenes';
 import {openSettingsRow} from '../support/settings';
 
 async function openAccessLog({page, t}: SceneContext) {
@@ -209,4 +210,22 @@ export const scenes: Scene[] = [
       ).toBeVisible();
     },
   },
+  ...buildRequestScenes('/access-log', {
+    name: 'access-log',
+    persona: 'admin',
+    hasHistory: false,
+    navigate: openAccessLog,
+  }),
+  ...buildRequestScenes(/\/proxy-grants$/, {
+    name: 'grants-staff',
+    persona: 'admin',
+    hasHistory: false,
+    navigate: context => openFamilyAccessAsAdmin(context, /^Jan van der Berg/),
+  }),
+  ...buildRequestScenes(/\/access-log$/, {
+    name: 'record-viewers',
+    persona: 'patient',
+    hasHistory: false,
+    navigate: context => openSettingsRow(context, 'accessLog:viewers.title'),
+  }),
 ];

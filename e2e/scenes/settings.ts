@@ -1,5 +1,15 @@
 import type {ParseKeys} from 'i18next';
-import {enterPin, expect, expectTranslation, type Scene} from '../support';
+import {
+  enterPin,
+  expect,
+  expectTranslation,
+  goOffline,
+  restartApp,
+  type Scene,
+  setPermissionStatus,
+} from '../support';
+import {findInThread, openThread, typeMessage} from '../support/chat';
+import {findButton, openTab, pressButton} from '../support/locators';
 import {openMoreRows} from '../support/more';
 import {openSettingsRow} from '../support/settings';
 
@@ -35,6 +45,19 @@ export const scenes: Scene[] = [
       await expect(page.getByRole('switch')).toBeVisible();
     },
   },
+  {
+    name: 'notifications-blocked',
+    persona: 'patient',
+    hasHistory: false,
+    async navigate({page, t}) {
+      await setPermissionStatus(page, 'notifications', 'denied');
+      await restartApp(page);
+      await openTab(page, t('settings:tabs.Settings'));
+      const allowButton = findButton(page, t('settings:notifications.allow'));
+      await allowButton.scrollIntoViewIfNeeded();
+      await expect(allowButton).toBeInViewport();
+    },
+  },
   buildRowScene(
     'text-size',
     'settings:textSize.label',
@@ -64,6 +87,23 @@ export const scenes: Scene[] = [
     },
   },
   buildRowScene('sign-out', 'settings:signOut.label', 'settings:signOut.title'),
+  {
+    name: 'sign-out-unsent',
+    persona: 'patient',
+    async navigate(context) {
+      const {page, t} = context;
+      await openThread(page, 'Rash on my forearm');
+      await expect(findInThread(page, /^Thanks for the photo/)).toBeVisible();
+      await goOffline(page);
+      await typeMessage(context, 'Can I still swim?');
+      await pressButton(page, t('common:actions.send'));
+      await pressButton(page, t('common:actions.back'));
+      await openSettingsRow(context, 'settings:signOut.label');
+      await expect(
+        page.getByText(t('settings:signOut.unsentWarning', {count: 1})),
+      ).toBeVisible();
+    },
+  },
   {
     ...buildRowScene(
       'practice',

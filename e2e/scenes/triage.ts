@@ -8,6 +8,7 @@ import {
 } from '../support';
 import {pressButton} from '../support/locators';
 import {openMoreRows} from '../support/more';
+import {buildRequestScenes} from '../support/requestScenes';
 import {
   ANSWERS,
   type Answers,
@@ -216,4 +217,16 @@ export const scenes: Scene[] = [
       ).toBeVisible();
     },
   },
+  ...buildRequestScenes('/triage/sessions', {
+    name: 'review',
+    persona: 'assistant',
+    hasHistory: false,
+    navigate: openReview,
+  }),
+  ...buildRequestScenes('/triage/publication', {
+    name: 'question-set',
+    persona: 'gp',
+    hasHistory: false,
+    navigate: openQuestionSet,
+  }),
 ];

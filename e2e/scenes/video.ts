@@ -6,6 +6,7 @@ import {
   goOffline,
   type Scene,
   type SceneContext,
+  setPermissionStatus,
   stubEmptyList,
 } from '../support';
 import {findButton} from '../support/locators';
@@ -52,10 +53,7 @@ async function joinWithCameraPermission(
   {page, t}: SceneContext,
   status: 'denied' | 'unavailable',
 ) {
-  await page.evaluate(
-    value => sessionStorage.setItem('permission:camera', value),
-    status,
-  );
+  await setPermissionStatus(page, 'camera', status);
   await joinAsPatient(page, t);
 }
 

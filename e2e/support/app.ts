@@ -4,6 +4,7 @@ import {
   DEMO_PIN,
   PENDING_LOGIN_KEY,
 } from '../../dev/preview/demoLogin';
+import type {PermissionName, PermissionStatus} from '../../src/types/adapters';
 
 export const VIEWPORTS = {
   phone: {width: 390, height: 844},
@@ -49,6 +50,18 @@ async function loadApp(
   await expect(page.getByRole(firstScreenRole).first()).toBeVisible({
     timeout: LAUNCH_TIMEOUT_MS,
   });
+}
+
+/** Makes the permissions stand-in answer `status` for `name`. */
+export async function setPermissionStatus(
+  page: Page,
+  name: PermissionName,
+  status: PermissionStatus,
+) {
+  await page.evaluate(
+    ([key, value]) => sessionStorage.setItem(key, value),
+    [`permission:${name}`, status],
+  );
 }
 
 export async function enterPin(page: Page, pin = DEMO_PIN) {

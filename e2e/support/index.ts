@@ -1,7 +1,7 @@
 export {expect} from '@playwright/test';
 export {DEMO_PIN} from '../../dev/preview/demoLogin';
 export type {ApiClient} from './ApiClient';
-export {enterPin, restartApp, VIEWPORTS} from './app';
+export {enterPin, restartApp, setPermissionStatus, VIEWPORTS} from './app';
 export {expectText, expectTranslation} from './assertions';
 export {test} from './fixtures';
 export * from './network';

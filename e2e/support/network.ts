@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 /** An exact URL path, or an expression that is tested against the path. */
-type PathPattern = string | RegExp;
+export type PathPattern = string | RegExp;
 
 function matchPath(pattern: PathPattern) {
   return ({pathname}: URL) =>
