@@ -147,6 +147,23 @@ describe('a tap', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('AppointmentDetail');
   });
 
+  it('asks before a switch of profile discards unsaved input', async () => {
+    const device = createDevice();
+    device.backend.account = {
+      ...device.backend.account,
+      patients: [PATIENT, CHILD],
+    };
+    await renderRoute(device, 'ChangePassword');
+    fireEvent.changeText(screen.getByLabelText('Current password'), 'secret');
+    await flushUpdates();
+
+    await tapNotification(device, {...REMINDER, patientId: CHILD.id});
+
+    expect(
+      screen.getByRole('heading', {name: 'Discard your changes?'}),
+    ).toBeOnTheScreen();
+  });
+
   it('hides an open dialog until its screen returns', async () => {
     const device = createDevice();
     await renderRoute(device, 'Settings');

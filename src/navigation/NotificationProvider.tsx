@@ -10,9 +10,9 @@ import {useAdapters} from '../hooks/useAdapters';
 import {useLockStatus} from '../hooks/useLockStatus';
 import {usePushRegistration} from '../hooks/usePushRegistration';
 import type {NotificationData} from '../types/adapters';
-import {closeCallScreen} from './closeCallScreen';
 import {navigationRef} from './navigationRef';
 import {getNotificationAction} from './notificationTargets';
+import {returnToTabs} from './returnToTabs';
 
 function isTargetOnScreen({kind, targetId}: NotificationData): boolean {
   const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
@@ -57,8 +57,8 @@ function useNotificationTaps(): void {
       return;
     }
     if (patient.id !== activePatient?.id) {
-      // A switch remounts the navigator, which bypasses the call's `LeaveGuard`.
-      return closeCallScreen(() => switchPatient(patient.id));
+      // A switch remounts the navigator, which bypasses the screens' own leave guards.
+      return returnToTabs(() => switchPatient(patient.id));
     }
     const openTarget = (): void => {
       navigationRef.dispatch(action);
