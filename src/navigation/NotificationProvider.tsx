@@ -14,12 +14,30 @@ import {navigationRef} from './navigationRef';
 import {getNotificationAction} from './notificationTargets';
 import {returnToTabs} from './returnToTabs';
 
+function hasParamValue(
+  {params = {}}: {params?: object},
+  value: unknown,
+): boolean {
+  return Object.values(params).includes(value);
+}
+
 function isTargetOnScreen({kind, targetId}: NotificationData): boolean {
   const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
   return (
     !!route &&
     route.name === (kind === 'message' ? 'Thread' : 'VideoCall') &&
-    Object.values(route.params ?? {}).some(value => value === targetId)
+    hasParamValue(route, targetId)
+  );
+}
+
+/** Opening a call screen for another appointment reuses the route, which ends its call. */
+function wouldReplaceCall({kind, targetId}: NotificationData): boolean {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  return (
+    (kind === 'videoReminder' || kind === 'callReady') &&
+    routes.some(
+      route => route.name === 'VideoCall' && !hasParamValue(route, targetId),
+    )
   );
 }
 
@@ -66,6 +84,9 @@ function useNotificationTaps(): void {
     };
     if (!navigationRef.isReady()) {
       return navigationRef.addListener('ready', openTarget);
+    }
+    if (wouldReplaceCall(tap)) {
+      return returnToTabs(openTarget);
     }
     openTarget();
   }, [tap, isUnlocked, patients, activePatient, switchPatient]);

@@ -177,17 +177,28 @@ it('asks before going back, and then releases the camera', async () => {
   expect(video.releaseCapture).toHaveBeenCalledTimes(1);
 });
 
+async function tapNotification(
+  device,
+  kind = 'repeatUpdated',
+  patient = CHILD,
+) {
+  const [listener] =
+    device.adapters.notifications.subscribeToTaps.mock.lastCall;
+  act(() => listener({kind, patientId: patient.id, targetId: 'other-id'}));
+  await waitMs(0);
+}
+
+it('asks before the reminder of another video consult ends the call', async () => {
+  const {device, video} = await renderStartedCall();
+
+  await tapNotification(device, 'videoReminder', PATIENT);
+
+  expect(await findButton('Stay')).toBeOnTheScreen();
+  expect(video.releaseCapture).not.toHaveBeenCalled();
+});
+
 describe('a tap on a notification for another profile', () => {
   const accountFields = {patients: [PATIENT, CHILD]};
-
-  async function tapNotification(device) {
-    const [listener] =
-      device.adapters.notifications.subscribeToTaps.mock.lastCall;
-    act(() =>
-      listener({kind: 'repeatUpdated', patientId: CHILD.id, targetId: 'id'}),
-    );
-    await waitMs(0);
-  }
 
   async function expectChildPrescriptions() {
     await screen.findByText(new RegExp(CHILD.givenName));
