@@ -3,10 +3,11 @@
 from collections.abc import Iterable
 from typing import Any
 
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
+from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from core.errors import ApiError, InvalidInputError, NotFoundError, ServerError
@@ -33,6 +34,19 @@ class PublicView(APIView):
     @property
     def default_response_headers(self) -> dict[str, str]:
         return {"Cache-Control": "no-store", "Allow": ", ".join(self.allowed_methods)}
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        """Breaks DRF's reference cycles between the view, the request and the response.
+
+        They would keep each response's rows and body in memory until the next garbage collection.
+        """
+        response = super().dispatch(request, *args, **kwargs)
+        if isinstance(response, Response):
+            response.render()
+            response.renderer_context.clear()  # type: ignore[attr-defined]
+        self.request.parser_context.clear()
+        vars(self).clear()
+        return response
 
 
 def build_error_response(error: ApiError) -> HttpResponse:

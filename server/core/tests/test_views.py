@@ -1,10 +1,25 @@
+import gc
+import weakref
+
 import pytest
 
+from core.health import LivenessView
 from test.responses import get_refusal
 
 
 def test_responses_are_not_cacheable(patient_api):
     assert patient_api.get("/me")["Cache-Control"] == "no-store"
+
+
+def test_request_and_response_are_freed_without_garbage_collection(rf, request):
+    gc.disable()
+    request.addfinalizer(gc.enable)
+    http_request = rf.get("/health/live")
+    references = [weakref.ref(http_request), weakref.ref(LivenessView.as_view()(http_request))]
+
+    del http_request
+
+    assert [reference() for reference in references] == [None, None]
 
 
 def test_unknown_path_gives_a_json_error(anonymous_api):
