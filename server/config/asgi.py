@@ -15,11 +15,11 @@ django.setup()
 from accounts.actors import find_session_id  # noqa: E402
 from core.http_handler import ThreadedHandler  # noqa: E402
 from core.http_limits import LIVENESS_PATH, HttpLimitMiddleware  # noqa: E402
-from core.memory import fix_allocator_thresholds  # noqa: E402
+from core.memory import configure_allocator  # noqa: E402
 from realtime.frame_limits import FrameLimitMiddleware  # noqa: E402
 from realtime.server import RealtimeServer  # noqa: E402
 
-fix_allocator_thresholds()
+configure_allocator()
 
 http_application = ThreadedHandler(settings.HTTP_THREAD_COUNT)
 realtime_server = RealtimeServer()
