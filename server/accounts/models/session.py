@@ -13,13 +13,12 @@ class PushPlatform(models.TextChoices):
 
 
 class AuthSessionQuerySet(models.QuerySet["AuthSession"]):
+    def filter_signed_in(self, now: datetime) -> "AuthSessionQuerySet":
+        """Equals `filter_live`, without its join, for a practice that is known to be connected."""
+        return self.filter(revoked_at=None, expires_at__gt=now, user__is_active=True)
+
     def filter_live(self, now: datetime | None = None) -> "AuthSessionQuerySet":
-        return self.filter(
-            revoked_at=None,
-            expires_at__gt=now or timezone.now(),
-            user__is_active=True,
-            user__practice__connected=True,
-        )
+        return self.filter_signed_in(now or timezone.now()).filter(user__practice__connected=True)
 
 
 class AuthSession(UuidModel):

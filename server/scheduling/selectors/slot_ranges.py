@@ -55,7 +55,7 @@ def fetch_state_counts(
 
 def build_signed_in_filter(now: datetime) -> Q:
     """Matches appointments whose patient, or a proxy of theirs, has a signed-in device."""
-    sessions = AuthSession.objects.filter_live(now)
+    sessions = AuthSession.objects.filter_signed_in(now)
     grants = ProxyGrant.objects.filter_live(now).filter(
         Exists(sessions.filter(user_id=OuterRef("user_id"))), patient_id=OuterRef("patient_id")
     )
